@@ -1,0 +1,48 @@
+import js from '@eslint/js'
+import reactHooks from 'eslint-plugin-react-hooks'
+import globals from 'globals'
+
+const forbidImports = (...group) => ({
+  'no-restricted-imports': [
+    'error',
+    { patterns: [{ group, message: 'See "Imports" in docs/architecture.md.' }] }
+  ]
+})
+
+export default [
+  { ignores: ['app/dist', 'app/ios', 'app/android', 'test-results', '.cache'] },
+  js.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error'
+    }
+  },
+  {
+    files: ['app/**', 'e2e/**', 'bench/browser/**'],
+    languageOptions: {
+      parserOptions: { ecmaFeatures: { jsx: true } },
+      globals: { ...globals.browser, ...globals.jest, __DEV__: 'readonly' }
+    }
+  },
+  {
+    files: ['app/**'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error'
+    }
+  },
+  {
+    files: ['server/**'],
+    ignores: ['**/*.test.js', '**/testing/**'],
+    rules: forbidImports('**/simulator/**', '**/testing/**')
+  },
+  {
+    files: ['rules/**', 'simulator/**'],
+    ignores: ['**/*.test.js'],
+    rules: forbidImports('\\#server/**', '**/server/**')
+  }
+]
