@@ -1,0 +1,85 @@
+import { createContext, useContext, useMemo } from 'react'
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient
+} from '@tanstack/react-query'
+
+export const POLL_MS = 10_000
+const PAGE_SIZE = 100
+
+/** False around a screen that is mounted but covered, which stops its polling. */
+export const ScreenVisible = createContext(true)
+
+/** Marks an answer as free of secrets, so that the offline cache may keep it. */
+export const KEPT_OFFLINE = { persist: true }
+
+/*
+ * A query key is [...what it is about, query]. While only the query changes
+ * (a search, a sort, a zoom) the old answer stays on screen; one site's or
+ * client's answer never stands in for another's.
+ */
+function useReadOptions(about, { query, live, ...options }) {
+  const isVisible = useContext(ScreenVisible)
+  return {
+    queryKey: [...about, query ?? {}],
+    refetchInterval: live && isVisible ? POLL_MS : false,
+    subscribed: isVisible,
+    placeholderData: (data, previous) =>
+      about.every((part, index) => previous?.queryKey[index] === part)
+        ? data
+        : undefined,
+    ...options
+  }
+}
+
+export function useRead(about, read, options = {}) {
+  return useQuery({ ...useReadOptions(about, options), queryFn: read })
+}
+
+/** A list that the server pages. Adds `items` (all pages so far), `total` and `loadMore`. */
+export function usePages(about, readPage, options) {
+  const result = useInfiniteQuery({
+    ...useReadOptions(about, options),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      readPage({ limit: PAGE_SIZE, ...options.query, cursor }, { signal }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.next
+  })
+  const pages = result.data?.pages
+  const items = useMemo(
+    () => pages?.flatMap((page) => page.items) ?? [],
+    [pages]
+  )
+  const loadMore = () => {
+    if (result.hasNextPage && !result.isFetchingNextPage) result.fetchNextPage()
+  }
+  return { ...result, items, total: pages?.[0].total, loadMore }
+}
+
+/**
+ * A write. It settles once the answers whose keys start with one of `changes`
+ * are fresh again, so a list already shows the change when its dialog closes.
+ */
+export function useWrite(write, changes) {
+  const queryClient = useQueryClient()
+  const refresh = (kinds) =>
+    queryClient.invalidateQueries({
+      predicate: ({ queryKey }) => kinds.includes(queryKey[0])
+    })
+  return useMutation({
+    mutationFn: (input) => write(input),
+    // Fail at once when offline; a write must not fire by itself hours later.
+    networkMode: 'always',
+    // What was typed may hold a password.
+    gcTime: 0,
+    onSuccess: () => {
+      refresh(['audit', 'search', 'history'])
+      return refresh(changes)
+    },
+    onError: (error) => {
+      if (error.status === 409) refresh(changes)
+    }
+  })
+}

@@ -1,0 +1,40 @@
+import { api } from '../resources'
+import { KEPT_OFFLINE, useRead, useWrite } from './base'
+
+const LIVE = { live: true, meta: KEPT_OFFLINE }
+
+async function allSites() {
+  const items = []
+  let cursor = null
+  do {
+    const page = await api.sites.list({ limit: 500, cursor })
+    items.push(...page.items)
+    cursor = page.next
+  } while (cursor)
+  return items
+}
+
+/** Every site of the signed-in person as an array, worst first. */
+export const useSites = (options) =>
+  useRead(['sites', 'all'], allSites, { ...LIVE, ...options })
+
+export const useSite = (id, options) =>
+  useRead(['sites', 'one', id], () => api.sites.get(id), {
+    meta: KEPT_OFFLINE,
+    enabled: Boolean(id),
+    ...options
+  })
+
+export const useDashboard = (id) =>
+  useRead(['sites', 'dashboard', id], () => api.sites.dashboard(id), LIVE)
+
+/** Creates a site, or updates it when given its `id`. */
+export const useSaveSite = () =>
+  useWrite(
+    ({ id, ...values }) =>
+      id ? api.sites.update(id, values) : api.sites.create(values),
+    ['sites', 'ssids']
+  )
+
+export const useRemoveSite = () =>
+  useWrite(api.sites.remove, ['sites', 'members'])

@@ -1,0 +1,27 @@
+import { audit } from './audit'
+import { auth } from './auth'
+import { clients } from './clients'
+import { devices } from './devices'
+import { history } from './history'
+import { invites } from './invites'
+import { me } from './me'
+import { members } from './members'
+import { search } from './search'
+import { server } from './server'
+import { sites } from './sites'
+import { ssids } from './ssids'
+
+export const api = {
+  audit,
+  auth,
+  clients,
+  devices,
+  history,
+  invites,
+  me,
+  members,
+  search,
+  server,
+  sites,
+  ssids
+}

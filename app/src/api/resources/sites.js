@@ -1,0 +1,11 @@
+import { http, route } from '../http'
+
+export const sites = {
+  list: (query, options) => http.get('/sites', query, options),
+  get: (id) => http.get(route`/sites/${id}`),
+  create: (values) => http.post('/sites', values),
+  update: (id, values) => http.put(route`/sites/${id}`, values),
+  remove: (id) => http.delete(route`/sites/${id}`),
+  dashboard: (id) => http.get(route`/sites/${id}/dashboard`),
+  topClients: (id, query) => http.get(route`/sites/${id}/top-clients`, query)
+}

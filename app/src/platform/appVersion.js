@@ -1,0 +1,3 @@
+import { getReadableVersion } from 'react-native-device-info'
+
+export const appVersion = getReadableVersion
