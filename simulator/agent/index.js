@@ -1,0 +1,111 @@
+import { originalConfig, reloadWifi, runBatch } from '../openwrt/uci.js'
+import { reachesInternet } from '../world/devices.js'
+import { restart, setBans } from '../world/networks.js'
+import { parseReply } from './reply.js'
+import { createReporter, uptimeAt } from './reporter.js'
+
+const REPORTS_PER_REQUEST = 120
+
+/** The agent on one simulated device, as docs/agent-protocol.md describes it. */
+export function createAgent(world, device, { clock, existingSsid }) {
+  const original = originalConfig(device, existingSsid)
+  const envelope = { protocol: 1, key: world.random.hex(32), agent: 'unknown' }
+  let reporter = null
+  let probeHost = null
+  let installed = true
+  reloadWifi(world, device, original, 0)
+
+  // The queue is in RAM, so a restart empties it.
+  function currentReporter() {
+    if (reporter?.bootId !== device.bootId) {
+      reporter = createReporter(world, device, original)
+    }
+    return reporter
+  }
+
+  async function post(transport, path, extraFields) {
+    const fields = {
+      ...envelope,
+      boot: device.bootId,
+      uptime: uptimeAt(device, clock.now()),
+      ...extraFields
+    }
+    const lines = Object.entries(fields).map((pair) => `${pair.join(' ')}\n`)
+    const reports = currentReporter().oldest(REPORTS_PER_REQUEST)
+    const message = [...lines, ...reports, '@end\n'].join('')
+    const reply = parseReply(await transport.post(path, message))
+    if (reply.fields.status === 'error') {
+      throw new Error(`${device.name}: ${reply.fields.message}`)
+    }
+    return reply
+  }
+
+  function tryConfig(token, lines) {
+    const { deployFailure } = device
+    try {
+      if (deployFailure) throw new Error(deployFailure)
+      reloadWifi(world, device, runBatch(original, lines))
+      envelope.trying = token
+    } catch (error) {
+      envelope.failed = `${token} ${error.message}`
+    }
+  }
+
+  function confirmConfig() {
+    envelope.applied = envelope.trying
+    delete envelope.trying
+    delete envelope.failed
+  }
+
+  function obey({ fields, sections }) {
+    if (fields.ack) reporter.acknowledge(Number(fields.ack))
+    if ('refresh' in fields) reporter.refresh()
+    if (fields.update) envelope.agent = fields.update
+    if (fields.status === 'adopted') probeHost = fields.probe ?? null
+    if (envelope.trying && device.networks.every(({ up }) => up))
+      confirmConfig()
+    if (sections.bans) {
+      setBans(world, device, sections.bans.lines)
+      envelope.bans = sections.bans.token
+    }
+    if (sections.config) {
+      tryConfig(sections.config.token, sections.uci?.lines ?? [])
+    }
+    if ('uninstall' in fields) {
+      installed = false
+      setBans(world, device, [])
+      reloadWifi(world, device, original)
+    }
+    if ('restart' in fields) restart(world, device)
+  }
+
+  const isRunning = () => installed && device.powered
+  const canSend = () =>
+    isRunning() && !device.cutOff && reachesInternet(world, device)
+
+  return {
+    takeReport() {
+      if (isRunning()) currentReporter().take(probeHost)
+    },
+
+    async enrol(transport, code) {
+      currentReporter().refresh()
+      reporter.take(null)
+      await post(transport, '/agent/enrol', { code, serial: device.mac })
+      reporter = null
+    },
+
+    /** Sends the whole queue if it can. Resolves with the last reply's fields. */
+    async send(transport) {
+      let fields = null
+      while (canSend() && currentReporter().backlog() > 0) {
+        const backlog = reporter.backlog()
+        const reply = await post(transport, '/agent/report')
+        obey(reply)
+        fields = reply.fields
+        if (reporter.backlog() >= backlog) break
+      }
+      return fields
+    }
+  }
+}

@@ -1,0 +1,120 @@
+// A device's configuration is { package: { section: { '.type', option } } }.
+import { setNetworks } from '../world/networks.js'
+
+const COMMAND = /^(set|add_list|delete) (\w+)\.(\w+)(?:\.(\w+))?(?:=(.*))?$/
+const NTP_SERVERS = [0, 1].map((n) => `${n}.openwrt.pool.ntp.org`)
+
+export const UCI_BANDS = { 2.4: '2g', 5: '5g', 6: '6g' }
+
+const quote = (value) => `'${value.replaceAll("'", "'\\''")}'`
+const unquote = (text) =>
+  text.startsWith("'") ? text.slice(1, -1).replaceAll("'\\''", "'") : text
+
+/** As it left the factory, or with one SSID that its owner set up by hand. */
+export function originalConfig(device, existingSsid) {
+  const wireless = {}
+  for (const { name, band, channel, widthMhz } of device.radios) {
+    wireless[name] = {
+      '.type': 'wifi-device',
+      type: 'mac80211',
+      band: UCI_BANDS[band],
+      channel: String(channel),
+      htmode: `${device.hardware.wifi7 ? 'EHT' : 'HE'}${widthMhz}`,
+      disabled: existingSsid ? '0' : '1'
+    }
+    wireless[`default_${name}`] = {
+      '.type': 'wifi-iface',
+      device: name,
+      network: 'lan',
+      mode: 'ap',
+      ssid: existingSsid ?? 'OpenWrt',
+      encryption: 'none',
+      ...(existingSsid && {
+        encryption: band === '6' ? 'sae' : 'psk2',
+        key: 'set up by hand'
+      })
+    }
+  }
+  const proto = device.hardware.wan ? 'static' : 'dhcp'
+  return {
+    wireless,
+    network: { lan: { '.type': 'interface', device: 'br-lan', proto } },
+    system: { ntp: { '.type': 'timeserver', server: NTP_SERVERS } }
+  }
+}
+
+/** The text of `uci show`, less the passwords. */
+export function showConfig(config) {
+  const lines = []
+  for (const [packageName, sections] of Object.entries(config)) {
+    for (const [section, values] of Object.entries(sections)) {
+      const { '.type': type, key, ...options } = values
+      lines.push(`${packageName}.${section}=${type}`)
+      for (const [option, value] of Object.entries(options)) {
+        const shown = [value].flat().map(quote).join(' ')
+        lines.push(`${packageName}.${section}.${option}=${shown}`)
+      }
+    }
+  }
+  return lines.join('\n')
+}
+
+/** `uci batch` on a copy. Throws at a line that the agent would refuse. */
+export function runBatch(original, lines) {
+  const config = structuredClone(original)
+  lines.forEach((line, index) => {
+    const [, command, packageName, name, option, text] =
+      COMMAND.exec(line) ?? []
+    const sections = config[packageName]
+    if (command === 'set' && !option && name.startsWith('sitewave_')) {
+      sections[name] = { '.type': unquote(text) }
+      return
+    }
+    const section = sections?.[name]
+    if (!section || !option) throw new Error(`uci refused line ${index + 1}`)
+    if (command === 'delete') delete section[option]
+    else if (command === 'set') section[option] = unquote(text)
+    else section[option] = [...(section[option] ?? []), unquote(text)]
+  })
+  return config
+}
+
+function tune(radio, { channel, channels }) {
+  const allowed = [channel === 'auto' ? (channels ?? radio.channel) : channel]
+    .flat()
+    .map(Number)
+  if (!allowed.includes(radio.channel)) radio.channel = allowed[0]
+}
+
+function networksOnRadio(wireless, radio, radioIndex) {
+  const radioOptions = wireless[radio.name]
+  if (radioOptions.disabled === '1') return []
+  return Object.entries(wireless)
+    .filter(([, { device, disabled }]) => {
+      return device === radio.name && disabled !== '1'
+    })
+    .map(([section, options], index) => ({
+      radio,
+      // A change to the radio restarts every network on it.
+      radioOptions: JSON.stringify(radioOptions),
+      section,
+      ifname: options.ifname ?? `phy${radioIndex}-ap${index}`,
+      ssid: options.ssid,
+      encryption: options.encryption,
+      key: options.key,
+      hidden: options.hidden === '1'
+    }))
+}
+
+/** Puts a configuration on the air, as `wifi reload` does. */
+export function reloadWifi(world, device, config, reloadMs) {
+  const networks = device.radios.flatMap((radio, index) =>
+    networksOnRadio(config.wireless, radio, index)
+  )
+  if (networks.some(({ encryption }) => encryption === 'none')) {
+    throw new Error('It would start an open network')
+  }
+  device.config = config
+  for (const radio of device.radios) tune(radio, config.wireless[radio.name])
+  setNetworks(world, device, networks, reloadMs)
+}
