@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#1e293b</color>
+</resources>

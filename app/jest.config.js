@@ -1,0 +1,30 @@
+// Packages that publish only ES modules or JSX, which Jest must compile.
+const UNCOMPILED = [
+  '@?react-native',
+  '@react-navigation',
+  'standard-navigation',
+  '@gluestack',
+  '@expo',
+  '@legendapp',
+  'lucide-react-native',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'd3-',
+  'internmap'
+]
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src'],
+  modulePaths: ['<rootDir>/src'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    './src/testing/nativeModules.js'
+  ],
+  transform: { '\\.(m?js|jsx|tsx?)$': ['babel-jest', { cwd: __dirname }] },
+  transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')}))`],
+  // The first test of a run compiles the whole app.
+  testTimeout: 240_000
+}
