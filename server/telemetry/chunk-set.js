@@ -1,0 +1,70 @@
+import { shardOf } from './catalog.js'
+import { decodeChunk, encodeChunk } from './format/chunk.js'
+import { decodeTable, encodeTable } from './format/table.js'
+import { entryOf } from './support.js'
+import { RECEIPTS } from './tiers.js'
+
+/** Some of a site's chunks in one tier, edited in memory during a fold. */
+export class ChunkSet {
+  /** window start -> shard -> `{ entries, changed }` */
+  windows = new Map()
+
+  constructor(site, tier) {
+    this.site = site
+    this.tier = tier
+  }
+
+  /** Receipts are few and always needed together, so they share one shard. */
+  shardOf(key) {
+    return this.tier === RECEIPTS ? 0 : shardOf(key)
+  }
+
+  async load(db, starts, keys) {
+    const shards = new Set(keys.map((key) => this.shardOf(key)))
+    const rows = await db('series_chunks')
+      .select('start', 'shard', 'data')
+      .where({ siteKey: this.site.key, level: this.tier.level })
+      .whereIn('start', starts)
+      .whereIn('shard', [...shards])
+    for (const { start, shard, data } of rows) {
+      this.chunk(start, shard).entries = decodeChunk(data)
+    }
+    return this
+  }
+
+  chunk(start, shard) {
+    const shards = entryOf(this.windows, start, () => new Map())
+    return entryOf(shards, shard, () => ({
+      entries: new Map(),
+      changed: false
+    }))
+  }
+
+  read(start, key, layout) {
+    const bytes = this.chunk(start, this.shardOf(key)).entries.get(key)
+    if (!bytes) return []
+    return decodeTable(bytes, 0, layout, { start, step: this.tier.step })
+  }
+
+  write(start, key, layout, table) {
+    const chunk = this.chunk(start, this.shardOf(key))
+    const grid = { start, step: this.tier.step }
+    chunk.entries.set(key, encodeTable(table, layout, grid))
+    chunk.changed = true
+  }
+
+  /** The changed chunks, as rows in the order of CHUNK_COLUMNS. */
+  changedRows() {
+    const rows = []
+    for (const [start, shards] of this.windows) {
+      for (const [shard, { entries, changed }] of shards) {
+        if (!changed) continue
+        const data = encodeChunk(entries)
+        rows.push([this.site.key, this.tier.level, start, shard, data])
+      }
+    }
+    return rows
+  }
+}
+
+export const CHUNK_COLUMNS = ['siteKey', 'level', 'start', 'shard', 'data']

@@ -1,0 +1,115 @@
+// Moves closed windows from the inbox into chunks, a bounded step at a time.
+import { shardOf } from './catalog.js'
+import { CHUNK_COLUMNS } from './chunk-set.js'
+import { computeFold } from './fold-work.js'
+import { insertRows } from './sql.js'
+import { createPacer, groupByWindow } from './support.js'
+import { RAW, SLOT_MS } from './tiers.js'
+
+/** How long a window stays open for reports that are merely on their way. */
+const GRACE_SLOTS = 3
+
+// A step ends at the first window boundary past any of these.
+const STEP_BYTES = 400_000
+const STEP_INBOX_ROWS = 1000
+const STEP_CHUNKS = 500
+
+const IDS_PER_DELETE = 1000
+const MEMBER_COLUMNS = ['siteKey', 'key', 'kind', 'name']
+const REPLACE_CHUNK =
+  'on conflict ("siteKey", "level", "start", "shard") do update set "data" = excluded."data"'
+
+/** The start of the last window that the next step should take, or undefined. */
+async function lastWindowOfStep(db, site, lastDue) {
+  const sizes = await db('series_inbox')
+    .select('start', db.raw('length("data") as "bytes"'))
+    .where('siteId', site.siteId)
+    .where('start', '<=', lastDue)
+    .orderBy('start')
+    .limit(STEP_INBOX_ROWS)
+  const chunksPerWindow = shardOf(site.memberCount) + 2
+  let last
+  let bytes = 0
+  let chunks = 0
+  for (const row of sizes) {
+    if (row.start !== last) {
+      if (bytes >= STEP_BYTES || chunks >= STEP_CHUNKS) break
+      chunks += chunksPerWindow
+      last = row.start
+    }
+    bytes += row.bytes
+  }
+  return last
+}
+
+/** Writes a step, unless another process has folded this site meanwhile. */
+async function commit(trx, site, inboxRows, { chunkRows, memberRows }) {
+  const won = await trx('series_sites')
+    .where({ key: site.key, version: site.version })
+    .update({
+      version: site.version + 1,
+      foldedTo: Math.max(site.foldedTo, inboxRows.at(-1).start + RAW.window),
+      memberCount: site.memberCount + memberRows.length
+    })
+  if (!won) return
+  const ids = inboxRows.map((row) => row.id)
+  while (ids.length > 0) {
+    await trx('series_inbox').whereIn('id', ids.splice(0, IDS_PER_DELETE)).del()
+  }
+  await insertRows(trx, 'series_members', MEMBER_COLUMNS, memberRows)
+  await insertRows(
+    trx,
+    'series_chunks',
+    CHUNK_COLUMNS,
+    chunkRows,
+    REPLACE_CHUNK
+  )
+}
+
+/** Returns whether the site may have more to fold. */
+async function foldStep({ db, catalog }, siteId, lastDue, pause) {
+  const site = await catalog.load(siteId)
+  const last = await lastWindowOfStep(db, site, lastDue)
+  if (last === undefined) return false
+  if (!site.key) {
+    await db('series_sites').insert({ siteId }).onConflict('siteId').ignore()
+    return true
+  }
+  const inboxRows = await db('series_inbox')
+    .select('id', 'start', 'data')
+    .where({ siteId })
+    .where('start', '<=', last)
+    .orderBy(['start', 'id'])
+  if (inboxRows.length === 0) return true
+
+  const result = await computeFold(db, site, groupByWindow(inboxRows), pause)
+  await pause()
+  await db.transaction((trx) => commit(trx, site, inboxRows, result))
+  return true
+}
+
+/**
+ * Folds every window that has closed. Sites take turns, so that one's backlog
+ * does not hold up the others, and one that fails does not stop them.
+ */
+export async function foldDue(store, deadline = Infinity) {
+  const { db, clock } = store
+  const now = Math.floor(clock.now() / SLOT_MS)
+  const lastDue = now - GRACE_SLOTS - RAW.window
+  const waiting = await db('series_inbox')
+    .where('start', '<=', lastDue)
+    .distinct()
+    .pluck('siteId')
+  const pause = createPacer()
+  const failures = []
+  while (waiting.length > 0 && performance.now() < deadline) {
+    const siteId = waiting.shift()
+    try {
+      if (await foldStep(store, siteId, lastDue, pause)) waiting.push(siteId)
+    } catch (cause) {
+      failures.push(new Error(`Could not fold site ${siteId}`, { cause }))
+    }
+    await pause()
+  }
+  if (failures.length > 0) throw failures[0]
+}

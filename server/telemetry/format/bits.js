@@ -1,0 +1,97 @@
+import { ByteWriter } from './bytes.js'
+
+// The most bits that fit in a 32-bit integer beside a partly used byte.
+const WORD_BITS = 24
+const WORD = 2 ** WORD_BITS
+const POWERS_OF_TWO = Array.from({ length: 64 }, (_, power) => 2 ** power)
+
+export const bitLength = (value) =>
+  value < 2 ** 32 ? 32 - Math.clz32(value) : 64 - Math.clz32(value / 2 ** 32)
+
+export class BitWriter {
+  bytes = new ByteWriter()
+  pending = 0
+  pendingBits = 0
+
+  bits(value, count) {
+    if (count > WORD_BITS) {
+      const high = Math.floor(value / WORD)
+      this.bits(high, count - WORD_BITS)
+      this.bits(value - high * WORD, WORD_BITS)
+      return
+    }
+    const { bytes } = this
+    bytes.reserve(4)
+    this.pending = (this.pending << count) | value
+    this.pendingBits += count
+    while (this.pendingBits >= 8) {
+      this.pendingBits -= 8
+      bytes.buffer[bytes.length++] = this.pending >>> this.pendingBits
+    }
+  }
+
+  /** Exponential-Golomb code: shortest for values of about `order` bits. */
+  golomb(value, order) {
+    const shifted = value + POWERS_OF_TWO[order]
+    this.bits(shifted, 2 * bitLength(shifted) - order - 1)
+  }
+
+  /** Returns what was written, padded to whole bytes, and starts again. */
+  take() {
+    this.bits(0, (8 - this.pendingBits) % 8)
+    return this.bytes.take()
+  }
+}
+
+export class BitReader {
+  constructor(buffer, offset) {
+    this.buffer = buffer
+    this.position = offset * 8
+  }
+
+  /** The next bits, left-aligned; at least WORD_BITS of them are valid. */
+  peek() {
+    const { buffer, position } = this
+    const at = position >>> 3
+    let word = 0
+    if (at + 4 <= buffer.length) {
+      word = (buffer[at] << 24) | (buffer[at + 1] << 16)
+      word |= (buffer[at + 2] << 8) | buffer[at + 3]
+    } else if (at < buffer.length) {
+      for (let index = at; index < buffer.length; index++) {
+        word |= buffer[index] << (24 - 8 * (index - at))
+      }
+    } else {
+      throw new RangeError('Stored telemetry is damaged: it ends too early')
+    }
+    return word << (position & 7)
+  }
+
+  /** Reads one bit or more. */
+  bits(count) {
+    if (count > WORD_BITS) {
+      return this.bits(count - WORD_BITS) * WORD + this.bits(WORD_BITS)
+    }
+    const value = this.peek() >>> (32 - count)
+    this.position += count
+    return value
+  }
+
+  golomb(order) {
+    const word = this.peek()
+    const zeros = Math.clz32(word)
+    const length = 2 * zeros + order + 1
+    if (length > WORD_BITS) return this.longGolomb(order)
+    this.position += length
+    return (word >>> (32 - length)) - (1 << order)
+  }
+
+  longGolomb(order) {
+    let zeros = 0
+    for (let seen = WORD_BITS; seen === WORD_BITS; zeros += seen) {
+      seen = Math.min(Math.clz32(this.peek()), WORD_BITS)
+      this.position += seen
+    }
+    return this.bits(zeros + order + 1) - POWERS_OF_TWO[order]
+  }
+}

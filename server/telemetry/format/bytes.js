@@ -1,0 +1,85 @@
+export const zigzag = (value) => (value < 0 ? -2 * value - 1 : 2 * value)
+export const unzigzag = (code) => (code % 2 ? -(code + 1) / 2 : code / 2)
+
+/** A growing buffer. Numbers are whole, from 0 to 2^53. */
+export class ByteWriter {
+  buffer = Buffer.allocUnsafe(1024)
+  length = 0
+
+  reserve(count) {
+    if (this.length + count <= this.buffer.length) return
+    const larger = Buffer.allocUnsafe(2 * (this.length + count))
+    this.buffer.copy(larger, 0, 0, this.length)
+    this.buffer = larger
+  }
+
+  varint(value) {
+    this.reserve(10)
+    let rest = value
+    while (rest >= 128) {
+      this.buffer[this.length++] = (rest & 127) | 128
+      rest = Math.floor(rest / 128)
+    }
+    this.buffer[this.length++] = rest
+  }
+
+  uint48(value) {
+    this.reserve(6)
+    this.length = this.buffer.writeUIntBE(value, this.length, 6)
+  }
+
+  /** Bytes, after their length. */
+  block(bytes) {
+    this.varint(bytes.length)
+    this.reserve(bytes.length)
+    this.buffer.set(bytes, this.length)
+    this.length += bytes.length
+  }
+
+  /** Returns a copy of what was written and starts again. */
+  take() {
+    const bytes = Buffer.allocUnsafe(this.length)
+    this.buffer.copy(bytes, 0, 0, this.length)
+    this.length = 0
+    return bytes
+  }
+}
+
+export class ByteReader {
+  constructor(buffer) {
+    this.buffer = buffer
+    this.offset = 0
+  }
+
+  get done() {
+    return this.offset >= this.buffer.length
+  }
+
+  varint() {
+    let byte = this.buffer[this.offset++]
+    let value = byte & 127
+    for (let weight = 128; byte >= 128; weight *= 128) {
+      byte = this.buffer[this.offset++]
+      value += (byte & 127) * weight
+    }
+    return value
+  }
+
+  uint48() {
+    this.offset += 6
+    return this.buffer.readUIntBE(this.offset - 6, 6)
+  }
+
+  /** Reads a block's length and returns the offset where the block ends. */
+  blockEnd() {
+    const length = this.varint()
+    return this.offset + length
+  }
+
+  text() {
+    const end = this.blockEnd()
+    const text = this.buffer.toString('utf8', this.offset, end)
+    this.offset = end
+    return text
+  }
+}

@@ -1,0 +1,145 @@
+// A table is a flat array of whole numbers, row after row, with NaN for
+// "not known". It is stored column by column, each in the code that its layout
+// names, so that a reader can stop after the columns it needs.
+import { BitReader, BitWriter, bitLength } from './bits.js'
+import { unzigzag, zigzag } from './bytes.js'
+
+/** Times: distance to the row before, in steps. */
+export const TIMES = 'times'
+/** Never negative, and unrelated to the row before, like bytes. */
+export const AMOUNTS = 'amounts'
+/** Close to the row before, like signal strength. */
+export const LEVELS = 'levels'
+
+const Known = { ALL: 0, SOME: 1, NONE: 2 }
+const Shape = { CONSTANT: 0, VARYING: 1, OFTEN_ZERO: 2 }
+const ORDER_BITS = 6
+const SMALL = 2 // the code order for counts and single values
+
+const writer = new BitWriter()
+// Scratch space for one column. No table can have a day's slots twice over.
+const codes = new Float64Array(2 ** 14)
+
+function writeCodes(from, to) {
+  if (from === to) return
+  let zeros = 0
+  let totalBits = 0
+  let constant = true
+  for (let index = from; index < to; index++) {
+    if (codes[index] === 0) zeros++
+    else totalBits += bitLength(codes[index])
+    if (codes[index] !== codes[from]) constant = false
+  }
+  if (constant) {
+    writer.golomb(Shape.CONSTANT, 0)
+    writer.golomb(codes[from], SMALL)
+    return
+  }
+  const count = to - from
+  const typicalBits = totalBits / (count - zeros)
+  const flagZeros = zeros * (typicalBits - 1) > count
+  const order = Math.max(
+    0,
+    Math.round((flagZeros ? typicalBits : totalBits / count) - 0.8)
+  )
+  writer.golomb(flagZeros ? Shape.OFTEN_ZERO : Shape.VARYING, 0)
+  writer.bits(order, ORDER_BITS)
+  for (let index = from; index < to; index++) {
+    if (flagZeros) writer.bits(codes[index] === 0 ? 0 : 1, 1)
+    if (!flagZeros || codes[index] !== 0) writer.golomb(codes[index], order)
+  }
+}
+
+function readCodes(reader, from, to) {
+  if (from === to) return
+  const shape = reader.golomb(0)
+  if (shape === Shape.CONSTANT) {
+    const code = reader.golomb(SMALL)
+    for (let index = from; index < to; index++) codes[index] = code
+    return
+  }
+  const order = reader.bits(ORDER_BITS)
+  for (let index = from; index < to; index++) {
+    const isZero = shape === Shape.OFTEN_ZERO && reader.bits(1) === 0
+    codes[index] = isZero ? 0 : reader.golomb(order)
+  }
+}
+
+/** Writes which rows have a value, and leaves those values in `codes`. */
+function writeKnown(table, column, width) {
+  let count = 0
+  for (let cell = column; cell < table.length; cell += width) {
+    if (!Number.isNaN(table[cell])) codes[count++] = table[cell]
+  }
+  if (count * width === table.length) writer.golomb(Known.ALL, 0)
+  else if (count === 0) writer.golomb(Known.NONE, 0)
+  else {
+    writer.golomb(Known.SOME, 0)
+    for (let cell = column; cell < table.length; cell += width) {
+      writer.bits(Number.isNaN(table[cell]) ? 0 : 1, 1)
+    }
+  }
+  return count
+}
+
+/** Marks the cells that have a value with 0, and counts them. */
+function readKnown(reader, table, column, width) {
+  const known = reader.golomb(0)
+  let count = 0
+  for (let cell = column; cell < table.length; cell += width) {
+    const has = known === Known.SOME ? reader.bits(1) : known === Known.ALL
+    table[cell] = has ? 0 : NaN
+    if (has) count++
+  }
+  return count
+}
+
+function writeValues(coding, count, grid) {
+  if (coding === AMOUNTS) return writeCodes(0, count)
+  const isTime = coding === TIMES
+  for (let index = count - 1; index > 0; index--) {
+    const change = codes[index] - codes[index - 1]
+    codes[index] = isTime ? change / grid.step : zigzag(change)
+  }
+  const first = isTime ? (codes[0] - grid.start) / grid.step : zigzag(codes[0])
+  writer.golomb(first, isTime ? 0 : 3 * SMALL)
+  writeCodes(1, count)
+}
+
+function readValues(reader, coding, count, grid) {
+  if (coding === AMOUNTS) return readCodes(reader, 0, count)
+  const isTime = coding === TIMES
+  const first = reader.golomb(isTime ? 0 : 3 * SMALL)
+  codes[0] = isTime ? grid.start + first * grid.step : unzigzag(first)
+  readCodes(reader, 1, count)
+  for (let index = 1; index < count; index++) {
+    const change = isTime ? codes[index] * grid.step : unzigzag(codes[index])
+    codes[index] = codes[index - 1] + change
+  }
+}
+
+/** `layout` names each column's coding; `grid` is `{ start, step }` for times. */
+export function encodeTable(table, layout, grid) {
+  const width = layout.length
+  writer.golomb(table.length / width, SMALL)
+  for (let column = 0; column < width; column++) {
+    const count = writeKnown(table, column, width)
+    if (count > 0) writeValues(layout[column], count, grid)
+  }
+  return writer.take()
+}
+
+/** A layout that is cut short reads only the first columns. */
+export function decodeTable(buffer, offset, layout, grid) {
+  const reader = new BitReader(buffer, offset)
+  const width = layout.length
+  const table = new Array(reader.golomb(SMALL) * width)
+  for (let column = 0; column < width; column++) {
+    const count = readKnown(reader, table, column, width)
+    if (count > 0) readValues(reader, layout[column], count, grid)
+    for (let cell = column, next = 0; next < count; cell += width) {
+      if (table[cell] === 0) table[cell] = codes[next++]
+    }
+  }
+  return table
+}

@@ -1,0 +1,14 @@
+import { KINDS } from './kinds.js'
+import { sampleLayout } from './samples.js'
+import { summaryLayout } from './summaries.js'
+import { RAW } from './tiers.js'
+
+const byKind = (layout) =>
+  new Map(Object.values(KINDS).map((kind) => [kind, layout(kind)]))
+
+const SAMPLE_LAYOUTS = byKind(sampleLayout)
+const SUMMARY_LAYOUTS = byKind(summaryLayout)
+
+/** The columns of a kind's table in a tier. */
+export const layoutOf = (tier, kind) =>
+  (tier === RAW ? SAMPLE_LAYOUTS : SUMMARY_LAYOUTS).get(kind)

@@ -1,0 +1,128 @@
+import Joi from 'joi'
+import { normalizeMac } from '#rules/mac.js'
+import { csvReply, formatParameter, zonedTime } from '#server/http/csv.js'
+import { notFound } from '#server/http/errors.js'
+import { rangeQuery, resolveRange } from '#server/http/range.js'
+import { FIRST_GAUGE, KINDS } from './kinds.js'
+import { DEFAULT_POINTS } from './read.js'
+
+// Enough for a day of 10 s samples in one export.
+const MAX_POINTS = 10_000
+
+const seriesQuery = rangeQuery.keys({
+  points: Joi.number().integer().min(1).max(MAX_POINTS).default(DEFAULT_POINTS),
+  format: formatParameter
+})
+
+const TRAFFIC_COLUMNS = ['rxBytes', 'txBytes', 'rxPeakBps', 'txPeakBps']
+
+function asCsv(reply, subject, { points, timezone, stepS }) {
+  const gauges = KINDS[subject.kind].fields.slice(FIRST_GAUGE)
+  const columns = [
+    ...['at', 'coveredS', 'resolutionS', ...TRAFFIC_COLUMNS],
+    ...gauges.map(({ name }) => name)
+  ]
+  const rows = points.map((point) => ({
+    resolutionS: stepS,
+    ...point,
+    at: zonedTime(point.at, timezone)
+  }))
+  return csvReply(reply, `${subject.kind}-telemetry`, columns, rows)
+}
+
+/** `confirm` may refuse a subject that turned out to have no data. */
+const seriesRoute = ({ kind, path, on, keyOf, confirm }) => ({
+  method: 'GET',
+  path: `${path}/telemetry`,
+  summary: `A ${kind}'s traffic and readings over time`,
+  access: { can: 'site.read', on },
+  query: seriesQuery,
+  async read(call) {
+    const { services, site, query, reply } = call
+    const subject = { kind, key: keyOf(call) }
+    const series = await services.series.read({
+      ...resolveRange(call),
+      siteId: site.id,
+      subject,
+      maxPoints: query.points,
+      timezone: site.timezone
+    })
+    if (series.points.length === 0) await confirm?.(call, subject.key)
+    return query.format === 'csv' ? asCsv(reply, subject, series) : series
+  }
+})
+
+const noSuchClient = () => notFound('This site has no such client')
+
+function macOf({ params }) {
+  const mac = normalizeMac(params.mac)
+  if (!mac) throw noSuchClient()
+  return mac
+}
+
+async function confirmClient({ db, site }, mac) {
+  const known = await db('clients').where({ siteId: site.id, mac }).first('mac')
+  if (!known) throw noSuchClient()
+}
+
+async function topClients(call) {
+  const { services, db, site, query } = call
+  const usage = await services.series.usage({
+    ...resolveRange(call),
+    siteId: site.id
+  })
+  const ranked = []
+  for (const [mac, { rxBytes, txBytes }] of usage) {
+    const total = rxBytes + txBytes
+    if (total > 0) ranked.push({ mac, rxBytes, txBytes, total })
+  }
+  ranked.sort((a, b) => b.total - a.total || (a.mac < b.mac ? -1 : 1))
+  const top = ranked.slice(0, query.limit)
+
+  const macs = top.map(({ mac }) => mac)
+  const clients = await db('clients')
+    .select('mac', 'name', 'hostname')
+    .where('siteId', site.id)
+    .whereIn('mac', macs)
+  const names = new Map(clients.map((c) => [c.mac, c.name ?? c.hostname]))
+  return {
+    items: top.map(({ mac, rxBytes, txBytes }) => ({
+      mac,
+      name: names.get(mac) ?? mac,
+      rxBytes,
+      txBytes
+    }))
+  }
+}
+
+export const routes = [
+  seriesRoute({
+    kind: 'site',
+    path: '/sites/:id',
+    on: 'sites',
+    keyOf: ({ site }) => site.id
+  }),
+  seriesRoute({
+    kind: 'device',
+    path: '/devices/:id',
+    on: 'devices',
+    keyOf: ({ item }) => item.id
+  }),
+  seriesRoute({
+    kind: 'client',
+    path: '/sites/:id/clients/:mac',
+    on: 'sites',
+    keyOf: macOf,
+    confirm: confirmClient
+  }),
+  {
+    method: 'GET',
+    path: '/sites/:id/top-clients',
+    summary: 'The clients that moved the most data',
+    access: { can: 'site.read', on: 'sites' },
+    query: rangeQuery.keys({
+      limit: Joi.number().integer().min(1).max(500).default(10)
+    }),
+    read: topClients
+  }
+]
