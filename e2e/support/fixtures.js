@@ -1,0 +1,71 @@
+import AxeBuilder from '@axe-core/playwright'
+import { test as base, expect } from '@playwright/test'
+import { PASSWORD, startTestServer } from '#server/testing/server.js'
+
+export { expect, PASSWORD }
+
+/** Gives the page's browser the cookie of someone from `server.signUp()`. */
+export async function signInAs(page, server, person) {
+  const response = await page.request.post(`${server.url}/auth/login`, {
+    data: { email: person.email, password: PASSWORD, cookie: true }
+  })
+  expect(response.status()).toBe(200)
+}
+
+/** Runs axe on the page as it is, in light and in dark. */
+export async function expectAccessible(page) {
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme })
+    // The theme changes on the next render.
+    await page.evaluate(
+      () =>
+        new Promise((done) =>
+          requestAnimationFrame(() => requestAnimationFrame(done))
+        )
+    )
+    const { violations } = await new AxeBuilder({ page }).analyze()
+    const faults = violations.flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${colorScheme} ${id}: ${node.html.slice(0, 200)}`)
+    )
+    expect(faults).toEqual([])
+  }
+}
+
+export const test = base.extend({
+  /** Set with `test.use({ serverOptions })`. */
+  serverOptions: [{}, { option: true }],
+
+  /** Each test has a real server of its own. */
+  async server({ serverOptions }, use) {
+    const server = await startTestServer(serverOptions)
+    await use(server)
+    await server.close()
+  },
+
+  baseURL: ({ server }, use) => use(server.url),
+
+  /** An API client of a new owner, as whom the page is signed in. */
+  async owner({ server, page }, use) {
+    const owner = await server.signUp()
+    await signInAs(page, server, owner)
+    await use(owner)
+  },
+
+  onPhone: ({ viewport }, use) => use(viewport.width < 768),
+
+  /** Any console error fails the test, unless it is first allowed: `consoleErrors.allow(/422/)`. */
+  consoleErrors: [
+    async ({ context }, use) => {
+      const errors = []
+      const allowed = []
+      context.on('weberror', (event) => errors.push(String(event.error())))
+      context.on('console', (message) => {
+        if (message.type() === 'error') errors.push(message.text())
+      })
+      await use({ allow: (...patterns) => allowed.push(...patterns) })
+      const isAllowed = (text) => allowed.some((pattern) => pattern.test(text))
+      expect(errors.filter((text) => !isAllowed(text))).toEqual([])
+    },
+    { auto: true }
+  ]
+})

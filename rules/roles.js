@@ -1,0 +1,19 @@
+/** From least to most trusted. Each role may do all that those before it may. */
+export const ROLES = ['viewer', 'manager', 'owner']
+
+const LEAST_ROLE = {
+  'site.read': 'viewer',
+  'wifi.readPasswords': 'manager',
+  'wifi.edit': 'manager',
+  'clients.edit': 'manager',
+  'devices.operate': 'manager',
+  'devices.manage': 'owner',
+  'site.manage': 'owner',
+  'account.manage': 'owner'
+}
+
+export function can(role, permission) {
+  const leastRole = LEAST_ROLE[permission]
+  if (!leastRole) throw new Error(`Unknown permission: ${permission}`)
+  return ROLES.indexOf(role) >= ROLES.indexOf(leastRole)
+}

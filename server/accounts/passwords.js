@@ -1,0 +1,28 @@
+import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto'
+import { promisify } from 'node:util'
+
+// One of OWASP's equal-strength settings; 16 MB a hash suits small boxes.
+const COST = { N: 2 ** 14, r: 8, p: 5 }
+
+// Keyboards differ in how they compose accented letters.
+const derive = (password, salt, cost) =>
+  promisify(scrypt)(password.normalize('NFKC'), salt, 32, cost)
+
+export async function hashPassword(password) {
+  const salt = randomBytes(16).toString('hex')
+  const hash = await derive(password, salt, COST)
+  return ['scrypt', COST.N, COST.r, COST.p, salt, hash.toString('hex')].join(
+    '$'
+  )
+}
+
+/** Takes as long without a stored hash, so that timing tells no one who has an account. */
+export async function passwordMatches(password, stored) {
+  if (!stored) {
+    await hashPassword(password)
+    return false
+  }
+  const [, N, r, p, salt, hash] = stored.split('$')
+  const derived = await derive(password, salt, { N: +N, r: +r, p: +p })
+  return timingSafeEqual(derived, Buffer.from(hash, 'hex'))
+}

@@ -1,0 +1,50 @@
+#!/usr/bin/env node
+import { Option, program } from 'commander'
+import { SETTINGS, VERSION, readSettings } from './settings.js'
+import { SetupError } from './setup-error.js'
+
+function settingFlags(command) {
+  for (const { env, help } of Object.values(SETTINGS)) {
+    if (!help) continue
+    const flag = `--${env.toLowerCase().replaceAll('_', '-')} <value>`
+    command.addOption(new Option(flag, `${help} (${env})`))
+  }
+  return command.addHelpText(
+    'after',
+    '\nDATABASE_URL and SECRET_KEY are read from the environment only.'
+  )
+}
+
+async function serve(flags) {
+  const { startServer } = await import('./start.js')
+  const { pendingSetupCode } = await import('./accounts/sign-up-policy.js')
+  const { url, deviceUrl, services, close } = await startServer(
+    readSettings(flags)
+  )
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, close)
+
+  const setupCode = await pendingSetupCode(services)
+  console.log(`Sitewave is at ${url}`)
+  console.log(`Devices call ${deviceUrl}`)
+  console.log(`Data is in ${services.settings.dataDir}`)
+  if (setupCode) console.log(`Setup code for the first account: ${setupCode}`)
+}
+
+program
+  .name('sitewave')
+  .description('Manages the Wi-Fi, switches and routers of many sites.')
+  .version(VERSION)
+
+settingFlags(program.command('serve', { isDefault: true }))
+  .description('run the server (the default)')
+  .action(serve)
+
+// The data folder holds keys: no other user may read what we write.
+process.umask(0o077)
+
+try {
+  await program.parseAsync()
+} catch (error) {
+  if (!(error instanceof SetupError)) throw error
+  program.error(error.message)
+}

@@ -1,0 +1,39 @@
+import { idColumn, parentColumn, revisionColumn } from '../columns.js'
+
+export const up = (db) =>
+  db.schema
+    .createTable('sites', (table) => {
+      idColumn(table)
+      parentColumn(table, 'accountId', 'accounts').index()
+      table.text('name').notNullable()
+      table.text('timezone').notNullable()
+      table.string('country', 2).notNullable()
+      table.text('probeHost')
+      table.integer('configVersion').notNullable().defaultTo(0)
+      revisionColumn(table)
+      table.bigint('createdAt').notNullable()
+    })
+    .createTable('memberships', (table) => {
+      parentColumn(table, 'userId', 'users')
+      parentColumn(table, 'siteId', 'sites').index()
+      table.text('role').notNullable()
+      table.primary(['userId', 'siteId'])
+    })
+    .createTable('ssids', (table) => {
+      idColumn(table)
+      parentColumn(table, 'siteId', 'sites')
+      table.text('name').notNullable()
+      table.text('security').notNullable()
+      table.text('password').notNullable()
+      table.text('bands').notNullable()
+      table.boolean('hidden').notNullable()
+      table.text('sixGhzAllowedChannels').notNullable()
+      // The fields as last deployed, sealed, and the site version that first held them.
+      table.text('deployed')
+      table.integer('deployedVersion')
+      revisionColumn(table)
+      table.bigint('createdAt').notNullable()
+      table.unique(['siteId', 'name'])
+    })
+
+export { irreversible as down } from '../columns.js'

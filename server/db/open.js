@@ -1,0 +1,55 @@
+import { fileURLToPath } from 'node:url'
+import path from 'node:path'
+import knex from 'knex'
+
+const MIGRATIONS = fileURLToPath(new URL('migrations', import.meta.url))
+
+function sqliteOptions(dataDir) {
+  const afterCreate = (connection, done) => {
+    // Small pages keep each commit small, which spares SD cards. Must precede WAL.
+    connection.pragma('page_size = 1024')
+    connection.pragma('journal_mode = WAL')
+    connection.pragma('synchronous = FULL')
+    connection.pragma('foreign_keys = ON')
+    done()
+  }
+  return {
+    client: 'better-sqlite3',
+    connection: { filename: path.join(dataDir, 'sitewave.db') },
+    useNullAsDefault: true,
+    pool: { min: 1, max: 1, afterCreate }
+  }
+}
+
+async function postgresOptions(connectionString) {
+  const { types, TypeOverrides } = await import('pg')
+  // Times and byte counts stay far below 2^53, so read them as SQLite does.
+  const asNumbers = new TypeOverrides()
+  asNumbers.setTypeParser(types.builtins.INT8, Number)
+  asNumbers.setTypeParser(types.builtins.NUMERIC, Number)
+  return {
+    client: 'pg',
+    connection: { connectionString, types: asNumbers },
+    pool: { min: 0, max: 16 }
+  }
+}
+
+export const isPostgres = (db) => db.client.dialect === 'postgresql'
+
+/** Opens SQLite or PostgreSQL, and brings its tables up to date. */
+export async function openDatabase({ dataDir, databaseUrl }) {
+  const db = knex({
+    ...(databaseUrl
+      ? await postgresOptions(databaseUrl)
+      : sqliteOptions(dataDir)),
+    // Otherwise a failed query puts its values, secrets too, in the error.
+    compileSqlOnError: false
+  })
+  try {
+    await db.migrate.latest({ directory: MIGRATIONS })
+    return db
+  } catch (error) {
+    await db.destroy()
+    throw error
+  }
+}

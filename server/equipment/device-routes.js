@@ -1,0 +1,251 @@
+import { randomUUID } from 'node:crypto'
+import Joi from 'joi'
+import { adoptionSchema, deviceSchema } from '#rules/schemas/equipment.js'
+import { noteOnTimeline } from '#server/audit/timeline-notes.js'
+import { installLine } from '#server/drivers/openwrt/index.js'
+import { csvReply, formatParameter } from '#server/http/csv.js'
+import { planEdit } from '#server/http/edits.js'
+import { conflict, invalid } from '#server/http/errors.js'
+import {
+  ipSortKey,
+  listQuery,
+  matcherFor,
+  pageOf,
+  sortBy
+} from '#server/http/lists.js'
+import { isoTime } from '#server/http/range.js'
+import { deviceName, devicesOf, presentDevice, withState } from './devices.js'
+import { createEnrolmentCode } from './enrolment.js'
+
+const STATUSES = ['pending', 'offline', 'adopting', 'online']
+
+const SORTS = {
+  name: (device) => device.name,
+  status: (device) => STATUSES.indexOf(device.status),
+  type: (device) => device.type,
+  model: (device) => device.model,
+  ip: (device) => ipSortKey(device.ip),
+  firmware: (device) => device.firmware,
+  clientCount: (device) => device.clientCount,
+  uptimeS: (device) => device.uptimeS
+}
+
+const CSV_COLUMNS = [
+  'name',
+  'serial',
+  'type',
+  'model',
+  'status',
+  'firmware',
+  'ip',
+  'clientCount',
+  'uptimeS',
+  'poeUsedW',
+  'poeBudgetW',
+  'lastContactAt'
+]
+
+const deviceQuery = listQuery(SORTS).keys({
+  type: Joi.string().valid('ap', 'switch', 'router').empty(''),
+  status: Joi.string()
+    .valid(...STATUSES)
+    .empty(''),
+  format: formatParameter
+})
+
+async function listDevices(call) {
+  const { q, type, status, sort = 'name', format } = call.query
+  const matches = q && matcherFor(q)
+  const found = (await devicesOf(call, [call.site.id]))
+    .map(presentDevice)
+    .filter((device) => !type || device.type === type)
+    .filter((device) => !status || device.status === status)
+    .filter(
+      ({ name, model, ip, firmware, serial }) =>
+        !matches || matches([name, model, ip, firmware], serial)
+    )
+  const sorted = sortBy(found, SORTS, sort)
+  return format === 'csv'
+    ? csvReply(call.reply, 'devices', CSV_COLUMNS, sorted)
+    : pageOf(sorted, call.query)
+}
+
+async function readDevice({ db, services }, id) {
+  const row = await db('devices').where({ id }).first()
+  const state = await services.live.device(db, id)
+  return {
+    ...presentDevice(withState(row, state)),
+    radios: state?.radios ?? [],
+    ports: state?.ports ?? []
+  }
+}
+
+const updateDevice = ({ db }, { id }, columns) =>
+  db('devices').where({ id }).update(columns)
+
+async function adopt(call, device) {
+  if (device.claimKeyHash) {
+    // A reset device has lost its configuration, so it is sent again.
+    await updateDevice(call, device, {
+      keyHash: device.claimKeyHash,
+      claimKeyHash: null,
+      appliedVersion: 0,
+      failedVersion: 0
+    })
+  } else if (device.adoption === 'pending') {
+    await updateDevice(call, device, {
+      adoption: 'adopted',
+      adoptedAt: call.now
+    })
+  } else {
+    throw conflict(
+      device.adoption === 'reserved'
+        ? 'This serial is reserved. It is adopted as soon as the device calls.'
+        : 'This device is already adopted'
+    )
+  }
+  await call.audit({
+    action: device.claimKeyHash ? 'device.approve' : 'device.adopt',
+    target: deviceName(device),
+    detail: { serial: device.serial }
+  })
+  return readDevice(call, device.id)
+}
+
+async function adoptBySerial(call) {
+  const { db, site, body, now } = call
+  const { serial, name } = body
+  const known = await db('devices').where({ siteId: site.id, serial }).first()
+  if (known) {
+    if (known.adoption !== 'pending' && !known.claimKeyHash) {
+      throw invalid({ serial: `This site already has ${deviceName(known)}` })
+    }
+    if (name) await updateDevice(call, known, { name })
+    return adopt(call, { ...known, name: name ?? known.name })
+  }
+
+  const id = randomUUID()
+  await db('devices').insert({
+    id,
+    siteId: site.id,
+    serial,
+    name,
+    adoption: 'reserved',
+    createdAt: now
+  })
+  await call.audit({ action: 'device.reserve', target: name ?? serial })
+  return readDevice(call, id)
+}
+
+async function rename(call) {
+  const { item } = call
+  const current = await readDevice(call, item.id)
+  const { value, changes, revision } = planEdit(call, deviceSchema, current)
+  // Sending back the name it gave itself must not pin that name.
+  const name = changes.name ? value.name : item.name
+  await updateDevice(call, item, { name, revision })
+  await call.audit({
+    action: 'device.update',
+    target: deviceName({ ...item, name }),
+    detail: { changes }
+  })
+  return readDevice(call, item.id)
+}
+
+async function restart(call) {
+  const device = await readDevice(call, call.item.id)
+  if (device.status !== 'online') {
+    throw conflict(
+      `${device.name} is ${device.status}, so it cannot be restarted`
+    )
+  }
+  await updateDevice(call, device, { command: 'restart', commandAt: call.now })
+  const event = { action: 'device.restart', target: device.name }
+  await call.audit(event)
+  await noteOnTimeline(call, { kind: 'change', deviceId: device.id, ...event })
+  return device
+}
+
+async function forget({ db, item, audit }) {
+  await db('devices').where({ id: item.id }).delete()
+  await audit({
+    action: 'device.forget',
+    target: deviceName(item),
+    detail: { serial: item.serial }
+  })
+}
+
+async function createInstallLine(call) {
+  const { code, expiresAt } = await createEnrolmentCode(call)
+  await call.audit({ action: 'installLine.create', target: call.site.name })
+  return {
+    installLine: await installLine(call.services, code),
+    expiresAt: isoTime(expiresAt)
+  }
+}
+
+export const deviceRoutes = [
+  {
+    method: 'GET',
+    path: '/sites/:id/devices',
+    summary: "List a site's devices",
+    access: { can: 'site.read', on: 'sites' },
+    query: deviceQuery,
+    read: listDevices
+  },
+  {
+    method: 'POST',
+    path: '/sites/:id/devices',
+    summary:
+      'Adopt a pending device by serial, or reserve the serial until it calls',
+    access: { can: 'devices.manage', on: 'sites' },
+    body: adoptionSchema,
+    status: 201,
+    write: adoptBySerial
+  },
+  {
+    method: 'POST',
+    path: '/sites/:id/enrolment',
+    summary: 'Create the line that installs the agent, good for a day',
+    access: { can: 'devices.manage', on: 'sites' },
+    status: 201,
+    write: createInstallLine
+  },
+  {
+    method: 'GET',
+    path: '/devices/:id',
+    summary: 'Read a device with its radios and ports',
+    access: { can: 'site.read', on: 'devices' },
+    read: (call) => readDevice(call, call.item.id)
+  },
+  {
+    method: 'PUT',
+    path: '/devices/:id',
+    summary: 'Rename a device',
+    access: { can: 'devices.operate', on: 'devices' },
+    edits: deviceSchema,
+    write: rename
+  },
+  {
+    method: 'DELETE',
+    path: '/devices/:id',
+    summary: 'Forget a device',
+    access: { can: 'devices.manage', on: 'devices' },
+    write: forget
+  },
+  {
+    method: 'POST',
+    path: '/devices/:id/adopt',
+    summary: 'Adopt a pending device, or approve one that was reset',
+    access: { can: 'devices.manage', on: 'devices' },
+    write: (call) => adopt(call, call.item)
+  },
+  {
+    method: 'POST',
+    path: '/devices/:id/restart',
+    summary: 'Restart a device',
+    access: { can: 'devices.operate', on: 'devices' },
+    status: 202,
+    write: restart
+  }
+]

@@ -1,0 +1,53 @@
+import { isoTime } from '#server/http/range.js'
+
+/** Drivers report no host name while a device still has its factory one. */
+export function deviceName({ name, hostname, model, serial }) {
+  return name ?? hostname ?? (model ? `${model} (${serial.slice(-5)})` : serial)
+}
+
+function statusOf(row, state) {
+  if (row.adoption !== 'adopted') return 'pending'
+  if (!state) return 'adopting'
+  return state.online ? 'online' : 'offline'
+}
+
+/** A device's row joined with its live state, which it may not have yet. */
+export const withState = (row, state) => ({
+  ...row,
+  name: deviceName(row),
+  abilities: JSON.parse(row.abilities),
+  status: statusOf(row, state),
+  state
+})
+
+export async function devicesOf({ db, services }, siteIds) {
+  const rows = await db('devices')
+    .whereIn('siteId', siteIds)
+    .orderBy(['createdAt', 'id'])
+  const states = await services.live.devices(db, siteIds)
+  return rows.map((row) => withState(row, states.get(row.id)))
+}
+
+export const presentDevice = ({ state, ...device }) => ({
+  id: device.id,
+  siteId: device.siteId,
+  serial: device.serial,
+  name: device.name,
+  model: device.model,
+  type: device.type,
+  status: device.status,
+  reserved: device.adoption === 'reserved',
+  awaitingApproval: device.claimKeyHash !== null,
+  firmware: device.firmware,
+  ip: device.ip,
+  abilities: device.abilities,
+  since: isoTime(state?.since ?? device.adoptedAt ?? device.createdAt),
+  lastContactAt: isoTime(state?.lastContactAt ?? device.waitingSeenAt),
+  clientCount: state?.clientCount ?? null,
+  uptimeS: state?.uptimeS ?? null,
+  poeBudgetW: state?.poe?.budgetW ?? null,
+  poeUsedW: state?.poe?.usedW ?? null,
+  configFailure:
+    device.failedVersion > device.appliedVersion ? device.failure : null,
+  revision: device.revision
+})

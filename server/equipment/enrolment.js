@@ -1,0 +1,114 @@
+import { randomUUID } from 'node:crypto'
+import { recordAudit } from '#server/audit/record.js'
+import { hashToken, newToken } from '#server/db/tokens.js'
+import { conflict, forbidden } from '#server/http/errors.js'
+
+const CODE_LIFETIME_MS = 24 * 3_600_000
+const MOST_PENDING = 200
+
+/** A code that lets any number of devices ask to join one site, for a day. */
+export async function createEnrolmentCode({ db, site, user, now }) {
+  const code = newToken(16)
+  const expiresAt = now + CODE_LIFETIME_MS
+  await db('enrolment_codes').insert({
+    codeHash: hashToken(code),
+    siteId: site.id,
+    createdBy: user.id,
+    expiresAt
+  })
+  return { code, expiresAt }
+}
+
+async function siteOfCode({ db, now }, code) {
+  const siteIds = db('enrolment_codes')
+    .where({ codeHash: hashToken(code) })
+    .where('expiresAt', '>', now)
+    .select('siteId')
+  const site = await db('sites').whereIn('id', siteIds).forNoKeyUpdate().first()
+  if (site) return site
+  throw forbidden('This install line has expired. Copy a new one from the app.')
+}
+
+async function refuseTooManyPending(db, siteId) {
+  const [{ count }] = await db('devices')
+    .where({ siteId, adoption: 'pending' })
+    .count({ count: '*' })
+  if (count >= MOST_PENDING) {
+    throw conflict(
+      `This site has ${MOST_PENDING} devices waiting. Adopt or forget some first.`
+    )
+  }
+}
+
+const identityColumns = ({
+  model,
+  hostname,
+  firmware,
+  type,
+  ip,
+  abilities
+} = {}) => ({
+  model: model ?? null,
+  hostname: hostname ?? null,
+  firmware: firmware ?? null,
+  type: type ?? null,
+  ip: ip ?? null,
+  abilities: abilities ? JSON.stringify(abilities) : null
+})
+
+/** What a known serial's row becomes when it calls with a new key. */
+function changesForNewKey(device, keyHash, identity, now) {
+  // A MAC is no secret, so an adopted device is not replaced on its word.
+  if (device.adoption === 'adopted') return { claimKeyHash: keyHash }
+  const adoption = device.adoption === 'reserved' && {
+    adoption: 'adopted',
+    adoptedAt: now
+  }
+  return { keyHash, ...identityColumns(identity), ...adoption }
+}
+
+/** Lets go of a key that another row holds, as when a device moves between sites. */
+async function releaseKey(db, keyHash) {
+  await db('devices').where({ keyHash }).update({ keyHash: null })
+  await db('devices')
+    .where({ claimKeyHash: keyHash })
+    .update({ claimKeyHash: null })
+}
+
+export async function enrol(call, { code, serial, key, identity }) {
+  const { db, now } = call
+  const site = await siteOfCode(call, code)
+  const keyHash = hashToken(key)
+  const known = await db('devices').where({ siteId: site.id, serial }).first()
+  if ([known?.keyHash, known?.claimKeyHash].includes(keyHash)) {
+    return { deviceId: known.id }
+  }
+
+  await releaseKey(db, keyHash)
+  const id = known?.id ?? randomUUID()
+  if (known) {
+    const changes = changesForNewKey(known, keyHash, identity, now)
+    await db('devices')
+      .where({ id })
+      .update({ ...changes, waitingSeenAt: now })
+  } else {
+    await refuseTooManyPending(db, site.id)
+    await db('devices').insert({
+      ...identityColumns(identity),
+      id,
+      siteId: site.id,
+      serial,
+      keyHash,
+      adoption: 'pending',
+      waitingSeenAt: now,
+      createdAt: now
+    })
+  }
+  await recordAudit(call, {
+    actor: { name: 'Device' },
+    site,
+    action: 'device.enrol',
+    target: serial
+  })
+  return { deviceId: id }
+}

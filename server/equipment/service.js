@@ -1,0 +1,90 @@
+import { hashToken } from '#server/db/tokens.js'
+import { enrol } from './enrolment.js'
+
+const WAITING_REFRESH_MS = 60_000
+
+// A restart asked of an offline device must not strike days later.
+const COMMAND_LIFETIME_MS = 5 * 60_000
+
+/** What drivers need of the inventory. */
+export function createEquipment({ db, clock, timeline }) {
+  const deviceRow = (id, query = db) => query('devices').where({ id })
+
+  /** The device that holds `key`, or null. A new key of a known serial is not `approved`. */
+  async function identify(key) {
+    const keyHash = hashToken(key)
+    const row = await db('devices')
+      .join('sites', 'sites.id', 'devices.siteId')
+      .where({ keyHash })
+      .orWhere({ claimKeyHash: keyHash })
+      .first('devices.*', 'configVersion', 'probeHost')
+    if (!row) return null
+    const { configVersion, probeHost, ...device } = row
+    return {
+      device,
+      site: { id: device.siteId, configVersion, probeHost },
+      approved: device.keyHash === keyHash
+    }
+  }
+
+  async function noteWaiting(device) {
+    const now = clock.now()
+    if (now - device.waitingSeenAt < WAITING_REFRESH_MS) return
+    await deviceRow(device.id).update({ waitingSeenAt: now })
+  }
+
+  /** Stores how a device says it fared with the site configuration. */
+  async function noteConfiguration(device, outcome) {
+    const appliedVersion = outcome.appliedVersion ?? 0
+    const failedVersion = outcome.failedVersion ?? 0
+    const newlyFailed =
+      failedVersion !== device.failedVersion && failedVersion > appliedVersion
+    if (
+      appliedVersion === device.appliedVersion &&
+      failedVersion === device.failedVersion
+    ) {
+      return
+    }
+
+    const at = clock.now()
+    const failure = outcome.failure ?? null
+    await db.transaction(async (trx) => {
+      await deviceRow(device.id, trx).update({
+        appliedVersion,
+        failedVersion,
+        failure,
+        ...(newlyFailed && { failedAt: at })
+      })
+      if (!newlyFailed && appliedVersion <= device.appliedVersion) return
+      await timeline.record(trx, [
+        {
+          siteId: device.siteId,
+          deviceId: device.id,
+          at,
+          kind: 'deploy',
+          outcome: newlyFailed ? 'failed' : 'applied',
+          reason: newlyFailed ? failure : null
+        }
+      ])
+    })
+  }
+
+  /** The command waiting for a device, handed out once. */
+  async function takeCommand({ id, command, commandAt }) {
+    if (!command) return null
+    const taken = await deviceRow(id)
+      .where({ command })
+      .update({ command: null })
+    const isFresh = clock.now() - commandAt < COMMAND_LIFETIME_MS
+    return taken && isFresh ? command : null
+  }
+
+  return {
+    enrol: (request) =>
+      db.transaction((trx) => enrol({ db: trx, now: clock.now() }, request)),
+    identify,
+    noteWaiting,
+    noteConfiguration,
+    takeCommand
+  }
+}

@@ -1,0 +1,103 @@
+import { readFileSync } from 'node:fs'
+import compress from '@fastify/compress'
+import cookie from '@fastify/cookie'
+import helmet from '@fastify/helmet'
+import Fastify, { LogController } from 'fastify'
+import { SetupError } from '#server/setup-error.js'
+import { notFound, sendError } from './errors.js'
+import { openApiRoute } from './openapi.js'
+import { registerRoutes } from './routes.js'
+import { serveWebApp, webBuildId } from './web-app.js'
+
+const BODY_LIMIT_BYTES = 1_048_576
+
+const SECURITY_HEADERS = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: ["'none'"],
+      scriptSrc: ["'self'"],
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      imgSrc: ["'self'", 'data:'],
+      connectSrc: ["'self'"],
+      manifestSrc: ["'self'"],
+      baseUri: ["'none'"],
+      formAction: ["'self'"],
+      frameAncestors: ["'none'"]
+    }
+  },
+  // It would bind every port of the host, the controller port's own authority too.
+  strictTransportSecurity: false
+}
+
+function ownCertificate({ tlsCert, tlsKey }) {
+  if (!tlsCert) return undefined
+  try {
+    return { cert: readFileSync(tlsCert), key: readFileSync(tlsKey) }
+  } catch (error) {
+    throw new SetupError(`Cannot read TLS_CERT or TLS_KEY: ${error.message}`)
+  }
+}
+
+async function forPeople(app, { services, routes }) {
+  await app.register(helmet, SECURITY_HEADERS)
+  await app.register(cookie)
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: 4096,
+    zlibOptions: { level: 1 },
+    globalDecompression: false
+  })
+
+  // JSON alone: a form on another site cannot send it. Actions may have no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error')
+  app.removeAllContentTypeParsers()
+  app.addContentTypeParser(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) =>
+      text ? parseJson(request, text, done) : done(null, undefined)
+  )
+
+  services.webBuild = webBuildId(services.settings.webDir)
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('cache-control', 'no-store')
+    reply.header('x-sitewave-build', services.webBuild)
+    done()
+  })
+
+  await serveWebApp(app, services.settings.webDir)
+  registerRoutes(app, services, [...routes, openApiRoute(routes)])
+}
+
+// OpenWrt's HTTP client labels every body as a form, whatever it holds.
+async function forDevices(app, { services, routes }) {
+  app.removeAllContentTypeParsers()
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (request, bytes, done) =>
+    done(null, bytes)
+  )
+  registerRoutes(app, services, routes)
+}
+
+export async function createApp(services, routes) {
+  const app = Fastify({
+    loggerInstance: services.log,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: 60_000,
+    trustProxy: services.settings.trustProxy,
+    https: ownCertificate(services.settings)
+  })
+  app.setErrorHandler(sendError)
+  app.setNotFoundHandler(() => {
+    throw notFound()
+  })
+
+  const isForDevices = (route) => route.access === 'device'
+  app.register(forDevices, { services, routes: routes.filter(isForDevices) })
+  app.register(forPeople, {
+    services,
+    routes: routes.filter((route) => !isForDevices(route))
+  })
+  return app.ready()
+}

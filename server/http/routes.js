@@ -1,0 +1,110 @@
+import { authorize } from '#server/accounts/access.js'
+import { authenticate } from '#server/accounts/sessions.js'
+import { recordAudit } from '#server/audit/record.js'
+import { notFound } from './errors.js'
+import { checked } from './input.js'
+
+/*
+ * A route is data:
+ *
+ *   method, path, summary
+ *   access   'public', 'signedIn', 'operator', 'device', or { can, on }: a permission
+ *            from rules/roles.js, and the table that the path's :id belongs to
+ *   query    joi schema (optional)
+ *   body     joi schema (optional)
+ *   edits    joi schema, for the API description of a route that checks its own body
+ *   status   of a success; 200 by default, 204 when nothing is returned
+ *
+ * and one of
+ *
+ *   read(call)    returns the reply
+ *   write(call)   runs in a transaction, which `call.db` is, and must call
+ *                 `call.audit({ action, target, detail })`. Writes to one site take
+ *                 turns. Slow work goes first, in `prepare(call)`, whose result is
+ *                 `call.prepared`. `respond(call, result)` runs after the commit.
+ *   handle(call)  for devices: `call.body` is the raw bytes, up to `bodyLimit`
+ *
+ * `call` holds services, db, request, reply, params, query, body and now; for a
+ * person also user and session; and for { can, on } also item, site, accountId and role.
+ */
+
+const ANONYMOUS = ['public', 'device']
+
+function checkInput(route, { request, site }) {
+  return {
+    query: route.query ? checked(route.query, { ...request.query }) : {},
+    body: route.body
+      ? checked(route.body, request.body ?? {}, site)
+      : (request.body ?? {})
+  }
+}
+
+async function admit(route, call, options) {
+  Object.assign(call, await authorize(call, route.access, options))
+  Object.assign(call, checkInput(route, call))
+}
+
+async function runWrite(route, call) {
+  if (route.prepare) {
+    await admit(route, call)
+    call.prepared = await route.prepare(call)
+  }
+  const result = await call.db.transaction(async (db) => {
+    let audited = false
+    const inside = {
+      ...call,
+      db,
+      audit(event) {
+        audited = true
+        return recordAudit(inside, event)
+      }
+    }
+    await admit(route, inside, { lock: true })
+    const written = await route.write(inside)
+    if (!audited) throw new Error(`${route.path} wrote without an audit event`)
+    Object.assign(call, { ...inside, db: call.db })
+    return written
+  })
+  return route.respond ? route.respond(call, result) : result
+}
+
+async function run(route, call) {
+  if (route.access === 'device') {
+    if (!call.request.raw.onControllerPort) throw notFound()
+    const { query, body = Buffer.alloc(0) } = call.request
+    return route.handle({ ...call, query, body })
+  }
+  if (route.write) return runWrite(route, call)
+  await admit(route, call)
+  return route.read(call)
+}
+
+function register(app, services, route) {
+  if (!route.access) throw new Error(`${route.path} names no access rule`)
+  app.route({
+    method: route.method,
+    url: route.path,
+    bodyLimit: route.bodyLimit,
+    async handler(request, reply) {
+      const call = {
+        services,
+        db: services.db,
+        now: services.clock.now(),
+        request,
+        reply,
+        params: request.params
+      }
+      if (!ANONYMOUS.includes(route.access)) {
+        Object.assign(call, await authenticate(call))
+      }
+      const result = await run(route, call)
+      if (result === undefined) return reply.code(204).send()
+      if (route.status) reply.code(route.status)
+      return result
+    }
+  })
+}
+
+export function registerRoutes(app, services, routes) {
+  for (const route of routes) register(app, services, route)
+}

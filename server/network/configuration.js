@@ -1,0 +1,38 @@
+/** The SSIDs of a site as last deployed, oldest first. */
+export async function deployedSsids({ vault }, db, siteId) {
+  const rows = await db('ssids')
+    .where({ siteId })
+    .whereNotNull('deployed')
+    .orderBy(['createdAt', 'id'])
+    .select('id', 'deployed')
+  return rows.map(({ id, deployed }) => ({
+    id,
+    ...JSON.parse(vault.open(deployed))
+  }))
+}
+
+/** Everything that a site's people asked for, as one versioned value. */
+export async function siteConfiguration(services, db, siteId) {
+  // The version is read first: content that is newer only causes one more send.
+  const site = await db('sites').where({ id: siteId }).first()
+  return {
+    version: site.configVersion,
+    country: site.country,
+    timezone: site.timezone,
+    probeHost: site.probeHost,
+    ssids: await deployedSsids(services, db, siteId),
+    blockedMacs: await db('clients')
+      .where({ siteId, blocked: true })
+      .orderBy('mac')
+      .pluck('mac')
+  }
+}
+
+/** Call this in the write that changes a site's configuration. Returns the new version. */
+export async function advanceConfiguration({ db, site }) {
+  const [{ configVersion }] = await db('sites')
+    .where({ id: site.id })
+    .increment('configVersion')
+    .returning('configVersion')
+  return configVersion
+}

@@ -1,0 +1,1 @@
+export { ssidRoutes as routes } from './ssids.js'

@@ -1,0 +1,125 @@
+import { isDeepStrictEqual } from 'node:util'
+import { sharedSixGhzChannels } from '#rules/channels.js'
+import { ssidSchema } from '#rules/schemas/ssid.js'
+import { devicesOf } from '#server/equipment/devices.js'
+import { changesBetween } from '#server/http/edits.js'
+import { invalid } from '#server/http/errors.js'
+import { checked } from '#server/http/input.js'
+import { STORED_AS, defineResource } from '#server/http/resource.js'
+import { noteOnTimeline } from '#server/audit/timeline-notes.js'
+import { advanceConfiguration, deployedSsids } from './configuration.js'
+import { deployStateOf, deploymentOf } from './deployment.js'
+
+const deployedFields = ({ vault }, row) =>
+  row.deployed && JSON.parse(vault.open(row.deployed))
+
+const canCarry = (device, { bands }) =>
+  device.adoption === 'adopted' &&
+  bands.some((band) => device.abilities?.bands.includes(band))
+
+async function decorate(call, entries) {
+  const devices = await devicesOf(call, [call.site.id])
+  return entries.map(({ row, fields }) => {
+    const deployed = deployedFields(call.services, row)
+    const carriers = devices.filter((device) =>
+      canCarry(device, deployed ?? fields)
+    )
+    const deployment = deployed
+      ? deploymentOf(carriers, row.deployedVersion)
+      : { applied: 0, total: carriers.length, devices: [] }
+    const isDraft = !isDeepStrictEqual(deployed, fields)
+    return {
+      deployState: isDraft ? 'draft' : deployStateOf(deployment),
+      deployment
+    }
+  })
+}
+
+async function takeOffTheAir(call) {
+  const deployed = deployedFields(call.services, call.item)
+  if (!deployed) return
+  await advanceConfiguration(call)
+  await noteOnTimeline(call, {
+    kind: 'change',
+    action: 'ssid.delete',
+    target: deployed.name,
+    ssidId: call.item.id
+  })
+}
+
+const resource = defineResource({
+  name: 'ssid',
+  noun: 'Wi-Fi network',
+  table: 'ssids',
+  path: 'ssids',
+  schema: ssidSchema,
+  columns: {
+    password: STORED_AS.secret,
+    bands: STORED_AS.json,
+    hidden: STORED_AS.boolean,
+    sixGhzAllowedChannels: STORED_AS.json
+  },
+  editedWith: 'wifi.edit',
+  secretsReadWith: 'wifi.readPasswords',
+  decorate,
+  beforeDelete: takeOffTheAir
+})
+
+const sixGhzNames = (ssids) =>
+  ssids
+    .filter(({ bands }) => bands.includes('6'))
+    .map(({ name }) => `"${name}"`)
+
+/** Why these SSIDs could not share a 6 GHz radio in `country`, or null if they can. */
+export function sixGhzClash(ssids, country) {
+  const names = sixGhzNames(ssids)
+  if (!names.length || sharedSixGhzChannels(ssids, country).length) return null
+  return `No 6 GHz channel is both legal in ${country} and allowed by ${names.join(' and ')}`
+}
+
+async function deploy(call) {
+  const { db, item, site, services } = call
+  const fields = resource.fieldsOfRow(item, services.vault)
+  // The site's country may have changed since the draft was saved.
+  checked(ssidSchema, fields, site)
+
+  const deployed = await deployedSsids(services, db, site.id)
+  const others = deployed.filter(({ id }) => id !== item.id)
+  if (others.some(({ name }) => name === fields.name)) {
+    throw invalid({
+      name: 'Another network is still on the air under this name. Deploy its new name first.'
+    })
+  }
+  const clash = sixGhzClash([fields, ...others], site.country)
+  if (clash) throw invalid({ sixGhzAllowedChannels: clash })
+
+  await db('ssids')
+    .where({ id: item.id })
+    .update({
+      deployed: services.vault.seal(JSON.stringify(fields)),
+      deployedVersion: await advanceConfiguration(call)
+    })
+  const before = deployedFields(services, item) ?? {}
+  await call.audit({
+    action: 'ssid.deploy',
+    target: fields.name,
+    detail: { changes: changesBetween(before, fields, ['password']) }
+  })
+  await noteOnTimeline(call, {
+    kind: 'deploy',
+    ssid: fields.name,
+    ssidId: item.id
+  })
+  return resource.present(call, item.id)
+}
+
+export const ssidRoutes = [
+  ...resource.routes,
+  {
+    method: 'POST',
+    path: '/ssids/:id/deploy',
+    summary: "Send a Wi-Fi network's draft to the site's access points",
+    access: { can: 'wifi.edit', on: 'ssids' },
+    write: deploy
+  }
+]

@@ -1,0 +1,51 @@
+import { mkdirSync } from 'node:fs'
+import pino from 'pino'
+import { scheduleExpiry } from './db/expiry.js'
+import { createJobs } from './db/jobs.js'
+import { openDatabase } from './db/open.js'
+import { openVault } from './db/vault.js'
+import { createEquipment } from './equipment/index.js'
+import { createLive } from './live/index.js'
+import { createSeries } from './telemetry/index.js'
+import { createTimeline } from './timeline/index.js'
+import { openAuthority } from './tls/authority.js'
+
+// In order: each may use those before it, and they close in reverse.
+const FACTORIES = {
+  vault: ({ db, settings }) => openVault(db, settings),
+  authority: openAuthority,
+  jobs: createJobs,
+  series: createSeries,
+  timeline: createTimeline,
+  live: createLive,
+  equipment: createEquipment
+}
+
+/** Everything that routes and jobs share. `urls` is set once the ports are open. */
+export async function createServices(settings, { clock = Date, log } = {}) {
+  mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 })
+  const services = {
+    settings,
+    clock,
+    log: log ?? pino({ level: settings.logLevel }),
+    db: await openDatabase(settings),
+    urls: null,
+    async close() {
+      await services.jobs?.close()
+      for (const name of Object.keys(FACTORIES).reverse()) {
+        await services[name]?.close?.()
+      }
+      await services.db.destroy()
+    }
+  }
+  try {
+    for (const [name, create] of Object.entries(FACTORIES)) {
+      services[name] = await create(services)
+    }
+  } catch (error) {
+    await services.close()
+    throw error
+  }
+  scheduleExpiry(services)
+  return services
+}

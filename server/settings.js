@@ -1,0 +1,128 @@
+import { readFileSync } from 'node:fs'
+import path from 'node:path'
+import { fileURLToPath } from 'node:url'
+import envPaths from 'env-paths'
+import Joi from 'joi'
+import { validate } from '#rules/validate.js'
+import { SetupError } from './setup-error.js'
+
+export const VERSION = JSON.parse(
+  readFileSync(new URL('../package.json', import.meta.url))
+).version
+
+const port = Joi.number().port()
+const host = Joi.string().hostname()
+const origin = (...scheme) =>
+  Joi.string()
+    .uri({ scheme })
+    .custom((text, helpers) => {
+      const url = new URL(text)
+      return url.href === `${url.origin}/`
+        ? url.origin
+        : helpers.message('{#label} must be a scheme, host and port alone')
+    })
+    .messages({
+      'string.uriCustomScheme': `{#label} must be an address that starts with ${scheme.join(':// or ')}://`
+    })
+
+/** Every setting: its environment variable, its rule and, unless it is secret, its flag's help. */
+export const SETTINGS = {
+  dataDir: {
+    env: 'DATA_DIR',
+    help: 'folder for the database and keys',
+    rule: Joi.string()
+      .custom((folder) => path.resolve(folder))
+      .default(envPaths('sitewave', { suffix: '' }).data)
+  },
+  host: {
+    env: 'HOST',
+    help: 'address to serve people on',
+    rule: host.default('127.0.0.1')
+  },
+  port: {
+    env: 'PORT',
+    help: 'port to serve people on',
+    rule: port.default(7080)
+  },
+  tlsCert: {
+    env: 'TLS_CERT',
+    help: 'certificate file, to serve people over HTTPS',
+    rule: Joi.string()
+  },
+  tlsKey: {
+    env: 'TLS_KEY',
+    help: 'key file of that certificate',
+    rule: Joi.string()
+  },
+  tlsHost: {
+    env: 'TLS_HOST',
+    help: 'address of the controller port; all addresses if unset',
+    rule: host
+  },
+  tlsPort: {
+    env: 'TLS_PORT',
+    help: 'the controller port, which devices call',
+    rule: port.default(7443)
+  },
+  publicUrl: {
+    env: 'PUBLIC_URL',
+    help: 'address that invite links and phones use',
+    rule: origin('https', 'http')
+  },
+  deviceUrl: {
+    env: 'DEVICE_URL',
+    help: 'address of the controller port that install lines name',
+    rule: origin('https')
+  },
+  trustProxy: {
+    env: 'TRUST_PROXY',
+    help: 'addresses or subnets of reverse proxies, separated by commas',
+    rule: Joi.string().default('loopback')
+  },
+  logLevel: {
+    env: 'LOG_LEVEL',
+    help: 'silent, error, warn, info or debug',
+    rule: Joi.string()
+      .valid('silent', 'error', 'warn', 'info', 'debug')
+      .insensitive()
+      .default('info')
+  },
+  webDir: {
+    env: 'WEB_DIR',
+    help: 'folder of the built web app',
+    rule: Joi.string().default(
+      fileURLToPath(new URL('../app/dist', import.meta.url))
+    )
+  },
+  databaseUrl: {
+    env: 'DATABASE_URL',
+    rule: Joi.string()
+      .pattern(/^postgres(ql)?:\/\//)
+      .messages({
+        'string.pattern.base': '{#label} must start with postgres://'
+      })
+  },
+  secretKey: { env: 'SECRET_KEY', rule: Joi.string().min(32) }
+}
+
+const schema = Joi.object(
+  Object.fromEntries(
+    Object.entries(SETTINGS).map(([name, { env, rule }]) => [
+      name,
+      rule.empty('').label(env)
+    ])
+  )
+)
+  .and('tlsCert', 'tlsKey')
+  .messages({ 'object.and': 'TLS_CERT and TLS_KEY must be set together' })
+
+/** Flags win over the environment, and that over the defaults. */
+export function readSettings(flags = {}, environment = process.env) {
+  const given = Object.entries(SETTINGS).map(([name, { env }]) => [
+    name,
+    flags[name] ?? environment[env]?.trim()
+  ])
+  const { value, fields } = validate(schema, Object.fromEntries(given))
+  if (fields) throw new SetupError(Object.values(fields).join('\n'))
+  return value
+}

@@ -1,0 +1,99 @@
+import { devicesOf } from '#server/equipment/devices.js'
+import { isoTime } from '#server/http/range.js'
+
+/** From worst to least bad. */
+const PROBLEMS = [
+  'noContact',
+  'wanDown',
+  'devicesOffline',
+  'wanDegraded',
+  'deployFailed',
+  'devicesPending'
+]
+
+const hasStatus = (status) => (device) => device.status === status
+const awaitsOwner = (device) =>
+  device.adoption === 'pending' || device.claimKeyHash !== null
+const failedItsDeploy = (device) => device.failedVersion > device.appliedVersion
+
+function deviceProblem(code, devices, sinceOf) {
+  if (devices.length === 0) return null
+  return {
+    code,
+    count: devices.length,
+    since: Math.min(...devices.map(sinceOf))
+  }
+}
+
+function wanProblem({ silent, lastContactAt, wanStatus, wanSince }) {
+  if (silent) return { code: 'noContact', since: lastContactAt }
+  const code = { down: 'wanDown', degraded: 'wanDegraded' }[wanStatus]
+  return code && { code, since: wanSince }
+}
+
+function problemsOf(state, devices) {
+  // When the whole site is silent, that is the problem, not each device.
+  const offline = state.silent ? [] : devices.filter(hasStatus('offline'))
+  return [
+    wanProblem(state),
+    deviceProblem('devicesOffline', offline, (device) => device.state.since),
+    deviceProblem(
+      'deployFailed',
+      devices.filter(failedItsDeploy),
+      (device) => device.failedAt
+    ),
+    deviceProblem(
+      'devicesPending',
+      devices.filter(awaitsOwner),
+      (device) => device.createdAt
+    )
+  ]
+    .filter(Boolean)
+    .sort((a, b) => PROBLEMS.indexOf(a.code) - PROBLEMS.indexOf(b.code))
+    .map((problem) => ({
+      count: null,
+      ...problem,
+      since: isoTime(problem.since)
+    }))
+}
+
+/** Lower is worse. */
+export const severityOf = ({ problems }) =>
+  problems.length ? PROBLEMS.indexOf(problems[0].code) : PROBLEMS.length
+
+const presentSite = (site, state, devices) => ({
+  id: site.id,
+  accountId: site.accountId,
+  name: site.name,
+  timezone: site.timezone,
+  country: site.country,
+  probeHost: site.probeHost,
+  role: site.role,
+  revision: site.revision,
+  wanStatus: state.wanStatus ?? null,
+  publicIp: state.publicIp ?? null,
+  latencyMs: state.latencyMs ?? null,
+  deviceCounts: {
+    total: devices.filter(({ adoption }) => adoption === 'adopted').length,
+    online: devices.filter(hasStatus('online')).length,
+    offline: devices.filter(hasStatus('offline')).length,
+    pending: devices.filter(hasStatus('pending')).length
+  },
+  clientCount: state.clientCount ?? 0,
+  problems: problemsOf(state, devices)
+})
+
+/** For each site: its `summary` as the API shows it, its live `state` and its `devices`. */
+export async function healthOf(call, sites) {
+  const ids = sites.map(({ id }) => id)
+  const states = await call.services.live.sites(call.db, ids)
+  const devicesBySite = new Map(ids.map((id) => [id, []]))
+  for (const device of await devicesOf(call, ids)) {
+    devicesBySite.get(device.siteId).push(device)
+  }
+  return sites.map((site) => {
+    const state = states.get(site.id) ?? {}
+    const devices = devicesBySite.get(site.id)
+    return { summary: presentSite(site, state, devices), state, devices }
+  })
+}

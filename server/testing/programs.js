@@ -1,0 +1,24 @@
+import { existsSync } from 'node:fs'
+import path from 'node:path'
+
+// Daemons live in sbin, which an ordinary user's PATH often lacks.
+const FOLDERS = [
+  ...process.env.PATH.split(path.delimiter),
+  '/usr/sbin',
+  '/sbin'
+]
+
+export const findProgram = (name) =>
+  FOLDERS.map((folder) => path.join(folder, name)).find(existsSync)
+
+/**
+ * Options for a suite that needs system programs: it is skipped, with the
+ * reason, when one is missing. In CI that is a failure instead.
+ */
+export function needsProgram(...names) {
+  const missing = names.filter((name) => !findProgram(name))
+  if (missing.length === 0) return { skip: false }
+  const reason = `needs ${missing.join(' and ')}, which is not installed`
+  if (process.env.CI) throw new Error(`This suite ${reason}`)
+  return { skip: reason }
+}

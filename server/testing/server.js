@@ -1,0 +1,104 @@
+import { mkdtempSync, rmSync } from 'node:fs'
+import os from 'node:os'
+import path from 'node:path'
+import { readSettings } from '#server/settings.js'
+import { startServer } from '#server/start.js'
+import { createTestDatabase } from './database.js'
+import { httpClient } from './http-client.js'
+
+export const PASSWORD = 'correct horse battery'
+
+/** A clock that stands still until it is set or advanced. */
+export function manualClock(start = '2027-01-05T12:00:00Z') {
+  let now = new Date(start).getTime()
+  return {
+    now: () => now,
+    set: (time) => (now = new Date(time).getTime()),
+    advance: (ms) => (now += ms)
+  }
+}
+
+function peopleHelpers(url) {
+  let count = 0
+
+  /** A signed-in API client, with its `user`, `email` and `accountId`. */
+  async function signUp(fields) {
+    count += 1
+    const { token, user } = await httpClient(url).post('/auth/signup', {
+      name: `User ${count}`,
+      email: `user${count}@example.com`,
+      password: PASSWORD,
+      ...fields
+    })
+    const api = httpClient(url, { token })
+    return {
+      ...api,
+      user,
+      email: user.email,
+      accountId: user.accounts[0].id,
+      addSite: (site) =>
+        api.post('/sites', {
+          name: 'Warehouse',
+          timezone: 'Europe/Berlin',
+          country: 'DE',
+          ...site
+        })
+    }
+  }
+
+  /** A new person who joined the owner's account by invite. */
+  async function addMember(owner, role, siteIds = []) {
+    const invite = await owner.post(`/accounts/${owner.accountId}/invites`, {
+      role,
+      siteIds
+    })
+    return signUp({ invite: new URL(invite.url).hash.slice(1) })
+  }
+
+  return { signUp, addMember, anonymous: httpClient(url) }
+}
+
+/**
+ * The real server on loopback, with an empty database. `options` holds a
+ * `clock`, a `log`, and any settings. Call `close()` when done.
+ */
+export async function startTestServer({ clock, log, ...flags } = {}) {
+  const dataDir = mkdtempSync(path.join(os.tmpdir(), 'sitewave-test-'))
+  const database = await createTestDatabase()
+  const settings = readSettings(
+    {
+      dataDir,
+      databaseUrl: database.url,
+      port: 0,
+      tlsHost: '127.0.0.1',
+      tlsPort: 0,
+      logLevel: 'error',
+      ...flags
+    },
+    { WEB_DIR: process.env.WEB_DIR }
+  )
+  let running = await startServer(settings, { clock, log })
+  const { url, deviceUrl } = running
+  // A restart comes back on the same ports.
+  settings.port = running.ports.people
+  settings.tlsPort = running.ports.controller
+
+  return {
+    url,
+    deviceUrl,
+    settings,
+    get services() {
+      return running.services
+    },
+    ...peopleHelpers(url),
+    stop: () => running.close(),
+    async start(changes) {
+      running = await startServer({ ...settings, ...changes }, { clock, log })
+    },
+    async close() {
+      await running.close()
+      await database.drop()
+      rmSync(dataDir, { recursive: true, force: true })
+    }
+  }
+}

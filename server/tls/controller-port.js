@@ -1,0 +1,28 @@
+import https from 'node:https'
+import { advertisedHosts } from './addresses.js'
+
+const RENEW_EVERY_MS = 3_600_000
+
+/**
+ * The HTTPS server that devices call, under our own authority. Its certificate
+ * is renewed in place, which also picks up new addresses of this machine.
+ */
+export async function createControllerServer(services, handler) {
+  const { authority, settings, log } = services
+  const issue = () => authority.issue(advertisedHosts(settings))
+
+  const server = https.createServer(
+    { ...(await issue()), handshakeTimeout: 20_000, requestTimeout: 60_000 },
+    (request, response) => {
+      request.onControllerPort = true
+      handler(request, response)
+    }
+  )
+  const renewal = setInterval(() => {
+    issue()
+      .then((context) => server.setSecureContext(context))
+      .catch((err) => log.error({ err }, 'Certificate renewal failed'))
+  }, RENEW_EVERY_MS).unref()
+  server.on('close', () => clearInterval(renewal))
+  return server
+}
