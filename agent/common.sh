@@ -1,0 +1,73 @@
+# shellcheck shell=dash disable=SC2034
+
+die() {
+  echo "$*" >&2
+  exit 1
+}
+
+log() {
+  logger -t sitewave -- "$*"
+}
+
+# Every deadline uses uptime, since the clock jumps when NTP first answers.
+read_uptime() {
+  read -r UPTIME _ <"$ROOT/proc/uptime"
+  NOW=${UPTIME%.*}
+}
+
+is_number() {
+  case $1 in '' | *[!0-9]* | 0?*) return 1 ;; esac
+}
+
+is_running() {
+  kill -0 "$1" 2>/dev/null
+}
+
+checksum() {
+  sha256sum "$1" | cut -d ' ' -f 1
+}
+
+# Prints "NAME first-line-of-FILE", or nothing if there is no such line.
+field_from() {
+  local value=
+  [ -f "$2" ] && read -r value <"$2"
+  [ -z "$value" ] || printf '%s %s\n' "$1" "$value"
+}
+
+# replace_file FROM TO: after a power cut, TO is either all old or all new.
+replace_file() {
+  local copy="${2%/*}/.sitewave-new"
+  if cp -p "$1" "$copy" && sync && mv "$copy" "$2"; then
+    sync
+  else
+    rm -f "$copy"
+    return 1
+  fi
+}
+
+# Stores standard input as a file of ours, sparing the flash if it is the same.
+save() {
+  cat >"$RAM/saving" || return
+  cmp -s "$RAM/saving" "$FLASH/$1" || replace_file "$RAM/saving" "$FLASH/$1"
+}
+
+# wait_for PID SECONDS: ends the process and fails if it takes longer.
+wait_for() {
+  local left="$2"
+  while is_running "$1"; do
+    if [ "$left" -le 0 ]; then
+      kill -9 "$1"
+      return 1
+    fi
+    sleep 1
+    left=$((left - 1))
+  done
+}
+
+prepare_ram() {
+  mkdir -p "$RAM/queue" "$RAM/facts"
+  forget_facts
+  AGENT_CHECKSUM=$(checksum "$0")
+  read -r BOOT_ID <"$ROOT/proc/sys/kernel/random/boot_id"
+  [ ! -f "$RAM/position" ] || read -r SEQUENCE LOG_CURSOR <"$RAM/position"
+}

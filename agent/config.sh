@@ -1,0 +1,177 @@
+# shellcheck shell=dash disable=SC2034
+# Applying a configuration on trial. $TRIAL holds the files to go back to and
+# the next "applied" file, whose presence means that the trial is open. It is on
+# flash, so that a power cut cannot make a bad change permanent.
+
+TRIAL=$FLASH/trial
+# Reloading is not instant: until then, the old settings may be what works.
+SETTLE_S=15
+TRIAL_S=180
+# A weather radar channel must be silent for ten minutes first.
+RADAR_TRIAL_S=780
+RADAR_WAIT_SEEN=0
+
+describe_config() {
+  field_from applied "$FLASH/applied"
+  field_from trying "$TRIAL/applied"
+  if [ -f "$RAM/failed" ]; then
+    field_from failed "$RAM/failed"
+  else
+    field_from failed "$FLASH/failed"
+  fi
+}
+
+on_trial() {
+  [ -f "$TRIAL/applied" ]
+}
+
+# fail_config TOKEN REASON. The copy in RAM serves when the flash is full.
+fail_config() {
+  printf '%s %.200s\n' "$1" "$2" | head -n 1 >"$RAM/failed"
+  save failed <"$RAM/failed"
+  log "Configuration $1 failed: $2"
+  SEND_WANTED=1
+}
+
+note_applied() {
+  rm -rf "$TRIAL" "$FLASH/failed" "$RAM/failed"
+  SEND_WANTED=1
+}
+
+# stage_config TOKEN PACKAGE...: prepares the new files, or prints why not.
+stage_config() {
+  local token="$1" package open_before section
+  shift
+  stage_originals "$@" 2>&1 || return
+  open_before=$(staged_open_networks)
+  echo "$token" >"$RAM/applied"
+  for package in $(packages_in <"$RAM/batch"); do
+    if [ ! -f "$CONFIG/$package" ]; then
+      echo "The device has no $package configuration"
+      return 1
+    fi
+    derive_undo "$RAM/batch" "$package" >>"$RAM/applied"
+  done
+  run_batch "$RAM/batch" || return
+  for section in $(staged_open_networks); do
+    if ! echo "$open_before" | grep -qxF "$section"; then
+      echo "It would have started the open network $section"
+      return 1
+    fi
+  done
+}
+
+changed_packages() {
+  local file package
+  for file in "$RAM/stage/$COPY"*; do
+    package=${file##*/"$COPY"}
+    [ ! -f "$file" ] || cmp -s "$file" "$CONFIG/$package" || echo "$package"
+  done
+}
+
+install_staged() {
+  local package
+  for package in $(changed_packages); do
+    replace_file "$RAM/stage/$COPY$package" "$CONFIG/$package" || return
+  done
+}
+
+open_trial() {
+  local package
+  rm -rf "$TRIAL" "$RAM/reached"
+  mkdir -p "$TRIAL/config" || return
+  for package in $(changed_packages); do
+    cp -p "$CONFIG/$package" "$TRIAL/config/" || return
+  done
+  read_uptime
+  echo "$NOW" >"$RAM/trial-started"
+  replace_file "$RAM/applied" "$TRIAL/applied"
+}
+
+# try_config TOKEN
+try_config() {
+  local packages reason
+  # The server offers it again once this trial is over.
+  ! on_trial || return 0
+  reply_section uci >"$RAM/batch"
+  packages=$({ undo_commands && cat "$RAM/batch"; } | packages_in)
+  # shellcheck disable=SC2086 # A list of plain names.
+  if [ -n "$REPLY_UNKNOWN_PART" ]; then
+    fail_config "$1" "This agent cannot apply $REPLY_UNKNOWN_PART"
+  elif ! reason=$(stage_config "$1" $packages); then
+    fail_config "$1" "$reason"
+  elif [ -z "$(changed_packages)" ] && save applied <"$RAM/applied"; then
+    note_applied
+  elif open_trial && install_staged; then
+    log "Trying configuration $1"
+    reload_config
+  elif on_trial; then
+    roll_back "The device's flash is full"
+  else
+    rm -rf "$TRIAL"
+    fail_config "$1" "The device's flash is full"
+  fi
+}
+
+# Prints the first network of ours that is not on the air.
+silent_network() {
+  local section ifname radio
+  uci -q -X show wireless | enabled_networks | while read -r section ifname radio _; do
+    case $section in sitewave_*) ;; *) continue ;; esac
+    if ! ubus -t 3 call "hostapd.$ifname" get_status 2>/dev/null | grep -q '"status": "ENABLED"'; then
+      echo "\"$(uci -q get "wireless.$section.ssid")\" on $radio"
+      break
+    fi
+  done
+}
+
+listening_for_radar() {
+  local object
+  for object in $(access_points); do
+    ubus -t 3 call "$object" get_status 2>/dev/null
+  done | grep -q '"cac_active": true'
+}
+
+# confirm_trial UPTIME: the server has answered a request sent at that time.
+confirm_trial() {
+  local started
+  on_trial && read -r started <"$RAM/trial-started" || return 0
+  [ "$1" -ge $((started + SETTLE_S)) ] || return 0
+  : >"$RAM/reached"
+  [ -z "$(silent_network)" ] || return 0
+  mv "$TRIAL/applied" "$FLASH/applied" && sync && note_applied
+}
+
+watch_trial() {
+  local started=0 silent
+  on_trial || return 0
+  [ ! -f "$RAM/trial-started" ] || read -r started <"$RAM/trial-started"
+  [ $((NOW - started)) -ge "$TRIAL_S" ] || return 0
+  if [ -f "$RAM/reached" ] && [ $((NOW - started)) -lt "$RADAR_TRIAL_S" ]; then
+    if listening_for_radar; then
+      RADAR_WAIT_SEEN=$NOW
+    fi
+    # After the wait, the network needs time to start and the server to answer.
+    [ $((NOW - RADAR_WAIT_SEEN)) -gt 60 ] || return 0
+  fi
+  silent=$(silent_network)
+  if [ -f "$RAM/reached" ] && [ -n "$silent" ]; then
+    roll_back "The network $silent did not start"
+  else
+    roll_back "The device could not reach the server after the change"
+  fi
+  reload_config
+}
+
+# roll_back REASON: safe to repeat, should the power fail in the middle.
+roll_back() {
+  local token file
+  on_trial && read -r token <"$TRIAL/applied" || return 0
+  mkdir -p "$RAM"
+  for file in "$TRIAL/config/"*; do
+    # With no room for a second copy, overwriting is better than giving up.
+    replace_file "$file" "$CONFIG/${file##*/}" || cp "$file" "$CONFIG/" || return
+  done
+  fail_config "$token" "$1, so it went back to its previous settings"
+  rm "$TRIAL/applied" && sync && rm -rf "$TRIAL"
+}

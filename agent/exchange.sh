@@ -1,0 +1,133 @@
+# shellcheck shell=dash disable=SC2034
+# Talking to the server.
+
+SILENCE_S=20
+# uclient-fetch limits only silence, so a trickle could last for ever.
+REQUEST_LIMIT_S=60
+REFUSED_PAUSE_S=60
+
+REQUEST_PID=
+REQUEST_STARTED=0
+SEND_WANTED=
+PAUSED_UNTIL=0
+CONTACT=
+
+# start_download PATH FILE [OPTION]: sets DOWNLOAD_PID.
+start_download() {
+  : >"$2"
+  uclient-fetch -T "$SILENCE_S" --ca-certificate="$AUTHORITY" -O "$2" ${3:+"$3"} \
+    "$SERVER$1" 2>"$RAM/download-errors" &
+  DOWNLOAD_PID=$!
+}
+
+download_error() {
+  grep -i -E 'error|fail|timed out|reset' "$RAM/download-errors" | tail -n 1
+}
+
+print_identity() {
+  read_uptime
+  printf 'protocol 1\nkey %s\nagent %s\nboot %s\nuptime %s\n' \
+    "$KEY" "$AGENT_CHECKSUM" "$BOOT_ID" "$UPTIME"
+}
+
+start_request() {
+  {
+    { print_identity && describe_config && field_from bans "$FLASH/bans"; } | gzip
+    print_oldest_reports
+    echo @end | gzip
+  } >"$RAM/request"
+  start_download /agent/report "$RAM/reply" --post-file="$RAM/request"
+  REQUEST_PID=$DOWNLOAD_PID
+  REQUEST_STARTED=$NOW
+  SEND_WANTED=
+}
+
+# Sets the REPLY_ variables. Fails if the reply is not whole.
+read_reply() {
+  local name value within=fields
+  REPLY_STATUS='' REPLY_MESSAGE='' REPLY_ACK='' REPLY_NEXT='' REPLY_PROBE=''
+  REPLY_UPDATE='' REPLY_COMMAND='' REPLY_REFRESH=''
+  REPLY_BANS='' REPLY_CONFIG='' REPLY_UNKNOWN_PART=''
+  while read -r name value || [ -n "$name" ]; do
+    case $within:$name in
+      *:@end) return 0 ;;
+      *:@bans) within=bans REPLY_BANS=$value ;;
+      *:@config) within=config REPLY_CONFIG=$value ;;
+      config:@uci) ;;
+      config:@*) REPLY_UNKNOWN_PART=$name ;;
+      *:@*) within=other ;;
+      fields:status) REPLY_STATUS=$value ;;
+      fields:message) REPLY_MESSAGE=$value ;;
+      fields:ack) REPLY_ACK=$value ;;
+      fields:next) REPLY_NEXT=$value ;;
+      fields:probe) REPLY_PROBE=$value ;;
+      fields:update) REPLY_UPDATE=$value ;;
+      fields:refresh) REPLY_REFRESH=1 ;;
+      fields:restart | fields:uninstall) REPLY_COMMAND=$name ;;
+    esac
+  done <"$RAM/reply"
+  return 1
+}
+
+reply_section() {
+  awk -v name="@$1" '/^@/ { inside = $1 == name; next } inside && NF' "$RAM/reply"
+}
+
+# Logs changes only: the log is a small ring that holds clients' events too.
+note_contact() {
+  [ "$1" = "$CONTACT" ] || log "Server: $1"
+  CONTACT=$1
+  printf '%s\n' "$1" >"$RAM/contact"
+}
+
+follow_acknowledgement() {
+  is_number "$REPLY_ACK" && drop_acknowledged "$REPLY_ACK" || return 0
+  [ -z "$ON_PROBATION" ] || : >"$RAM/proven"
+  if ! queue_is_empty; then
+    SEND_WANTED=1
+  elif is_number "$REPLY_NEXT" && [ "$REPLY_NEXT" -le 300 ]; then
+    REPORT_DUE=$((NOW + REPLY_NEXT))
+  fi
+}
+
+follow_orders() {
+  # Commands come first: the server sends them only once.
+  case $REPLY_COMMAND in
+    restart) ubus call system reboot && exit ;;
+    uninstall) uninstall_agent ;;
+  esac
+  end_probation
+  [ "$(field_from host "$FLASH/probe")" = "${REPLY_PROBE:+host $REPLY_PROBE}" ] ||
+    printf '%s\n' "$REPLY_PROBE" | save probe
+  [ -z "$REPLY_BANS" ] || replace_bans "$REPLY_BANS"
+  confirm_trial "$REQUEST_STARTED"
+  # A newer agent may be needed to understand the configuration.
+  [ -z "$REPLY_UPDATE" ] || try_update "$REPLY_UPDATE"
+  [ -z "$REPLY_CONFIG" ] || try_config "$REPLY_CONFIG"
+}
+
+finish_request() {
+  REQUEST_PID=
+  if ! read_reply; then
+    note_contact "no answer. $(download_error)"
+  elif [ "$REPLY_STATUS" = adopted ] || [ "$REPLY_STATUS" = pending ]; then
+    note_contact "$REPLY_STATUS"
+    [ -z "$REPLY_REFRESH" ] || forget_facts
+    follow_acknowledgement
+    [ "$REPLY_STATUS" = pending ] || follow_orders
+  else
+    note_contact "refused. ${REPLY_MESSAGE:-It does not know this device: paste a new install line.}"
+    PAUSED_UNTIL=$((NOW + REFUSED_PAUSE_S))
+  fi
+}
+
+tend_exchange() {
+  if [ -n "$REQUEST_PID" ]; then
+    if is_running "$REQUEST_PID"; then
+      [ $((NOW - REQUEST_STARTED)) -lt "$REQUEST_LIMIT_S" ] || kill -9 "$REQUEST_PID"
+      return
+    fi
+    finish_request
+  fi
+  [ -z "$SEND_WANTED" ] || [ "$NOW" -lt "$PAUSED_UNTIL" ] || start_request
+}

@@ -1,0 +1,69 @@
+#!/bin/sh
+# shellcheck shell=dash disable=SC1091,SC2034
+# The Sitewave agent for OpenWrt. It reports what ubus says and applies what the
+# server sends. The server joins the files sourced below into this one.
+
+set -u
+umask 077
+
+# Empty on a device. Tests keep a whole device in a folder.
+ROOT=${SITEWAVE_ROOT:-}
+PROGRAM=$ROOT/usr/sbin/sitewave
+FLASH=$ROOT/etc/sitewave
+RAM=$ROOT/tmp/sitewave
+AUTHORITY=$FLASH/authority.crt
+INTERVAL_S=10
+
+. ./common.sh
+. ./report.sh
+. ./queue.sh
+. ./exchange.sh
+. ./bans.sh
+. ./uci.sh
+. ./config.sh
+. ./update.sh
+. ./setup.sh
+
+# One process owns all state. Only the request and the ping run in the
+# background, so a server that hangs never delays a report.
+run() {
+  read -r SERVER KEY <"$FLASH/server" || die "Not enrolled: paste an install line."
+  prepare_ram
+  read_uptime
+  REPORT_DUE=$NOW
+  while :; do
+    if [ "$NOW" -ge "$REPORT_DUE" ]; then
+      REPORT_DUE=$((NOW + INTERVAL_S))
+      watch_trial
+      enforce_bans
+      queue_report
+      start_probe
+      SEND_WANTED=1
+    fi
+    tend_exchange
+    read_uptime
+    if [ -n "$REQUEST_PID" ]; then
+      sleep 1
+    elif [ "$REPORT_DUE" -gt "$NOW" ]; then
+      sleep $((REPORT_DUE - NOW))
+    fi
+    read_uptime
+  done
+}
+
+show_status() {
+  read -r SERVER KEY <"$FLASH/server" || die "Not enrolled: paste an install line."
+  echo "Server: $SERVER"
+  echo "Last contact: $(cat "$RAM/contact" 2>/dev/null || echo none)"
+  describe_config
+}
+
+case ${1:-} in
+  run) run ;;
+  try) ON_PROBATION=1 && run ;;
+  recover) roll_back "The device restarted before the change was confirmed" ;;
+  install) install_agent "$2" "$3" "$4" ;;
+  uninstall) uninstall_agent ;;
+  status) show_status ;;
+  *) die "Usage: sitewave status | uninstall" ;;
+esac

@@ -1,0 +1,122 @@
+# shellcheck shell=dash disable=SC2034
+# Installing and removing the agent.
+
+SERVICE=$ROOT/etc/init.d/sitewave
+KEEP_LIST=$ROOT/lib/upgrade/keep.d/sitewave
+
+# OpenWrt has no serial number. The MAC on the label stands in for it, and on
+# boards that do not say which one that is, the first wired port's.
+find_serial() {
+  local mac port
+  # shellcheck disable=SC1091
+  mac=$(set +u && . "$ROOT/lib/functions.sh" && . "$ROOT/lib/functions/system.sh" && get_mac_label)
+  for port in eth0 lan lan1 br-lan; do
+    [ -n "$mac" ] || mac=$(cat "$ROOT/sys/class/net/$port/address" 2>/dev/null)
+  done
+  echo "$mac" | tr 'A-F' 'a-f'
+}
+
+# enrol CODE
+enrol() {
+  prepare_ram
+  take_report 0
+  {
+    print_identity
+    printf 'code %s\nserial %s\n' "$1" "$SERIAL"
+    cat "$RAM/report"
+    echo @end
+  } | gzip >"$RAM/request"
+  start_download /agent/enrol "$RAM/reply" --post-file="$RAM/request"
+  wait_for "$DOWNLOAD_PID" "$REQUEST_LIMIT_S"
+  read_reply || die "No answer from $SERVER. $(download_error)"
+  [ "$REPLY_STATUS" != error ] || die "$REPLY_MESSAGE"
+}
+
+write_service() {
+  cat >"$SERVICE" <<END && chmod 755 "$SERVICE"
+#!$ROOT/bin/sh $ROOT/etc/rc.common
+
+# Ahead of the network, so that an unconfirmed change never comes up again.
+START=15
+USE_PROCD=1
+
+boot() {
+  $ROOT/bin/sh $PROGRAM recover
+  start
+}
+
+start_service() {
+  procd_open_instance
+  procd_set_param command $ROOT/bin/sh $PROGRAM run
+  procd_set_param respawn 3600 5 0
+  procd_set_param stderr 1
+  procd_close_instance
+}
+END
+}
+
+# The list names itself, so that it is there for the upgrade after the next too.
+write_keep_list() {
+  printf '%s\n' /etc/sitewave/ /etc/init.d/sitewave /etc/rc.d/S15sitewave \
+    /usr/sbin/sitewave /lib/upgrade/keep.d/sitewave >"$KEEP_LIST"
+}
+
+# What a server told an earlier enrolment, apart from the way back to the originals.
+forget_orders() {
+  lift_bans
+  ! on_trial || { roll_back "The agent was set up again" && reload_config; }
+  rm -f "$FLASH/bans" "$FLASH/failed" "$FLASH/probe"
+  [ ! -f "$FLASH/applied" ] || { echo && undo_commands; } | save applied
+}
+
+# install_agent SERVER CODE FOLDER: the folder has the authority's certificate.
+# Nothing is written to flash unless the server accepts the device.
+install_agent() {
+  local agent_ram="$RAM" known_key=
+  SERVER=$1 RAM=$3/ram AUTHORITY=$3/authority.crt
+  # A key is only ever shown to the server that it was made for.
+  ! cmp -s "$AUTHORITY" "$FLASH/authority.crt" || read -r _ known_key <"$FLASH/server"
+  KEY=${known_key:-$(head -c 32 /dev/urandom | checksum -)}
+  SERIAL=$(cat "$FLASH/serial" 2>/dev/null || find_serial)
+  enrol "$2"
+
+  [ ! -f "$SERVICE" ] || "$SERVICE" stop 2>/dev/null
+  [ -n "$known_key" ] || rm -rf "$agent_ram"
+  rm -f "$agent_ram/failed"
+  chmod 755 "$0"
+  if ! {
+    mkdir -p "$FLASH" && forget_orders &&
+      echo "$SERIAL" | save serial &&
+      echo "$SERVER $KEY" | save server &&
+      save authority.crt <"$AUTHORITY" &&
+      replace_file "$0" "$PROGRAM" && write_service && write_keep_list &&
+      "$SERVICE" enable && sync
+  }; then
+    die "Could not write the agent to flash. Make some room and paste the line again."
+  fi
+  "$SERVICE" start
+
+  echo "Sitewave is installed on $SERIAL."
+  [ "$REPLY_STATUS" = adopted ] || echo "Now adopt it under Devices in the app."
+}
+
+uninstall_agent() {
+  # When the server asks, the service is this very process.
+  trap '' TERM
+  [ -n "${SERVER:-}" ] || "$SERVICE" stop 2>/dev/null
+  mkdir -p "$RAM"
+  roll_back "The agent was removed"
+  lift_bans
+  # shellcheck disable=SC2046 # A list of plain names.
+  if ! stage_originals $(undo_commands | packages_in) || ! install_staged; then
+    die "Could not restore the original settings, so the agent is still installed."
+  fi
+  reload_config
+
+  "$SERVICE" disable
+  rm -rf "$FLASH" "$RAM" "$PROGRAM" "$KEEP_LIST" "$SERVICE"
+  sync
+  echo "Sitewave is removed, and the original settings are back."
+  [ -z "${SERVER:-}" ] || ubus call service delete '{"name":"sitewave"}'
+  exit 0
+}

@@ -1,0 +1,117 @@
+# shellcheck shell=dash
+# Working on copies of the device's configuration.
+# $FLASH/applied holds the token in force, then the commands that take it back.
+
+CONFIG=$ROOT/etc/config
+# uci mixes anyone's uncommitted changes into a package of the same name,
+# whatever folder it is in. So the copies have names of their own.
+COPY=copy_
+
+# on_copy ARGUMENTS: uci, on the copies.
+on_copy() {
+  uci -c "$RAM/stage" -t "$RAM/stage/changes" "$@"
+}
+
+show_copy() {
+  on_copy -q -X show "$COPY$1" | sed "s/^$COPY//"
+}
+
+undo_commands() {
+  [ ! -f "$FLASH/applied" ] || tail -n +2 "$FLASH/applied"
+}
+
+# The packages that the commands on standard input name.
+packages_in() {
+  awk -F '[ .]' '$2 ~ /^[A-Za-z0-9_-]+$/ && !seen[$2]++ { print $2 }'
+}
+
+# Copies the named packages as they would be without Sitewave. A section that
+# someone has removed since is no reason to stop, so uci is kept quiet.
+stage_originals() {
+  local package
+  rm -rf "$RAM/stage"
+  mkdir -p "$RAM/stage/changes"
+  for package; do
+    [ ! -f "$CONFIG/$package" ] || cp -p "$CONFIG/$package" "$RAM/stage/$COPY$package" || return
+  done
+  undo_commands | sed "s/ / $COPY/" | on_copy -q batch
+  on_copy commit
+}
+
+print_original_settings() {
+  local files
+  files=$(md5sum "$CONFIG/wireless" "$CONFIG/network" "$CONFIG/system" "$FLASH/applied" 2>/dev/null)
+  if [ ! -f "$RAM/originals" ] || [ "$files" != "$(cat "$RAM/originals.md5")" ]; then
+    stage_originals wireless network system || return
+    { show_copy wireless && show_copy network && show_copy system.ntp; } |
+      awk -F '[.=]' -v secrets="$SECRETS" '
+        /^(wireless|network|system)\.[A-Za-z0-9_]+=/ { print }
+        /^(wireless|network|system)\.[A-Za-z0-9_]+\.[A-Za-z0-9_]+=.*\047$/ && $3 !~ secrets { print }
+      ' >"$RAM/originals"
+    echo "$files" >"$RAM/originals.md5"
+  fi
+  cat "$RAM/originals"
+}
+
+# derive_undo BATCH PACKAGE: the commands that would take the batch back out of
+# the staged package.
+derive_undo() {
+  on_copy -n export "$COPY$2" | awk -v package="$2" -v batch="$1" '
+    $1 == "config" { section = $3; gsub(/\047/, "", section) }
+    $1 == "option" || $1 == "list" {
+      path = package "." section "." $2
+      value = substr($0, index($0, "\047"))
+      if ($1 == "option") original[path] = "set " path "=" value "\n"
+      else original[path] = (original[path] ? original[path] : "delete " path "\n") "add_list " path "=" value "\n"
+    }
+    END {
+      while ((getline <batch) > 0) {
+        path = $2
+        sub(/=.*/, "", path)
+        split(path, names, ".")
+        if (names[2] ~ /^sitewave_/) path = names[1] "." names[2]
+        if (names[1] == package && !seen[path]++) printf "%s", (original[path] ? original[path] : "delete " path "\n")
+      }
+    }'
+}
+
+# Runs the batch on the copies. On failure prints why, without the value, which
+# may be a password. "uci batch" exits 0 whatever happens, hence line by line.
+run_batch() {
+  local command rest path errors
+  while read -r command rest; do
+    path=${rest%%=*}
+    case $command:$path in
+      set:*.*.* | add_list:*.*.* | delete:*.*.* | set:*.sitewave_*) ;;
+      *) echo "Not allowed: $command $path" && return 1 ;;
+    esac
+    errors=$(printf '%s %s\n' "$command" "$COPY$rest" | on_copy batch 2>&1)
+    if [ -n "$errors" ] && [ "$command" != delete ]; then
+      echo "Could not set $path (${errors#uci: })"
+      return 1
+    fi
+  done <"$1"
+  on_copy commit 2>&1
+}
+
+# From "uci show wireless", one line per access point that is switched on:
+# section, interface name or "-", radio, encryption.
+enabled_networks() {
+  awk -F '[.=]' '
+    $3 == "wifi-iface" { sections[++count] = $2 }
+    { value = $4; gsub(/\047/, "", value); option[$2, $3] = value }
+    function get(section, name, fallback) { return option[section, name] ? option[section, name] : fallback }
+    function isOff(section) { return option[section, "disabled"] ~ /^(1|on|true|yes|enabled)$/ }
+    END {
+      for (i = 1; i <= count; i++) {
+        section = sections[i]
+        radio = get(section, "device", "-")
+        if (!isOff(section) && !isOff(radio) && get(section, "mode", "ap") == "ap")
+          print section, get(section, "ifname", "-"), radio, get(section, "encryption", "none")
+      }
+    }'
+}
+
+staged_open_networks() {
+  show_copy wireless | enabled_networks | awk '$1 !~ /^sitewave_/ && $4 ~ /^(none|open|owe)$/ { print $1 }'
+}
