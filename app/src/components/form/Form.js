@@ -1,0 +1,120 @@
+import { createContext } from 'react'
+import { FormProvider } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import { Button, Dialog, Notice, Stack, Text } from 'components/ui'
+import { useOnline } from 'store'
+import { useLayout } from 'theme'
+import { FormElement } from './FormElement'
+import { useEditor } from './useEditor'
+
+export const EditorContext = createContext(null)
+
+function Clash({ changes }) {
+  const { t } = useTranslation()
+  function describe({ name, label, value }) {
+    if (/password|psk/i.test(name)) return t('form.theirSecret', { label })
+    const words =
+      typeof value === 'boolean'
+        ? t(value ? 'on' : 'off')
+        : [value].flat().join(', ')
+    return t('form.theirValue', { label, value: words || t('form.nothing') })
+  }
+  return (
+    <Notice tone="warning" role="alert" title={t('form.clashTitle')}>
+      {changes.map((change) => (
+        <Text key={change.name}>{describe(change)}</Text>
+      ))}
+      <Text>{t('form.clashHelp')}</Text>
+    </Notice>
+  )
+}
+
+const Fields = ({ editor, children }) => (
+  <FormProvider {...editor.form}>
+    <EditorContext value={editor}>
+      <FormElement onSubmit={editor.submit}>
+        <Stack gap={16}>{children}</Stack>
+      </FormElement>
+      {editor.question}
+    </EditorContext>
+  </FormProvider>
+)
+
+/** Why a save failed sits by the button, where the person is looking. */
+function Ending({ editor, label, style }) {
+  const { t } = useTranslation()
+  const isOnline = useOnline()
+  return (
+    <Stack>
+      {editor.clash && <Clash changes={editor.clash} />}
+      {!isOnline && <Notice tone="warning">{t('form.offline')}</Notice>}
+      {isOnline && editor.failure ? (
+        <Notice tone="error">{editor.failure}</Notice>
+      ) : null}
+      <Button
+        edits
+        label={label ?? t('save')}
+        busy={editor.isSubmitting}
+        onPress={editor.submit}
+        style={style}
+      />
+    </Stack>
+  )
+}
+
+/**
+ * schema      loads the joi schema: `() => import('#rules/schemas/x.js').then(...)`
+ * context     what the schema's rules need to know, such as the site's country
+ * defaults    a starting value for every field
+ * revision    of the item being edited; it is sent along, and a 409 is explained
+ * onSubmit    gets the cleaned values; a refusal that it throws is shown in the form
+ * guarded     false where losing the typing needs no question
+ * clearAfter  go back to `defaults` after saving
+ */
+export function Form({ submitLabel, wideButton, children, ...options }) {
+  const editor = useEditor(options)
+  const { isPhone } = useLayout()
+  const buttonStyle = wideButton
+    ? styles.wideButton
+    : !isPhone && styles.ownWidth
+  return (
+    <Fields editor={editor}>
+      {children}
+      <Ending editor={editor} label={submitLabel} style={buttonStyle} />
+    </Fields>
+  )
+}
+
+/** A Form in a Dialog, which closes after saving. Render it only while it is open. */
+export function FormDialog({
+  title,
+  wide,
+  onClose,
+  submitLabel,
+  children,
+  ...options
+}) {
+  const editor = useEditor({ ...options, onSaved: onClose })
+  async function close() {
+    if (await editor.mayDiscard()) onClose()
+  }
+  return (
+    <Dialog
+      title={title}
+      wide={wide}
+      onClose={close}
+      footer={
+        <Ending editor={editor} label={submitLabel} style={styles.wideButton} />
+      }
+    >
+      <Fields editor={editor}>{children}</Fields>
+    </Dialog>
+  )
+}
+
+const styles = StyleSheet.create({
+  wideButton: { minHeight: 44 },
+  ownWidth: { alignSelf: 'flex-start' }
+})

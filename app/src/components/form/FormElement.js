@@ -1,0 +1,1 @@
+export const FormElement = ({ children }) => children

@@ -1,0 +1,2 @@
+export { QuickSearch } from './QuickSearch'
+export { SiteFinder } from './SiteFinder'

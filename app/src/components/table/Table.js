@@ -1,0 +1,202 @@
+import SearchX from 'lucide-react-native/icons/search-x'
+import { useEffect, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FlatList, View } from 'react-native'
+
+import { Button, Empty, QueryState, useWidth } from 'components/ui'
+import { linkProps, usePage } from 'navigation'
+import { routeNamed } from 'routes'
+import { useLayout } from 'theme'
+import { columnsThatFit, CONTROL_COLUMN, ROW_HEIGHT } from './columns'
+import { HeaderRow } from './HeaderRow'
+import { CardRow, TableRow } from './rows'
+import { useTableStyles } from './styles'
+import { BulkBar, Toolbar } from './Toolbar'
+import { useSelection } from './useSelection'
+
+const EDGES = 24
+const rowLayout = (_, index) => ({
+  index,
+  length: ROW_HEIGHT,
+  offset: ROW_HEIGHT * index
+})
+
+function NoMatches({ onClear }) {
+  const { t } = useTranslation()
+  return (
+    <Empty
+      icon={SearchX}
+      title={t('table.noMatches')}
+      action={
+        <Button
+          variant="outline"
+          label={t('table.clearFilters')}
+          onPress={onClear}
+        />
+      }
+    />
+  )
+}
+
+/** Gives a row its `opener` (the props that open it) and `isCurrent` (it is open beside the list). */
+function useOpening({ link, onOpen }) {
+  const { route, params } = usePage()
+  return (row) => {
+    if (!link)
+      return {
+        opener: onOpen && { role: 'button', onPress: () => onOpen(row) }
+      }
+    const target = link(row)
+    const isOwnItem = routeNamed(target.to).parent === route.name
+    return {
+      // An item's address keeps the list's search and sort, for the pane and the way back.
+      opener: linkProps(target.to, {
+        ...(isOwnItem && params),
+        ...target.params
+      }),
+      isCurrent:
+        isOwnItem &&
+        Object.entries(target.params).every(
+          ([key, value]) => params[key] === String(value)
+        )
+    }
+  }
+}
+
+/** Draws only the rows near the screen, and asks for the next page before they run out. */
+function VirtualRows({ rows, query, scope, ...props }) {
+  const styles = useTableStyles()
+  const list = useRef(null)
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false })
+  }, [scope])
+  return (
+    <FlatList
+      ref={list}
+      data={rows}
+      style={styles.list}
+      initialNumToRender={16}
+      windowSize={2}
+      onEndReached={query.isPlaceholderData ? undefined : query.loadMore}
+      onEndReachedThreshold={2}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      {...props}
+    />
+  )
+}
+
+/**
+ * A list that the server sorts, filters and pages: a table, or cards on a phone.
+ *
+ * state        from useTableState
+ * query        a query's result with `items`, `total` and, if it has pages, `loadMore`
+ * columns      `{ key, title, render, sort, descFirst, width, grow, align }`; the last go first when room runs out
+ * card         draws a row on a phone
+ * link         `(row) => ({ to, params })`; or `onOpen(row)` for a row with no address
+ * menu         `(row) => items` for a Menu
+ * filters      `{ key, label, options }`, where the option '' means all
+ * bulkActions  `{ label, icon, onPress(rows) }`; resolving to false keeps the selection
+ */
+export function Table({
+  label,
+  state,
+  query,
+  rowKey,
+  rowName,
+  columns,
+  card,
+  link,
+  onOpen,
+  menu,
+  filters = [],
+  bulkActions,
+  onExport,
+  searchLabel,
+  empty
+}) {
+  const styles = useTableStyles()
+  const { isPhone } = useLayout()
+  const [width, onLayout] = useWidth()
+  const { items: rows, total } = query
+  const scope = JSON.stringify(state.params)
+  const openingOf = useOpening({ link, onOpen })
+
+  const ticks = useSelection(rows, rowKey, scope)
+  const [isSelecting, setSelecting] = useState(false)
+  const maySelect = bulkActions?.length > 0
+  const selection = maySelect && (isSelecting || !isPhone) ? ticks : null
+  function stopSelecting() {
+    ticks.clear()
+    setSelecting(false)
+  }
+
+  const room =
+    width - EDGES - [selection, menu].filter(Boolean).length * CONTROL_COLUMN
+  const shown = columnsThatFit(columns, room)
+  const Item = isPhone ? CardRow : TableRow
+  const renderItem = ({ item: row, index }) => (
+    <Item
+      {...{ row, index, card, menu, selection }}
+      name={rowName?.(row)}
+      columns={shown}
+      {...openingOf(row)}
+    />
+  )
+  const listing = {
+    rows,
+    query,
+    scope,
+    renderItem,
+    keyExtractor: (row) => String(rowKey(row))
+  }
+
+  function content() {
+    if (rows.length === 0)
+      return state.isNarrowed ? <NoMatches onClear={state.clear} /> : empty
+    if (isPhone)
+      return <VirtualRows role="list" aria-label={label} {...listing} />
+    if (width === null) return null
+    return (
+      <View
+        role="table"
+        aria-label={label}
+        aria-rowcount={total == null ? -1 : total + 1}
+        style={styles.shrink}
+      >
+        <HeaderRow
+          columns={shown}
+          state={state}
+          selection={selection}
+          hasMenu={Boolean(menu)}
+        />
+        <VirtualRows role="rowgroup" getItemLayout={rowLayout} {...listing} />
+      </View>
+    )
+  }
+
+  const hasNothingAtAll =
+    query.data &&
+    rows.length === 0 &&
+    !state.isNarrowed &&
+    !query.isPlaceholderData
+  return (
+    <View style={styles.whole} onLayout={onLayout}>
+      {selection && (isSelecting || selection.chosen.length > 0) ? (
+        <BulkBar
+          selection={selection}
+          actions={bulkActions}
+          onDone={stopSelecting}
+        />
+      ) : hasNothingAtAll ? null : (
+        <Toolbar
+          {...{ searchLabel, state, filters, columns, total, onExport }}
+          onStartSelecting={maySelect && (() => setSelecting(true))}
+        />
+      )}
+      <View style={styles.frame}>
+        <QueryState query={query}>{content}</QueryState>
+      </View>
+    </View>
+  )
+}

@@ -1,0 +1,233 @@
+import Download from 'lucide-react-native/icons/download'
+import ListChecks from 'lucide-react-native/icons/list-checks'
+import Search from 'lucide-react-native/icons/search'
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
+import X from 'lucide-react-native/icons/x'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import {
+  Button,
+  Checkbox,
+  IconButton,
+  Input,
+  Menu,
+  Row,
+  Select,
+  Stack,
+  Text,
+  useToast
+} from 'components/ui'
+import { useLayout } from 'theme'
+
+/** Runs one action at a time, and shows its failure. */
+function useAction() {
+  const toast = useToast()
+  const [running, setRunning] = useState(null)
+  async function run(name, action) {
+    setRunning(name)
+    try {
+      await action()
+    } catch (error) {
+      toast.error(error)
+    }
+    setRunning(null)
+  }
+  return { running, run }
+}
+
+const SearchBox = ({ label, state, style }) => (
+  <Input
+    label={label}
+    placeholder={label}
+    icon={Search}
+    inputMode="search"
+    autoCapitalize="none"
+    autoCorrect={false}
+    autoComplete="off"
+    maxLength={100}
+    blurOnSubmit={false}
+    value={state.params.q ?? ''}
+    onChangeText={(q) => state.set({ q })}
+    style={style}
+  />
+)
+
+const Filters = ({ filters, state, style }) =>
+  filters.map(({ key, label, options }) => (
+    <Select
+      key={key}
+      label={label}
+      options={options}
+      value={state.params[key] ?? ''}
+      onChange={(value) => state.set({ [key]: value })}
+      style={style}
+    />
+  ))
+
+function SortChoice({ columns, state }) {
+  const { t } = useTranslation()
+  const options = columns
+    .filter((column) => column.sort)
+    .flatMap(({ sort, title }) => [
+      { value: sort, label: t('table.ascending', { title }) },
+      { value: `-${sort}`, label: t('table.descending', { title }) }
+    ])
+  if (options.length === 0) return null
+  return (
+    <Select
+      label={t('table.sort')}
+      options={options}
+      value={state.params.sort}
+      onChange={(sort) => state.set({ sort })}
+      style={styles.half}
+    />
+  )
+}
+
+function Total({ total }) {
+  const { t } = useTranslation()
+  return (
+    <Text role="status" variant="small">
+      {total == null ? '' : t('table.total', { count: total })}
+    </Text>
+  )
+}
+
+function WideToolbar({ searchLabel, state, filters, total, onExport }) {
+  const { t } = useTranslation()
+  const { running, run } = useAction()
+  return (
+    <Row wrap>
+      {searchLabel ? (
+        <SearchBox label={searchLabel} state={state} style={styles.search} />
+      ) : null}
+      <Filters filters={filters} state={state} style={styles.filter} />
+      <Row gap={12} style={styles.end}>
+        <Total total={total} />
+        {onExport && (
+          <Button
+            edits
+            variant="outline"
+            icon={Download}
+            label={t('table.export')}
+            busy={running}
+            onPress={() => run(true, onExport)}
+          />
+        )}
+      </Row>
+    </Row>
+  )
+}
+
+/** A phone has room for the search alone, so filters and sorting fold away. */
+function PhoneToolbar({
+  searchLabel,
+  state,
+  filters,
+  columns,
+  total,
+  onExport,
+  onStartSelecting
+}) {
+  const { t } = useTranslation()
+  const { run } = useAction()
+  const [isUnfolded, setUnfolded] = useState(
+    filters.some(({ key }) => state.params[key])
+  )
+  return (
+    <Stack gap={8}>
+      <Row gap={4} style={styles.toEnd}>
+        {searchLabel ? (
+          <SearchBox label={searchLabel} state={state} style={styles.fill} />
+        ) : null}
+        <IconButton
+          label={t('table.filters')}
+          icon={SlidersHorizontal}
+          active={isUnfolded}
+          aria-expanded={isUnfolded}
+          onPress={() => setUnfolded(!isUnfolded)}
+        />
+        <Menu
+          label={t('table.more')}
+          items={[
+            onStartSelecting && {
+              label: t('table.startSelecting'),
+              icon: ListChecks,
+              onPress: onStartSelecting
+            },
+            onExport && {
+              label: t('table.export'),
+              icon: Download,
+              edits: true,
+              onPress: () => run(true, onExport)
+            }
+          ]}
+        />
+      </Row>
+      {isUnfolded && (
+        <Row wrap>
+          <Filters filters={filters} state={state} style={styles.half} />
+          <SortChoice columns={columns} state={state} />
+        </Row>
+      )}
+      {(isUnfolded || state.isNarrowed) && <Total total={total} />}
+    </Stack>
+  )
+}
+
+export function Toolbar(props) {
+  return useLayout().isPhone ? (
+    <PhoneToolbar {...props} />
+  ) : (
+    <WideToolbar {...props} />
+  )
+}
+
+export function BulkBar({ selection, actions, onDone }) {
+  const { t } = useTranslation()
+  const { isPhone } = useLayout()
+  const { running, run } = useAction()
+  const { chosen } = selection
+  async function apply(action) {
+    if ((await action.onPress(chosen)) !== false) onDone()
+  }
+  return (
+    <Row wrap>
+      {isPhone && (
+        <Checkbox
+          hideLabel
+          label={t('table.selectAll')}
+          value={selection.coverage}
+          onChange={selection.tickAll}
+        />
+      )}
+      <Text role="status" variant="strong">
+        {t('table.selected', { count: chosen.length })}
+      </Text>
+      {actions.map((action) => (
+        <Button
+          key={action.label}
+          edits
+          variant="outline"
+          label={action.label}
+          icon={action.icon}
+          disabled={chosen.length === 0}
+          busy={running === action.label}
+          onPress={() => run(action.label, () => apply(action))}
+        />
+      ))}
+      <IconButton label={t('table.clearSelection')} icon={X} onPress={onDone} />
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  search: { flexGrow: 1, flexBasis: 200, maxWidth: 320 },
+  filter: { maxWidth: 220 },
+  half: { flexGrow: 1, flexBasis: '45%' },
+  end: { marginLeft: 'auto' },
+  toEnd: { justifyContent: 'flex-end' }
+})

@@ -1,0 +1,27 @@
+import { useParams, useSetParams } from 'navigation'
+
+/**
+ * A table's search, sort and filters, kept in the URL. `params` is ready to
+ * send to the server, and `set` takes any of them.
+ */
+export function useTableState({ sort: usualSort, filters = [] } = {}) {
+  const url = useParams()
+  const setParams = useSetParams()
+  const narrowing = ['q', ...filters]
+  const given = narrowing.filter((key) => url[key])
+  return {
+    params: {
+      ...Object.fromEntries(given.map((key) => [key, url[key]])),
+      sort: url.sort ?? usualSort
+    },
+    isNarrowed: given.length > 0,
+    set: (changes) =>
+      setParams(
+        changes.sort && changes.sort === usualSort
+          ? { ...changes, sort: undefined }
+          : changes
+      ),
+    clear: () =>
+      setParams(Object.fromEntries(narrowing.map((key) => [key, undefined])))
+  }
+}

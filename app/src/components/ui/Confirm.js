@@ -1,0 +1,71 @@
+import { createContext, useCallback, useContext, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import { Button } from './Button'
+import { Dialog } from './Dialog'
+import { Row } from './layout'
+import { Text } from './Text'
+
+function Question({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  danger,
+  onAnswer
+}) {
+  const { t } = useTranslation()
+  const decline = () => onAnswer(false)
+  return (
+    <Dialog title={title} onClose={decline}>
+      {message ? <Text>{message}</Text> : null}
+      <Row wrap style={styles.answers}>
+        <Button
+          variant="outline"
+          label={cancelLabel ?? t('cancel')}
+          onPress={decline}
+        />
+        <Button
+          variant={danger ? 'danger' : 'primary'}
+          label={confirmLabel}
+          onPress={() => onAnswer(true)}
+        />
+      </Row>
+    </Dialog>
+  )
+}
+
+/**
+ * Returns `[ask, dialog]`. Use it in place of `useConfirm` inside another
+ * dialog: iOS shows a second modal only as a child of the first.
+ */
+export function useQuestion() {
+  const [asked, setAsked] = useState(null)
+  const ask = useCallback(
+    (question) => new Promise((resolve) => setAsked({ question, resolve })),
+    []
+  )
+  function answer(isYes) {
+    setAsked(null)
+    asked.resolve(isYes)
+  }
+  return [ask, asked && <Question {...asked.question} onAnswer={answer} />]
+}
+
+const ConfirmContext = createContext(null)
+
+export function ConfirmProvider({ children }) {
+  const [ask, dialog] = useQuestion()
+  return (
+    <ConfirmContext value={ask}>
+      {children}
+      {dialog}
+    </ConfirmContext>
+  )
+}
+
+/** `await confirm({ title, message, confirmLabel, danger })` is true for yes. */
+export const useConfirm = () => useContext(ConfirmContext)
+
+const styles = StyleSheet.create({ answers: { justifyContent: 'flex-end' } })

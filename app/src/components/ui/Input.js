@@ -1,0 +1,34 @@
+import { Input as GluestackInput, InputField } from '@gluestack-ui/themed'
+import { StyleSheet, View } from 'react-native'
+
+import { useLayout, useTheme } from 'theme'
+import { Icon } from './Icon'
+
+/** `label` is for screen readers; `after` sits inside the frame, at its end. */
+export function Input({ label, icon, after, invalid, style, ...props }) {
+  const { colors } = useTheme()
+  const { isPhone, controlSize } = useLayout()
+  // Below 16 px a phone's browser zooms in on the field.
+  const size = { minHeight: controlSize - 2, fontSize: isPhone ? 16 : 14 }
+  return (
+    <GluestackInput isInvalid={invalid} style={style}>
+      {icon && (
+        <View style={styles.icon}>
+          <Icon as={icon} size={16} />
+        </View>
+      )}
+      <InputField
+        aria-label={label}
+        placeholderTextColor={colors.muted}
+        style={[styles.field, size]}
+        {...props}
+      />
+      {after}
+    </GluestackInput>
+  )
+}
+
+const styles = StyleSheet.create({
+  icon: { paddingLeft: 10 },
+  field: { paddingHorizontal: 10, paddingVertical: 0 }
+})

@@ -1,0 +1,101 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left'
+import X from 'lucide-react-native/icons/x'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { usePage } from 'navigation'
+import { useLayout } from 'theme'
+import { IconButton } from './Button'
+import { useDocumentTitle } from './documentTitle'
+import { Row } from './layout'
+import { Scroller } from './Scroller'
+import { Heading, Text } from './Text'
+
+/** The way from an item to its list, with the list's search and sort kept. */
+function ToParent({ icon }) {
+  const { t } = useTranslation('shell')
+  const { route, params } = usePage()
+  const kept = Object.entries(params).filter(
+    ([key]) => !route.owns.includes(key)
+  )
+  return (
+    <IconButton
+      icon={icon}
+      label={t('backTo', { list: t(`routes.${route.parent}`) })}
+      to={route.parent}
+      params={Object.fromEntries(kept)}
+    />
+  )
+}
+
+function Header({ title, description, actions }) {
+  const { route, placement } = usePage()
+  const isPane = placement === 'pane'
+  return (
+    <Row style={styles.header}>
+      <Row wrap between gap={12} style={styles.fill}>
+        <Row style={styles.naming}>
+          {route?.parent && !isPane ? <ToParent icon={ArrowLeft} /> : null}
+          <View style={styles.fill}>
+            <Heading level={isPane ? 2 : 1} variant="pageTitle">
+              {title}
+            </Heading>
+            {typeof description === 'string' ? (
+              <Text color="muted">{description}</Text>
+            ) : (
+              description
+            )}
+          </View>
+        </Row>
+        {actions ? (
+          <Row wrap style={styles.actions}>
+            {actions}
+          </Row>
+        ) : null}
+      </Row>
+      {isPane && <ToParent icon={X} />}
+    </Row>
+  )
+}
+
+/** A screen: its heading, the tab's title, and its content. Pass `scroll={false}` around a Table. */
+export function Page({ title, description, actions, scroll = true, children }) {
+  const { t } = useTranslation('shell')
+  const { route, site, placement } = usePage()
+  const { isPhone } = useLayout()
+  const { bottom } = useSafeAreaInsets()
+  const name = title || t(`routes.${route.name}`)
+  useDocumentTitle(...(placement === 'besidePane' ? [] : [name, site?.name]))
+
+  const gutter = isPhone ? 12 : 20
+  const content = [
+    styles.content,
+    { padding: gutter, paddingBottom: gutter + bottom }
+  ]
+  const header = (
+    <Header title={name} description={description} actions={actions} />
+  )
+  if (!scroll) {
+    return (
+      <View style={[styles.fill, content]}>
+        {header}
+        {children}
+      </View>
+    )
+  }
+  return (
+    <Scroller contentStyle={content}>
+      {header}
+      {children}
+    </Scroller>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { gap: 12 },
+  header: { minHeight: 40 },
+  naming: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  actions: { flexShrink: 1 }
+})

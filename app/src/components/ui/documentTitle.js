@@ -1,0 +1,13 @@
+import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Platform } from 'react-native'
+
+/** Names the browser's tab, most specific part first. With no parts it leaves the name alone. */
+export function useDocumentTitle(...parts) {
+  const { t } = useTranslation()
+  const named = [...new Set(parts.filter(Boolean))]
+  const title = named.length > 0 && [...named, t('product')].join(' · ')
+  useEffect(() => {
+    if (title && Platform.OS === 'web') document.title = title
+  }, [title])
+}

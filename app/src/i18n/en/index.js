@@ -1,0 +1,5 @@
+export { default as auth } from './auth.json'
+export { default as common } from './common.json'
+export { default as shell } from './shell.json'
+export { default as parts } from './parts.json'
+export { default as sites } from './sites.json'

@@ -1,0 +1,34 @@
+import { useEffect, useReducer, useState } from 'react'
+
+import { Loading } from 'components/ui'
+
+const components = new Map()
+
+/** The code of a screen could not be fetched: the server is away, or was upgraded. */
+export class MissingCodeError extends Error {}
+
+/** Fetches a module ahead of its use. `load` is `() => import(...)`. */
+export async function preload(load) {
+  try {
+    components.set(load, (await load()).default)
+  } catch (cause) {
+    throw new MissingCodeError(cause.message, { cause })
+  }
+}
+
+/**
+ * Draws a module's default export once it has arrived. React.lazy would do,
+ * but it holds every fallback on screen for 300 ms.
+ */
+export function Lazy({ load, ...props }) {
+  const [, redraw] = useReducer((count) => count + 1, 0)
+  const [error, setError] = useState(null)
+  const Component = components.get(load)
+
+  useEffect(() => {
+    if (!Component) preload(load).then(redraw, setError)
+  }, [load, Component])
+
+  if (error) throw error
+  return Component ? <Component {...props} /> : <Loading />
+}

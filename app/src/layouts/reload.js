@@ -1,0 +1,5 @@
+// A phone carries all its code, so a new server gives it nothing to reload.
+
+export const isServedByServer = false
+export function reloadApp() {}
+export function reloadOnce() {}

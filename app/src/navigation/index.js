@@ -1,0 +1,5 @@
+export { mayOpen, routesFor } from './access'
+export { navigate, navigationRef, startOver } from './actions'
+export * from './hooks'
+export { useLeaveGuard } from './leaveGuard'
+export { addressOf, linking, placeAt } from './linking'

@@ -1,0 +1,132 @@
+import Building from 'lucide-react-native/icons/building-2'
+import Gauge from 'lucide-react-native/icons/gauge'
+import Laptop from 'lucide-react-native/icons/laptop'
+import Router from 'lucide-react-native/icons/router'
+import ScrollText from 'lucide-react-native/icons/scroll-text'
+import Settings from 'lucide-react-native/icons/settings'
+import Smartphone from 'lucide-react-native/icons/smartphone'
+import Users from 'lucide-react-native/icons/users'
+import Wifi from 'lucide-react-native/icons/wifi'
+
+const TIMELINE_PARAMS = ['range', 'from', 'to', 'at', 'event', 'show']
+
+/*
+ * Every screen. The router, sidebar, phone tabs, search and titles all read
+ * this table; a screen's label is `routes.<name>` in i18n/en/shell.json.
+ *
+ * group    the part of the sidebar that lists it; 'site' rows are also the tabs
+ * parent   the list that an item's screen leads back to
+ * owns     the URL parameters that are dropped on the way back to that list
+ * pane     on a wide screen it opens beside its parent
+ * needs    a permission from rules/roles.js
+ * access   'guest' (signed out only) or 'anyone'; by default, signed in only
+ */
+export const routes = [
+  {
+    name: 'Sites',
+    path: 'sites',
+    group: 'general',
+    icon: Building,
+    load: () => import('views/Sites')
+  },
+  {
+    name: 'Dashboard',
+    path: 'sites/:siteId',
+    group: 'site',
+    icon: Gauge,
+    load: () => import('views/Dashboard')
+  },
+  {
+    name: 'Devices',
+    path: 'sites/:siteId/devices',
+    group: 'site',
+    icon: Router,
+    load: () => import('views/Devices')
+  },
+  {
+    name: 'Device',
+    path: 'sites/:siteId/devices/:deviceId',
+    parent: 'Devices',
+    owns: ['deviceId', ...TIMELINE_PARAMS],
+    load: () => import('views/Device')
+  },
+  {
+    name: 'Clients',
+    path: 'sites/:siteId/clients',
+    group: 'site',
+    icon: Laptop,
+    load: () => import('views/Clients')
+  },
+  {
+    name: 'Client',
+    path: 'sites/:siteId/clients/:mac',
+    parent: 'Clients',
+    owns: ['mac', ...TIMELINE_PARAMS],
+    pane: true,
+    load: () => import('views/Client')
+  },
+  {
+    name: 'Wifi',
+    path: 'sites/:siteId/wifi',
+    group: 'site',
+    icon: Wifi,
+    load: () => import('views/Wifi')
+  },
+  {
+    name: 'SiteAudit',
+    path: 'sites/:siteId/audit',
+    group: 'site',
+    icon: ScrollText,
+    load: () => import('views/Audit')
+  },
+  {
+    name: 'Audit',
+    path: 'audit',
+    group: 'account',
+    icon: ScrollText,
+    load: () => import('views/Audit')
+  },
+  {
+    name: 'Members',
+    path: 'settings/members',
+    group: 'account',
+    icon: Users,
+    needs: 'account.manage',
+    load: () => import('views/Members')
+  },
+  {
+    name: 'ConnectPhone',
+    path: 'connect-phone',
+    group: 'account',
+    icon: Smartphone,
+    load: () => import('views/ConnectPhone')
+  },
+  {
+    name: 'Settings',
+    path: 'settings',
+    group: 'account',
+    icon: Settings,
+    load: () => import('views/Settings')
+  },
+  {
+    name: 'SignIn',
+    path: 'sign-in',
+    access: 'guest',
+    load: () => import('views/auth/SignIn')
+  },
+  {
+    name: 'SignUp',
+    path: 'sign-up',
+    access: 'guest',
+    load: () => import('views/auth/SignUp')
+  },
+  {
+    name: 'Invite',
+    path: 'invite',
+    access: 'anyone',
+    load: () => import('views/auth/Invite')
+  },
+  { name: 'NotFound', path: '*', load: () => import('views/NotFound') }
+]
+
+export const routeNamed = (name) => routes.find((route) => route.name === name)

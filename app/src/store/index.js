@@ -1,0 +1,4 @@
+export * from './hooks'
+export { chooseServer, refreshUser, startSession } from './session'
+export { siteVisited, userChanged } from './slices'
+export { StoreProvider } from './StoreProvider'
