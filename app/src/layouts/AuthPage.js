@@ -68,8 +68,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
     borderWidth: 1,
     borderColor: colors.border,
-    borderTopWidth: 3,
-    borderTopColor: colors.accent,
+
     borderRadius: radius.dialog
   },
   footer: { alignItems: 'center', gap: 8 }

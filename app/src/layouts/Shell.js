@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Platform, View } from 'react-native'
+import { KeyboardAvoidingView, Platform, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useDispatch } from 'react-redux'
@@ -22,6 +22,8 @@ import { PhoneMenu, Sidebar } from './Sidebar'
 
 const isWeb = Platform.OS === 'web'
 const PRELOAD_AFTER_MS = 2500
+// On iOS each page's scroller makes room for the keyboard itself.
+const KEYBOARD_BEHAVIOR = Platform.select({ android: 'padding' })
 
 /** The site in the URL; elsewhere the one last looked at, or the only one. */
 function useCurrentSite(sites, siteId) {
@@ -114,12 +116,12 @@ export default function Shell({ route, siteId, children }) {
         />
         <Banners />
       </View>
-      <View style={styles.body}>
+      <KeyboardAvoidingView behavior={KEYBOARD_BEHAVIOR} style={styles.body}>
         {!isPhone && <Sidebar route={route} site={site} isFolded={isFolded} />}
         <View ref={main} role="main" tabIndex={-1} style={styles.main}>
           {children}
         </View>
-      </View>
+      </KeyboardAvoidingView>
       {isPhone && isMenuOpen && (
         <PhoneMenu
           route={route}

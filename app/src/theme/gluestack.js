@@ -43,7 +43,10 @@ const Input = {
   },
   ':invalid': {
     borderColor: '$errorMark',
-    _web: { boxShadow: '0 0 0 1px $errorMark' }
+    ':focus': {
+      borderColor: '$errorMark',
+      _web: { boxShadow: '0 0 0 1px $errorMark' }
+    }
   }
 }
 

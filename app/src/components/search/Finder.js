@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search'
 import X from 'lucide-react-native/icons/x'
 import { useEffect, useId, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { Platform, ScrollView, StyleSheet, View } from 'react-native'
 
 import {
   Dot,
@@ -134,7 +134,7 @@ export function Finder({
           <ScrollView
             ref={list}
             id={id}
-            role="listbox"
+            role={Platform.OS === 'web' ? 'listbox' : 'list'}
             aria-label={label}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.results}
@@ -162,7 +162,7 @@ export function Finder({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  layer: { justifyContent: 'flex-start', alignItems: 'center', padding: 8 },
+  layer: { alignItems: 'center', padding: 8 },
   lowered: { paddingTop: 72 },
   finder: { width: '100%', maxWidth: 580, maxHeight: 520, flexShrink: 1 },
   top: { padding: 10, paddingRight: 6 },

@@ -65,7 +65,6 @@ function useOpening({ link, onOpen }) {
 
 /** Draws only the rows near the screen, and asks for the next page before they run out. */
 function VirtualRows({ rows, query, scope, ...props }) {
-  const styles = useTableStyles()
   const list = useRef(null)
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false })
@@ -74,7 +73,7 @@ function VirtualRows({ rows, query, scope, ...props }) {
     <FlatList
       ref={list}
       data={rows}
-      style={styles.list}
+
       initialNumToRender={16}
       windowSize={2}
       onEndReached={query.isPlaceholderData ? undefined : query.loadMore}
@@ -155,7 +154,14 @@ export function Table({
     if (rows.length === 0)
       return state.isNarrowed ? <NoMatches onClear={state.clear} /> : empty
     if (isPhone)
-      return <VirtualRows role="list" aria-label={label} {...listing} />
+      return (
+        <VirtualRows
+          role="list"
+          style={styles.cards}
+          aria-label={label}
+          {...listing}
+        />
+      )
     if (width === null) return null
     return (
       <View
@@ -170,7 +176,12 @@ export function Table({
           selection={selection}
           hasMenu={Boolean(menu)}
         />
-        <VirtualRows role="rowgroup" getItemLayout={rowLayout} {...listing} />
+        <VirtualRows
+          role="rowgroup"
+          style={styles.rows}
+          getItemLayout={rowLayout}
+          {...listing}
+        />
       </View>
     )
   }

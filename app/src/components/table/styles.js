@@ -17,7 +17,8 @@ export const useTableStyles = makeStyles((colors) => ({
     borderColor: colors.border,
     borderRadius: radius.card
   },
-  list: { flexGrow: 0, ...scrollbarRoom },
+  cards: { flexGrow: 0 },
+  rows: { flexGrow: 0, ...scrollbarRoom },
   header: {
     flexDirection: 'row',
     height: 40,

@@ -31,7 +31,7 @@ export function Dialog({ title, onClose, wide, footer, children }) {
 }
 
 const styles = StyleSheet.create({
-  centre: { alignItems: 'center', padding: 12 },
+  centre: { alignItems: 'center', justifyContent: 'center', padding: 12 },
   dialog: { width: '100%', maxWidth: 510, maxHeight: '100%' },
   wide: { maxWidth: 720 },
   header: {

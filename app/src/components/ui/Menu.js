@@ -17,7 +17,8 @@ function Item({ item, onClose }) {
   const color = item.danger ? 'error' : 'heading'
   function choose() {
     onClose()
-    item.onPress()
+    // The menu must be gone before the item opens a dialog of its own.
+    setTimeout(() => item.onPress())
   }
   return (
     <Touchable

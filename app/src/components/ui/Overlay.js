@@ -1,11 +1,27 @@
-import { Platform, Pressable } from 'react-native'
+import { useEffect, useState } from 'react'
+import { KeyboardAvoidingView, Platform, Pressable, View } from 'react-native'
 import Modal from 'react-native-modal'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { makeStyles, radius } from 'theme'
 
+const isWeb = Platform.OS === 'web'
 // A browser would animate on the main thread, and show a console's dialogs late.
-const FADE_MS = Platform.OS === 'web' ? 1 : 150
+const FADE_MS = isWeb ? 1 : 150
+
+// In a browser a Pressable would be the first thing to take the dialog's focus.
+const Backdrop = ({ onPress, style }) =>
+  isWeb ? (
+    <View onClick={onPress} style={style} />
+  ) : (
+    <Pressable accessible={false} onPress={onPress} style={style} />
+  )
+
+/** The modal's own version of this forgets the opener when a field has autoFocus. */
+function useReturnFocus() {
+  const [opener] = useState(() => (isWeb ? document.activeElement : null))
+  useEffect(() => () => queueMicrotask(() => opener?.focus()), [opener])
+}
 
 /**
  * The one use of react-native-modal. It keeps focus inside, and Escape, Back or
@@ -14,10 +30,10 @@ const FADE_MS = Platform.OS === 'web' ? 1 : 150
 export function Overlay({ label, onClose, clear, style, children }) {
   const styles = useStyles()
   const { top, bottom } = useSafeAreaInsets()
+  useReturnFocus()
   return (
     <Modal
       isVisible
-      avoidKeyboard
       statusBarTranslucent
       aria-label={label}
       animationIn="fadeIn"
@@ -26,27 +42,35 @@ export function Overlay({ label, onClose, clear, style, children }) {
       backdropOpacity={1}
       onBackButtonPress={onClose}
       customBackdrop={
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
+        <Backdrop
           onPress={onClose}
           style={[styles.backdrop, !clear && styles.dimmed]}
         />
       }
-      style={[
-        styles.layer,
-        !clear && { marginTop: top, marginBottom: bottom },
-        style
-      ]}
+      style={styles.modal}
     >
-      {children}
+      <KeyboardAvoidingView
+        behavior={isWeb ? undefined : 'padding'}
+        style={styles.layer}
+      >
+        <View
+          style={[
+            styles.layer,
+            !clear && { marginTop: top, marginBottom: bottom },
+            style
+          ]}
+        >
+          {children}
+        </View>
+      </KeyboardAvoidingView>
     </Modal>
   )
 }
 
 const useStyles = makeStyles((colors) => ({
-  layer: { margin: 0 },
-  backdrop: { flex: 1, cursor: 'auto' },
+  modal: { margin: 0 },
+  layer: { flex: 1, pointerEvents: 'box-none' },
+  backdrop: { flex: 1 },
   dimmed: { backgroundColor: colors.backdrop }
 }))
 
