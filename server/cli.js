@@ -24,10 +24,10 @@ async function serve(flags) {
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, close)
 
   const setupCode = await pendingSetupCode(services)
-  console.log(`Sitewave is at ${url}`)
   console.log(`Devices call ${deviceUrl}`)
   console.log(`Data is in ${services.settings.dataDir}`)
   if (setupCode) console.log(`Setup code for the first account: ${setupCode}`)
+  console.log(`Sitewave is at ${url}`)
 }
 
 program

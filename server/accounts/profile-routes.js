@@ -84,11 +84,10 @@ async function createApiToken(call) {
 
 async function revokeSession({ db, user, params, audit }) {
   if (idSchema.validate(params.id).error) throw notFound()
-  const [session] = await db('sessions')
-    .where({ id: params.id, userId: user.id })
-    .delete()
-    .returning('label')
+  const own = { id: params.id, userId: user.id }
+  const session = await db('sessions').where(own).first('label')
   if (!session) throw notFound()
+  await db('sessions').where(own).delete()
   await audit({ action: 'token.revoke', target: session.label })
 }
 

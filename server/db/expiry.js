@@ -1,4 +1,10 @@
-const EXPIRING_TABLES = ['sessions', 'invites', 'enrolment_codes', 'attempts']
+const EXPIRING_TABLES = [
+  'sessions',
+  'invites',
+  'enrolment_codes',
+  'attempts',
+  'forgotten_keys'
+]
 
 /** Readers already ignore expired rows; this only frees their space. */
 export function scheduleExpiry({ jobs, db, clock }) {

@@ -15,7 +15,7 @@ import {
 } from '#server/http/lists.js'
 import { isoTime } from '#server/http/range.js'
 import { deviceName, devicesOf, presentDevice, withState } from './devices.js'
-import { createEnrolmentCode } from './enrolment.js'
+import { createEnrolmentCode, forgetDevices } from './enrolment.js'
 
 const STATUSES = ['pending', 'offline', 'adopting', 'online']
 
@@ -166,9 +166,10 @@ async function restart(call) {
   return device
 }
 
-async function forget({ db, item, audit }) {
-  await db('devices').where({ id: item.id }).delete()
-  await audit({
+async function forget(call) {
+  const { item } = call
+  await forgetDevices(call, { id: item.id })
+  await call.audit({
     action: 'device.forget',
     target: deviceName(item),
     detail: { serial: item.serial }

@@ -4,6 +4,7 @@ import { hashToken, newToken } from '#server/db/tokens.js'
 import { conflict, forbidden } from '#server/http/errors.js'
 
 const CODE_LIFETIME_MS = 24 * 3_600_000
+const FORGOTTEN_KEY_LIFETIME_MS = 400 * 86_400_000
 const MOST_PENDING = 200
 
 /** A code that lets any number of devices ask to join one site, for a day. */
@@ -111,4 +112,23 @@ export async function enrol(call, { code, serial, key, identity }) {
     target: serial
   })
   return { deviceId: id }
+}
+
+/**
+ * Removes devices and remembers their keys, so that each is told to drop the
+ * site's networks and passwords when it next calls. A key that is merely
+ * unknown, as after restoring an old backup, must never cause that.
+ */
+export async function forgetDevices({ db, now }, where) {
+  const devices = await db('devices')
+    .where(where)
+    .select('keyHash', 'claimKeyHash')
+  const expiresAt = now + FORGOTTEN_KEY_LIFETIME_MS
+  for (const keyHash of devices.flatMap(Object.values).filter(Boolean)) {
+    await db('forgotten_keys')
+      .insert({ keyHash, expiresAt })
+      .onConflict('keyHash')
+      .merge()
+  }
+  await db('devices').where(where).delete()
 }

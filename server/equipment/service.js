@@ -10,7 +10,10 @@ const COMMAND_LIFETIME_MS = 5 * 60_000
 export function createEquipment({ db, clock, timeline }) {
   const deviceRow = (id, query = db) => query('devices').where({ id })
 
-  /** The device that holds `key`, or null. A new key of a known serial is not `approved`. */
+  /**
+   * The device that holds `key`, `{ forgotten }`, or null for a key never seen.
+   * A new key of a known serial is not `approved`.
+   */
   async function identify(key) {
     const keyHash = hashToken(key)
     const row = await db('devices')
@@ -18,7 +21,10 @@ export function createEquipment({ db, clock, timeline }) {
       .where({ keyHash })
       .orWhere({ claimKeyHash: keyHash })
       .first('devices.*', 'configVersion', 'probeHost')
-    if (!row) return null
+    if (!row) {
+      const forgotten = await db('forgotten_keys').where({ keyHash }).first()
+      return forgotten ? { forgotten: true } : null
+    }
     const { configVersion, probeHost, ...device } = row
     return {
       device,

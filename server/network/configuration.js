@@ -4,9 +4,9 @@ export async function deployedSsids({ vault }, db, siteId) {
     .where({ siteId })
     .whereNotNull('deployed')
     .orderBy(['createdAt', 'id'])
-    .select('id', 'deployed')
-  return rows.map(({ id, deployed }) => ({
-    id,
+    .select('id', 'deployed', 'deployedVersion')
+  return rows.map(({ deployed, ...row }) => ({
+    ...row,
     ...JSON.parse(vault.open(deployed))
   }))
 }

@@ -5,6 +5,7 @@ import { siteSchema } from '#rules/schemas/site.js'
 import { ownedAccountIds, visibleSites } from '#server/accounts/access.js'
 import { noteOnTimeline } from '#server/audit/timeline-notes.js'
 import { presentDevice } from '#server/equipment/devices.js'
+import { forgetDevices } from '#server/equipment/enrolment.js'
 import { changesBetween, planEdit } from '#server/http/edits.js'
 import { forbidden, invalid } from '#server/http/errors.js'
 import { listQuery, matcherFor, pageOf, sortBy } from '#server/http/lists.js'
@@ -90,7 +91,9 @@ async function editSite(call) {
   return readSite(call, edited)
 }
 
-async function removeSite({ db, site, audit }) {
+async function removeSite(call) {
+  const { db, site, audit } = call
+  await forgetDevices(call, { siteId: site.id })
   await db('sites').where({ id: site.id }).delete()
   await audit({ action: 'site.delete', target: site.name })
 }

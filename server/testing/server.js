@@ -62,7 +62,12 @@ function peopleHelpers(url) {
  * The real server on loopback, with an empty database. `options` holds a
  * `clock`, a `log`, and any settings. Call `close()` when done.
  */
-export async function startTestServer({ clock, log, ...flags } = {}) {
+export async function startTestServer({
+  clock,
+  log,
+  commitWindowMs = 5,
+  ...flags
+} = {}) {
   const dataDir = mkdtempSync(path.join(os.tmpdir(), 'sitewave-test-'))
   const database = await createTestDatabase()
   const settings = readSettings(
@@ -77,6 +82,7 @@ export async function startTestServer({ clock, log, ...flags } = {}) {
     },
     { WEB_DIR: process.env.WEB_DIR }
   )
+  settings.commitWindowMs = commitWindowMs
   let running = await startServer(settings, { clock, log })
   const { url, deviceUrl } = running
   // A restart comes back on the same ports.

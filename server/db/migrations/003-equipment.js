@@ -36,6 +36,10 @@ export const up = (db) =>
       table.bigint('adoptedAt')
       table.unique(['siteId', 'serial'])
     })
+    .createTable('forgotten_keys', (table) => {
+      table.text('keyHash').primary()
+      table.bigint('expiresAt').notNullable()
+    })
     .createTable('clients', (table) => {
       parentColumn(table, 'siteId', 'sites')
       table.string('mac', 17).notNullable()

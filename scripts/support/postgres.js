@@ -1,0 +1,70 @@
+import { execFileSync } from 'node:child_process'
+import {
+  chownSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  rmSync
+} from 'node:fs'
+import os from 'node:os'
+import path from 'node:path'
+import { freePort } from '#server/testing/ports.js'
+import { run } from './run.js'
+
+const DEBIAN_RELEASES = '/usr/lib/postgresql'
+
+/** Debian keeps PostgreSQL's server programs off the PATH. */
+export const postgresFolders = () =>
+  existsSync(DEBIAN_RELEASES)
+    ? readdirSync(DEBIAN_RELEASES).map((release) =>
+        path.join(DEBIAN_RELEASES, release, 'bin')
+      )
+    : []
+
+// PostgreSQL refuses to run as root.
+function serverUser() {
+  if (process.getuid() !== 0) return {}
+  const idOf = (flag) => Number(execFileSync('id', [flag, 'nobody']))
+  return { uid: idOf('-u'), gid: idOf('-g') }
+}
+
+/** Calls `work(url)` with a throw-away PostgreSQL on loopback. */
+export async function withPostgres(work) {
+  const folder = mkdtempSync(path.join(os.tmpdir(), 'sitewave-postgres-'))
+  const user = serverUser()
+  if (user.uid) chownSync(folder, user.uid, user.gid)
+  const options = {
+    ...user,
+    cwd: folder,
+    stdio: ['ignore', 'ignore', 'inherit']
+  }
+  const port = await freePort()
+  const serverFlags = `-h 127.0.0.1 -p ${port} -k ${folder} -F -N 400`
+
+  run(
+    'initdb',
+    [
+      '-D',
+      'data',
+      '-U',
+      'postgres',
+      '-A',
+      'trust',
+      '-E',
+      'UTF8',
+      '--no-locale'
+    ],
+    options
+  )
+  run(
+    'pg_ctl',
+    ['start', '-D', 'data', '-l', 'log', '-o', serverFlags],
+    options
+  )
+  try {
+    await work(`postgres://postgres@127.0.0.1:${port}/postgres`)
+  } finally {
+    run('pg_ctl', ['stop', '-D', 'data', '-m', 'immediate'], options)
+    rmSync(folder, { recursive: true })
+  }
+}

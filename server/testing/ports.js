@@ -1,0 +1,11 @@
+import { once } from 'node:events'
+import net from 'node:net'
+
+/** A loopback port on which nothing listens, for programs that cannot take port 0. */
+export async function freePort() {
+  const server = net.createServer().listen(0, '127.0.0.1')
+  await once(server, 'listening')
+  const { port } = server.address()
+  await once(server.close(), 'close')
+  return port
+}
