@@ -1,0 +1,41 @@
+// What the report path would otherwise work out for every report. None of it has to
+// agree between processes: a version of a configuration never changes, and the size is a hint.
+import { LRUCache } from 'lru-cache'
+import { siteConfiguration } from '#server/network/configuration.js'
+
+const MOST_SITES = 2000
+const FLEET_SIZE_LIFETIME_MS = 60_000
+
+const cachesByServer = new WeakMap()
+
+async function countAdopted({ db }) {
+  const [{ count }] = await db('devices')
+    .where({ adoption: 'adopted' })
+    .count({ count: '*' })
+  return Number(count)
+}
+
+function cachesOf(services) {
+  if (!cachesByServer.has(services)) {
+    cachesByServer.set(services, {
+      configurations: new LRUCache({ max: MOST_SITES }),
+      fleet: new LRUCache({
+        max: 1,
+        ttl: FLEET_SIZE_LIFETIME_MS,
+        fetchMethod: () => countAdopted(services)
+      })
+    })
+  }
+  return cachesByServer.get(services)
+}
+
+export async function configurationOf(services, site) {
+  const { configurations } = cachesOf(services)
+  const cached = configurations.get(site.id)
+  if (cached?.version >= site.configVersion) return cached
+  const configuration = await siteConfiguration(services, services.db, site.id)
+  configurations.set(site.id, configuration)
+  return configuration
+}
+
+export const fleetSize = (services) => cachesOf(services).fleet.fetch('size')

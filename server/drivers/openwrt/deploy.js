@@ -1,0 +1,60 @@
+// Compares what a device says it runs with what its site wants.
+import { digest } from './names.js'
+import { renderUci } from './render/index.js'
+
+const tokenOf = (value) => digest(JSON.stringify(value)).slice(0, 20)
+
+/**
+ * Tokens follow content, not the site's version, so a change that does not concern a device
+ * is confirmed with nothing sent. Deploying an SSID again changes `ssids`, which gives
+ * a configuration that failed another try.
+ */
+export function wishFor(configuration, device) {
+  const { version, ssids, blockedMacs } = configuration
+  const { lines, failure } = renderUci(configuration, device)
+  return {
+    version,
+    failure,
+    config: lines && { token: tokenOf([lines, ssids]), lines },
+    bans: { token: tokenOf(blockedMacs), lines: blockedMacs }
+  }
+}
+
+/** The reply's sections: whatever the device has not been given yet. */
+export function sectionsFor({ config, bans }, request) {
+  const sections = []
+  if (bans.token !== request.bans) {
+    sections.push({ heading: `bans ${bans.token}`, lines: bans.lines })
+  }
+  const known = [request.applied, request.trying, request.failed]
+  if (config && !known.includes(config.token)) {
+    sections.push(
+      { heading: `config ${config.token}` },
+      { heading: 'uci', lines: config.lines }
+    )
+  }
+  return sections
+}
+
+/** How far the device has got, as the inventory stores it. */
+export function progressOf(wish, request, device) {
+  const { version, config, bans } = wish
+  const isApplied = Boolean(config) && config.token === request.applied
+  if (isApplied && bans.token === request.bans) {
+    return { appliedVersion: version }
+  }
+  // A device that was reset has lost whatever it once confirmed.
+  const appliedVersion = request.applied ? device.appliedVersion : 0
+  if (config && (isApplied || config.token !== request.failed)) {
+    return {
+      appliedVersion,
+      failedVersion: device.failedVersion,
+      failure: device.failure
+    }
+  }
+  return {
+    appliedVersion: Math.min(appliedVersion, version - 1),
+    failedVersion: version,
+    failure: wish.failure ?? request.failure ?? 'The device gave no reason'
+  }
+}

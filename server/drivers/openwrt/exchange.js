@@ -1,0 +1,89 @@
+// What the server answers an agent. Both return `{ fields, sections }`.
+import { program } from '#agent/bundle.js'
+import { normalizeMac } from '#rules/mac.js'
+import { invalid } from '#server/http/errors.js'
+import { configurationOf, fleetSize } from './caches.js'
+import { progressOf, sectionsFor, wishFor } from './deploy.js'
+import { secondsToNextReport } from './pacing.js'
+import { chooseProbeHost } from './probe.js'
+import { isOvertaken, takeReports } from './reports.js'
+
+const UNKNOWN = {
+  status: 'unknown',
+  message:
+    'It has forgotten this device, or never knew it: paste a new install line.'
+}
+
+const isAdopted = ({ device, approved }) =>
+  approved && device.adoption === 'adopted'
+
+export async function answerEnrolment(services, request, arrival) {
+  const serial = normalizeMac(request.serial ?? '')
+  if (!serial) throw invalid({ serial: 'This device names no MAC address' })
+  const [observation] = takeReports(request, null, arrival).observations
+  await services.equipment.enrol({
+    code: request.code ?? '',
+    key: request.key,
+    serial,
+    identity: observation?.identity
+  })
+  const known = await services.equipment.identify(request.key)
+  return { fields: { status: isAdopted(known) ? 'adopted' : 'pending' } }
+}
+
+async function reconcile(services, { device, site }, request, facts) {
+  // Adoption alone changes nothing on a device.
+  if (site.configVersion === 0) return []
+  const configuration = await configurationOf(services, site)
+  const wish = wishFor(configuration, { deviceId: device.id, facts })
+  await services.equipment.noteConfiguration(
+    device,
+    progressOf(wish, request, device)
+  )
+  return sectionsFor(wish, request)
+}
+
+async function answerAdopted(services, known, request, arrival) {
+  const { device, site } = known
+  const context = { ...arrival, siteHost: site.probeHost }
+  const cursor = await services.live.record(
+    device,
+    (stored) => takeReports(request, stored, context),
+    // A backlog comes one request at a time, so it must not wait for company.
+    { urgent: request.reports.length > 1 }
+  )
+  const stable = cursor?.stable
+  const fields = {
+    status: 'adopted',
+    ack: request.reports.at(-1)?.sequence,
+    refresh: !stable?.factsAreCurrent,
+    probe:
+      stable && chooseProbeHost(stable.facts, stable.probes, site.probeHost),
+    update: request.agent !== program().sha256 && program().sha256
+  }
+  // Nobody waits for the answer to a request that was overtaken, and its news is stale.
+  if (!cursor || isOvertaken(request, cursor)) return { fields }
+
+  const sections = stable.factsAreCurrent
+    ? await reconcile(services, known, request, stable.facts)
+    : []
+  fields.next = secondsToNextReport({
+    deviceId: device.id,
+    fleetSize: await fleetSize(services),
+    takenAt: cursor.at,
+    now: services.clock.now()
+  })
+  fields.restart = (await services.equipment.takeCommand(device)) === 'restart'
+  return { fields, sections }
+}
+
+export async function answerReport(services, request, arrival) {
+  const known = await services.equipment.identify(request.key)
+  if (!known) return { fields: UNKNOWN }
+  if (isAdopted(known)) return answerAdopted(services, known, request, arrival)
+
+  await services.equipment.noteWaiting(known.device)
+  // Its reports are dropped, so each must be whole in case adoption comes next.
+  const ack = request.reports.at(-1)?.sequence
+  return { fields: { status: 'pending', ack, refresh: true } }
+}

@@ -1,0 +1,13 @@
+// What one device may send. docs/agent-protocol.md says what happens beyond each.
+export const LIMITS = {
+  requestBytes: 512 * 1024,
+  inflatedBytes: 16 * 1024 * 1024,
+  sectionBytes: 2 * 1024 * 1024,
+  sectionsPerReport: 256,
+  reportsPerRequest: 120,
+  stations: 2048,
+  hosts: 4096,
+  ports: 128,
+  radios: 16,
+  logLines: 4096
+}

@@ -1,0 +1,132 @@
+// The framing of docs/agent-protocol.md: fields, then sections, then `@end`.
+import { gunzipSync } from 'node:zlib'
+import { ApiError } from '#server/http/errors.js'
+import { LIMITS } from './limits.js'
+import { cleanText } from './parse/values.js'
+
+const PROTOCOL = '1'
+const ENVELOPE_BYTES = 4096
+const HEADING_BYTES = 512
+const END = '\n@end'
+const REPORT_HEADING =
+  /^(\d{1,15}) (\d{1,10}(?:\.\d+)?) (-?\d{1,12})( thinned)?/
+
+const refuse = (message) => new ApiError(400, message)
+
+function splitWord(line) {
+  const space = line.indexOf(' ')
+  return space < 0 ? [line, ''] : [line.slice(0, space), line.slice(space + 1)]
+}
+
+export function inflate(body) {
+  try {
+    const bytes = gunzipSync(body, { maxOutputLength: LIMITS.inflatedBytes })
+    return bytes.toString()
+  } catch (error) {
+    throw refuse(
+      error.code === 'ERR_BUFFER_TOO_LARGE'
+        ? `The request inflates to more than ${LIMITS.inflatedBytes} bytes`
+        : 'The request is not whole gzip data'
+    )
+  }
+}
+
+function readEnvelope(text) {
+  if (text.length > ENVELOPE_BYTES) throw refuse('The envelope is too long')
+  const fields = new Map(text.split('\n').map(splitWord))
+  if (fields.get('protocol') !== PROTOCOL) {
+    throw refuse(`This server speaks protocol ${PROTOCOL}. Install its agent.`)
+  }
+  const required = (name, pattern) => {
+    if (pattern.test(fields.get(name) ?? '')) return fields.get(name)
+    throw refuse(`The request has no valid "${name}" field`)
+  }
+  const [failed, failure] = splitWord(fields.get('failed') ?? '')
+  return {
+    key: required('key', /^[0-9a-f]{64}$/),
+    bootId: required('boot', /^[\w.-]{1,64}$/),
+    uptimeMs: Math.round(required('uptime', /^\d{1,10}(\.\d+)?$/) * 1000),
+    agent: fields.get('agent'),
+    applied: fields.get('applied'),
+    trying: fields.get('trying'),
+    failed,
+    failure: cleanText(failure, 200),
+    bans: fields.get('bans'),
+    code: fields.get('code'),
+    serial: fields.get('serial')
+  }
+}
+
+/** `from` and `to` are the offsets of the line breaks before the first section and `@end`. */
+function* sectionsOf(text, from, to) {
+  while (from < to) {
+    const lineEnd = text.indexOf('\n', from + 1)
+    const next = text.indexOf('\n@', lineEnd)
+    const heading = text.slice(
+      from + 2,
+      Math.min(lineEnd, from + HEADING_BYTES)
+    )
+    const [name, argument] = splitWord(heading)
+    const fits = next - lineEnd <= LIMITS.sectionBytes
+    yield { name, argument, text: fits ? text.slice(lineEnd + 1, next) : null }
+    from = next
+  }
+}
+
+function startReport(heading) {
+  const match = REPORT_HEADING.exec(heading)
+  if (!match) throw refuse('A report has no valid sequence number and time')
+  return {
+    sequence: Number(match[1]),
+    uptimeMs: Math.round(match[2] * 1000),
+    clockMs: match[3] * 1000,
+    thinned: Boolean(match[4]),
+    sections: []
+  }
+}
+
+function readReports(sections) {
+  const reports = []
+  let room = LIMITS.sectionsPerReport
+  for (const section of sections) {
+    if (section.name === 'report') {
+      // The rest go unacknowledged, so the agent sends them again.
+      if (reports.length === LIMITS.reportsPerRequest) break
+      reports.push(startReport(section.argument))
+      room = LIMITS.sectionsPerReport
+    } else if (room-- > 0) {
+      reports.at(-1)?.sections.push(section)
+    } else {
+      throw refuse(`A report has over ${LIMITS.sectionsPerReport} sections`)
+    }
+  }
+  return reports
+}
+
+/** The envelope's fields and `reports`. A section that is too large has `text: null`. */
+export function readRequest(text) {
+  if (!text.endsWith(`${END}\n`) && !text.endsWith(END)) {
+    throw refuse('The request was cut short')
+  }
+  const firstSection = text.indexOf('\n@')
+  const request = readEnvelope(text.slice(0, firstSection))
+  request.reports = readReports(
+    sectionsOf(text, firstSection, text.lastIndexOf(END))
+  )
+  return request
+}
+
+/** A field that is `true` stands alone; one that is false, null or undefined is left out. */
+export function writeReply(fields, sections = []) {
+  let text = ''
+  for (const [name, value] of Object.entries(fields)) {
+    if (value === true) text += `${name}\n`
+    else if (value != null && value !== false) {
+      text += `${name} ${cleanText(String(value), 300)}\n`
+    }
+  }
+  for (const { heading, lines = [] } of sections) {
+    text += [`@${heading}`, ...lines, ''].join('\n')
+  }
+  return `${text}@end\n`
+}

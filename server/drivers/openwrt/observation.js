@@ -1,0 +1,167 @@
+// One report, in the terms that the rest of the server uses.
+import { describeIdentity, sectionNamed, sectionsNamed } from './facts.js'
+import { LIMITS } from './limits.js'
+import { describeHosts } from './parse/hosts.js'
+import { parseLogReply, readLog } from './parse/log.js'
+import { describePorts, parseLinks, parsePoe } from './parse/ports.js'
+import { parseStations } from './parse/stations.js'
+import { cleanText } from './parse/values.js'
+import { readProbe } from './probe.js'
+import { timeLogLines } from './time.js'
+
+const UNKNOWN_NETWORK = { band: null, ssid: null, ssidId: null }
+const UNKNOWN_HARDWARE = { lanPorts: [], wanPorts: [], switchLinks: [] }
+
+function findNetwork({ radios }, ifname) {
+  for (const { band, networks } of radios ?? []) {
+    const found = networks.find((network) => network.ifname === ifname)
+    if (found) return { band, ssid: found.ssid, ssidId: found.ssidId }
+  }
+  return null
+}
+
+const describeRadio = ({ name, band, channel, widthMhz, up, networks }) => ({
+  name,
+  band,
+  channel,
+  widthMhz,
+  up,
+  ssids: networks
+    .filter(({ ssid }) => ssid)
+    .map(({ ssid, ssidId }) => ({ name: ssid, ssidId }))
+})
+
+/**
+ * A list without one interface's clients would read as their leaving, so one failed call makes
+ * it unknown. An interface that keeps failing is left out, so as not to hide the others.
+ */
+function readStations(report, facts, unreadBefore) {
+  if (report.thinned) return { stations: null, unread: unreadBefore }
+  const sections = sectionsNamed(report, 'clients')
+  const stations = []
+  const unread = []
+  for (const { argument, text } of sections) {
+    const network = findNetwork(facts, argument) ?? UNKNOWN_NETWORK
+    const found = parseStations(text, network)
+    if (found && stations.length + found.length <= LIMITS.stations) {
+      stations.push(...found)
+    } else unread.push(cleanText(argument))
+  }
+  const isKnown =
+    unread.every((ifname) => unreadBefore.includes(ifname)) &&
+    (sections.length === 0 || unread.length < sections.length)
+  return { stations: isKnown ? stations : null, unread }
+}
+
+function readEvents(report, { at, bootAt, facts, previous }) {
+  const section = sectionNamed(report, 'log')
+  if (!section) {
+    return { ...readLog([], previous?.recentLog, at), lost: false }
+  }
+  const { lines, lost } = parseLogReply(section.text)
+  const since = previous?.at ?? bootAt
+  const timed = timeLogLines(lines, {
+    at,
+    clockMs: report.clockMs,
+    since,
+    previous
+  })
+  const { events, recent } = readLog(timed, previous?.recentLog, at)
+  return {
+    events: events.map(
+      ({ at, kind, mac, ifname, reason, evidence, revised }) => ({
+        at,
+        kind,
+        mac,
+        // Clients leave a removed network in the very report that no longer lists it.
+        ...(findNetwork(facts, ifname) ??
+          findNetwork(previous?.stable.facts ?? facts, ifname) ??
+          UNKNOWN_NETWORK),
+        reason,
+        evidence,
+        ...(revised && { revised })
+      })
+    ),
+    recent,
+    lost: lost || section.argument === 'lost'
+  }
+}
+
+function sumOf(links, counter) {
+  const values = links
+    .map((link) => link[counter])
+    .filter((value) => value !== null)
+  return values.length > 0 ? values.reduce((sum, value) => sum + value) : null
+}
+
+// The address that the server sees is the truth behind a provider's NAT. An IPv6 one is
+// only the router's own, so a public IPv4 address on the uplink says more.
+const publicIpOf = (seen, own) =>
+  seen?.includes(':') ? (own ?? seen) : (seen ?? own ?? null)
+
+function describeWan(wan, { links, probe, seenAddress }) {
+  if (!wan && !probe) return null
+  const carriers =
+    wan?.devices.map((name) => links?.get(name)).filter(Boolean) ?? []
+  return {
+    linkUp: wan?.up ?? true,
+    address: wan?.address ?? null,
+    publicIp: publicIpOf(seenAddress, wan?.publicAddress),
+    latencyMs: probe?.latencyMs ?? null,
+    lossPct: probe?.lossPct ?? null,
+    probeHost: probe?.probeHost ?? null,
+    rxCounter: sumOf(carriers, 'rxCounter'),
+    txCounter: sumOf(carriers, 'txCounter')
+  }
+}
+
+/**
+ * Returns the observation, and the `recentLog` and `memory` that the next report needs.
+ * `previous` is the cursor, or null at the first report of a boot.
+ */
+export function observe(report, context) {
+  const { at, bootId, facts, previous, seenAddress } = context
+  const { leases, neighbours, soleMacs } = facts
+  const wan = facts.layout?.wan
+  const wanDevices = wan?.devices ?? []
+  const hardware = facts.hardware ?? UNKNOWN_HARDWARE
+
+  const poeSection = sectionNamed(report, 'poe')
+  const hasPoeService = report.thinned
+    ? Boolean(previous?.stable.hasPoeService)
+    : Boolean(poeSection)
+  const poe = parsePoe(poeSection?.text)
+  const links = parseLinks(sectionNamed(report, 'devices')?.text)
+  const { stations, unread } = readStations(
+    report,
+    facts,
+    previous?.stable.unread ?? []
+  )
+  const { result: probe, probes } = readProbe(
+    sectionNamed(report, 'probe'),
+    context
+  )
+  const { events, recent, lost } = readEvents(report, context)
+
+  return {
+    observation: {
+      at,
+      bootId,
+      uptimeS: Math.floor(report.uptimeMs / 1000),
+      identity: describeIdentity(facts, { hasPoeService }),
+      radios: facts.radios?.map(describeRadio) ?? null,
+      stations,
+      hosts: wan
+        ? describeHosts({ leases, neighbours, wanDevices, stations })
+        : null,
+      ports:
+        links && describePorts(links, { hardware, wanDevices, poe, soleMacs }),
+      poe: poe && { budgetW: poe.budgetW, usedW: poe.usedW },
+      wan: describeWan(wan, { links, probe, seenAddress }),
+      events,
+      lostEvents: lost
+    },
+    recentLog: recent,
+    memory: { hasPoeService, unread, probes }
+  }
+}

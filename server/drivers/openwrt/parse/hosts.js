@@ -1,0 +1,64 @@
+// These lists are stored with every report of a router, so their rows are short arrays.
+import { LIMITS } from '../limits.js'
+import { addressOf } from './addresses.js'
+import { cleanText, macOf } from './values.js'
+
+const LEASE = /^\d+ (\S+) (\S+) (\S+)/gm
+const NEIGHBOUR = /^(\S+) dev (\S+) lladdr (\S+)(?: \S+){0,4}? ([A-Z]+) *$/gm
+const SOLE_MAC = /^(\S+) (\S+)$/gm
+
+// STALE says nothing: on a small network Linux keeps such entries for good.
+const ANSWERING = ['REACHABLE', 'DELAY', 'PROBE']
+
+function rowsOf(text, pattern, toRow) {
+  if (text === null) return null
+  const rows = []
+  for (const match of text.matchAll(pattern)) {
+    const row = toRow(match)
+    if (row[0] && row[1]) rows.push(row)
+    if (rows.length > LIMITS.hosts) return null
+  }
+  return rows
+}
+
+/** `/tmp/dhcp.leases` as `[mac, ip, hostname]` rows. */
+export const parseLeases = (text) =>
+  rowsOf(text, LEASE, ([, mac, ip, name]) => [
+    macOf(mac),
+    addressOf(ip),
+    name === '*' ? null : cleanText(name)
+  ])
+
+/** `ip neigh` as `[mac, ip, device, answering]` rows. */
+export const parseNeighbours = (text) =>
+  rowsOf(text, NEIGHBOUR, ([, ip, device, mac, state]) => [
+    macOf(mac),
+    addressOf(ip),
+    cleanText(device),
+    ANSWERING.includes(state)
+  ])
+
+/** The bridge ports that have one host behind them, as `[port, mac]` rows. */
+export const parseSoleMacs = (text) =>
+  rowsOf(text, SOLE_MAC, ([, port, mac]) => [cleanText(port), macOf(mac)])
+
+export function describeHosts({ leases, neighbours, wanDevices, stations }) {
+  if (!leases && !neighbours) return null
+  const onWifi = new Set(stations?.map(({ mac }) => mac))
+  const hosts = new Map()
+  const add = (mac, ip, hostname, present) => {
+    // Any other host may be on a cable or on another access point.
+    const wired = onWifi.has(mac) ? false : null
+    hosts.set(mac, { mac, ip, hostname, present, wired })
+  }
+  for (const [mac, ip, hostname] of leases ?? []) {
+    add(mac, ip, hostname, neighbours ? false : null)
+  }
+  for (const [mac, ip, device, answering] of neighbours ?? []) {
+    const known = hosts.get(mac)
+    if (wanDevices.includes(device) || known?.present) continue
+    const address = answering ? ip : (known?.ip ?? ip)
+    add(mac, address, known?.hostname ?? null, answering ? true : null)
+  }
+  return [...hosts.values()]
+}

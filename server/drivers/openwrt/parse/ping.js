@@ -1,0 +1,18 @@
+import { publicAddress } from './addresses.js'
+import { numberIn } from './values.js'
+
+const TARGET = /^PING \S+ \(([^)\s]+)\)/
+const LOSS = / (\d{1,3}(?:\.\d+)?)% packet loss/
+const AVERAGE = /min\/avg\/max\S* = [\d.]+\/([\d.]+)\//
+
+/** `ping -q`. Anything but a summary, such as "bad address", means that nothing answered. */
+export function parsePing(output) {
+  const text = output?.slice(0, 1024) ?? ''
+  const figure = (pattern, max) =>
+    numberIn(Number(pattern.exec(text)?.[1]), 0, max)
+  return {
+    address: publicAddress(TARGET.exec(text)?.[1]),
+    lossPct: figure(LOSS, 100) ?? 100,
+    latencyMs: figure(AVERAGE, 60_000)
+  }
+}

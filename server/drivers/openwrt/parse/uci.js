@@ -1,0 +1,71 @@
+import { LIMITS } from '../limits.js'
+import { cleanText, cleanTexts } from './values.js'
+import { bandNamed, parseHtmode } from './wireless.js'
+
+const MAX_SECTIONS = 512
+const LINE =
+  /^(\w{1,64})\.(\w{1,64}|@[\w-]{1,64}\[\d+\])(?:\.(\w{1,64}))?=(.*)$/gm
+const VALUE = /(?:'[^']*'|\\'|[^\s'])+/g
+const QUOTED = /'([^']*)'|\\(')/g
+
+const KEYLESS = ['none', 'open', 'owe']
+const TRUE = ['1', 'true', 'yes', 'on', 'enabled']
+
+const valuesOf = (text) =>
+  (text.slice(0, 1024).match(VALUE) ?? []).map((value) =>
+    value.replace(QUOTED, '$1$2')
+  )
+
+/** `uci show` as `[{ config, name, type, options }]`; each option is a list of values. */
+export function parseUciShow(text) {
+  const sections = []
+  for (const [, config, name, option, value] of text.matchAll(LINE)) {
+    const last = sections.at(-1)
+    if (!option) {
+      if (sections.length === MAX_SECTIONS) break
+      sections.push({ config, name, type: value, options: new Map() })
+    } else if (last?.config === config && last.name === name) {
+      last.options.set(option, valuesOf(value))
+    }
+  }
+  return sections
+}
+
+const first = (section, option) => cleanText(section.options.get(option)?.[0])
+
+const isDisabled = (section) => TRUE.includes(first(section, 'disabled'))
+
+const describeRadio = (section) => ({
+  name: section.name,
+  band: bandNamed(first(section, 'band') ?? first(section, 'hwmode')),
+  ...parseHtmode(first(section, 'htmode')),
+  disabled: isDisabled(section)
+})
+
+const describeWifi = (section) => ({
+  name: section.name,
+  radios: cleanTexts(section.options.get('device'), LIMITS.radios),
+  isStock:
+    first(section, 'ssid') === 'OpenWrt' &&
+    KEYLESS.includes(first(section, 'encryption') ?? 'none')
+})
+
+/** What the owner has set up, as far as rendering and the probe need to know. */
+export function parseOwnConfig(text) {
+  const sections = parseUciShow(text ?? '')
+  if (sections.length === 0) return null
+  const ofType = (config, type) =>
+    sections.filter((found) => found.config === config && found.type === type)
+  return {
+    radios: ofType('wireless', 'wifi-device')
+      .slice(0, LIMITS.radios)
+      .map(describeRadio),
+    enabledWifi: ofType('wireless', 'wifi-iface')
+      .filter((section) => !isDisabled(section))
+      .map(describeWifi),
+    timeServers: cleanTexts(
+      ofType('system', 'timeserver')[0]?.options.get('server'),
+      4
+    )
+  }
+}

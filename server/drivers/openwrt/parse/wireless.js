@@ -1,0 +1,100 @@
+import { LIMITS } from '../limits.js'
+import { ssidIdOfSection } from '../names.js'
+import {
+  cleanText,
+  entriesOf,
+  integerIn,
+  jsonObject,
+  listOf
+} from './values.js'
+
+const MAX_NETWORKS_PER_RADIO = 32
+
+const BAND_NAMES = new Map([
+  ['2g', '2.4'],
+  ['5g', '5'],
+  ['6g', '6'],
+  // `hwmode`, in configurations kept from before 21.02
+  ['11b', '2.4'],
+  ['11g', '2.4'],
+  ['11a', '5']
+])
+
+export const bandNamed = (name) =>
+  BAND_NAMES.get(cleanText(name)?.toLowerCase()) ?? null
+
+export function bandAt(megahertz) {
+  if (integerIn(megahertz, 2400, 2500)) return '2.4'
+  if (integerIn(megahertz, 4900, 5925)) return '5'
+  return integerIn(megahertz, 5926, 7125) ? '6' : null
+}
+
+/** `HE80` is `{ standard: 'he', widthMhz: 80 }`. */
+export function parseHtmode(htmode) {
+  const match = /^(HT|VHT|HE|EHT)(20|40|80|160|320)/.exec(cleanText(htmode))
+  return {
+    standard: match ? match[1].toLowerCase() : null,
+    widthMhz: match ? Number(match[2]) : null
+  }
+}
+
+const channelOf = (text) => integerIn(Number(text), 1, 233)
+
+function parseStatus(text) {
+  const status = jsonObject(text)
+  return {
+    ssid: cleanText(status?.ssid),
+    band: bandAt(status?.freq),
+    channel: integerIn(status?.channel, 1, 233),
+    // A radio that still scans or listens for radar has an interface, but serves nobody.
+    onAir: (status?.status ?? 'ENABLED') === 'ENABLED'
+  }
+}
+
+function networksOf(radio, statuses) {
+  return listOf(radio?.interfaces)
+    .filter((entry) => cleanText(entry?.ifname))
+    .filter((entry) => (entry.config?.mode ?? 'ap') === 'ap')
+    .slice(0, MAX_NETWORKS_PER_RADIO)
+    .map((entry) => {
+      const status = parseStatus(statuses.get(entry.ifname))
+      return {
+        ...status,
+        ifname: cleanText(entry.ifname),
+        ssid: status.ssid ?? cleanText(entry.config?.ssid),
+        ssidId: ssidIdOfSection(cleanText(entry.section, 128))
+      }
+    })
+}
+
+function parseRadio(name, radio, statuses) {
+  const config = radio?.config
+  const networks = networksOf(radio, statuses)
+  const live = networks.find((network) => network.channel)
+  const band = live?.band ?? bandNamed(config?.band ?? config?.hwmode)
+  const isWaiting = networks.length > 0 && !networks.some(({ onAir }) => onAir)
+  return {
+    name: cleanText(name),
+    band,
+    channel: live?.channel ?? channelOf(cleanText(config?.channel)),
+    ...parseHtmode(config?.htmode),
+    up: radio?.up === true && !isWaiting,
+    networks: networks.map(({ ifname, ssid, ssidId }) => ({
+      ifname,
+      ssid,
+      ssidId
+    }))
+  }
+}
+
+/**
+ * `network.wireless status`, with a Map of each interface's `get_status` text.
+ * Only named members are copied, so the passwords in it go no further.
+ */
+export function parseRadios(text, statuses) {
+  const radios = jsonObject(text)
+  if (!radios) return null
+  return entriesOf(radios)
+    .slice(0, LIMITS.radios)
+    .map(([name, radio]) => parseRadio(name, radio, statuses))
+}

@@ -1,0 +1,74 @@
+import { ssidInterface, ssidSection } from '../names.js'
+import { RenderError } from './batch.js'
+import { sixGhzOptions } from './six-ghz.js'
+
+const SECURITY = {
+  wpa2: { encryption: 'psk2' },
+  wpa3: { encryption: 'sae', ieee80211w: 2 },
+  wpa2wpa3: { encryption: 'sae-mixed', ieee80211w: 1 }
+}
+
+const change = (section, options, type) => ({
+  config: 'wireless',
+  section,
+  type,
+  options
+})
+
+function ssidChange(ssid, radio, network) {
+  const options = {
+    device: radio.name,
+    mode: 'ap',
+    ifname: ssidInterface(ssid.id, radio.name),
+    network,
+    ssid: ssid.name,
+    ...SECURITY[radio.band === '6' ? 'wpa3' : ssid.security],
+    key: ssid.password,
+    hidden: ssid.hidden ? 1 : undefined
+  }
+  return change(ssidSection(ssid.id, radio.name), options, 'wifi-iface')
+}
+
+// Channels on 2.4 and 5 GHz stay the owner's: not every driver can choose one by itself.
+function radioChange({ radio, ssids }, place) {
+  const isUsed = ssids.length > 0
+  return change(radio.name, {
+    // Linux has one country for all radios.
+    country: place.country,
+    disabled: isUsed && radio.disabled ? 0 : undefined,
+    ...(isUsed && radio.band === '6' && sixGhzOptions(radio, ssids, place))
+  })
+}
+
+/** Stock open networks, and the owner's that are off only because their radio was. */
+function networksToKeepOff({ enabledWifi }, plans) {
+  const switchedOn = plans
+    .filter(({ radio, ssids }) => radio.disabled && ssids.length > 0)
+    .map(({ radio }) => radio.name)
+  return enabledWifi.filter(
+    ({ isStock, radios }) =>
+      isStock || radios.some((name) => switchedOn.includes(name))
+  )
+}
+
+export function wirelessChanges({ ssids, country }, { deviceId, facts }) {
+  const { ownConfig, layout, board } = facts
+  const plans = ownConfig.radios.map((radio) => ({
+    radio,
+    ssids: ssids.filter(({ bands }) => bands.includes(radio.band))
+  }))
+  if (plans.every((plan) => plan.ssids.length === 0)) return []
+  if (!layout?.lanName) {
+    throw new RenderError('It has no LAN for the Wi-Fi networks to join')
+  }
+  const place = { country, deviceId, release: board?.release }
+  return [
+    ...networksToKeepOff(ownConfig, plans).map(({ name }) =>
+      change(name, { disabled: 1 })
+    ),
+    ...plans.map((plan) => radioChange(plan, place)),
+    ...plans.flatMap((plan) =>
+      plan.ssids.map((ssid) => ssidChange(ssid, plan.radio, layout.lanName))
+    )
+  ]
+}

@@ -1,0 +1,61 @@
+import { installer, program } from '#agent/bundle.js'
+import { ApiError } from '#server/http/errors.js'
+import { answerEnrolment, answerReport } from './exchange.js'
+import { LIMITS } from './limits.js'
+import { inflate, readRequest, writeReply } from './message.js'
+
+function explain(error, { log }) {
+  if (error instanceof ApiError) return error.message
+  log.error({ err: error }, 'A request from a device failed')
+  return 'The server could not finish this. Its log has the cause.'
+}
+
+// Refusals are a 200 too, because uclient-fetch discards any other answer.
+const exchange =
+  (answer) =>
+  async ({ services, body, request, now }) => {
+    const arrival = { receivedAt: now, address: request.socket.remoteAddress }
+    try {
+      const { fields, sections } = await answer(
+        services,
+        readRequest(inflate(body)),
+        arrival
+      )
+      return writeReply(fields, sections)
+    } catch (error) {
+      return writeReply({ status: 'error', message: explain(error, services) })
+    }
+  }
+
+export const routes = [
+  {
+    method: 'GET',
+    path: '/agent/install',
+    summary: 'The installer that an install line downloads',
+    access: 'device',
+    handle: ({ services }) => installer(services.authority.certificate).text
+  },
+  {
+    method: 'GET',
+    path: '/agent/program',
+    summary: 'The OpenWrt agent',
+    access: 'device',
+    handle: () => program().text
+  },
+  {
+    method: 'POST',
+    path: '/agent/enrol',
+    summary: 'Ask to join a site',
+    access: 'device',
+    bodyLimit: LIMITS.requestBytes,
+    handle: exchange(answerEnrolment)
+  },
+  {
+    method: 'POST',
+    path: '/agent/report',
+    summary: 'Deliver reports and collect orders',
+    access: 'device',
+    bodyLimit: LIMITS.requestBytes,
+    handle: exchange(answerReport)
+  }
+]
