@@ -14,7 +14,7 @@ export async function up(db) {
       table.increments('key')
       table.string('siteId', 36).notNullable().unique()
       table.integer('version').notNullable().defaultTo(1)
-      table.integer('foldedTo').notNullable().defaultTo(0)
+      table.bigint('foldedTo').notNullable().defaultTo(0)
       table.integer('memberCount').notNullable().defaultTo(0)
     })
     .createTable('series_members', (table) => {
@@ -27,7 +27,7 @@ export async function up(db) {
     .createTable('series_inbox', (table) => {
       rowIdColumn(db, table)
       table.string('siteId', 36).notNullable()
-      table.integer('start').notNullable()
+      table.bigint('start').notNullable()
       table.binary('data').notNullable()
       table.index(['siteId', 'start'])
     })
@@ -35,7 +35,7 @@ export async function up(db) {
       rowIdColumn(db, table)
       table.integer('siteKey').notNullable()
       table.smallint('level').notNullable()
-      table.integer('start').notNullable()
+      table.bigint('start').notNullable()
       table.integer('shard').notNullable()
       table.binary('data').notNullable()
       table.unique(['siteKey', 'level', 'start', 'shard'])
