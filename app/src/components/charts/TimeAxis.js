@@ -1,0 +1,37 @@
+import Svg, { Path } from 'react-native-svg'
+import { useTheme } from 'theme'
+import { ChartLabel } from './ChartLabel'
+import { AXIS_HEIGHT, GUTTER, labelWidth, RIGHT_MARGIN } from './metrics'
+
+export function TimeAxis({ scale, ticks }) {
+  const { colors } = useTheme()
+  const width = GUTTER + scale.width + RIGHT_MARGIN
+  const placed = ticks.map((tick) => ({
+    ...tick,
+    x: GUTTER + scale.x(tick.at)
+  }))
+  const base = AXIS_HEIGHT - 0.5
+  const notches = placed.map(({ x }) => `M${x} ${base}v-5`).join('')
+  return (
+    <Svg width={width} height={AXIS_HEIGHT} aria-hidden testID="time-axis">
+      <Path
+        d={`M${GUTTER} ${base}h${scale.width}${notches}`}
+        stroke={colors.control}
+      />
+      {placed
+        .filter(({ x, label }) => x + labelWidth(label) / 2 <= width)
+        .map(({ at, x, label, major }) => (
+          <ChartLabel
+            key={at}
+            x={x}
+            y={AXIS_HEIGHT / 2}
+            anchor="middle"
+            color={major ? 'heading' : 'muted'}
+            bold={major}
+          >
+            {label}
+          </ChartLabel>
+        ))}
+    </Svg>
+  )
+}

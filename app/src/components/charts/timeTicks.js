@@ -1,0 +1,66 @@
+import { range } from 'd3-array'
+import { DateTime, IANAZone } from 'luxon'
+
+const SECOND = 1000
+const MINUTE = 60 * SECOND
+const HOUR = 60 * MINUTE
+const DAY = 24 * HOUR
+const MONTH = 30 * DAY
+
+const STEPS = [
+  ...[1, 2, 5, 10, 15, 30].map((n) => n * SECOND),
+  ...[1, 2, 5, 10, 15, 30].map((n) => n * MINUTE),
+  ...[1, 2, 3, 6, 12].map((n) => n * HOUR),
+  ...[1, 2, 4, 7, 14].map((n) => n * DAY),
+  ...[1, 2, 3, 6].map((n) => n * MONTH)
+]
+
+// 1 January 1970 was a Thursday; this puts weekly ticks on Mondays.
+const DAYS_TO_FIRST_MONDAY = 4
+
+/** Round times on the wall clock, on both sides of a clock change. */
+function clockTimes({ from, to }, zone, step) {
+  const offsetAt = (at) => zone.offset(at) * MINUTE
+  const offsets = new Set([offsetAt(from), offsetAt(to)])
+  return [...offsets].flatMap((offset) => {
+    const first = Math.ceil((from + offset) / step) * step - offset
+    return range(first, to + 1, step).filter((at) => offsetAt(at) === offset)
+  })
+}
+
+function calendarTimes({ from, to }, zone, step) {
+  const unit = step < MONTH ? 'day' : 'month'
+  const isTick = (time) => {
+    if (unit === 'month') return (time.month - 1) % (step / MONTH) === 0
+    const day = Date.UTC(time.year, time.month - 1, time.day) / DAY
+    return (day - DAYS_TO_FIRST_MONDAY) % (step / DAY) === 0
+  }
+  const times = []
+  let time = DateTime.fromMillis(from, { zone }).startOf(unit)
+  while (time <= to) {
+    if (time >= from && isTick(time)) times.push(time.toMillis())
+    time = time.plus({ [unit]: 1 }).startOf(unit)
+  }
+  return times
+}
+
+function describe(at, zone, step) {
+  const time = DateTime.fromMillis(at, { zone, locale: 'en-US' })
+  const tick = (format, major) => ({ at, label: time.toFormat(format), major })
+  if (step >= MONTH) return tick(time.month === 1 ? 'yyyy' : 'LLL', false)
+  if (step >= DAY) return tick('d LLL', false)
+  if (at === time.startOf('day').toMillis()) return tick('ccc d', true)
+  return tick(step < MINUTE ? 'HH:mm:ss' : 'HH:mm', false)
+}
+
+/** At most about `count` ticks, at times that are round in `timezone`. */
+export function timeTicks(window, timezone, count) {
+  const zone = IANAZone.create(timezone)
+  const wanted = (window.to - window.from) / count
+  const step = STEPS.find((size) => size >= wanted) ?? STEPS.at(-1)
+  const times = (step < DAY ? clockTimes : calendarTimes)(window, zone, step)
+  // A clock change can bring two ticks so close that their labels would touch.
+  return times
+    .filter((at, index) => index === 0 || at - times[index - 1] > step * 0.6)
+    .map((at) => describe(at, zone, step))
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { RANGES } from '#rules/ranges.js'
+import { WAN_TONES } from 'components/sites/health'
+import { stretchOf } from 'components/timeline/history'
+import { Row, Stack, Text } from 'components/ui'
+import { makeStyles, useTheme } from 'theme'
+import { availabilityText, segmentsOf } from './availability'
+
+const SEGMENTS = 48
+
+// Trouble stands taller as well as changing colour.
+const HEIGHTS = { unobserved: 14, up: 14, degraded: 20, down: 26 }
+
+export function AvailabilityStrip({ availability }) {
+  const { t } = useTranslation('dashboard')
+  const { colors } = useTheme()
+  const styles = useStyles()
+  const spans = availability.spans.map(stretchOf)
+  const to = spans.at(-1)?.to ?? 0
+  const segments = segmentsOf(spans, { from: to - RANGES['24h'], to }, SEGMENTS)
+  const percent = availabilityText(availability.uptimePct)
+
+  const lookOf = (state) => ({
+    height: HEIGHTS[state],
+    backgroundColor: colors[`${WAN_TONES[state]}Mark`] ?? colors.selected
+  })
+  return (
+    <Stack gap={6}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('wan.strip', { percent })}
+        style={styles.strip}
+      >
+        {segments.map(({ state }, index) => (
+          <View
+            key={index}
+            testID={`availability-${state}`}
+            style={[styles.segment, lookOf(state)]}
+          />
+        ))}
+      </View>
+      <Row between>
+        <Text variant="small">{t('wan.dayAgo')}</Text>
+        {availability.uptimePct != null && (
+          <Text variant="small" color="text">
+            {t('wan.available', { percent })}
+          </Text>
+        )}
+        <Text variant="small">{t('wan.now')}</Text>
+      </Row>
+    </Stack>
+  )
+}
+
+const useStyles = makeStyles(() => ({
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    height: HEIGHTS.down
+  },
+  segment: { flex: 1, borderRadius: 2 }
+}))

@@ -1,0 +1,99 @@
+import { StyleSheet, View } from 'react-native'
+import { joined } from 'components/common'
+import { Badge, Row, Text } from 'components/ui'
+import { Glyph } from './Glyph'
+import { formatSignal } from './measures'
+import { bandName, t, typeName } from './words'
+
+/** Who the event happened to, unless that is the subject on screen. */
+export function otherParty(event, subject) {
+  const { siteId, mac, apId } = event
+  if (mac) {
+    if (subject.kind === 'client') return null
+    return {
+      name: event.clientName ?? mac,
+      to: 'Client',
+      params: { siteId, mac }
+    }
+  }
+  if (!apId || apId === subject.id) return null
+  return {
+    name: event.apName,
+    to: 'Device',
+    params: { siteId, deviceId: apId }
+  }
+}
+
+function headline(event, subject) {
+  const { type, mac, apName: ap, previousApName: previous } = event
+  let what = typeName(type)
+  if (mac && ap && subject.kind !== 'device') {
+    what = t(`atAp.${type}`, { ap, defaultValue: what })
+  }
+  if (type === 'roam' && ap && previous) {
+    what = t(previous === ap ? 'changedRadio' : 'roamedBetween', {
+      ap,
+      previous
+    })
+  }
+  return joined(otherParty(event, subject)?.name, what)
+}
+
+const particulars = (event) =>
+  joined(
+    event.detail,
+    event.ssid,
+    bandName(event.band),
+    event.rssiDbm != null && formatSignal(event.rssiDbm),
+    event.actorName && t('by', { name: event.actorName })
+  )
+
+function Cause({ cause }) {
+  return (
+    <>
+      <Row wrap gap={6} style={styles.sentence}>
+        {cause.likely && <Badge tone="warning" label={t('likely')} />}
+        <Text color="heading" style={styles.shrink}>
+          {cause.text}
+        </Text>
+      </Row>
+      {cause.evidence.map((line, index) => (
+        <Text key={index} variant="small">{`• ${line}`}</Text>
+      ))}
+    </>
+  )
+}
+
+/** What happened, when, and why. */
+export function EventStory({ event, subject, time }) {
+  const details = particulars(event)
+  return (
+    <View style={styles.story}>
+      <View style={styles.glyph}>
+        <Glyph type={event.type} />
+      </View>
+      <View style={styles.words}>
+        <Row between style={styles.top}>
+          <Text variant="strong" style={styles.shrink}>
+            {headline(event, subject)}
+          </Text>
+          <Text variant="small" style={styles.time}>
+            {time}
+          </Text>
+        </Row>
+        {details ? <Text variant="small">{details}</Text> : null}
+        {event.cause && <Cause cause={event.cause} />}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  story: { flexDirection: 'row', gap: 10 },
+  glyph: { paddingTop: 3 },
+  words: { flex: 1, gap: 2 },
+  top: { alignItems: 'flex-start' },
+  time: { lineHeight: 20, flexShrink: 0, fontVariant: ['tabular-nums'] },
+  sentence: { marginTop: 2, rowGap: 2 },
+  shrink: { flexShrink: 1 }
+})

@@ -1,0 +1,52 @@
+import { View } from 'react-native'
+import { useCursor } from 'components/charts/cursor'
+import { GUTTER } from 'components/charts/metrics'
+import { contains } from 'components/charts/timeWindow'
+import { Text } from 'components/ui'
+import { makeStyles } from 'theme'
+import { momentOf } from './words'
+
+/** The only part of a lane that follows the cursor. */
+function Readout({ chart, render }) {
+  const at = [useCursor(chart.cursor), chart.pinnedAt].find(
+    (time) => time != null && contains(chart.scale.window, time)
+  )
+  return render(at === undefined ? null : momentOf(chart, at))
+}
+
+/**
+ * A titled row of the chart. `readout(moment)` words what is under the cursor,
+ * or the whole range when `moment` is null. It sits in the lane's heading,
+ * where no finger covers it.
+ */
+export function Lane({ chart, title, readout, children, ...props }) {
+  const styles = useStyles()
+  return (
+    <View {...props}>
+      <View style={styles.heading}>
+        <Text variant="small" color="heading" style={styles.title}>
+          {title}
+        </Text>
+        <Readout chart={chart} render={readout} />
+      </View>
+      {children}
+    </View>
+  )
+}
+
+export const ReadoutText = ({ style, ...props }) => (
+  <Text
+    variant="small"
+    lines={1}
+    style={[useStyles().words, style]}
+    {...props}
+  />
+)
+
+export const inPlot = { marginLeft: GUTTER }
+
+const useStyles = makeStyles(() => ({
+  heading: { flexDirection: 'row', gap: 12, paddingTop: 10, paddingBottom: 2 },
+  title: { fontWeight: '600' },
+  words: { flexShrink: 1, fontVariant: ['tabular-nums'] }
+}))

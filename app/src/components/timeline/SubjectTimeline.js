@@ -1,0 +1,55 @@
+import { useMemo, useRef } from 'react'
+import { Stack, useReveal } from 'components/ui'
+import { EventList } from './EventList'
+import { TimelineCard } from './TimelineCard'
+import { useHistory } from './useHistory'
+import { t } from './words'
+
+const stacked = ({ chart, events }) => (
+  <Stack>
+    {chart}
+    {events}
+  </Stack>
+)
+
+/**
+ * The history of a client, a device or a site: { kind, siteId, id }. Its range
+ * lives in the URL. `arrange({ chart, events, view, revealChart })` lays the cards out.
+ */
+export function SubjectTimeline({
+  subject: { kind, siteId, id },
+  arrange = stacked
+}) {
+  const subject = useMemo(() => ({ kind, siteId, id }), [kind, siteId, id])
+  const view = useHistory(subject)
+  const focusRef = useRef(null)
+  const reveal = useReveal()
+  const revealChart = () => reveal(focusRef)
+
+  function findOnChart(at, eventId) {
+    view.pin(at, eventId)
+    revealChart()
+  }
+
+  const isSite = kind === 'site'
+  return arrange({
+    view,
+    revealChart,
+    chart: (
+      <TimelineCard
+        key={id ?? siteId}
+        view={view}
+        title={t(isSite ? 'siteTitle' : 'title')}
+        focusRef={focusRef}
+      />
+    ),
+    events: (
+      <EventList
+        view={view}
+        title={t(isSite ? 'recentEvents' : 'lanes.events')}
+        pageSize={isSite ? 10 : 30}
+        onChoose={findOnChart}
+      />
+    )
+  })
+}

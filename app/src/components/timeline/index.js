@@ -1,0 +1,1 @@
+export { SubjectTimeline } from './SubjectTimeline'

@@ -1,0 +1,90 @@
+import { formatRate } from 'components/ui'
+
+const withUnit = (unit, digits) => (value) =>
+  `${Number(value.toFixed(digits))}${unit}`.replace('-', '−')
+
+export const formatSignal = withUnit(' dBm', 0)
+export const formatLatency = withUnit(' ms', 0)
+export const formatPercent = withUnit('%', 1)
+
+const plain = withUnit('', 1)
+const shortRate = (bitsPerS) =>
+  formatRate(bitsPerS).replace(/ (\w?)bit\/s$/, '$1')
+
+/*
+ * One lane each. A lane's scale always holds `least`, so that noise is not
+ * blown up into drama. A series' `color` is its place in the theme's list.
+ */
+const usage = {
+  name: 'usage',
+  least: [0, 10_000],
+  format: formatRate,
+  formatTick: shortRate,
+  series: [
+    {
+      name: 'down',
+      key: 'rxBps',
+      peakKey: 'rxPeakBps',
+      color: 0,
+      filled: true
+    },
+    { name: 'up', key: 'txBps', peakKey: 'txPeakBps', color: 1 }
+  ],
+  height: 116,
+  tickCount: 3
+}
+
+const single = (name, series, look) => ({
+  name,
+  series: [series],
+  format: plain,
+  formatTick: plain,
+  height: 48,
+  tickCount: 1.5,
+  ...look
+})
+
+const signal = single(
+  'signal',
+  { key: 'rssiDbm', color: 7 },
+  {
+    least: [-80, -50],
+    format: formatSignal,
+    height: 72,
+    tickCount: 3,
+    weakBelow: -80
+  }
+)
+const clients = single(
+  'clients',
+  { key: 'clients', color: 3, filled: true },
+  { least: [0, 2] }
+)
+const poe = single(
+  'poe',
+  { key: 'poeW', color: 2, filled: true },
+  { least: [0, 10], format: withUnit(' W', 1) }
+)
+const latency = single(
+  'latency',
+  { key: 'latencyMs', color: 5 },
+  { least: [0, 20], format: formatLatency }
+)
+const loss = single(
+  'loss',
+  { key: 'lossPct', color: 4, filled: true },
+  { least: [0, 10], format: formatPercent, height: 32, tickCount: 1 }
+)
+
+const MEASURES = {
+  client: [usage, signal],
+  device: [usage, clients, poe],
+  site: [{ ...usage, name: 'throughput', height: 148 }, clients, latency, loss]
+}
+
+/** Usage always, and the rest where there is any: a wired client has no signal. */
+export const measuresOf = (kind, samples) =>
+  MEASURES[kind].filter(
+    ({ series }, index) =>
+      index === 0 || samples.some((sample) => sample[series[0].key] != null)
+  )
