@@ -45,8 +45,8 @@ export const SITES = {
   warehouse: {
     site: {
       name: 'Northgate Warehouse (simulated)',
-      timezone: 'Europe/London',
-      country: 'GB'
+      timezone: 'Europe/Amsterdam',
+      country: 'NL'
     },
     ssids: [
       { name: 'Northgate', security: 'wpa3', bands: ['5', '6'] },
@@ -54,7 +54,7 @@ export const SITES = {
     ],
     world: {
       seed: 22,
-      rhythm: 'office',
+      rhythm: 'depot',
       wan: { latencyMs: 6 },
       // The three access points, eight cameras and two desk phones draw 140 W.
       devices: [

@@ -34,7 +34,7 @@ export function createSimulatedSite({ clock, existingSsid, ...options }) {
 
   async function keepReporting(agent, { signal, onError, firstInMs }) {
     let dueAt = clock.now() + firstInMs()
-    while (!signal.aborted) {
+    while (!signal?.aborted) {
       await sleep(Math.max(0, dueAt - clock.now()), null, { signal })
       // Devices that report together share one step of the world.
       if (clock.now() - world.now() > SECOND) world.advanceTo(clock.now())

@@ -81,7 +81,7 @@ export function createAgent(world, device, { clock, existingSsid }) {
 
   const isRunning = () => installed && device.powered
   const canSend = () =>
-    isRunning() && !device.cutOff && reachesInternet(world, device)
+    isRunning() && !world.serverLost && reachesInternet(world, device)
 
   return {
     takeReport() {

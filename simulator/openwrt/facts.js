@@ -135,8 +135,19 @@ function neighbours(world, device) {
       : [world.router].filter(Boolean)
   return textSection(
     'neighbours',
-    hosts.map(({ ip, mac }) => `${ip} dev br-lan lladdr ${mac} REACHABLE`)
+    hosts.map(({ ip, mac, station, activity }) => {
+      const state = station && !activity.inUse ? 'STALE' : 'REACHABLE'
+      return `${ip} dev br-lan lladdr ${mac} ${state}`
+    })
   )
+}
+
+/** The bridge ports on which exactly one MAC has been learned. */
+function portMacs({ ports }) {
+  const lines = ports
+    .filter(({ peer }) => peer?.wired && peer.powered)
+    .map(({ name, peer }) => `${name} ${peer.mac}`)
+  return textSection('macs', lines)
 }
 
 /** The sections that only a firmware upgrade would change. */
@@ -151,6 +162,7 @@ export function changingFacts(world, device) {
     wireless(device),
     interfaces(world, device),
     leases(world, device),
-    neighbours(world, device)
+    neighbours(world, device),
+    portMacs(device)
   ]
 }

@@ -44,7 +44,7 @@ export function addClient(world, { kind = 'phone', near, ...chosen }) {
     powered: false,
     station: null,
     leasedUntil: 0,
-    activity: { until: 0, bytesPerMs: 0 },
+    activity: { inUse: false, until: 0, bytesPerMs: 0 },
     total: { rxBytes: 0, txBytes: 0 },
     ...chosen
   }

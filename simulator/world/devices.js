@@ -38,7 +38,8 @@ export function addDevice(world, { kind, name, mac, uptimeMs }) {
       ...hardware.lan.map((port) => createPort(port, 'lan')),
       ...(hardware.wan ? [createPort(hardware.wan, 'wan')] : [])
     ],
-    clockErrorMs: 0
+    clockErrorMs: 0,
+    deployFailure: null
   }
   startUp(world, device)
   device.bootedAt -= uptimeMs ?? world.random.integer(1, 400) * HOUR

@@ -110,3 +110,12 @@ export function degradeWan(world, { forMs } = {}) {
 export function restoreWan(world) {
   world.wan.state = 'up'
 }
+
+/** The site works as ever, but its reports wait on the devices. */
+export function loseServer(world) {
+  world.serverLost = true
+}
+
+export function regainServer(world) {
+  world.serverLost = false
+}

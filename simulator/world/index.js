@@ -50,6 +50,7 @@ export function createWorld({
     wiringHub: null,
     clients: [],
     commuters: [],
+    serverLost: false,
     total: { rxBytes: 0, txBytes: 0 },
     wan: {
       state: 'up',

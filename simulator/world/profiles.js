@@ -132,6 +132,16 @@ export const RHYTHMS = {
     weekendStays: [[8, 17]],
     busy: '000000158876998765310000'
   },
+  depot: {
+    stays: [[5.5, 21]],
+    weekendStays: [[7, 14]],
+    busy: '000003789998899876543100'
+  },
+  nonStop: {
+    stays: [[0, 24]],
+    weekendStays: [[0, 24]],
+    busy: '6'.repeat(24)
+  },
   home: {
     stays: [
       [0, 8.25],

@@ -12,7 +12,8 @@ function downloadBetween({ random }, client, from, to, busy) {
   let bytes = 0
   for (let at = from; at < to; at = activity.until) {
     if (activity.until <= at) {
-      const kbps = random.chance(inUse * busy) ? useKbps : restKbps
+      activity.inUse = random.chance(inUse * busy)
+      const kbps = activity.inUse ? useKbps : restKbps
       activity.bytesPerMs = random.skewed(kbps, 0.6) / 8
       activity.until = at + random.wait(MEAN_ACTIVITY_MS)
     }
