@@ -1,9 +1,9 @@
 import { api } from '../resources'
 import { usePages, useRead } from './base'
 
-export const useAudit = (siteId, query) =>
-  usePages(['audit', 'list', siteId], api.audit.list, {
-    query: { ...query, siteId },
+export const useAudit = (query) =>
+  usePages(['audit', 'list', query.siteId], api.audit.list, {
+    query,
     live: true
   })
 

@@ -7,7 +7,7 @@ async function allSites() {
   const items = []
   let cursor = null
   do {
-    const page = await api.sites.list({ limit: 500, cursor })
+    const page = await api.sites.list({ cursor })
     items.push(...page.items)
     cursor = page.next
   } while (cursor)
@@ -17,13 +17,6 @@ async function allSites() {
 /** Every site of the signed-in person as an array, worst first. */
 export const useSites = (options) =>
   useRead(['sites', 'all'], allSites, { ...LIVE, ...options })
-
-export const useSite = (id, options) =>
-  useRead(['sites', 'one', id], () => api.sites.get(id), {
-    meta: KEPT_OFFLINE,
-    enabled: Boolean(id),
-    ...options
-  })
 
 export const useDashboard = (id) =>
   useRead(['sites', 'dashboard', id], () => api.sites.dashboard(id), LIVE)

@@ -1,8 +1,7 @@
 import { http, route } from '../http'
 
 export const sites = {
-  list: (query, options) => http.get('/sites', query, options),
-  get: (id) => http.get(route`/sites/${id}`),
+  list: (query) => http.get('/sites', query),
   create: (values) => http.post('/sites', values),
   update: (id, values) => http.put(route`/sites/${id}`, values),
   remove: (id) => http.delete(route`/sites/${id}`),

@@ -1,0 +1,119 @@
+import Ban from 'lucide-react-native/icons/ban'
+import Cable from 'lucide-react-native/icons/cable'
+import Wifi from 'lucide-react-native/icons/wifi'
+import { useTranslation } from 'react-i18next'
+
+import { Identity, joined, NOTHING, TwoLines } from 'components/common'
+import { Badge, formatAgo, formatBytes, Row, Stack, Text } from 'components/ui'
+import { Signal } from './Signal'
+
+const TONES = { blocked: 'error', online: 'success', offline: 'neutral' }
+
+const standingOf = ({ blocked, online }) =>
+  blocked ? 'blocked' : online ? 'online' : 'offline'
+
+export const makerOf = (t, client) =>
+  client.privateMac ? t('privateMac') : client.maker
+
+export const networkOf = (t, { wired, ssid, band }) =>
+  wired ? t('wired') : joined(ssid, band && t('parts:band', { band })) || null
+
+export const hasSignal = (client) => client.online && client.rssiDbm != null
+
+export function ClientName({ client, children }) {
+  const { t } = useTranslation('clients')
+  return (
+    <Identity
+      icon={client.blocked ? Ban : client.wired ? Cable : Wifi}
+      tone={TONES[standingOf(client)]}
+      name={client.label}
+      detail={makerOf(t, client)}
+    >
+      {children}
+    </Identity>
+  )
+}
+
+export function ClientBadge({ client }) {
+  const { t } = useTranslation('clients')
+  const standing = standingOf(client)
+  return (
+    <Badge tone={TONES[standing]} label={t(`filters.status.${standing}`)} />
+  )
+}
+
+/** Why this client deserves a look, or when it left. */
+export function ClientNote({ client: { flag, online, lastSeenAt } }) {
+  const { t } = useTranslation('clients')
+  if (flag)
+    return (
+      <Text variant="small" color="warning" lines={1}>
+        {t(`flags.${flag}`)}
+      </Text>
+    )
+  if (online || !lastSeenAt) return null
+  return (
+    <Text variant="small" lines={1}>
+      {t('seen', { ago: formatAgo(lastSeenAt) })}
+    </Text>
+  )
+}
+
+export const ClientStatus = ({ client }) => (
+  <Stack gap={2}>
+    <ClientBadge client={client} />
+    <ClientNote client={client} />
+  </Stack>
+)
+
+export const ClientSignal = ({ client }) =>
+  hasSignal(client) ? (
+    <Signal rssiDbm={client.rssiDbm} />
+  ) : (
+    <Text color="muted">{NOTHING}</Text>
+  )
+
+const usageOf = ({ rxBytes, txBytes }) =>
+  formatBytes(rxBytes == null ? null : rxBytes + txBytes)
+
+export const directionsOf = (t, { rxBytes, txBytes }) =>
+  rxBytes == null
+    ? null
+    : t('directions', { down: formatBytes(rxBytes), up: formatBytes(txBytes) })
+
+export function ClientUsage({ client }) {
+  const { t } = useTranslation('clients')
+  return (
+    <TwoLines
+      align="right"
+      top={usageOf(client)}
+      bottom={directionsOf(t, client)}
+    />
+  )
+}
+
+export function ClientCard({ client }) {
+  const { t } = useTranslation('clients')
+  return (
+    <Stack gap={8}>
+      <ClientName client={client}>
+        <ClientBadge client={client} />
+      </ClientName>
+      <Row between>
+        <TwoLines
+          top={joined(networkOf(t, client), client.apName) || null}
+          bottom={joined(client.ip, client.mac)}
+        />
+      </Row>
+      <Row gap={12} wrap>
+        {hasSignal(client) && <Signal rssiDbm={client.rssiDbm} />}
+        {client.rxBytes != null && (
+          <Text variant="small">
+            {t('usedToday', { bytes: usageOf(client) })}
+          </Text>
+        )}
+        <ClientNote client={client} />
+      </Row>
+    </Stack>
+  )
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next'
+
+import { Card, Facts, formatTime, Link, Text } from 'components/ui'
+import { useSite } from 'navigation'
+import { directionsOf, hasSignal, networkOf } from './ClientCells'
+import { Signal } from './Signal'
+
+export function ClientFacts({ client }) {
+  const { t } = useTranslation('clients')
+  const { id: siteId, timezone } = useSite()
+  const { online, since, apId, apName } = client
+  const values = {
+    network: networkOf(t, client),
+    ap: apName && (
+      <Link to="Device" params={{ siteId, deviceId: apId }}>
+        {apName}
+      </Link>
+    ),
+    signal: hasSignal(client) ? <Signal rssiDbm={client.rssiDbm} /> : null,
+    connectedSince: online && since ? formatTime(since, timezone) : null,
+    ip: client.ip,
+    mac: client.mac,
+    hostname: client.hostname === client.label ? null : client.hostname,
+    usage: directionsOf(t, client)
+  }
+  return (
+    <Card>
+      <Facts
+        items={Object.entries(values).map(([key, value]) => ({
+          label: t(`columns.${key}`),
+          value
+        }))}
+      />
+      {client.privateMac && <Text variant="small">{t('privateMacHelp')}</Text>}
+    </Card>
+  )
+}

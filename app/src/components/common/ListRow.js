@@ -1,0 +1,28 @@
+import { View } from 'react-native'
+
+import { makeStyles } from 'theme'
+
+/** One row of a short list inside a flush Card. `after` keeps to its end. */
+export function ListRow({ after, children }) {
+  const styles = useStyles()
+  return (
+    <View style={styles.row}>
+      <View style={styles.content}>{children}</View>
+      {after}
+    </View>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 56,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+    borderTopWidth: 1,
+    borderColor: colors.border
+  },
+  content: { flex: 1, gap: 4 }
+}))

@@ -1,0 +1,26 @@
+import CircleHelp from 'lucide-react-native/icons/circle-question-mark'
+import Network from 'lucide-react-native/icons/network'
+import Router from 'lucide-react-native/icons/router'
+import Wifi from 'lucide-react-native/icons/wifi'
+
+const ICONS = { ap: Wifi, switch: Network, router: Router }
+
+const TONES = {
+  online: 'success',
+  offline: 'error',
+  adopting: 'info',
+  pending: 'info',
+  reset: 'warning',
+  reserved: 'neutral'
+}
+
+/** The API's status, with the two kinds of waiting that it flags apart. */
+export function standingOf({ status, reserved, awaitingApproval }) {
+  if (awaitingApproval) return 'reset'
+  return reserved ? 'reserved' : status
+}
+
+export const awaitsOwner = (device) =>
+  ['pending', 'reset'].includes(standingOf(device))
+export const toneOfDevice = (device) => TONES[standingOf(device)]
+export const iconOfDevice = (device) => ICONS[device.type] ?? CircleHelp

@@ -1,0 +1,112 @@
+import Pencil from 'lucide-react-native/icons/pencil'
+import Trash from 'lucide-react-native/icons/trash'
+import User from 'lucide-react-native/icons/user'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import { useMembers, useRemoveMember, useUpdateMember } from 'api'
+import { Identity, ListRow, question, useAction } from 'components/common'
+import { FormDialog } from 'components/form'
+import { Badge, Card, Chip, Menu, QueryState, Row } from 'components/ui'
+import { useUser } from 'store'
+import { GrantFields, grantOf, grantSchema } from './GrantFields'
+
+const roleOf = ({ isOwner, sites }) =>
+  isOwner ? 'owner' : (sites[0]?.role ?? 'viewer')
+
+function Member({ member, menu }) {
+  const { t } = useTranslation('members')
+  const { name, email, sites } = member
+  const role = roleOf(member)
+  return (
+    <ListRow
+      after={
+        <Menu label={t('common:table.actionsFor', { name })} items={menu} />
+      }
+    >
+      <Identity
+        icon={User}
+        name={member.id === useUser().id ? t('you', { name }) : name}
+        detail={email}
+      >
+        <Badge
+          tone={member.isOwner ? 'info' : 'neutral'}
+          label={t(`roles.${role}`)}
+        />
+      </Identity>
+      {sites.length > 0 && (
+        <Row wrap gap={6} style={styles.underName}>
+          {sites.map((site) => (
+            <Chip
+              key={site.siteId}
+              label={
+                site.role === role
+                  ? site.siteName
+                  : `${site.siteName}: ${t(`roles.${site.role}`)}`
+              }
+            />
+          ))}
+        </Row>
+      )}
+    </ListRow>
+  )
+}
+
+export function MembersCard({ accountId, sites }) {
+  const { t } = useTranslation('members')
+  const act = useAction()
+  const update = useUpdateMember(accountId)
+  const remove = useRemoveMember(accountId)
+  const [edited, edit] = useState(null)
+
+  const menuOf = (member) => [
+    {
+      label: t('changeAccess'),
+      icon: Pencil,
+      edits: true,
+      onPress: () => edit(member)
+    },
+    {
+      label: t('remove.confirm'),
+      icon: Trash,
+      danger: true,
+      edits: true,
+      onPress: () =>
+        act(() => remove.mutateAsync(member.id), {
+          ask: question(t, 'remove', { name: member.name }),
+          done: t('remove.done', { name: member.name })
+        })
+    }
+  ]
+
+  return (
+    <Card flush title={t('people')}>
+      <QueryState query={useMembers(accountId)}>
+        {({ items }) =>
+          items.map((member) => (
+            <Member key={member.id} member={member} menu={menuOf(member)} />
+          ))
+        }
+      </QueryState>
+      {edited && (
+        <FormDialog
+          title={t('accessOf', { name: edited.name })}
+          schema={grantSchema}
+          defaults={{
+            role: roleOf(edited),
+            siteIds: edited.sites.map(({ siteId }) => siteId)
+          }}
+          onSubmit={(values) =>
+            update.mutateAsync({ id: edited.id, ...grantOf(values) })
+          }
+          onClose={() => edit(null)}
+        >
+          <GrantFields sites={sites} />
+        </FormDialog>
+      )}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({ underName: { paddingLeft: 48 } })

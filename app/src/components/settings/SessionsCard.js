@@ -1,0 +1,111 @@
+import KeyRound from 'lucide-react-native/icons/key-round'
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone'
+import Plus from 'lucide-react-native/icons/plus'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { useCreateToken, useRevokeSession, useSessions } from 'api'
+import {
+  Identity,
+  ListRow,
+  question,
+  SecretDialog,
+  useAction
+} from 'components/common'
+import { TextField } from 'components/form'
+import { Badge, Button, Card, formatAgo, QueryState } from 'components/ui'
+
+const DAY_MS = 86_400_000
+
+const schema = () =>
+  import('#rules/schemas/account.js').then((rules) => rules.apiTokenSchema)
+
+function Session({
+  session: { id, kind, label, current, lastUsedAt, expiresAt }
+}) {
+  const { t } = useTranslation('settings')
+  const act = useAction()
+  const revoke = useRevokeSession()
+  const revokeButton = (
+    <Button
+      edits
+      small
+      variant="outline"
+      label={t('revoke.confirm')}
+      aria-label={`${t('revoke.confirm')} ${label}`}
+      onPress={() =>
+        act(() => revoke.mutateAsync(id), {
+          ask: question(t, 'revoke', { label }),
+          done: t('revoke.done', { label })
+        })
+      }
+    />
+  )
+  return (
+    <ListRow
+      after={
+        current ? (
+          <Badge tone="success" label={t('sessions.current')} />
+        ) : (
+          revokeButton
+        )
+      }
+    >
+      <Identity
+        icon={kind === 'apiToken' ? KeyRound : MonitorSmartphone}
+        name={label}
+        detail={t(`sessions.${kind}`, {
+          ago: formatAgo(lastUsedAt),
+          days: Math.round((new Date(expiresAt) - Date.now()) / DAY_MS)
+        })}
+      />
+    </ListRow>
+  )
+}
+
+export function SessionsCard() {
+  const { t } = useTranslation('settings')
+  const create = useCreateToken()
+  const [isCreating, setCreating] = useState(false)
+  return (
+    <Card
+      flush
+      title={t('sessions.title')}
+      actions={
+        <Button
+          edits
+          small
+          variant="outline"
+          icon={Plus}
+          label={t('token.new')}
+          onPress={() => setCreating(true)}
+        />
+      }
+    >
+      <QueryState query={useSessions()}>
+        {({ items }) =>
+          items.map((session) => <Session key={session.id} session={session} />)
+        }
+      </QueryState>
+      {isCreating && (
+        <SecretDialog
+          title={t('token.new')}
+          submitLabel={t('token.create')}
+          secretName={t('token.name')}
+          advice={t('token.advice')}
+          schema={schema}
+          defaults={{ label: '' }}
+          onCreate={async (values) => (await create.mutateAsync(values)).token}
+          onClose={() => setCreating(false)}
+        >
+          <TextField
+            name="label"
+            label={t('token.label')}
+            hint={t('token.labelHint')}
+            autoFocus
+          />
+        </SecretDialog>
+      )}
+    </Card>
+  )
+}

@@ -1,0 +1,148 @@
+import Eye from 'lucide-react-native/icons/eye'
+import EyeOff from 'lucide-react-native/icons/eye-off'
+import Lock from 'lucide-react-native/icons/lock'
+import Pencil from 'lucide-react-native/icons/pencil'
+import Send from 'lucide-react-native/icons/send'
+import Trash from 'lucide-react-native/icons/trash'
+import Wifi from 'lucide-react-native/icons/wifi'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { useDeploySsid, useRemoveSsid } from 'api'
+import { CopyButton, question, useAction } from 'components/common'
+import {
+  Badge,
+  Button,
+  Card,
+  Chip,
+  errorText,
+  Heading,
+  IconButton,
+  Notice,
+  RingIcon,
+  Row,
+  Stack,
+  Text
+} from 'components/ui'
+import { Deployment } from './Deployment'
+
+const TONES = {
+  draft: 'neutral',
+  deploying: 'info',
+  deployed: 'success',
+  failed: 'error'
+}
+const CONCEALED = '••••••••••'
+
+function Password({ ssid: { name, password } }) {
+  const { t } = useTranslation('wifi')
+  const [isShown, setShown] = useState(false)
+  return (
+    <Row gap={4}>
+      <Text
+        variant="mono"
+        color="heading"
+        selectable={isShown}
+        style={styles.shrink}
+      >
+        {isShown ? password : CONCEALED}
+      </Text>
+      <IconButton
+        label={t(isShown ? 'conceal' : 'reveal', { name })}
+        icon={isShown ? EyeOff : Eye}
+        color="muted"
+        onPress={() => setShown(!isShown)}
+      />
+      <CopyButton text={password} name={t('passwordOf', { name })} />
+    </Row>
+  )
+}
+
+function Actions({ ssid, onEdit }) {
+  const { t } = useTranslation('wifi')
+  const act = useAction()
+  const deploy = useDeploySsid()
+  const remove = useRemoveSsid()
+  const { id, name, deployState } = ssid
+  const named = (label) => ({ label, 'aria-label': `${label} ${name}` })
+  return (
+    <Stack>
+      {deploy.error && (
+        <Notice tone="error">
+          {Object.values(deploy.error.fields ?? {})[0] ??
+            errorText(deploy.error)}
+        </Notice>
+      )}
+      <Row wrap>
+        {['draft', 'failed'].includes(deployState) && (
+          <Button
+            edits
+            icon={Send}
+            {...named(t(deployState === 'failed' ? 'deployAgain' : 'deploy'))}
+            busy={deploy.isPending}
+            onPress={() => deploy.mutate(id)}
+          />
+        )}
+        <Button
+          edits
+          variant="outline"
+          icon={Pencil}
+          {...named(t('common:edit'))}
+          onPress={() => {
+            deploy.reset()
+            onEdit()
+          }}
+        />
+        <View style={styles.fill} />
+        <IconButton
+          edits
+          icon={Trash}
+          color="muted"
+          label={t('remove.label', { name })}
+          onPress={() =>
+            act(() => remove.mutateAsync(id), {
+              ask: question(t, 'remove', { name }),
+              done: t('remove.done', { name })
+            })
+          }
+        />
+      </Row>
+    </Stack>
+  )
+}
+
+/** With no `onEdit` it is for reading only. */
+export function SsidCard({ ssid, onEdit }) {
+  const { t } = useTranslation('wifi')
+  const tone = TONES[ssid.deployState]
+  return (
+    <Card role="group" aria-label={ssid.name} style={styles.card}>
+      <Row gap={12}>
+        <RingIcon icon={Wifi} tone={tone} size={40} />
+        <Heading style={styles.fill}>{ssid.name}</Heading>
+        <View aria-live="polite">
+          <Badge tone={tone} label={t(`states.${ssid.deployState}`)} />
+        </View>
+      </Row>
+      <Row wrap gap={6}>
+        <Chip icon={Lock} label={t(`security.${ssid.security}`)} />
+        {ssid.bands.map((band) => (
+          <Chip key={band} label={t('parts:band', { band })} />
+        ))}
+        {ssid.hidden && <Chip icon={EyeOff} label={t('hidden')} />}
+      </Row>
+      {ssid.password ? <Password ssid={ssid} /> : null}
+      <View style={styles.card}>
+        <Deployment ssid={ssid} />
+      </View>
+      {onEdit && <Actions ssid={ssid} onEdit={onEdit} />}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 }
+})

@@ -1,0 +1,123 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import { useDevice } from 'api'
+import { joined } from 'components/common'
+import { DeviceBadge } from 'components/devices/DeviceCells'
+import { DeviceFacts } from 'components/devices/DeviceFacts'
+import { PoeCard } from 'components/devices/PoeCard'
+import { PortsCard } from 'components/devices/PortsCard'
+import { RadiosCard } from 'components/devices/RadiosCard'
+import { awaitsOwner, standingOf } from 'components/devices/status'
+import { useDeviceActions } from 'components/devices/useDeviceActions'
+import { WaitingDevice } from 'components/devices/WaitingDevice'
+import { SubjectTimeline } from 'components/timeline'
+import {
+  formatTime,
+  Menu,
+  Notice,
+  Page,
+  QueryState,
+  Row,
+  Text
+} from 'components/ui'
+import { useNavigate, useParams, useSite } from 'navigation'
+
+const EXPLAINED = { reserved: 'info', adopting: 'info', offline: 'error' }
+
+function Notices({ device }) {
+  const { t } = useTranslation('devices')
+  const { timezone } = useSite()
+  const standing = standingOf(device)
+  return (
+    <>
+      {awaitsOwner(device) && <WaitingDevice device={device} />}
+      {EXPLAINED[standing] && (
+        <Notice tone={EXPLAINED[standing]}>
+          {t(`explained.${standing}`, {
+            time: formatTime(device.lastContactAt, timezone, 'full')
+          })}
+        </Notice>
+      )}
+      {device.configFailure && (
+        <Notice tone="warning" title={t('configFailure')}>
+          {device.configFailure}
+        </Notice>
+      )}
+    </>
+  )
+}
+
+function Hardware({ device: { radios, ports, poeUsedW, poeBudgetW } }) {
+  return (
+    <Row wrap gap={12} style={styles.cards}>
+      {radios.length > 0 && <RadiosCard radios={radios} style={styles.card} />}
+      {poeUsedW != null && (
+        <PoeCard usedW={poeUsedW} budgetW={poeBudgetW} style={styles.card} />
+      )}
+      {ports.length > 0 && (
+        <PortsCard
+          ports={ports}
+          style={ports.length > 5 ? styles.wideCard : styles.card}
+        />
+      )}
+    </Row>
+  )
+}
+
+export default function Device() {
+  const { t } = useTranslation('devices')
+  const { siteId, deviceId } = useParams()
+  const navigate = useNavigate()
+  const query = useDevice(deviceId)
+  const { menuOf, dialog } = useDeviceActions({
+    onForgotten: () => navigate('Devices', { siteId })
+  })
+  const device = query.data
+  const menu = device ? menuOf(device) : []
+
+  return (
+    <Page
+      title={device?.name}
+      description={
+        device && (
+          <Row wrap>
+            <DeviceBadge device={device} />
+            <Text color="muted">
+              {joined(device.type && t(`types.${device.type}`), device.model)}
+            </Text>
+          </Row>
+        )
+      }
+      actions={
+        menu.length > 0 && (
+          <Menu label={t('actionsFor', { name: device.name })} items={menu} />
+        )
+      }
+    >
+      <QueryState query={query}>
+        {() => (
+          <>
+            <Notices device={device} />
+            <DeviceFacts device={device} />
+            {device.status !== 'pending' && (
+              <>
+                <Hardware device={device} />
+                <SubjectTimeline
+                  subject={{ kind: 'device', siteId, id: deviceId }}
+                />
+              </>
+            )}
+          </>
+        )}
+      </QueryState>
+      {dialog}
+    </Page>
+  )
+}
+
+const styles = StyleSheet.create({
+  cards: { alignItems: 'stretch' },
+  card: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+  wideCard: { flexGrow: 4, flexShrink: 1, flexBasis: 600 }
+})
