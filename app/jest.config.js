@@ -10,6 +10,8 @@ const UNCOMPILED = [
   '@reduxjs',
   'react-redux',
   'immer',
+  'pretty-',
+  'parse-ms',
   'd3-',
   'internmap'
 ]
