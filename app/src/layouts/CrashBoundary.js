@@ -18,6 +18,7 @@ function MissingCode() {
   if (!isOnline) return <ErrorState error={{ status: 0 }} />
   return (
     <Empty
+      isWholePage
       icon={RefreshCw}
       title={t('crash.missingCode')}
       action={<Button label={t('upgrade.reload')} onPress={reloadApp} />}
@@ -35,6 +36,7 @@ function Crashed({ onRetry, isWholeApp }) {
   )
   return (
     <Empty
+      isWholePage
       icon={TriangleAlert}
       title={t('crash.title')}
       message={t('crash.message')}

@@ -19,6 +19,12 @@ export const tidy = (params = {}) =>
       .map(([key, value]) => [key, String(value)])
   )
 
+/** Of the parameters on an item's screen, those that belong to its list. */
+export const listParams = (itemRoute, params) =>
+  Object.fromEntries(
+    Object.entries(params).filter(([key]) => !itemRoute.owns.includes(key))
+  )
+
 export const addressOf = (name, params) =>
   getPathFromState({ routes: [{ name, params: tidy(params) }] }, config)
 

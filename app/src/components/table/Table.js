@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { FlatList, View } from 'react-native'
 
 import { Button, Empty, QueryState, useWidth } from 'components/ui'
-import { linkProps, usePage } from 'navigation'
+import { linkProps, listParams, usePage } from 'navigation'
 import { routeNamed } from 'routes'
 import { useLayout } from 'theme'
 import { columnsThatFit, CONTROL_COLUMN, ROW_HEIGHT } from './columns'
@@ -47,11 +47,12 @@ function useOpening({ link, onOpen }) {
         opener: onOpen && { role: 'button', onPress: () => onOpen(row) }
       }
     const target = link(row)
-    const isOwnItem = routeNamed(target.to).parent === route.name
+    const itemRoute = routeNamed(target.to)
+    const isOwnItem = itemRoute.parent === route.name
     return {
       // An item's address keeps the list's search and sort, for the pane and the way back.
       opener: linkProps(target.to, {
-        ...(isOwnItem && params),
+        ...(isOwnItem && listParams(itemRoute, params)),
         ...target.params
       }),
       isCurrent:
@@ -206,7 +207,11 @@ export function Table({
         />
       )}
       <View style={styles.frame}>
-        <QueryState query={query}>{content}</QueryState>
+        {query.error?.status === 422 ? (
+          <NoMatches onClear={state.reset} />
+        ) : (
+          <QueryState query={query}>{content}</QueryState>
+        )}
       </View>
     </View>
   )

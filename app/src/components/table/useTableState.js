@@ -8,6 +8,8 @@ export function useTableState({ sort: usualSort, filters = [] } = {}) {
   const url = useParams()
   const setParams = useSetParams()
   const narrowing = ['q', ...filters]
+  const drop = (keys) =>
+    setParams(Object.fromEntries(keys.map((key) => [key, undefined])))
   const given = narrowing.filter((key) => url[key])
   return {
     params: {
@@ -21,7 +23,8 @@ export function useTableState({ sort: usualSort, filters = [] } = {}) {
           ? { ...changes, sort: undefined }
           : changes
       ),
-    clear: () =>
-      setParams(Object.fromEntries(narrowing.map((key) => [key, undefined])))
+    clear: () => drop(narrowing),
+    // For an address that was typed or has aged, and that the server refuses.
+    reset: () => drop([...narrowing, 'sort'])
   }
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { usePage } from 'navigation'
+import { listParams, usePage } from 'navigation'
 import { useLayout } from 'theme'
 import { IconButton } from './Button'
 import { useDocumentTitle } from './documentTitle'
@@ -16,15 +16,13 @@ import { Heading, Text } from './Text'
 function ToParent({ icon }) {
   const { t } = useTranslation('shell')
   const { route, params } = usePage()
-  const kept = Object.entries(params).filter(
-    ([key]) => !route.owns.includes(key)
-  )
+
   return (
     <IconButton
       icon={icon}
       label={t('backTo', { list: t(`routes.${route.parent}`) })}
       to={route.parent}
-      params={Object.fromEntries(kept)}
+      params={listParams(route, params)}
     />
   )
 }

@@ -20,8 +20,10 @@ export function Loading() {
   )
 }
 
-export function Empty({ icon, title, message, action }) {
+/** With `isWholePage`, its title is the page's heading. */
+export function Empty({ icon, title, message, action, isWholePage }) {
   const styles = useStyles()
+  const heading = isWholePage && { role: 'heading', 'aria-level': 1 }
   return (
     <View style={styles.centre}>
       {icon && (
@@ -30,7 +32,7 @@ export function Empty({ icon, title, message, action }) {
         </View>
       )}
       {title ? (
-        <Text variant="title" style={styles.words}>
+        <Text variant="title" style={styles.words} {...heading}>
           {title}
         </Text>
       ) : null}
