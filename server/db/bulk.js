@@ -1,0 +1,43 @@
+// Knex writes a many-row SQLite insert as a UNION of at most 500 SELECTs, which
+// is several times slower than the VALUES list that both engines accept.
+
+const ROWS_PER_STATEMENT = 500
+
+export function* chunksOf(items, size = ROWS_PER_STATEMENT) {
+  for (let start = 0; start < items.length; start += size) {
+    yield items.slice(start, start + size)
+  }
+}
+
+const quoted = (columns) => columns.map((name) => `"${name}"`).join(', ')
+
+/** Every row needs the first row's keys. `suffix` is SQL, such as an ON CONFLICT clause. */
+export async function insertRows(db, table, rows, suffix = '') {
+  if (rows.length === 0) return
+  const columns = Object.keys(rows[0])
+  const placeholders = `(${columns.map(() => '?')})`
+  for (const chunk of chunksOf(rows)) {
+    await db.raw(
+      `insert into "${table}" (${quoted(columns)})
+       values ${chunk.map(() => placeholders)} ${suffix}`,
+      chunk.flatMap((row) => columns.map((name) => row[name] ?? null))
+    )
+  }
+}
+
+/** Inserts rows, or overwrites `columns` (by default, all) of those whose `key` is taken. */
+export async function upsertRows(db, table, rows, key, columns) {
+  if (rows.length === 0) return
+  const assignments = (columns ?? Object.keys(rows[0]))
+    .filter((name) => !key.includes(name))
+    .map((name) => `"${name}" = excluded."${name}"`)
+  const onConflict = `on conflict (${quoted(key)}) do update set ${assignments}`
+  await insertRows(db, table, rows, onConflict)
+}
+
+/** Runs `query(someValues)` for as many values as one statement takes, and joins the rows. */
+export async function selectInChunks(values, query) {
+  const results = []
+  for (const chunk of chunksOf(values)) results.push(await query(chunk))
+  return results.flat()
+}

@@ -1,0 +1,57 @@
+import { parentColumn } from '../columns.js'
+
+export const up = (db) =>
+  db.schema
+    // A row is a fact that one device or person supplied. `type` and the three
+    // columns after it are derived, and change when an earlier fact arrives late.
+    .createTable('events', (table) => {
+      table.bigIncrements('id')
+      parentColumn(table, 'siteId', 'sites')
+      table.bigint('at').notNullable()
+      // joined, left, refused, wan or note
+      table.text('kind').notNullable()
+      table.string('mac', 17)
+      // No reference: a client's history outlives a forgotten access point.
+      table.string('deviceId', 36)
+      table.text('band')
+      table.text('ssid')
+      table.text('data').notNullable()
+      // Null hides the row, as with the old access point's goodbye after a roam.
+      table.text('type')
+      table.string('previousDeviceId', 36)
+      table.bigint('connectedAt')
+      table.text('trouble')
+
+      const partial = (name, columns, condition) =>
+        table.index(columns, name, { predicate: db.whereRaw(condition) })
+      table.index(['siteId', 'at'])
+      table.index(['deviceId', 'at'])
+      // Holds all that a client's timeline draws, so that it reads no rows.
+      partial(
+        'events_of_client',
+        ['siteId', 'mac', 'at', 'id', 'type', 'deviceId', 'band', 'trouble'],
+        'mac is not null'
+      )
+      partial('events_notes', ['siteId', 'at'], "kind = 'note'")
+      partial('events_wan', ['siteId', 'at'], "kind = 'wan'")
+      partial(
+        'events_trouble',
+        ['siteId', 'at', 'mac', 'trouble'],
+        'trouble is not null'
+      )
+    })
+    // Where each client's events have left it.
+    .createTable('client_presence', (table) => {
+      parentColumn(table, 'siteId', 'sites')
+      table.string('mac', 17).notNullable()
+      table.string('deviceId', 36).notNullable()
+      table.text('band')
+      table.text('ssid')
+      table.string('ssidId', 36)
+      table.bigint('connectedAt')
+      table.bigint('joinedAt')
+      table.bigint('leftAt')
+      table.primary(['siteId', 'mac'])
+    })
+
+export { irreversible as down } from '../columns.js'

@@ -1,0 +1,91 @@
+import { distinct } from '#server/timeline/collections.js'
+import { batchOf } from './batches.js'
+import {
+  ignoreOwnEquipment,
+  loadWiredMacs,
+  noteClients
+} from './client-directory.js'
+import { digest } from './device/digest.js'
+import { packState, unpackState } from './device/state.js'
+import { chooseWanSources, lockSites } from './site-sources.js'
+import { loadStaleStations } from './stale-stations.js'
+import { loadDevices, saveDevices } from './stored-devices.js'
+
+/** Works on a copy of the device's state, so a report that throws leaves no trace. */
+function takeReport({ device, read }, earlier, { loaded, stale, now }) {
+  const { id, siteId } = device
+  const state = unpackState(earlier?.packed ?? loaded)
+  const { observations, cursor } = read(state.cursor)
+  const result = digest(state, observations, {
+    now,
+    staleAt: (listing) => stale.staleAt(id, listing)
+  })
+  state.cursor = cursor
+  for (const part of Object.keys(result)) {
+    result[part] = earlier?.[part].concat(result[part]) ?? result[part]
+  }
+  return { id, siteId, loaded, state, packed: packState(state), ...result }
+}
+
+async function recordEvents({ timeline }, trx, devices) {
+  await ignoreOwnEquipment(trx, devices)
+  const all = (part) =>
+    devices.flatMap(({ id: deviceId, siteId, [part]: items }) =>
+      items.map((item) => ({ siteId, deviceId, ...item }))
+    )
+  const facts = all('facts')
+  const aboutClients = facts.filter((fact) => fact.mac)
+  await noteClients(trx, [...aboutClients, ...all('sightings')])
+  return timeline.record(trx, facts)
+}
+
+async function recordSeries({ series }, trx, devices, { sites, stale }) {
+  const wiredMacs = await loadWiredMacs(trx, devices)
+  const batches = devices.flatMap((device) => {
+    const context = {
+      device,
+      site: sites.get(device.siteId),
+      wiredMacs: wiredMacs.get(device.siteId),
+      staleAt: stale.staleAt
+    }
+    const own = device.samples.map((sample) => batchOf(sample, context))
+    device.clientCount =
+      own.at(-1)?.device.clients ?? device.loaded.status?.clientCount ?? 0
+    return own
+  })
+  if (batches.length > 0) await series.append(trx, batches)
+}
+
+/**
+ * Commits the state, cursor, events and series of many reports in `trx`.
+ * Returns `{ cursor }` or `{ error }` for each.
+ */
+export async function commitReports(services, trx, reports) {
+  const idsOf = (key) => distinct(reports.map(({ device }) => device[key]))
+  const sites = await lockSites(trx, idsOf('siteId'))
+  const stored = await loadDevices(trx, idsOf('id'))
+  const stale = await loadStaleStations(trx, idsOf('id'))
+  const now = services.clock.now()
+
+  const byId = new Map()
+  const outcomes = reports.map((report) => {
+    const { id } = report.device
+    try {
+      const loaded = stored.get(id)
+      byId.set(id, takeReport(report, byId.get(id), { loaded, stale, now }))
+      return { cursor: byId.get(id).state.cursor }
+    } catch (error) {
+      return { error }
+    }
+  })
+  if (byId.size === 0) return outcomes
+
+  const devices = [...byId.values()]
+  await chooseWanSources(trx, sites, byId)
+  const { superseded } = await recordEvents(services, trx, devices)
+  await stale.add(superseded)
+  await stale.prune(byId)
+  await recordSeries(services, trx, devices, { sites, stale })
+  await saveDevices(trx, devices)
+  return outcomes
+}

@@ -1,0 +1,78 @@
+import {
+  addTraffic,
+  hasCounters,
+  NO_TRAFFIC_KNOWN,
+  rebaseInterfaces
+} from './counters.js'
+import { noteContact, trackPorts, trackRadios } from './equipment.js'
+import { trackHosts } from './hosts.js'
+import { placeSample } from './slots.js'
+import { trackStations } from './stations.js'
+import { isNews, stepBetween } from './step.js'
+import { trackWan } from './wan.js'
+
+const NOTHING_SENT = { rxBytes: 0, txBytes: 0 }
+
+/** A router's traffic is its WAN's, a switch's its uplink's, and an access point's its clients'. */
+function deviceTraffic(type, { wan, uplink, stations }, step) {
+  if (type === 'router') return addTraffic(wan)
+  if (type === 'switch') return addTraffic(uplink)
+  if (!stations || !step.counted) return NO_TRAFFIC_KNOWN
+  return stations.reduce(addTraffic, NOTHING_SENT)
+}
+
+function presentHosts({ hosts }) {
+  return [...hosts.values()].filter((host) => host.present)
+}
+
+function digestOne(state, observation, context) {
+  const { step } = context
+  noteContact(state, context)
+  rebaseInterfaces(state, step)
+  state.identity = observation.identity ?? state.identity
+  state.poe = observation.poe ?? state.poe
+  trackRadios(state, observation.radios, context)
+  trackHosts(state, observation.hosts, context)
+  const stations = trackStations(state, observation, context)
+  const { uplink, portClients } = trackPorts(state, observation.ports, context)
+  const wan = trackWan(state, observation.wan, context)
+  state.at = step.at
+  state.intervalS = step.intervalS
+  state.bootId = observation.bootId
+  state.uptimeS = observation.uptimeS
+
+  // A thinned report has events only. The next sample accounts for its time.
+  const hasSample =
+    stations || observation.ports || hasCounters(observation.wan)
+  const isThinned = !hasSample && wan?.lossPct == null
+  if (isThinned && step.counted && !step.restarted) return null
+
+  const { type } = state.identity ?? {}
+  const device = {
+    ...deviceTraffic(type, { wan, uplink, stations }, step),
+    poeW: observation.poe?.usedW ?? null
+  }
+  const hosts = presentHosts(state)
+  const sample = { stations, owedClients: [], portClients, hosts, device, wan }
+  return placeSample(state, { at: step.at, ...sample }, step)
+}
+
+/**
+ * Moves one device's `state` on by its observations, oldest first. Returns
+ * timeline `facts`, `samples` for the series, and `sightings` of hosts.
+ * `staleAt(listing)` is when a listed client is known to have moved elsewhere.
+ */
+export function digest(state, observations, { now, staleAt }) {
+  const result = { facts: [], samples: [], sightings: [] }
+  for (const given of observations) {
+    if (!Number.isFinite(given.at)) {
+      throw new TypeError('An observation needs a time')
+    }
+    const observation = { ...given, at: Math.round(given.at) }
+    if (!isNews(state, observation, now)) continue
+    const step = stepBetween(state, observation)
+    const sample = digestOne(state, observation, { ...result, step, staleAt })
+    if (sample) result.samples.push(sample)
+  }
+  return result
+}

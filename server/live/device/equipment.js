@@ -1,0 +1,67 @@
+import { fromOtherEnd, interfaceTraffic } from './counters.js'
+
+const sameName = (items, item) => items?.find(({ name }) => name === item.name)
+
+export function noteContact(state, { step, facts }) {
+  if (step.isFirst || !step.watched) state.onlineSince = step.at
+  if (step.isFirst) {
+    state.firstAt = step.at
+    facts.push({ kind: 'online', at: step.at })
+    return
+  }
+  if (!step.watched) {
+    const { previousAt: silentSince, restarted } = step
+    facts.push({ kind: 'offline', at: silentSince })
+    facts.push({ kind: 'online', at: step.at, silentSince, restarted })
+  }
+  if (step.restarted) facts.push({ kind: 'restart', at: step.from })
+}
+
+export function trackRadios(state, radios, { step, facts }) {
+  if (!radios) return
+  for (const { name, band, channel } of radios) {
+    // A radio that is down has no channel, so remember its last one.
+    const from = state.channels[name]
+    if (!channel || channel === from) continue
+    state.channels[name] = channel
+    if (from) facts.push({ kind: 'channel', at: step.at, band, from, channel })
+  }
+  state.radios = radios
+}
+
+const lifetimeBytes = (port) => (port.rxCounter ?? 0) + (port.txCounter ?? 0)
+
+/** A switch does not name its uplink, but that port carries the traffic of all the others. */
+function uplinkOf(ports) {
+  return ports.reduce(
+    (busiest, port) =>
+      lifetimeBytes(port) > lifetimeBytes(busiest) ? port : busiest,
+    ports[0]
+  )
+}
+
+/** Returns the traffic of the uplink, and of each client that has a port to itself. */
+export function trackPorts(state, ports, { step, facts }) {
+  if (!ports) return { portClients: [] }
+  const previous = state.ports
+  const trafficOf = (port) =>
+    interfaceTraffic(sameName(previous, port), port, step)
+  for (const port of ports) {
+    const before = sameName(previous, port)
+    const { name, up, speedMbps } = port
+    if (before && (before.up !== up || before.speedMbps !== speedMbps)) {
+      facts.push({ kind: 'link', at: step.at, port: name, up, speedMbps })
+    }
+  }
+  state.ports = ports
+  const uplink = uplinkOf(ports)
+  return {
+    uplink: uplink && trafficOf(uplink),
+    portClients: ports
+      .filter((port) => port.clientMac)
+      .map((port) => ({
+        mac: port.clientMac,
+        ...fromOtherEnd(trafficOf(port))
+      }))
+  }
+}

@@ -1,0 +1,94 @@
+import { insertRows } from '#server/db/bulk.js'
+import { isPostgres } from '#server/db/open.js'
+import { indexBy } from '#server/timeline/collections.js'
+import { MINUTE } from '#server/timeline/time.js'
+
+// One device speaks for a site's WAN: a router if there is one, else any device
+// that probes the internet. Until a router does, the access points' traffic is
+// the site's. So each moment's traffic has one source, in any order of arrival.
+
+const REPLACE_AFTER_MS = 5 * MINUTE
+
+/** Commits for one site take turns, in any process. Returns a Map by site id. */
+export async function lockSites(trx, siteIds) {
+  const load = () =>
+    trx('site_status')
+      .whereIn('siteId', siteIds)
+      .orderBy('siteId')
+      .modify((query) => isPostgres(trx) && query.forUpdate())
+  let rows = await load()
+  if (rows.length < siteIds.length) {
+    const blank = siteIds.toSorted().map((siteId) => ({ siteId }))
+    await insertRows(trx, 'site_status', blank, 'on conflict do nothing')
+    rows = await load()
+  }
+  return indexBy(rows, (row) => row.siteId)
+}
+
+const isRouter = ({ state }) => state.identity?.type === 'router'
+
+async function shouldTakeOver(trx, site, device, reporting) {
+  if (site.wanDeviceId === device.id) {
+    return isRouter(device) !== (site.routedFrom !== null)
+  }
+  if (!site.wanDeviceId) return true
+  if (site.routedFrom === null && isRouter(device)) return true
+  if (reporting.has(site.wanDeviceId)) return false
+  const holder = await trx('device_status')
+    .where({ deviceId: site.wanDeviceId })
+    .first('overdueAt')
+  if (!holder) return true
+  const mayReplace = isRouter(device) || site.routedFrom === null
+  return mayReplace && device.state.at > holder.overdueAt + REPLACE_AFTER_MS
+}
+
+/** The end of the last slot that any of the site's devices has filled. */
+async function countedUntil(trx, siteId) {
+  const all = await trx('device_status').where({ siteId }).pluck('readings')
+  return Math.max(0, ...all.map((json) => JSON.parse(json).slot?.end ?? 0))
+}
+
+async function appoint(trx, site, device) {
+  const { siteId } = site
+  site.wanDeviceId = device?.id ?? null
+  site.routedFrom =
+    device && isRouter(device)
+      ? Math.max(await countedUntil(trx, siteId), device.samples[0]?.from ?? 0)
+      : null
+  const { wanDeviceId, routedFrom } = site
+  await trx('site_status').where({ siteId }).update({ wanDeviceId, routedFrom })
+}
+
+async function releaseForgotten(trx, sites) {
+  const held = [...sites.values()].filter((site) => site.wanDeviceId)
+  const existing = await trx('devices')
+    .whereIn(
+      'id',
+      held.map((site) => site.wanDeviceId)
+    )
+    .pluck('id')
+  const gone = held.filter((site) => !existing.includes(site.wanDeviceId))
+  for (const site of gone) await appoint(trx, site, null)
+}
+
+const isWanFact = (fact) => fact.kind === 'wan'
+
+/** Settles each site's WAN source, and drops what other devices say about the WAN. */
+export async function chooseWanSources(trx, sites, devices) {
+  await releaseForgotten(trx, sites)
+  const candidates = [...devices.values()]
+    .filter((device) => device.state.wan)
+    .sort((a, b) => isRouter(b) - isRouter(a))
+  for (const device of candidates) {
+    const site = sites.get(device.siteId)
+    if (!(await shouldTakeOver(trx, site, device, devices))) continue
+    await appoint(trx, site, device)
+    if (device.facts.some(isWanFact)) continue
+    const { at, wanHealth } = device.state
+    device.facts.push({ kind: 'wan', at, state: wanHealth.state })
+  }
+  for (const device of candidates) {
+    if (sites.get(device.siteId).wanDeviceId === device.id) continue
+    device.facts = device.facts.filter((fact) => !isWanFact(fact))
+  }
+}

@@ -1,0 +1,145 @@
+import { selectInChunks } from '#server/db/bulk.js'
+import { distinct, groupBy } from '#server/timeline/collections.js'
+import { WIRED } from '#server/timeline/store/rows.js'
+import { poeOf, unpackState } from './device/state.js'
+import { listingKey } from './device/stations.js'
+import { loadDevices } from './stored-devices.js'
+
+// The present, as the API shows it. Times are milliseconds.
+
+const STATUS_COLUMNS = [
+  ...['deviceId', 'siteId', 'lastAt', 'overdueAt', 'onlineSince'],
+  ...['uptimeS', 'clientCount', 'poeBudgetW', 'poeUsedW']
+]
+
+const isOnline = (status, now) => now <= status?.overdueAt
+
+const loadStatuses = (db, siteIds) =>
+  selectInChunks(siteIds, (some) =>
+    db('device_status')
+      .whereIn('siteId', some)
+      .whereNotNull('lastAt')
+      .select(STATUS_COLUMNS)
+  )
+
+function deviceSummary(status, now) {
+  const online = isOnline(status, now)
+  return {
+    online,
+    since: online ? status.onlineSince : status.lastAt,
+    lastContactAt: status.lastAt,
+    clientCount: online ? status.clientCount : 0,
+    uptimeS: online ? status.uptimeS : null,
+    poe: poeOf(status)
+  }
+}
+
+export async function readDevices(db, siteIds, now) {
+  const statuses = await loadStatuses(db, siteIds)
+  return new Map(
+    statuses.map((status) => [status.deviceId, deviceSummary(status, now)])
+  )
+}
+
+const withoutCounters = ({ rxCounter, txCounter, ...rest }) => rest
+
+export async function readDevice(db, deviceId, now) {
+  const stored = (await loadDevices(db, [deviceId], ['equipment'])).get(
+    deviceId
+  )
+  if (!stored.status?.lastAt) return null
+  const { radios = [], ports = [], wan } = unpackState(stored)
+  return {
+    ...deviceSummary(stored.status, now),
+    radios,
+    ports: ports.map(withoutCounters),
+    wan: wan ? withoutCounters(wan) : null
+  }
+}
+
+function siteSummary(statuses, wanSource, now) {
+  const online = statuses.filter((status) => isOnline(status, now))
+  const lastContactAt = Math.max(...statuses.map((status) => status.lastAt))
+  const { wan, wanHealth } = wanSource ? unpackState(wanSource) : {}
+  const summary = {
+    wanStatus: null,
+    wanSince: null,
+    silent: online.length === 0,
+    lastContactAt,
+    publicIp: wan?.publicIp ?? null,
+    latencyMs: null,
+    lossPct: null,
+    clientCount: online.reduce((sum, status) => sum + status.clientCount, 0)
+  }
+  if (summary.silent) {
+    return { ...summary, wanStatus: 'down', wanSince: lastContactAt }
+  }
+  if (!isOnline(wanSource?.status, now) || wanHealth.state === 'unknown') {
+    return summary
+  }
+  const { state: wanStatus, since: wanSince } = wanHealth
+  const { latencyMs, lossPct } = wan
+  return { ...summary, wanStatus, wanSince, latencyMs, lossPct }
+}
+
+/** A site that never reported has no entry. */
+export async function readSites(db, siteIds, now) {
+  const bySite = groupBy(await loadStatuses(db, siteIds), (row) => row.siteId)
+  const sources = await selectInChunks([...bySite.keys()], (some) =>
+    db('site_status').whereIn('siteId', some).whereNotNull('wanDeviceId')
+  )
+  const sourceIds = new Map(sources.map((row) => [row.siteId, row.wanDeviceId]))
+  const stored = await loadDevices(db, [...sourceIds.values()], ['equipment'])
+  return new Map(
+    [...bySite].map(([siteId, statuses]) => [
+      siteId,
+      siteSummary(statuses, stored.get(sourceIds.get(siteId)), now)
+    ])
+  )
+}
+
+function clientSummary(row, accessPoint, now) {
+  const { mac, deviceId, band, ssid, ssidId, leftAt } = row
+  const wired = band === WIRED
+  const online = leftAt === null && isOnline(accessPoint?.status, now)
+  // Without a goodbye, it was there when its access point last spoke.
+  const lastSeenAt = leftAt ?? accessPoint?.status?.lastAt ?? row.joinedAt
+  const listing = online ? accessPoint.listings.get(listingKey(row)) : null
+  return {
+    mac,
+    online,
+    wired,
+    apId: wired ? null : deviceId,
+    ssid,
+    ssidId,
+    band: wired ? null : band,
+    rssiDbm: listing?.rssiDbm ?? null,
+    ip: row.ip,
+    hostname: row.hostname,
+    since: online ? row.connectedAt : lastSeenAt,
+    firstSeenAt: row.firstSeenAt,
+    lastSeenAt
+  }
+}
+
+export async function readClients(db, siteId, mac, now) {
+  const rows = await db('clients')
+    .leftJoin('client_presence as presence', (join) =>
+      join
+        .on('presence.siteId', 'clients.siteId')
+        .on('presence.mac', 'clients.mac')
+    )
+    .where({ 'clients.siteId': siteId, ...(mac && { 'clients.mac': mac }) })
+    .select('clients.mac', 'hostname', 'ip', 'firstSeenAt', 'deviceId', 'band')
+    .select('ssid', 'ssidId', 'connectedAt', 'joinedAt', 'leftAt')
+  const deviceIds = distinct(
+    rows.filter((row) => row.leftAt === null).map((row) => row.deviceId)
+  )
+  const accessPoints = await loadDevices(db, deviceIds, ['stations'])
+  for (const stored of accessPoints.values()) {
+    stored.listings = unpackState(stored).listings
+  }
+  return rows.map((row) =>
+    clientSummary(row, accessPoints.get(row.deviceId), now)
+  )
+}

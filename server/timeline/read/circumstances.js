@@ -1,0 +1,119 @@
+import { distinct, groupBy } from '../collections.js'
+import { during, inOrder, notesOf, unpacked } from '../store/rows.js'
+import { DAY, MINUTE, SECOND } from '../time.js'
+
+// What else was going on at a site around a client's event. It is looked up when
+// events are read, so that facts that arrived later are taken into account.
+
+// Devices' clocks are aligned with the server's to about a second.
+const SLACK_MS = 5 * SECOND
+// A change reaches a device with its next report, or with its return within a week.
+const CHANGE_TAKES_MS = 90 * SECOND
+const CHANGE_WAITS_MS = 7 * DAY
+// A device confirms a configuration after its radios are back, radar check included.
+const CONFIRMED_WITHIN_MS = 5 * MINUTE
+const RESTART_ASKED_WITHIN_MS = 5 * MINUTE
+const FAILURE_FELT_WITHIN_MS = 2 * MINUTE
+
+const SWITCHES = ['blocked', 'unblocked', 'scheduledOff', 'scheduledOn']
+const HAPPENINGS = ['deploy', 'change', 'offline', 'channel']
+
+const isNear = (at, moment, before, after = SLACK_MS) =>
+  at >= moment - before && at <= moment + after
+
+function concernsNetwork(note, event) {
+  const { ssidId } = note.data
+  if (ssidId && event.data.ssidId) return ssidId === event.data.ssidId
+  return !note.ssid || note.ssid === event.ssid
+}
+
+/** The `on` note that is in force at an event, if any. */
+function switchedOn(notes, event, [on, off]) {
+  const relevant = notes.filter((note) => note.type === on || note.type === off)
+  const last = relevant.findLast((note) => note.at <= event.at)
+  if (last?.type === on) return last
+  const next = relevant.find((note) => note.at > event.at)
+  return next?.type === on && next.at <= event.at + SLACK_MS ? next : undefined
+}
+
+function lookups(switches, happenings) {
+  const switchesOf = groupBy(switches, (note) => note.mac)
+  const ofDevices = groupBy(happenings, (note) => note.deviceId)
+  const wifiChanges = ofDevices.get(null) ?? []
+  const ofDevice = (deviceId, type) =>
+    (ofDevices.get(deviceId) ?? []).filter((note) => note.type === type)
+
+  function wifiChange(event) {
+    const before = (note) => isNear(note.at, event.at, CHANGE_WAITS_MS)
+    const last = wifiChanges.findLast(before)
+    if (!last) return undefined
+    const change =
+      wifiChanges.findLast(
+        (note) =>
+          isNear(note.at, last.at, CHANGE_TAKES_MS, 0) &&
+          concernsNetwork(note, event)
+      ) ?? last
+    const applied = ofDevice(event.deviceId, 'deploy').find(
+      (note) => note.at >= last.at
+    )
+    const takesEffect = applied
+      ? isNear(applied.at, event.at, 30 * SECOND, CONFIRMED_WITHIN_MS)
+      : event.at - last.at <= CHANGE_TAKES_MS
+    return takesEffect ? { change, applied } : undefined
+  }
+
+  return {
+    wifiChange,
+    block: (event) =>
+      switchedOn(switchesOf.get(event.mac) ?? [], event, SWITCHES.slice(0, 2)),
+    schedule: (event) =>
+      [
+        switchesOf.get(event.mac) ?? [],
+        (switchesOf.get(null) ?? []).filter((n) => concernsNetwork(n, event))
+      ]
+        .map((notes) => switchedOn(notes, event, SWITCHES.slice(2)))
+        .find(Boolean),
+    restartRequest: (event) =>
+      ofDevice(event.deviceId, 'change').findLast(
+        (note) =>
+          note.data.action === 'device.restart' &&
+          isNear(note.at, event.at, RESTART_ASKED_WITHIN_MS, MINUTE)
+      ),
+    channelChange: (event) =>
+      ofDevice(event.deviceId, 'channel').find(
+        (note) =>
+          note.band === event.band &&
+          isNear(note.at, event.at, SLACK_MS, FAILURE_FELT_WITHIN_MS)
+      ),
+    silence: (deviceId, at) =>
+      ofDevice(deviceId, 'offline').find((note) =>
+        isNear(note.at, at, FAILURE_FELT_WITHIN_MS, 0)
+      )
+  }
+}
+
+/** Lookups that hold for `events`. `silences` are the ongoing ones, as events. */
+export async function loadCircumstances(db, siteId, events, silences) {
+  const times = events.map((event) => event.at)
+  const from = Math.min(...times) - CHANGE_WAITS_MS
+  const to = Math.max(...times) + CONFIRMED_WITHIN_MS
+  const happenings = await inOrder(
+    during(notesOf(db, siteId), { from, to }).whereIn('type', HAPPENINGS)
+  )
+  const macs = distinct(events.map((event) => event.mac))
+  // A block may be of any age. A schedule switches at least once a week.
+  const switches = await inOrder(
+    notesOf(db, siteId)
+      .where('at', '<=', to)
+      .whereIn('type', SWITCHES)
+      .where((either) =>
+        either
+          .whereIn('mac', macs)
+          .orWhere((ofSsid) => ofSsid.whereNull('mac').where('at', '>=', from))
+      )
+  )
+  return lookups(switches.map(unpacked), [
+    ...happenings.map(unpacked),
+    ...silences
+  ])
+}

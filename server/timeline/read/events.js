@@ -1,0 +1,107 @@
+import { clientLabel } from '#server/equipment/clients.js'
+import { isoTime } from '#server/http/range.js'
+import { distinct } from '../collections.js'
+import { during, unpacked, WIRED } from '../store/rows.js'
+import { causeOf, mayHaveCause } from './causes.js'
+import { loadCircumstances } from './circumstances.js'
+import { loadContact, ongoingSilences } from './contact.js'
+import { detailOf } from './details.js'
+import { eventId } from './marks.js'
+import { loadWording } from './wording.js'
+
+// A subject is `{ siteId }`, with a `deviceId` or a `mac` to narrow it.
+
+export const eventsOf = (db, { siteId, deviceId, mac }) =>
+  db('events').where(deviceId ? { deviceId } : { siteId, ...(mac && { mac }) })
+
+export function matchingEvents(db, subject, { from, to, types }) {
+  const query = during(eventsOf(db, subject), { from, to })
+  return types ? query.whereIn('type', types) : query.whereNotNull('type')
+}
+
+export const oldestFirst = (a, b) => a.at - b.at || a.id - b.id
+
+/** The ongoing silences that are among a subject's events in a range. */
+export const silencesAmong = (silences, { deviceId, mac }, { from, to }) =>
+  silences.filter(
+    (event) =>
+      !mac &&
+      (!deviceId || event.deviceId === deviceId) &&
+      event.at >= from &&
+      event.at <= to
+  )
+
+async function loadPage(db, subject, request, silences) {
+  const { types, limit, cursor } = request
+  const range = { ...request, to: Math.min(request.to, cursor?.at ?? Infinity) }
+  const query = matchingEvents(db, subject, range)
+  if (cursor) query.whereRaw('(at < ? or id < ?)', [cursor.at, cursor.id])
+  const stored = await query
+    .orderBy('at', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1)
+  const ongoing = silencesAmong(silences, subject, range).filter(
+    (event) =>
+      (types?.includes(event.type) ?? true) &&
+      (!cursor || oldestFirst(event, cursor) < 0)
+  )
+  const found = [...stored.map(unpacked), ...ongoing]
+    .sort(oldestFirst)
+    .reverse()
+  const events = found.slice(0, limit)
+  return { events, next: found.length > limit ? events.at(-1) : null }
+}
+
+async function loadClientNames(db, siteId, events) {
+  const clients = await db('clients')
+    .where({ siteId })
+    .whereIn('mac', distinct(events.map((event) => event.mac)))
+    .select('mac', 'name', 'hostname')
+  return new Map(clients.map((client) => [client.mac, clientLabel(client)]))
+}
+
+function present(event, context) {
+  const { words, clientNames } = context
+  const { mac = null, ssid = null, previousDeviceId = null, data } = event
+  const isWired = event.band === WIRED
+  const apId = isWired ? null : event.deviceId
+  return {
+    id: eventId(event),
+    at: isoTime(event.at),
+    type: event.type,
+    siteId: event.siteId,
+    mac,
+    clientName: clientNames.get(mac) ?? mac,
+    apId,
+    apName: words.nameOrNull(apId),
+    previousApId: previousDeviceId,
+    previousApName: words.nameOrNull(previousDeviceId),
+    ssid,
+    band: isWired ? null : (event.band ?? null),
+    rssiDbm: data.rssiDbm ?? null,
+    actorName: data.actorName ?? null,
+    detail: detailOf(event),
+    cause: causeOf(event, context)
+  }
+}
+
+/**
+ * One page of a subject's events, newest first. `request` holds `from`, `to`,
+ * `limit`, and perhaps `types` and the `cursor` that the last page gave as `next`.
+ */
+export async function readEvents({ db, site, now }, subject, request) {
+  const silences = ongoingSilences(site.id, await loadContact(db, site.id), now)
+  const { events, next } = await loadPage(db, subject, request, silences)
+  const explained = events.filter(mayHaveCause)
+  const context = {
+    words: await loadWording(db, site),
+    clientNames: await loadClientNames(db, site.id, events),
+    around:
+      explained.length > 0 &&
+      (await loadCircumstances(db, site.id, explained, silences))
+  }
+  return {
+    items: events.map((event) => present(event, context)),
+    next: next && { at: next.at, id: next.id }
+  }
+}

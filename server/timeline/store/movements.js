@@ -1,0 +1,103 @@
+import { MINUTE, SECOND } from '../time.js'
+
+// Turns what each access point says about one client (joined, left) into what
+// the client did (connect, roam, disconnect). The result depends only on the
+// facts and their times, never on the order in which they arrived.
+
+const ROAM_WITHIN_MS = 10 * SECOND
+const QUICK_RETURN_MS = 15 * MINUTE
+// The access point failed the client, so its next join is a new connection.
+const FORCED = ['restart', 'radioDown']
+
+const sameRadio = (a, b) => a.deviceId === b.deviceId && a.band === b.band
+
+const sameNetwork = (a, b) => !a.ssid || !b.ssid || a.ssid === b.ssid
+
+/** A stable sort with this keeps each device's facts in the order it gave them. */
+export const byTime = (a, b) =>
+  a.at - b.at || a.deviceId.localeCompare(b.deviceId)
+
+function isPartOfRoam(departure, join) {
+  const { reason, uncertainMs = 0 } = departure.data
+  return (
+    !FORCED.includes(reason) &&
+    !sameRadio(departure, join) &&
+    sameNetwork(departure, join) &&
+    join.at - departure.at <= ROAM_WITHIN_MS + uncertainMs
+  )
+}
+
+function markRoam(join, previous) {
+  const wentStraightBack =
+    previous.previousDeviceId === join.deviceId &&
+    previous.deviceId !== join.deviceId &&
+    join.at - previous.at <= QUICK_RETURN_MS
+  join.type = 'roam'
+  join.previousDeviceId = previous.deviceId
+  join.connectedAt = previous.connectedAt
+  join.trouble = wentStraightBack ? 'bouncing' : null
+}
+
+function markConnect(join, departure) {
+  const cameStraightBack =
+    departure && join.at - departure.at <= QUICK_RETURN_MS
+  join.type = 'connect'
+  join.connectedAt = join.at
+  join.trouble = cameStraightBack ? 'dropping' : null
+}
+
+function applyJoin(position, join) {
+  const { arrival, departure } = position
+  if (arrival && !departure && sameNetwork(arrival, join)) {
+    if (sameRadio(arrival, join)) return position
+    markRoam(join, arrival)
+  } else if (arrival && departure && isPartOfRoam(departure, join)) {
+    departure.type = null
+    markRoam(join, arrival)
+  } else {
+    markConnect(join, departure)
+  }
+  return { arrival: join }
+}
+
+function applyLeave(position, leave) {
+  const { arrival, departure } = position
+  // The newest join wins: an old access point's late goodbye means nothing.
+  if (departure || (arrival && !sameRadio(arrival, leave))) return position
+  leave.type = 'disconnect'
+  return { arrival, departure: leave }
+}
+
+/**
+ * Sets the derived columns of `facts`, which are sorted and follow the connect
+ * or roam `anchor`, if any. Returns the client's last `{ arrival, departure }`.
+ */
+export function deriveMovements(anchor, facts) {
+  let position = { arrival: anchor }
+  for (const fact of facts) {
+    fact.type = fact.previousDeviceId = fact.connectedAt = fact.trouble = null
+    const apply = fact.kind === 'joined' ? applyJoin : applyLeave
+    position = apply(position, fact)
+  }
+  return position
+}
+
+/** The joins that a later one elsewhere replaced, and whether the old radio has let go. */
+export function supersededJoins(facts) {
+  const superseded = []
+  let listed = []
+  let latest = null
+  for (const fact of facts) {
+    if (fact.kind === 'joined' && latest && !sameRadio(latest, fact)) {
+      const { deviceId, mac, band, at: joinedAt } = latest
+      const entry = { deviceId, mac, band, joinedAt, staleAt: fact.at }
+      superseded.push(entry)
+      listed.push(entry)
+    }
+    listed = listed.filter((entry) => !sameRadio(entry, fact))
+    if (fact.kind === 'joined') latest = fact
+    else if (latest && sameRadio(latest, fact)) latest = null
+  }
+  for (const entry of listed) entry.stillListed = true
+  return superseded
+}

@@ -1,0 +1,47 @@
+// The shape of the `events` table, and the queries that its partial indexes serve.
+
+/** The `band` of a client that the router sees and no access point does. */
+export const WIRED = 'wired'
+
+/** A fact as a row. Whatever has no column of its own goes in `data`. */
+export function rowOf(fact, kind = fact.kind, type = null) {
+  const { siteId, at, mac, deviceId, band, ssid, kind: _, ...data } = fact
+  return {
+    siteId,
+    at: Math.round(at),
+    kind,
+    mac: mac ?? null,
+    deviceId: deviceId ?? null,
+    band: band ?? null,
+    ssid: ssid ?? null,
+    data,
+    type,
+    previousDeviceId: null,
+    connectedAt: null,
+    trouble: null
+  }
+}
+
+const withoutNulls = (key, value) => value ?? undefined
+
+export const packed = (row) => ({
+  ...row,
+  data: JSON.stringify(row.data, withoutNulls)
+})
+
+export const unpacked = (row) => ({ ...row, data: JSON.parse(row.data) })
+
+// SQLite uses a partial index only when the query repeats its condition as a literal.
+export const notesOf = (db, siteId) =>
+  db('events').where({ siteId }).whereRaw("kind = 'note'")
+
+export const wanChangesOf = (db, siteId) =>
+  db('events').where({ siteId }).whereRaw("kind = 'wan'")
+
+export const inOrder = (query) => query.orderBy(['at', 'id'])
+
+export const lastBefore = (query, at) =>
+  query.where('at', '<', at).orderBy('at', 'desc').orderBy('id', 'desc').first()
+
+export const during = (query, { from, to }) =>
+  query.where('at', '>=', from).where('at', '<=', to)
