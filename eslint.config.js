@@ -42,7 +42,7 @@ export default [
   },
   {
     files: ['rules/**', 'simulator/**'],
-    ignores: ['**/*.test.js'],
+    ignores: ['**/*.test.js', '**/testing/**'],
     rules: forbidImports('\\#server/**', '**/server/**')
   }
 ]

@@ -1,9 +1,7 @@
 import Joi from 'joi'
 import { DateTime } from 'luxon'
-import { DEFAULT_RANGE, RANGES } from '#rules/ranges.js'
+import { DEFAULT_RANGE, LONGEST_RANGE_DAYS, RANGES } from '#rules/ranges.js'
 import { invalid } from './errors.js'
-
-const LONGEST_RANGE_DAYS = 400
 
 export const timeParameter = Joi.string().trim().max(40)
 
