@@ -8,12 +8,6 @@ import { secondsToNextReport } from './pacing.js'
 import { chooseProbeHost } from './probe.js'
 import { isOvertaken, takeReports } from './reports.js'
 
-const UNKNOWN = {
-  status: 'unknown',
-  message:
-    'It has forgotten this device, or never knew it: paste a new install line.'
-}
-
 const isAdopted = ({ device, approved }) =>
   approved && device.adoption === 'adopted'
 
@@ -79,7 +73,10 @@ async function answerAdopted(services, known, request, arrival) {
 
 export async function answerReport(services, request, arrival) {
   const known = await services.equipment.identify(request.key)
-  if (!known) return { fields: UNKNOWN }
+  // A server restored from an old backup must not take a site's Wi-Fi down.
+  if (!known) return { fields: { status: 'unknown' } }
+  // The agent takes orders only with this status.
+  if (known.forgotten) return { fields: { status: 'adopted', uninstall: true } }
   if (isAdopted(known)) return answerAdopted(services, known, request, arrival)
 
   await services.equipment.noteWaiting(known.device)

@@ -25,7 +25,7 @@ let logged = ''
 
 before(async () => {
   const log = pino({ level: 'trace' }, { write: (line) => (logged += line) })
-  server = await startTestServer({ clock, log, commitWindowMs: 1 })
+  server = await startTestServer({ clock, log })
   owner = await server.signUp()
 })
 after(() => server.close())
@@ -104,13 +104,12 @@ test('a new key under an adopted serial gets nothing', async () => {
   assert.deepEqual((await device.report()).bans.lines, [PHONE])
 })
 
-test('a forgotten device is told so, and its reports are not acknowledged', async () => {
+test('only a forgotten device is told to uninstall, never an unknown one', async () => {
   const { device } = await newDevice()
   await owner.delete(`/devices/${device.id}`)
-  const reply = await device.report()
-  assert.equal(reply.status, 'unknown')
-  assert.match(reply.message, /forgotten this device/)
-  assert.equal(reply.ack, undefined)
+  assert.equal((await device.report()).uninstall, true)
+  const stranger = testDevice(server, clock, SERIAL)
+  assert.deepEqual(await stranger.report(), { status: 'unknown' })
 })
 
 test('missing facts are asked for', async () => {

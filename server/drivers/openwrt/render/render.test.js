@@ -1,0 +1,247 @@
+import assert from 'node:assert/strict'
+import { execFileSync } from 'node:child_process'
+import { describe, test } from 'node:test'
+import fc from 'fast-check'
+import { sixGhzChannels } from '#rules/channels.js'
+import { ssidSection } from '../names.js'
+import {
+  accessPoint,
+  board,
+  SHOP_ID,
+  STOCK_WIRELESS,
+  uciShow
+} from '../testing/output.js'
+import { factsOf } from '../testing/requests.js'
+import { batchLines, RenderError } from './batch.js'
+import { renderUci } from './index.js'
+
+const SHOP = {
+  id: SHOP_ID,
+  name: "Ann's shop",
+  security: 'wpa2',
+  password: 'p@ss $word\\',
+  bands: ['2.4'],
+  hidden: false,
+  sixGhzAllowedChannels: [5, 21, 37]
+}
+const OTHER_ID = SHOP_ID.replace('0b', '1c')
+
+function render(
+  ssids,
+  { country = 'DE', wireless = STOCK_WIRELESS, release, deviceId = 'hall' } = {}
+) {
+  const facts = factsOf(
+    accessPoint({ board: board(release), uci: uciShow(wireless) })
+  )
+  return renderUci(
+    { country, ssids: ssids.map((ssid) => ({ ...SHOP, ...ssid })) },
+    { deviceId, facts }
+  )
+}
+
+/** What the lines set in one section. A list becomes its values with spaces between. */
+function optionsOf({ lines }, section) {
+  const options = {}
+  for (const line of lines) {
+    const [, name, option, value] =
+      /^\w+ wireless\.(\w+)\.(\w+)='(.*)'$/.exec(line) ?? []
+    if (name !== section) continue
+    options[option] = options[option] ? `${options[option]} ${value}` : value
+  }
+  return options
+}
+
+test('a first deploy to a stock device', () => {
+  const section = `wireless.${ssidSection(SHOP_ID, 'radio0')}`
+  const { lines } = render([{}])
+  const ifname = optionsOf({ lines }, ssidSection(SHOP_ID, 'radio0')).ifname
+  assert.match(ifname, /^[\w-]{1,15}$/)
+  assert.deepEqual(lines, [
+    "set wireless.default_radio0.disabled='1'",
+    "set wireless.default_radio1.disabled='1'",
+    "set wireless.default_radio2.disabled='1'",
+    "set wireless.radio0.country='DE'",
+    "set wireless.radio0.disabled='0'",
+    "set wireless.radio1.country='DE'",
+    "set wireless.radio2.country='DE'",
+    `set ${section}=wifi-iface`,
+    `set ${section}.device='radio0'`,
+    `set ${section}.mode='ap'`,
+    `set ${section}.ifname='${ifname}'`,
+    `set ${section}.network='lan'`,
+    `set ${section}.ssid='Ann'\\''s shop'`,
+    `set ${section}.encryption='psk2'`,
+    `set ${section}.key='p@ss $word\\'`
+  ])
+})
+
+test('security and hidden', () => {
+  const cases = [
+    [{ security: 'wpa3' }, ['sae', '2', undefined]],
+    [{ security: 'wpa2wpa3', hidden: true }, ['sae-mixed', '1', '1']]
+  ]
+  for (const [ssid, expected] of cases) {
+    const options = optionsOf(render([ssid]), ssidSection(SHOP_ID, 'radio0'))
+    assert.deepEqual(
+      [options.encryption, options.ieee80211w, options.hidden],
+      expected
+    )
+  }
+})
+
+test("adding or removing a network leaves another's lines as they were", () => {
+  const alone = render([{ bands: ['2.4', '5'] }]).lines
+  const together = render([
+    { id: OTHER_ID, name: 'Guests' },
+    { bands: ['2.4', '5'] }
+  ]).lines
+  const others = ssidSection(OTHER_ID, 'radio0')
+  assert.deepEqual(
+    together.filter((line) => !line.includes(others)),
+    alone
+  )
+  assert.equal(new Set(together.join().match(/sw-\w+/g)).size, 3)
+})
+
+test('a device that carries nothing is asked for nothing', () => {
+  assert.deepEqual(render([]), { lines: [] })
+  assert.deepEqual(
+    render([{}], { wireless: { 'network.lan=interface': {} } }),
+    { lines: [] }
+  )
+})
+
+test("the owner's networks stay as they were, on or off", () => {
+  const own = (device, more) => ({
+    device,
+    ssid: 'Mine',
+    encryption: 'none',
+    ...more
+  })
+  const wireless = {
+    'wireless.radio0=wifi-device': { band: '2g', channel: 11 },
+    'wireless.radio1=wifi-device': { band: '5g', disabled: 1 },
+    'wireless.default_radio0=wifi-iface': own('radio0'),
+    'wireless.parked=wifi-iface': own('radio1', { disabled: 1 }),
+    'wireless.cfg053579=wifi-iface': own('radio1')
+  }
+  const result = render([{ bands: ['2.4', '5'] }], { wireless })
+  assert.deepEqual(
+    result.lines.filter((line) => !line.includes('sitewave_')),
+    [
+      "set wireless.cfg053579.disabled='1'",
+      "set wireless.radio0.country='DE'",
+      "set wireless.radio1.country='DE'",
+      "set wireless.radio1.disabled='0'"
+    ]
+  )
+})
+
+describe('6 GHz', () => {
+  const radioFor = (lists, options) => {
+    const ssids = lists.map((sixGhzAllowedChannels, index) => ({
+      id: index ? OTHER_ID : SHOP_ID,
+      security: 'wpa3',
+      bands: ['6'],
+      sixGhzAllowedChannels
+    }))
+    const result = render(ssids, options)
+    return result.failure ?? optionsOf(result, 'radio2')
+  }
+
+  test('from 25.12 the radio picks from the legal channels that all networks allow', () => {
+    const { channel, channels } = radioFor(
+      [
+        [5, 9, 37, 101],
+        [9, 37, 53, 101]
+      ],
+      { release: '25.12.5' }
+    )
+    assert.deepEqual([channel, channels], ['auto', '9 37'])
+  })
+
+  test('any other release gets one fixed channel, PSC if it can', () => {
+    for (const release of ['23.05.6', '24.10-SNAPSHOT', 'SNAPSHOT']) {
+      const { channel, channels } = radioFor([[1, 9, 21]], { release })
+      assert.deepEqual([channel, channels], ['21', undefined])
+    }
+    assert.equal(radioFor([[9]]).channel, '9')
+  })
+
+  test('access points do not all get the same channel', () => {
+    const chosen = [...'abcdefgh'].map(
+      (deviceId) => radioFor([[5, 21, 37]], { deviceId }).channel
+    )
+    assert.deepEqual([...new Set(chosen)].sort(), ['21', '37', '5'])
+  })
+
+  test('the width narrows at the edge of the band', () => {
+    const wide = {
+      'wireless.radio2=wifi-device': { band: '6g', htmode: 'EHT320' }
+    }
+    const modeFor = (channel, country) =>
+      radioFor([[channel]], { country, wireless: wide }).htmode
+    assert.deepEqual(
+      [
+        modeFor(37, 'DE'),
+        modeFor(85, 'DE'),
+        modeFor(229, 'US'),
+        modeFor(233, 'US')
+      ],
+      ['EHT320', 'EHT160', 'EHT40', 'EHT20']
+    )
+  })
+
+  test('every legal channel can be had on its own', () => {
+    for (const channel of sixGhzChannels('US')) {
+      assert.equal(
+        radioFor([[channel]], { country: 'US' }).channel,
+        String(channel)
+      )
+    }
+  })
+
+  test('no legal channel is a failure with its reason', () => {
+    assert.match(radioFor([[101]]), /No 6 GHz channel is both legal in DE/)
+  })
+})
+
+describe('the batch', () => {
+  const linesFor = (section, value) =>
+    batchLines([{ config: 'wireless', section, options: { ssid: value } }])
+  const AWKWARD = fc.string({
+    unit: fc.constantFrom(...'\'"\\$`;#=@ (){}|&*aé☕'),
+    minLength: 1
+  })
+
+  // uci reads quotes as a shell does, so a shell shows what it would store.
+  test('any text stays one value', () => {
+    const values = fc.sample(AWKWARD, { seed: 1, numRuns: 300 })
+    const lines = values.flatMap((value) => linesFor('ours', value))
+    const script = lines.map((line) => `printf '%s\\n' ${line}`).join('\n')
+    const words = execFileSync('sh', { input: script, encoding: 'utf8' })
+    assert.equal(
+      words,
+      values.map((value) => `set\nwireless.ours.ssid=${value}\n`).join('')
+    )
+  })
+
+  test('no name or value adds a line', () => {
+    const breaks = fc.constantFrom('\n', '\r', '\0', '\x7f', '\x85', '\ud800')
+    const isRefused = (before, character, after) => {
+      const text = before + character + after
+      assert.throws(() => linesFor('ours', text), RenderError)
+      assert.throws(() => linesFor('ours', ['fine', text]), RenderError)
+      assert.throws(() => linesFor(text, 'fine'), RenderError)
+    }
+    fc.assert(fc.property(fc.string(), breaks, fc.string(), isRefused), {
+      seed: 1
+    })
+  })
+
+  test('a refusal names the option and not its value', () => {
+    assert.deepEqual(render([{ password: 'top\nsecret' }]), {
+      failure: 'The value of "key" holds a control character'
+    })
+  })
+})
