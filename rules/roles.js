@@ -6,8 +6,14 @@ const LEAST_ROLE = {
   'wifi.readPasswords': 'manager',
   'wifi.edit': 'manager',
   'clients.edit': 'manager',
+  'filters.edit': 'manager',
+  'schedules.edit': 'manager',
   'devices.operate': 'manager',
   'devices.manage': 'owner',
+  'ports.edit': 'owner',
+  'firewall.edit': 'owner',
+  'vpn.edit': 'owner',
+  'vpn.readKeys': 'owner',
   'site.manage': 'owner',
   'account.manage': 'owner'
 }
