@@ -23,15 +23,14 @@ const firstPageOnly = (data) =>
     : data
 
 // An answer whose refresh failed is still the last one known.
-const asLastKnown = ({ queryKey, queryHash, queryType, meta, state }) => ({
-  queryKey,
-  queryHash,
-  queryType,
-  meta,
+const asLastKnown = ({ state, ...query }) => ({
+  ...query,
   state: {
+    ...state,
     data: firstPageOnly(state.data),
-    dataUpdatedAt: state.dataUpdatedAt,
     error: null,
+    fetchFailureReason: null,
+    fetchMeta: null,
     status: 'success',
     fetchStatus: 'idle',
     isInvalidated: true

@@ -1,9 +1,9 @@
-import { useEffect, useState } from 'react'
 import { KeyboardAvoidingView, Platform, Pressable, View } from 'react-native'
 import Modal from 'react-native-modal'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { makeStyles, radius } from 'theme'
+import { useOverlayFocus } from './overlayFocus'
 
 const isWeb = Platform.OS === 'web'
 // A browser would animate on the main thread, and show a console's dialogs late.
@@ -17,12 +17,6 @@ const Backdrop = ({ onPress, style }) =>
     <Pressable accessible={false} onPress={onPress} style={style} />
   )
 
-/** The modal's own version of this forgets the opener when a field has autoFocus. */
-function useReturnFocus() {
-  const [opener] = useState(() => (isWeb ? document.activeElement : null))
-  useEffect(() => () => queueMicrotask(() => opener?.focus()), [opener])
-}
-
 /**
  * The one use of react-native-modal. It keeps focus inside, and Escape, Back or
  * a press outside call `onClose`. Render it only while it is open.
@@ -30,7 +24,7 @@ function useReturnFocus() {
 export function Overlay({ label, onClose, clear, style, children }) {
   const styles = useStyles()
   const { top, bottom } = useSafeAreaInsets()
-  useReturnFocus()
+  const focusProps = useOverlayFocus()
   return (
     <Modal
       isVisible
@@ -48,6 +42,7 @@ export function Overlay({ label, onClose, clear, style, children }) {
         />
       }
       style={styles.modal}
+      {...focusProps}
     >
       <KeyboardAvoidingView
         behavior={isWeb ? undefined : 'padding'}

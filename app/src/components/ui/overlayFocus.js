@@ -1,0 +1,2 @@
+/** A phone's own modals look after focus. */
+export const useOverlayFocus = () => null
