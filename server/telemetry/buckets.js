@@ -1,7 +1,6 @@
 import { findEntry } from './format/chunk.js'
-import { firstCopies, mentionOf, readInboxRow } from './format/inbox.js'
+import { firstCopies, mentionOf, partOf, readPart } from './format/inbox.js'
 import { decodeTable } from './format/table.js'
-import { KINDS } from './kinds.js'
 import { layoutOf } from './layouts.js'
 import {
   SLOTS,
@@ -69,17 +68,16 @@ export class Buckets extends Summaries {
   /** Adds what inbox windows hold about a subject. */
   addInbox(windows, identity) {
     const { kind, edges } = this
-    for (const [start, blobs] of windows) {
+    for (const [start, rows] of windows) {
       const samples = []
       const options = {
         mentioning: mentionOf(kind, identity),
-        withClients: kind === KINDS.client,
-        isNew: firstCopies(),
+        isNew: firstCopies().isNew,
         visit(sampleKind, sampleIdentity, sample) {
           if (sampleIdentity === identity) pushSample(kind, samples, sample)
         }
       }
-      for (const data of blobs) readInboxRow(data, options)
+      for (const { data } of rows) readPart(partOf(kind), data, options)
       const merged = mergeSamples(kind, samples, start)
       this.addSamples(merged, edges[0], edges.at(-1))
     }

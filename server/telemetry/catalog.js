@@ -1,12 +1,8 @@
 import { LRUCache } from 'lru-cache'
 import { KINDS, macToNumber } from './kinds.js'
+import { SITE_KEY } from './tiers.js'
 
-export const SITE_KEY = 0
-const MEMBERS_PER_SHARD = 32
 const CACHED_MEMBERS = 200_000
-
-/** A site's own series has shard 0 to itself, which keeps sparklines cheap. */
-export const shardOf = (key) => Math.ceil(key / MEMBERS_PER_SHARD)
 
 /** How the inbox names a subject: a MAC as a number, or a device's id. */
 export function identityOf(kind, name) {

@@ -1,8 +1,7 @@
-import { shardOf } from './catalog.js'
 import { decodeChunk, encodeChunk } from './format/chunk.js'
 import { decodeTable, encodeTable } from './format/table.js'
 import { entryOf } from './support.js'
-import { RECEIPTS } from './tiers.js'
+import { shardOf } from './tiers.js'
 
 /** Some of a site's chunks in one tier, edited in memory during a fold. */
 export class ChunkSet {
@@ -14,13 +13,8 @@ export class ChunkSet {
     this.tier = tier
   }
 
-  /** Receipts are few and always needed together, so they share one shard. */
-  shardOf(key) {
-    return this.tier === RECEIPTS ? 0 : shardOf(key)
-  }
-
   async load(db, starts, keys) {
-    const shards = new Set(keys.map((key) => this.shardOf(key)))
+    const shards = new Set(keys.map((key) => shardOf(this.tier, key)))
     const rows = await db('series_chunks')
       .select('start', 'shard', 'data')
       .where({ siteKey: this.site.key, level: this.tier.level })
@@ -41,13 +35,13 @@ export class ChunkSet {
   }
 
   read(start, key, layout) {
-    const bytes = this.chunk(start, this.shardOf(key)).entries.get(key)
+    const bytes = this.chunk(start, shardOf(this.tier, key)).entries.get(key)
     if (!bytes) return []
     return decodeTable(bytes, 0, layout, { start, step: this.tier.step })
   }
 
   write(start, key, layout, table) {
-    const chunk = this.chunk(start, this.shardOf(key))
+    const chunk = this.chunk(start, shardOf(this.tier, key))
     const grid = { start, step: this.tier.step }
     chunk.entries.set(key, encodeTable(table, layout, grid))
     chunk.changed = true

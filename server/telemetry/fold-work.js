@@ -1,15 +1,14 @@
 // The computing half of a fold. It reads the database but never writes to it
 // and holds no transaction, so it can pause for requests as often as it likes.
-import { SITE_KEY } from './catalog.js'
 import { ChunkSet } from './chunk-set.js'
-import { readInboxRow } from './format/inbox.js'
+import { CLIENTS, EQUIPMENT, firstCopies, readPart } from './format/inbox.js'
 import { TIMES } from './format/table.js'
 import { KINDS, numberToMac } from './kinds.js'
 import { layoutOf } from './layouts.js'
 import { mergeSamples, pushSample } from './samples.js'
 import { Summaries } from './summaries.js'
 import { entryOf } from './support.js'
-import { RAW, RECEIPTS, TIERS, floorTo } from './tiers.js'
+import { RAW, RECEIPTS, SITE_KEY, TIERS, floorTo } from './tiers.js'
 
 const RECEIPT_LAYOUT = [TIMES]
 
@@ -35,30 +34,28 @@ class KeyIssuer {
 }
 
 /** One window's samples by member key, without batches that came before. */
-async function unpackWindow({ keys, pause }, receipts, start, blobs) {
+async function unpackWindow({ keys, pause }, receipts, start, inboxRows) {
   const subjects = new Map()
-  const batchEnds = new Map()
-  const options = {
-    withClients: true,
-    isNew(sourceId, batchEnd) {
-      const key = keys.keyOf(KINDS.device, sourceId)
-      const stored = () => new Set(receipts.read(start, key, RECEIPT_LAYOUT))
-      const ends = entryOf(batchEnds, key, stored)
-      return ends.size < ends.add(batchEnd).size
-    },
-    visit(kind, identity, sample) {
-      const key = keys.keyOf(kind, identity)
-      const subject = entryOf(subjects, key, () => ({ kind, table: [] }))
-      pushSample(kind, subject.table, sample)
+  function visit(kind, identity, sample) {
+    const key = keys.keyOf(kind, identity)
+    if (!subjects.has(key)) subjects.set(key, { kind, table: [] })
+    pushSample(kind, subjects.get(key).table, sample)
+  }
+  const keyOf = (sourceId) => keys.keyOf(KINDS.device, sourceId)
+  const received = (sourceId) =>
+    receipts.read(start, keyOf(sourceId), RECEIPT_LAYOUT)
+
+  let copies
+  for (const part of [EQUIPMENT, CLIENTS]) {
+    copies = firstCopies(received)
+    for (const row of inboxRows) {
+      readPart(part, row[part.column], { isNew: copies.isNew, visit })
+      await pause()
     }
   }
-  for (const data of blobs) {
-    readInboxRow(data, options)
-    await pause()
-  }
-  for (const [key, ends] of batchEnds) {
+  for (const [sourceId, ends] of copies.endsBySource) {
     const ascending = [...ends].sort((a, b) => a - b)
-    receipts.write(start, key, RECEIPT_LAYOUT, ascending)
+    receipts.write(start, keyOf(sourceId), RECEIPT_LAYOUT, ascending)
   }
   return subjects
 }
@@ -88,7 +85,7 @@ const SUBJECTS_PER_PAUSE = 64
 
 /**
  * Works out what some inbox windows (a map, in time order, from a window's
- * start to its rows' data) change in every tier. Coarser points are recomputed
+ * start to its rows) change in every tier. Coarser points are recomputed
  * from the tier below, never adjusted, so peaks stay right under late data.
  */
 export async function computeFold(db, site, inboxWindows, pause) {
@@ -96,8 +93,8 @@ export async function computeFold(db, site, inboxWindows, pause) {
   const receipts = new ChunkSet(site, RECEIPTS)
   await receipts.load(db, [...inboxWindows.keys()], [SITE_KEY])
   let changes = new Map()
-  for (const [start, blobs] of inboxWindows) {
-    const subjects = await unpackWindow({ keys, pause }, receipts, start, blobs)
+  for (const [start, rows] of inboxWindows) {
+    const subjects = await unpackWindow({ keys, pause }, receipts, start, rows)
     changes.set(start, subjects)
   }
 

@@ -1,10 +1,9 @@
 // Moves closed windows from the inbox into chunks, a bounded step at a time.
-import { shardOf } from './catalog.js'
 import { CHUNK_COLUMNS } from './chunk-set.js'
 import { computeFold } from './fold-work.js'
 import { insertRows } from './sql.js'
 import { createPacer, groupByWindow } from './support.js'
-import { RAW, SLOT_MS } from './tiers.js'
+import { RAW, SLOT_MS, shardOf } from './tiers.js'
 
 /** How long a window stays open for reports that are merely on their way. */
 const GRACE_SLOTS = 3
@@ -22,12 +21,15 @@ const REPLACE_CHUNK =
 /** The start of the last window that the next step should take, or undefined. */
 async function lastWindowOfStep(db, site, lastDue) {
   const sizes = await db('series_inbox')
-    .select('start', db.raw('length("data") as "bytes"'))
+    .select(
+      'start',
+      db.raw('length("equipment") + length("clients") as "bytes"')
+    )
     .where('siteId', site.siteId)
     .where('start', '<=', lastDue)
     .orderBy('start')
     .limit(STEP_INBOX_ROWS)
-  const chunksPerWindow = shardOf(site.memberCount) + 2
+  const chunksPerWindow = shardOf(RAW, site.memberCount) + 2
   let last
   let bytes = 0
   let chunks = 0
@@ -76,7 +78,7 @@ async function foldStep({ db, catalog }, siteId, lastDue, pause) {
     return true
   }
   const inboxRows = await db('series_inbox')
-    .select('id', 'start', 'data')
+    .select('id', 'start', 'equipment', 'clients')
     .where({ siteId })
     .where('start', '<=', last)
     .orderBy(['start', 'id'])

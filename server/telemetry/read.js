@@ -1,16 +1,15 @@
 import { Buckets } from './buckets.js'
-import { identityOf, shardOf } from './catalog.js'
+import { identityOf } from './catalog.js'
 import { FIRST_GAUGE, KINDS, RX, TX } from './kinds.js'
 import { START } from './samples.js'
+import { timeOf } from './slot-time.js'
 import { scan } from './scan.js'
 import { planBuckets } from './steps.js'
 import { SUMS, Summaries } from './summaries.js'
-import { SLOT_MS, SLOT_S, toSlotRange } from './tiers.js'
+import { SLOT_S, toSlotRange } from './tiers.js'
 
 export const DEFAULT_POINTS = 400
-const NO_SHARD = -1
 
-const timeOf = (slot) => new Date(slot * SLOT_MS).toISOString()
 const bitsPerSecond = (bytesInSlot) => Math.round((bytesInSlot * 8) / SLOT_S)
 
 /** A summary row in the API's terms, added to `point`. */
@@ -64,12 +63,9 @@ export async function read(store, query) {
   const range = toSlotRange(query.from, query.to, store.clock.now())
   const { step, edges, tier } = planBuckets(range, maxPoints, timezone)
 
-  const shardFor = ({ members }) =>
-    members.keys.has(identity) ? shardOf(members.keys.get(identity)) : NO_SHARD
-  const found = await scan(store, siteId, range, tier, shardFor)
+  const found = await scan(store, siteId, range, tier, { kind, identity })
   const buckets = new Buckets(kind, edges)
-  const key = found.site.members.keys.get(identity)
-  for (const segment of found.segments) buckets.addSegment(segment, key)
+  for (const segment of found.segments) buckets.addSegment(segment, found.key)
   buckets.addInbox(found.inbox, identity)
 
   const { points, totals, resolution } = present(buckets, step)

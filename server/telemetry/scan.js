@@ -1,10 +1,12 @@
 // Fetches a range of one site: chunks up to the fold mark, inbox rows past it.
+import { partOf } from './format/inbox.js'
 import { selectRows } from './sql.js'
 import { groupByWindow } from './support.js'
-import { RAW, TIERS, ceilTo, floorTo } from './tiers.js'
+import { RAW, TIERS, ceilTo, floorTo, shardOf } from './tiers.js'
 
 const INBOX = -1
 const VERSION = -2
+const EVERYONE = Symbol('every member')
 
 /** Covers a range with whole points of `tier`, and its ends with finer ones. */
 function cover(from, to, tier) {
@@ -21,9 +23,9 @@ function cover(from, to, tier) {
 }
 
 /** One statement is one snapshot, on either engine and without a transaction. */
-function statementFor(site, segments, { from, to }, shard) {
+function statementFor(site, segments, { from, to }, kind, key) {
   const parts = [
-    `select ${INBOX} as "part", "start", "data" from "series_inbox"
+    `select ${INBOX} as "part", "start", "${partOf(kind).column}" as "data" from "series_inbox"
        where "siteId" = ? and "start" >= ? and "start" < ?`,
     `select ${VERSION}, "version", null from "series_sites" where "siteId" = ?`
   ]
@@ -33,10 +35,10 @@ function statementFor(site, segments, { from, to }, shard) {
     parts.push(
       `select ${index}, "start", "data" from "series_chunks"
          where "siteKey" = ? and "level" = ? and "start" >= ? and "start" < ?
-         ${shard === undefined ? '' : 'and "shard" = ?'}`
+         ${key === EVERYONE ? '' : 'and "shard" = ?'}`
     )
     bindings.push(site.key, tier.level, floorTo(from, tier.window), to)
-    if (shard !== undefined) bindings.push(shard)
+    if (key !== EVERYONE) bindings.push(shardOf(tier, key))
   })
   return [parts.join(' union all '), bindings]
 }
@@ -44,16 +46,20 @@ function statementFor(site, segments, { from, to }, shard) {
 /**
  * Returns the site's catalog entry, the `segments` `{ tier, from, to, chunks }`
  * that tile the folded part of the range with no tier above `coarsest`, and the
- * `inbox` windows after them. `shardFor(site)` narrows it to one shard.
+ * `inbox` windows after them. `subject` is a `kind`, and an `identity` unless
+ * every one of that kind is wanted.
  */
-export async function scan(store, siteId, range, coarsest, shardFor) {
+export async function scan(store, siteId, range, coarsest, subject) {
+  const { kind, identity } = subject
   let site = await store.catalog.guess(siteId)
   for (;;) {
     // Chunks hold nothing past the fold mark, so an end beyond it needs no cut.
     const { foldedTo } = site
     const to = range.to < foldedTo ? range.to : ceilTo(foldedTo, coarsest.step)
-    const segments = cover(range.from, to, coarsest)
-    const statement = statementFor(site, segments, range, shardFor?.(site))
+    const key =
+      identity === undefined ? EVERYONE : site.members.keys.get(identity)
+    const segments = key === undefined ? [] : cover(range.from, to, coarsest)
+    const statement = statementFor(site, segments, range, kind, key)
     const inboxRows = []
     let version = 0
     for (const row of await selectRows(store.db, ...statement)) {
@@ -62,7 +68,7 @@ export async function scan(store, siteId, range, coarsest, shardFor) {
       else segments[row.part].chunks.push(row)
     }
     if (version === site.version) {
-      return { site, segments, inbox: groupByWindow(inboxRows) }
+      return { site, key, segments, inbox: groupByWindow(inboxRows) }
     }
     site = await store.catalog.load(siteId)
   }

@@ -1,9 +1,16 @@
 import { Buckets } from './buckets.js'
-import { SITE_KEY, shardOf } from './catalog.js'
 import { KINDS, RX, TX } from './kinds.js'
 import { SUMS } from './summaries.js'
 import { entryOf, groupByWindow } from './support.js'
-import { RAW, SLOT_S, TIERS, floorTo, slotFrom } from './tiers.js'
+import {
+  RAW,
+  SITE_KEY,
+  SLOT_S,
+  TIERS,
+  floorTo,
+  shardOf,
+  slotFrom
+} from './tiers.js'
 
 const POINTS = 48
 
@@ -49,7 +56,7 @@ export async function sparklines({ db }, siteIds, fromMs, toMs) {
     .select('siteId', 'start', 'data')
     .whereIn('siteId', siteIds)
     .where('siteKey', db.ref('key'))
-    .where({ level: tier.level, shard: shardOf(SITE_KEY) })
+    .where({ level: tier.level, shard: shardOf(tier, SITE_KEY) })
     .whereBetween('start', [floorTo(from, tier.window), to - 1])
   const current = await db('series_sites')
     .whereIn('siteId', siteIds)
@@ -57,7 +64,7 @@ export async function sparklines({ db }, siteIds, fromMs, toMs) {
     .pluck('siteId')
   const isCurrent = new Set(current)
   const unfolded = await db('series_inbox')
-    .select('siteId', 'start', 'data')
+    .select('siteId', 'start', 'equipment as data')
     .whereIn(
       'siteId',
       siteIds.filter((siteId) => !isCurrent.has(siteId))

@@ -5,7 +5,7 @@ const TURN_MS = 8
 /** A map's value for a key, made on first use. */
 export function entryOf(map, key, create) {
   let value = map.get(key)
-  if (value === undefined) map.set(key, (value = create()))
+  if (value === undefined) map.set(key, (value = create(key)))
   return value
 }
 
@@ -22,11 +22,11 @@ export function createPacer() {
   }
 }
 
-/** Inbox rows as a map from a window's start to its rows' data. */
+/** Inbox rows as a map from a window's start to its rows. */
 export function groupByWindow(inboxRows) {
   const windows = new Map()
-  for (const { start, data } of inboxRows) {
-    entryOf(windows, start, () => []).push(data)
+  for (const row of inboxRows) {
+    entryOf(windows, row.start, () => []).push(row)
   }
   return windows
 }

@@ -6,21 +6,28 @@ export const HOUR = 60 * MINUTE
 export const DAY = 24 * HOUR
 
 /**
- * Finest first. A tier has one point per `step` and one row per `window`.
+ * Finest first. A tier has one point per `step`, and one row per `window` for
+ * each `shard` of that many subjects.
  * Each step is a whole number of the steps before it and fits in the window
  * before it, so one row is all it takes to compute a coarser point.
  */
 export const TIERS = [
-  { level: 0, step: 1, window: 5 * MINUTE, kept: 31 * DAY },
-  { level: 1, step: 5 * MINUTE, window: HOUR, kept: 31 * DAY },
-  { level: 2, step: 30 * MINUTE, window: 6 * HOUR, kept: 400 * DAY },
-  { level: 3, step: 2 * HOUR, window: DAY, kept: 400 * DAY }
+  { level: 0, step: 1, window: 5 * MINUTE, shard: 128, kept: 31 * DAY },
+  { level: 1, step: 5 * MINUTE, window: HOUR, shard: 32, kept: 31 * DAY },
+  { level: 2, step: 30 * MINUTE, window: 6 * HOUR, shard: 32, kept: 400 * DAY },
+  { level: 3, step: 2 * HOUR, window: DAY, shard: 32, kept: 400 * DAY }
 ]
 export const RAW = TIERS[0]
 export const FINEST_LONG_TERM = TIERS[2]
 
-/** Which batches each source has delivered; stored like a tier. */
-export const RECEIPTS = { ...RAW, level: -1 }
+/** Which batches each source has delivered; stored like a tier, in one shard. */
+export const RECEIPTS = { ...RAW, level: -1, shard: Infinity }
+
+export const SITE_KEY = 0
+
+/** Above the raw tier a site's own series has a row to itself, for sparklines. */
+export const shardOf = (tier, key) =>
+  tier === RAW ? Math.floor(key / tier.shard) : Math.ceil(key / tier.shard)
 
 export const floorTo = (slot, size) => Math.floor(slot / size) * size
 export const ceilTo = (slot, size) => Math.ceil(slot / size) * size

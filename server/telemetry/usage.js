@@ -1,98 +1,119 @@
-import { shardOf } from './catalog.js'
 import { eachEntry } from './format/chunk.js'
-import { firstCopies, readInboxRow } from './format/inbox.js'
+import { CLIENTS, firstCopies, readPart } from './format/inbox.js'
 import { decodeTable } from './format/table.js'
 import { KINDS, RX, TX, numberToMac } from './kinds.js'
 import { layoutOf } from './layouts.js'
 import { FIELDS, SLOTS, START, bytesBetween } from './samples.js'
 import { scan } from './scan.js'
 import { SUMS } from './summaries.js'
-import { createPacer, entryOf } from './support.js'
-import { DAY, RAW, TIERS, floorTo, toSlotRange } from './tiers.js'
+import { createPacer } from './support.js'
+import { DAY, RAW, TIERS, floorTo, shardOf, toSlotRange } from './tiers.js'
 
+const COARSEST = TIERS.at(-1)
 const CHUNKS_PER_SCAN = 1000
 
-/** A client's bytes so far. `seen` tells no traffic from no samples. */
-const createTally = () => ({ rxBytes: 0, txBytes: 0, seen: false })
+/** Each client's bytes so far: `[rx, tx]`, or nothing before its first sample. */
+class Tallies {
+  byKey = []
+  /** By MAC as a number: clients that were never folded, and so have no key. */
+  keyless = new Map()
+
+  ofKey(key) {
+    while (this.byKey.length <= key) this.byKey.push(undefined)
+    return (this.byKey[key] ??= [0, 0])
+  }
+
+  ofMac({ keys }, mac) {
+    const key = keys.get(mac)
+    if (key !== undefined) return this.ofKey(key)
+    if (!this.keyless.has(mac)) this.keyless.set(mac, [0, 0])
+    return this.keyless.get(mac)
+  }
+
+  byMac({ macs }) {
+    const usage = new Map()
+    const add = (mac, tally) => {
+      const earlier = usage.get(mac)
+      usage.set(mac, {
+        rxBytes: tally[RX] + (earlier?.rxBytes ?? 0),
+        txBytes: tally[TX] + (earlier?.txBytes ?? 0)
+      })
+    }
+    this.byKey.forEach((tally, key) => tally && add(macs[key], tally))
+    this.keyless.forEach((tally, mac) => add(numberToMac(mac), tally))
+    return usage
+  }
+}
+
+const overlaps = (samples, row, { from, to }) =>
+  samples[row + START] < to &&
+  samples[row + START] + samples[row + SLOTS] > from
 
 function addSample(tally, samples, row, { from, to }) {
   const start = samples[row + START]
   const slots = samples[row + SLOTS]
   const first = Math.max(from - start, 0)
   const last = Math.min(to - start, slots)
-  if (first >= last) return
-  const rx = samples[row + FIELDS + RX] || 0
-  const tx = samples[row + FIELDS + TX] || 0
-  tally.rxBytes += bytesBetween(rx, slots, first, last)
-  tally.txBytes += bytesBetween(tx, slots, first, last)
-  tally.seen = true
-}
-
-function addSummary(tally, summaries, row, { from, to }) {
-  const start = summaries[row + START]
-  if (start < from || start >= to) return
-  tally.rxBytes += summaries[row + SUMS + RX]
-  tally.txBytes += summaries[row + SUMS + TX]
-  tally.seen = true
+  tally[RX] += bytesBetween(samples[row + FIELDS + RX] || 0, slots, first, last)
+  tally[TX] += bytesBetween(samples[row + FIELDS + TX] || 0, slots, first, last)
 }
 
 function addSegment(tallies, { macs }, segment) {
-  const { tier } = segment
-  const add = tier === RAW ? addSample : addSummary
+  const { tier, from, to } = segment
   const width = (tier === RAW ? FIELDS : SUMS) + TX + 1
   const upToBytes = layoutOf(tier, KINDS.client).slice(0, width)
   for (const { start, data } of segment.chunks) {
     const grid = { start, step: tier.step }
     eachEntry(data, (key, offset) => {
       if (!macs[key]) return
-      const tally = entryOf(tallies, macs[key], createTally)
       const table = decodeTable(data, offset, upToBytes, grid)
       for (let row = 0; row < table.length; row += width) {
-        add(tally, table, row, segment)
+        if (tier === RAW) {
+          if (!overlaps(table, row, segment)) continue
+          addSample(tallies.ofKey(key), table, row, segment)
+        } else if (table[row + START] >= from && table[row + START] < to) {
+          const tally = tallies.ofKey(key)
+          tally[RX] += table[row + SUMS + RX]
+          tally[TX] += table[row + SUMS + TX]
+        }
       }
     })
   }
 }
 
-function addInbox(tallies, { keys, macs }, windows, range) {
-  const byNumber = new Map()
+function addInbox(tallies, members, windows, range) {
   const visit = (kind, mac, sample) => {
-    if (kind !== KINDS.client) return
-    const tally = entryOf(byNumber, mac, () =>
-      entryOf(tallies, macs[keys.get(mac)] ?? numberToMac(mac), createTally)
-    )
-    addSample(tally, sample, 0, range)
+    if (!overlaps(sample, 0, range)) return
+    addSample(tallies.ofMac(members, mac), sample, 0, range)
   }
-  for (const blobs of windows.values()) {
-    const options = { withClients: true, isNew: firstCopies(), visit }
-    for (const data of blobs) readInboxRow(data, options)
+  for (const rows of windows.values()) {
+    const options = { isNew: firstCopies().isNew, visit }
+    for (const { data } of rows) readPart(CLIENTS, data, options)
   }
 }
 
 /** The bytes of every client with samples in a range, by MAC. */
 export async function usage(store, { siteId, from, to }) {
   const range = toSlotRange(from, to, store.clock.now())
-  const { memberCount } = await store.catalog.guess(siteId)
+  let site = await store.catalog.guess(siteId)
   // A long range of a large site goes in slices. They share no slot, so the sum
   // is exact even when a fold falls between two of them.
-  const days = Math.ceil(CHUNKS_PER_SCAN / (shardOf(memberCount) + 1))
+  const days = Math.ceil(CHUNKS_PER_SCAN / (shardOf(COARSEST, site.memberCount) + 1))
   const pause = createPacer()
-  const tallies = new Map()
+  const tallies = new Tallies()
   for (let start = range.from; start < range.to;) {
     const end = Math.min(range.to, floorTo(start, DAY) + (days + 1) * DAY)
     const slice = { from: start, to: end }
-    const found = await scan(store, siteId, slice, TIERS.at(-1))
+    const found = await scan(store, siteId, slice, COARSEST, {
+      kind: KINDS.client
+    })
+    site = found.site
     for (const segment of found.segments) {
       await pause()
-      addSegment(tallies, found.site.members, segment)
+      addSegment(tallies, site.members, segment)
     }
-    addInbox(tallies, found.site.members, found.inbox, slice)
+    addInbox(tallies, site.members, found.inbox, slice)
     start = end
   }
-
-  const result = new Map()
-  for (const [mac, { rxBytes, txBytes, seen }] of tallies) {
-    if (seen) result.set(mac, { rxBytes, txBytes })
-  }
-  return result
+  return tallies.byMac(site.members)
 }

@@ -28,7 +28,8 @@ export async function up(db) {
       rowIdColumn(db, table)
       table.string('siteId', 36).notNullable()
       table.bigint('start').notNullable()
-      table.binary('data').notNullable()
+      table.binary('equipment').notNullable()
+      table.binary('clients').notNullable()
       table.index(['siteId', 'start'])
     })
     .createTable('series_chunks', (table) => {
@@ -45,7 +46,7 @@ export async function up(db) {
   // inbox turns over every few minutes and needs vacuuming as often.
   await db.raw(`
     alter table series_chunks alter data set storage external;
-    alter table series_inbox alter data set storage external;
+    alter table series_inbox alter clients set storage external;
     alter table series_inbox set (
       autovacuum_vacuum_scale_factor = 0, toast.autovacuum_vacuum_scale_factor = 0
     )`)

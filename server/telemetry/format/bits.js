@@ -81,17 +81,17 @@ export class BitReader {
     const word = this.peek()
     const zeros = Math.clz32(word)
     const length = 2 * zeros + order + 1
-    if (length > WORD_BITS) return this.longGolomb(order)
-    this.position += length
-    return (word >>> (32 - length)) - (1 << order)
-  }
-
-  longGolomb(order) {
-    let zeros = 0
-    for (let seen = WORD_BITS; seen === WORD_BITS; zeros += seen) {
-      seen = Math.min(Math.clz32(this.peek()), WORD_BITS)
-      this.position += seen
+    if (length <= WORD_BITS) {
+      this.position += length
+      return (word >>> (32 - length)) - (1 << order)
     }
-    return this.bits(zeros + order + 1) - POWERS_OF_TWO[order]
+    // A longer run of zeros reads like a code of a higher order after them.
+    const skipped = Math.min(zeros, WORD_BITS)
+    this.position += skipped
+    const shifted =
+      zeros < WORD_BITS
+        ? this.bits(zeros + order + 1)
+        : this.golomb(order + skipped) + POWERS_OF_TWO[order + skipped]
+    return shifted - POWERS_OF_TWO[order]
   }
 }

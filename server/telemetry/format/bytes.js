@@ -23,9 +23,10 @@ export class ByteWriter {
     this.buffer[this.length++] = rest
   }
 
+  /** Low byte first: a MAC's varies most, which makes searching for one quick. */
   uint48(value) {
     this.reserve(6)
-    this.length = this.buffer.writeUIntBE(value, this.length, 6)
+    this.length = this.buffer.writeUIntLE(value, this.length, 6)
   }
 
   /** Bytes, after their length. */
@@ -34,6 +35,24 @@ export class ByteWriter {
     this.reserve(bytes.length)
     this.buffer.set(bytes, this.length)
     this.length += bytes.length
+  }
+
+  text(text) {
+    const length = Buffer.byteLength(text)
+    this.varint(length)
+    this.reserve(length)
+    this.length += this.buffer.write(text, this.length)
+  }
+
+  /** Makes a block of what was written since `start`. */
+  closeBlock(start) {
+    const size = this.length - start
+    this.varint(size)
+    const lengthBytes = this.length - start - size
+    this.buffer.copyWithin(start + lengthBytes, start, start + size)
+    this.length = start
+    this.varint(size)
+    this.length += size
   }
 
   /** Returns a copy of what was written and starts again. */
@@ -65,9 +84,16 @@ export class ByteReader {
     return value
   }
 
+  uint24() {
+    const { buffer, offset } = this
+    this.offset += 3
+    return (
+      buffer[offset] | (buffer[offset + 1] << 8) | (buffer[offset + 2] << 16)
+    )
+  }
+
   uint48() {
-    this.offset += 6
-    return this.buffer.readUIntBE(this.offset - 6, 6)
+    return this.uint24() + this.uint24() * 2 ** 24
   }
 
   /** Reads a block's length and returns the offset where the block ends. */

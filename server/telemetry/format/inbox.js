@@ -1,56 +1,33 @@
 // An inbox row holds what one commit brought for one site and one raw window.
-// It is a run of blocks, one per batch:
+// It has two parts, so that a site's chart need not fetch every client. Each
+// part is a run of blocks, one per batch, and a block starts with
 //
-//   source id, batch end, start, slots, resolution,
-//   the device's fields, the site's fields, then each client's MAC and fields
+//   source id, batch end, start, slots, resolution
+//
+// In `equipment` the device's and the site's fields follow; in `clients`, each
+// client's MAC and fields.
 import { FIRST_GAUGE, KINDS, macToNumber, storedValue } from '../kinds.js'
 import { FIELDS, RESOLUTION, SLOTS, START, bytesBetween } from '../samples.js'
 import { entryOf } from '../support.js'
 import { ByteReader, ByteWriter, unzigzag, zigzag } from './bytes.js'
 
 const UNKNOWN = 0
-const batchWriter = new ByteWriter()
-const rowWriter = new ByteWriter()
+const writer = new ByteWriter()
 
 function writeFields(kind, reading, { offset, slots, resolution }) {
   for (let field = 0; field < kind.fields.length; field++) {
     const value = reading ? storedValue(kind, field, reading, resolution) : NaN
-    if (Number.isNaN(value)) batchWriter.varint(UNKNOWN)
-    else if (field >= FIRST_GAUGE) batchWriter.varint(1 + zigzag(value))
-    else {
-      const bytes = bytesBetween(value, resolution, offset, offset + slots)
-      batchWriter.varint(1 + bytes)
-    }
+    if (Number.isNaN(value)) writer.varint(UNKNOWN)
+    else if (field >= FIRST_GAUGE) writer.varint(1 + zigzag(value))
+    else
+      writer.varint(1 + bytesBetween(value, resolution, offset, offset + slots))
   }
 }
 
-/**
- * A piece is the part of a batch inside one window: `slots` slots from `start`,
- * which is `offset` slots into a batch of `resolution` slots.
- */
-export function encodeInboxRow(pieces) {
-  const blocks = pieces.map((piece) => {
-    const { batch, start, slots, offset, resolution } = piece
-    batchWriter.length = 0 // a bad MAC may have cut the last call short
-    batchWriter.block(Buffer.from(String(batch.sourceId)))
-    batchWriter.varint(start - offset + resolution)
-    batchWriter.varint(start)
-    batchWriter.varint(slots)
-    batchWriter.varint(resolution)
-    writeFields(KINDS.device, batch.device, piece)
-    writeFields(KINDS.site, batch.site, piece)
-    for (const client of batch.clients ?? []) {
-      batchWriter.uint48(macToNumber(client.mac))
-      writeFields(KINDS.client, client, piece)
-    }
-    return batchWriter.take()
-  })
-  for (const block of blocks) rowWriter.block(block)
-  return rowWriter.take()
-}
+const sample = new Float64Array(FIELDS + KINDS.site.fields.length)
 
-/** Fills in a sample's fields, and says whether any of them is known. */
-function readFields(reader, kind, sample) {
+/** Fills in the sample's fields, and says whether any of them is known. */
+function readFields(reader, kind) {
   let anyKnown = false
   for (let field = 0; field < kind.fields.length; field++) {
     const code = reader.varint()
@@ -64,21 +41,56 @@ function readFields(reader, kind, sample) {
   return anyKnown
 }
 
-const sample = new Float64Array(FIELDS + KINDS.site.fields.length)
+const { device, site, client } = KINDS
 
-function readBatch(reader, end, { isNew, withClients, visit }) {
-  const sourceId = reader.text()
-  if (!isNew(sourceId, reader.varint())) return
-  sample[START] = reader.varint()
-  sample[SLOTS] = reader.varint()
-  sample[RESOLUTION] = reader.varint()
-  const { device, site, client } = KINDS
-  if (readFields(reader, device, sample)) visit(device, sourceId, sample)
-  if (readFields(reader, site, sample)) visit(site, null, sample)
-  while (withClients && reader.offset < end) {
-    const mac = reader.uint48()
-    if (readFields(reader, client, sample)) visit(client, mac, sample)
+export const EQUIPMENT = {
+  column: 'equipment',
+  write(piece) {
+    writeFields(device, piece.batch.device, piece)
+    writeFields(site, piece.batch.site, piece)
+  },
+  read(reader, end, sourceId, visit) {
+    if (readFields(reader, device)) visit(device, sourceId, sample)
+    if (readFields(reader, site)) visit(site, null, sample)
   }
+}
+
+export const CLIENTS = {
+  column: 'clients',
+  write(piece) {
+    for (const reading of piece.batch.clients ?? []) {
+      writer.uint48(macToNumber(reading.mac))
+      writeFields(client, reading, piece)
+    }
+  },
+  read(reader, end, sourceId, visit) {
+    while (reader.offset < end) {
+      const mac = reader.uint48()
+      if (readFields(reader, client)) visit(client, mac, sample)
+    }
+  }
+}
+
+export const partOf = (kind) => (kind === client ? CLIENTS : EQUIPMENT)
+
+/**
+ * A piece is the stretch of a batch inside one window: `slots` slots from
+ * `start`, which is `offset` slots into a batch of `resolution` slots.
+ */
+export function encodePart(part, pieces) {
+  writer.length = 0 // a bad MAC may have cut the last call short
+  for (const piece of pieces) {
+    const { batch, start, slots, offset, resolution } = piece
+    const blockStart = writer.length
+    writer.text(batch.sourceId)
+    writer.varint(start - offset + resolution)
+    writer.varint(start)
+    writer.varint(slots)
+    writer.varint(resolution)
+    part.write(piece)
+    writer.closeBlock(blockStart)
+  }
+  return writer.take()
 }
 
 /**
@@ -86,14 +98,19 @@ function readBatch(reader, end, { isNew, withClients, visit }) {
  * `isNew(sourceId, batchEnd)` accepts; `sample` is reused between calls.
  * With `mentioning`, batches that lack those bytes are skipped unread.
  */
-export function readInboxRow(data, options) {
-  const { mentioning } = options
+export function readPart(part, data, { isNew, visit, mentioning }) {
   const reader = new ByteReader(data)
   let mention = mentioning ? data.indexOf(mentioning) : 0
   while (!reader.done && mention >= 0) {
     const end = reader.blockEnd()
     if (mention < end) {
-      readBatch(reader, end, options)
+      const sourceId = reader.text()
+      if (isNew(sourceId, reader.varint())) {
+        sample[START] = reader.varint()
+        sample[SLOTS] = reader.varint()
+        sample[RESOLUTION] = reader.varint()
+        part.read(reader, end, sourceId, visit)
+      }
       if (mentioning) mention = data.indexOf(mentioning, end)
     }
     reader.offset = end
@@ -102,18 +119,23 @@ export function readInboxRow(data, options) {
 
 /** The bytes that every batch about a client or a device contains. */
 export function mentionOf(kind, identity) {
-  if (kind === KINDS.site) return undefined
-  if (kind === KINDS.device) return Buffer.from(identity)
+  if (kind === site) return undefined
+  if (kind === device) return Buffer.from(identity)
   const bytes = Buffer.alloc(6)
-  bytes.writeUIntBE(identity, 0, 6)
+  bytes.writeUIntLE(identity, 0, 6)
   return bytes
 }
 
-/** An `isNew` that accepts the first copy of each batch in one window. */
-export function firstCopies() {
+/**
+ * An `isNew` that accepts the first copy of each batch in one window.
+ * `endsBefore(sourceId)` lists the batches that were taken earlier.
+ */
+export function firstCopies(endsBefore = () => []) {
   const endsBySource = new Map()
-  return (sourceId, batchEnd) => {
-    const ends = entryOf(endsBySource, sourceId, () => new Set())
+  const create = (sourceId) => new Set(endsBefore(sourceId))
+  function isNew(sourceId, batchEnd) {
+    const ends = entryOf(endsBySource, sourceId, create)
     return ends.size < ends.add(batchEnd).size
   }
+  return { isNew, endsBySource }
 }
