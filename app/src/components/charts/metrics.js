@@ -1,7 +1,7 @@
 /** Room for value labels, left of every plot. */
 export const GUTTER = 36
 /** Room for half a mark, right of every plot. */
-export const RIGHT_MARGIN = 8
+export const RIGHT_MARGIN = 10
 export const AXIS_HEIGHT = 32
 export const LABEL_SIZE = 11
 

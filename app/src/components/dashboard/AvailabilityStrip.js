@@ -4,10 +4,11 @@ import { RANGES } from '#rules/ranges.js'
 import { WAN_TONES } from 'components/sites/health'
 import { stretchOf } from 'components/timeline/history'
 import { Row, Stack, Text } from 'components/ui'
-import { makeStyles, useTheme } from 'theme'
+import { makeStyles, useLayout, useTheme } from 'theme'
 import { availabilityText, segmentsOf } from './availability'
 
-const SEGMENTS = 48
+// Half hours on a phone, and quarter hours where there is room.
+const SEGMENTS = { phone: 48, wide: 96 }
 
 // Trouble stands taller as well as changing colour.
 const HEIGHTS = { unobserved: 14, up: 14, degraded: 20, down: 26 }
@@ -15,10 +16,15 @@ const HEIGHTS = { unobserved: 14, up: 14, degraded: 20, down: 26 }
 export function AvailabilityStrip({ availability }) {
   const { t } = useTranslation('dashboard')
   const { colors } = useTheme()
+  const { isPhone } = useLayout()
   const styles = useStyles()
   const spans = availability.spans.map(stretchOf)
   const to = spans.at(-1)?.to ?? 0
-  const segments = segmentsOf(spans, { from: to - RANGES['24h'], to }, SEGMENTS)
+  const segments = segmentsOf(
+    spans,
+    { from: to - RANGES['24h'], to },
+    isPhone ? SEGMENTS.phone : SEGMENTS.wide
+  )
   const percent = availabilityText(availability.uptimePct)
 
   const lookOf = (state) => ({

@@ -12,7 +12,8 @@ export function DeviceList({ siteId, devices }) {
   const shown = sort(
     devices,
     ({ status }) => status !== 'offline',
-    ({ status }) => status === 'online'
+    ({ status }) => status === 'online',
+    ({ name }) => name
   ).slice(0, MOST_SHOWN)
   const all = (
     <Button

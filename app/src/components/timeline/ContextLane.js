@@ -12,19 +12,21 @@ const NARROWEST = 4
 
 const textOf = (items) => joined(...new Set(items.map(({ text }) => text)))
 
-/** The context's items by tone, as bars between `top` and `top + height`. */
-export function ContextBars({ chart, top, height, minWidth, opacity }) {
+// Red is kept for the internet itself, so that the two outages can be told apart.
+const toneOf = ({ type }) =>
+  type === 'offline' ? 'warning' : lookOf(type).tone
+
+/** Context items as bars between `top` and `top + height`. */
+export function ContextBars({ items, scale, top, height, minWidth, opacity }) {
   const { colors } = useTheme()
-  return groups(chart.context, ({ type }) => lookOf(type).tone).map(
-    ([tone, items]) => (
-      <Path
-        key={tone}
-        d={barsPath(items, chart.scale, top, height, minWidth)}
-        fill={colors[`${tone}Mark`]}
-        opacity={opacity}
-      />
-    )
-  )
+  return groups(items, toneOf).map(([tone, ofTone]) => (
+    <Path
+      key={tone}
+      d={barsPath(ofTone, scale, top, height, minWidth)}
+      fill={colors[`${tone}Mark`]}
+      opacity={opacity}
+    />
+  ))
 }
 
 /** What went on around the subject: outages, restarts, deploys and changes. */
@@ -41,7 +43,8 @@ export function ContextLane({ chart }) {
       <Svg width={scale.width} height={HEIGHT} style={inPlot} aria-hidden>
         <Path d={`M0 ${HEIGHT / 2}h${scale.width}`} stroke={colors.border} />
         <ContextBars
-          chart={chart}
+          items={context}
+          scale={scale}
           top={0}
           height={HEIGHT}
           minWidth={NARROWEST}

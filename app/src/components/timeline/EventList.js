@@ -73,7 +73,7 @@ function Days({ events, view, onChoose }) {
           <EventRow
             key={event.id}
             {...{ event, subject, timezone, onChoose }}
-            isChosen={String(event.id) === view.eventId}
+            isChosen={event.id === view.eventId}
           />
         ))}
       </View>

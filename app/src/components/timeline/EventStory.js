@@ -41,32 +41,35 @@ function headline(event, subject) {
 
 const particulars = (event) =>
   joined(
-    event.detail,
+    event.type !== 'roam' && event.detail,
     event.ssid,
     bandName(event.band),
     event.rssiDbm != null && formatSignal(event.rssiDbm),
-    event.actorName && t('by', { name: event.actorName })
+    event.actorName && !event.detail && t('by', { name: event.actorName })
   )
 
-function Cause({ cause }) {
+function Cause({ cause, brief }) {
+  const evidence = cause.evidence.map((line) => `• ${line}`)
   return (
     <>
-      <Row wrap gap={6} style={styles.sentence}>
+      <Row gap={6} style={[styles.top, styles.sentence]}>
         {cause.likely && <Badge tone="warning" label={t('likely')} />}
         <Text color="heading" style={styles.shrink}>
           {cause.text}
         </Text>
       </Row>
-      {cause.evidence.map((line, index) => (
-        <Text key={index} variant="small">{`• ${line}`}</Text>
-      ))}
+      {evidence.length > 0 && (
+        <Text variant="small" lines={brief ? 1 : undefined}>
+          {evidence.join(brief ? '  ' : '\n')}
+        </Text>
+      )}
     </>
   )
 }
 
-/** What happened, when, and why. */
-export function EventStory({ event, subject, time }) {
-  const details = particulars(event)
+/** What happened, when, and why. `brief` keeps it to about three lines. */
+export function EventStory({ event, subject, time, brief }) {
+  const details = !(brief && event.cause) && particulars(event)
   return (
     <View style={styles.story}>
       <View style={styles.glyph}>
@@ -82,7 +85,7 @@ export function EventStory({ event, subject, time }) {
           </Text>
         </Row>
         {details ? <Text variant="small">{details}</Text> : null}
-        {event.cause && <Cause cause={event.cause} />}
+        {event.cause && <Cause cause={event.cause} brief={brief} />}
       </View>
     </View>
   )
@@ -94,6 +97,6 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: 2 },
   top: { alignItems: 'flex-start' },
   time: { lineHeight: 20, flexShrink: 0, fontVariant: ['tabular-nums'] },
-  sentence: { marginTop: 2, rowGap: 2 },
+  sentence: { marginTop: 2 },
   shrink: { flexShrink: 1 }
 })

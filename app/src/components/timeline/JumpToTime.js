@@ -8,7 +8,7 @@ import { pinParams } from './address'
 import { t } from './words'
 
 /** A time opens the hour around it, with the time pinned; a date opens that day. */
-export function JumpToTime({ view, style }) {
+export function JumpToTime({ view, onJump, style }) {
   const toast = useToast()
   const [text, setText] = useState('')
   const [problem, setProblem] = useState(null)
@@ -24,6 +24,7 @@ export function JumpToTime({ view, style }) {
       ? around(at, RANGES['1h'])
       : { from: at, to: Math.min(end, view.now()) }
     view.showWindow(window, { pin: pinParams(hasTime ? at : null) })
+    onJump()
   }
   const submit = () => jump().catch(toast.error)
 

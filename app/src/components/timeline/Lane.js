@@ -1,13 +1,13 @@
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useCursor } from 'components/charts/cursor'
 import { GUTTER } from 'components/charts/metrics'
 import { contains } from 'components/charts/timeWindow'
 import { Text } from 'components/ui'
-import { makeStyles } from 'theme'
+
 import { momentOf } from './words'
 
-/** The only part of a lane that follows the cursor. */
-function Readout({ chart, render }) {
+/** Only what this renders follows the cursor; the paths around it stay as they are. */
+export function AtCursor({ chart, render }) {
   const at = [useCursor(chart.cursor), chart.pinnedAt].find(
     (time) => time != null && contains(chart.scale.window, time)
   )
@@ -20,14 +20,13 @@ function Readout({ chart, render }) {
  * where no finger covers it.
  */
 export function Lane({ chart, title, readout, children, ...props }) {
-  const styles = useStyles()
   return (
     <View {...props}>
       <View style={styles.heading}>
         <Text variant="small" color="heading" style={styles.title}>
           {title}
         </Text>
-        <Readout chart={chart} render={readout} />
+        <AtCursor chart={chart} render={readout} />
       </View>
       {children}
     </View>
@@ -35,18 +34,13 @@ export function Lane({ chart, title, readout, children, ...props }) {
 }
 
 export const ReadoutText = ({ style, ...props }) => (
-  <Text
-    variant="small"
-    lines={1}
-    style={[useStyles().words, style]}
-    {...props}
-  />
+  <Text variant="small" lines={1} style={[styles.words, style]} {...props} />
 )
 
 export const inPlot = { marginLeft: GUTTER }
 
-const useStyles = makeStyles(() => ({
+const styles = StyleSheet.create({
   heading: { flexDirection: 'row', gap: 12, paddingTop: 10, paddingBottom: 2 },
   title: { fontWeight: '600' },
   words: { flexShrink: 1, fontVariant: ['tabular-nums'] }
-}))
+})

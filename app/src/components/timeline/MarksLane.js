@@ -1,5 +1,5 @@
 import { groups } from 'd3-array'
-import Svg, { G, Path } from 'react-native-svg'
+import Svg, { Circle, G, Path } from 'react-native-svg'
 import { ChartLabel } from 'components/charts/ChartLabel'
 import { GUTTER, RIGHT_MARGIN } from 'components/charts/metrics'
 import { barsPath } from 'components/charts/paths'
@@ -13,14 +13,19 @@ import { clusterText, t } from './words'
 export const MARK_SPACING = 24
 
 const RUG_HEIGHT = 4
-const GLYPH_Y = 14
-const COUNT_Y = 28
-const HEIGHT = 35
+const HALO_RADIUS = 10
+const GLYPH_Y = 16
+const COUNT_Y = 33
+const HEIGHT = 39
 
 const countText = (count) =>
   count < 1000 ? String(count) : `${Math.round(count / 1000)}k`
 
-/** A rug shows when every event happened; the marks under it say what they were. */
+/**
+ * A rug shows when every event happened, and the marks under it what they were.
+ * A cluster has a halo, and counts only the type that it shows: six drops and
+ * six reconnections must not read as twelve drops.
+ */
 export function MarksLane({ chart, onLayout }) {
   const { colors } = useTheme()
   const { scale, clusters, history } = chart
@@ -59,10 +64,19 @@ export function MarksLane({ chart, onLayout }) {
             const type = leadingType(cluster)
             return (
               <G key={cluster.at} testID={`mark-${type}`}>
-                <GlyphShape type={type} x={x} y={GLYPH_Y} />
                 {cluster.count > 1 && (
+                  <Circle
+                    cx={x}
+                    cy={GLYPH_Y}
+                    r={HALO_RADIUS}
+                    fill={colors[`${lookOf(type).tone}Mark`]}
+                    opacity={0.16}
+                  />
+                )}
+                <GlyphShape type={type} x={x} y={GLYPH_Y} />
+                {cluster.types[type] > 1 && (
                   <ChartLabel x={x} y={COUNT_Y} anchor="middle">
-                    {countText(cluster.count)}
+                    {countText(cluster.types[type])}
                   </ChartLabel>
                 )}
               </G>

@@ -6,8 +6,10 @@ import { StyleSheet } from 'react-native'
 import { RANGES } from '#rules/ranges.js'
 import { api, exportCsv } from 'api'
 import { Menu, Row, Segmented, useToast } from 'components/ui'
+
 import { timeText } from './address'
 import { ChartHelp } from './ChartHelp'
+
 import { CustomRange } from './CustomRange'
 import { JumpToTime } from './JumpToTime'
 import { SeriesTable } from './SeriesTable'
@@ -39,7 +41,7 @@ function useExports({ subject, query, window }) {
 }
 
 /** Chooses the stretch of time, and offers it in other forms. */
-export function RangeBar({ view }) {
+export function RangeBar({ view, onJump }) {
   const [dialog, setDialog] = useState(null)
   const OpenDialog = DIALOGS[dialog]
   const options = [...Object.keys(RANGES), 'custom'].map((value) => ({
@@ -66,7 +68,7 @@ export function RangeBar({ view }) {
         }
       />
       <Row gap={4} style={[styles.top, styles.end]}>
-        <JumpToTime view={view} style={styles.jump} />
+        <JumpToTime view={view} onJump={onJump} style={styles.jump} />
         <Menu label={t('more')} items={items} />
       </Row>
       {OpenDialog && <OpenDialog view={view} onClose={() => setDialog(null)} />}

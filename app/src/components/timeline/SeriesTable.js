@@ -26,7 +26,10 @@ function rowsFor(window) {
 
 function cellsOf(telemetry, { subject, timezone }) {
   const samples = samplesOf(telemetry)
-  const [, ...measures] = measuresOf(subject.kind, samples)
+  // Usage is given as bytes instead of rates.
+  const measures = measuresOf(subject.kind, samples).filter(
+    ({ series }) => series.length === 1
+  )
   const when = ({ from }) => {
     if (telemetry.stepS * 1000 >= DAY) return formatTime(from, timezone, 'date')
     return momentText(from, timezone, telemetry.stepS < 60 ? 'seconds' : 'time')

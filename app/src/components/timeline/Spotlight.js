@@ -6,7 +6,7 @@ import { useEvents } from 'api'
 import { stretchAt } from 'components/charts/stretches'
 import { around, clamp, contains, lengthOf } from 'components/charts/timeWindow'
 import { joined } from 'components/common'
-import { IconButton, Row, Text, Touchable } from 'components/ui'
+import { formatDuration, IconButton, Text, Touchable } from 'components/ui'
 import { makeStyles, radius } from 'theme'
 import { pinParams, timeText } from './address'
 import { EventStory } from './EventStory'
@@ -15,13 +15,13 @@ import { momentText, spanName, t } from './words'
 
 const PROBLEMS = typesIn('problems')
 
-/** The query that holds the chosen event, or else the problem nearest to `at`. */
-function queryFor({ eventId, window }, marks, at) {
-  const between = (from, to) => ({
-    from: timeText(from),
-    to: timeText(to + 1000)
-  })
-  if (eventId) return between(at, at)
+const between = (from, to) => ({
+  from: timeText(from),
+  to: timeText(to + 1000)
+})
+
+/** The query that holds the problem nearest to `at`, if the window has any. */
+function problemQuery(marks, window, at) {
   const troubled = marks.filter(
     (mark) =>
       contains(window, mark.from) && PROBLEMS.some((type) => mark.types[type])
@@ -38,9 +38,15 @@ function stateAt({ spans, context }, at) {
   return joined(span && spanName(span), ...goingOn.map(({ text }) => text))
 }
 
+function distanceText(ms) {
+  const duration = formatDuration(Math.abs(ms))
+  return t(ms < 0 ? 'spotlight.earlier' : 'spotlight.later', { duration })
+}
+
 /**
  * The answer to "what happened then?": the chosen event, or the problem
- * nearest to the pinned time, or with nothing pinned the latest one.
+ * nearest to the pinned time, or with nothing pinned the latest one. It keeps
+ * its height, so that the chart below does not move under the pointer.
  */
 export function Spotlight({ view, history }) {
   const styles = useStyles()
@@ -48,19 +54,16 @@ export function Spotlight({ view, history }) {
   const isPinned = contains(window, pinnedAt)
   const at = isPinned ? pinnedAt : window.to
   const eventId = isPinned ? view.eventId : undefined
-  const query = queryFor({ eventId, window }, history.marks, at)
-  // The dashboard lists a site's outages already.
-  const isShown = isPinned || subject.kind !== 'site'
-  const events = useEvents(subject, query ?? {}, {
-    enabled: isShown && Boolean(query)
-  })
-  if (!isShown || (!isPinned && !query)) return null
+  const query = eventId
+    ? between(at, at)
+    : problemQuery(history.marks, window, at)
+  const { items } = useEvents(subject, query ?? {}, { enabled: Boolean(query) })
 
+  const offset = (event) => Date.parse(event.at) - at
   const event =
     query &&
-    (events.items.find(({ id }) => String(id) === eventId) ??
-      least(events.items, (one) => Math.abs(Date.parse(one.at) - at)))
-  const caption = eventId ? 'chosen' : isPinned ? 'nearest' : 'latest'
+    (items.find(({ id }) => id === eventId) ??
+      least(items, (one) => Math.abs(offset(one))))
 
   function zoomToEvent() {
     const time = Date.parse(event.at)
@@ -68,36 +71,44 @@ export function Spotlight({ view, history }) {
     view.showWindow(around(time, length), { pin: pinParams(time, event.id) })
   }
 
+  function timeOfEvent() {
+    if (!isPinned) return momentText(event.at, timezone)
+    return Math.abs(offset(event)) < 1000 ? null : distanceText(offset(event))
+  }
+
   return (
     <View style={styles.panel} testID="spotlight" aria-live="polite">
-      <Row between style={styles.header}>
-        <View style={styles.captions}>
-          {isPinned && !eventId && (
-            <Text color="heading">
-              <Text variant="strong">{momentText(at, timezone)}</Text>
-              {`  ${stateAt(history, at)}`}
-            </Text>
+      <Text color="muted" style={styles.caption}>
+        {isPinned ? (
+          <>
+            <Text variant="strong">{momentText(at, timezone)}</Text>
+            {!eventId && `  ${stateAt(history, at)}`}
+          </>
+        ) : (
+          t(query ? 'spotlight.latest' : 'spotlight.none')
+        )}
+      </Text>
+      {query && (
+        <View style={styles.reserved}>
+          {event && (
+            <Touchable
+              onPress={zoomToEvent}
+              accessibilityHint={t('zoomIn')}
+              style={styles.event}
+            >
+              <EventStory brief {...{ event, subject }} time={timeOfEvent()} />
+            </Touchable>
           )}
-          <Text variant="eyebrow">
-            {t(`spotlight.${query ? caption : 'none'}`)}
-          </Text>
         </View>
-        {isPinned && (
+      )}
+      {isPinned && (
+        <View style={styles.clear}>
           <IconButton
             label={t('spotlight.clear')}
             icon={X}
             onPress={() => view.pin()}
           />
-        )}
-      </Row>
-      {event && (
-        <Touchable onPress={zoomToEvent} style={styles.event}>
-          <EventStory
-            event={event}
-            subject={subject}
-            time={momentText(event.at, timezone)}
-          />
-        </Touchable>
+        </View>
       )}
     </View>
   )
@@ -109,7 +120,8 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.control,
     overflow: 'hidden'
   },
-  header: { paddingLeft: 12 },
-  captions: { flex: 1, gap: 6, paddingTop: 10, paddingBottom: 4 },
-  event: { paddingHorizontal: 12, paddingTop: 2, paddingBottom: 10 }
+  caption: { paddingLeft: 12, paddingRight: 44, paddingVertical: 8 },
+  clear: { position: 'absolute', top: 0, right: 0 },
+  reserved: { minHeight: 74 },
+  event: { flexGrow: 1, paddingHorizontal: 12, paddingBottom: 10 }
 }))

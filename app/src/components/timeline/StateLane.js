@@ -33,7 +33,9 @@ export function StateLane({ chart }) {
   const { colors } = useTheme()
   const { scale, kind } = chart
   const shown = spanGroups(chart, colors)
-  const labels = shown.flatMap(({ name, spans }) =>
+  // Only a client's bars need naming: the others are up or down.
+  const top = kind === 'client' ? LABEL_ROW : 2
+  const labels = (kind === 'client' ? shown : []).flatMap(({ name, spans }) =>
     spans
       .filter(
         (span) => lengthOf(span) / scale.msPerPixel > labelWidth(name) + 4
@@ -45,12 +47,12 @@ export function StateLane({ chart }) {
       <Svg
         testID="state-band"
         width={scale.width}
-        height={LABEL_ROW + BAR_HEIGHT}
+        height={top + BAR_HEIGHT}
         style={inPlot}
         aria-hidden
       >
         {shown.map(({ name, spans, look }) => (
-          <SpanBars key={name} {...{ spans, look, scale }} top={LABEL_ROW} />
+          <SpanBars key={name} {...{ spans, look, scale }} top={top} />
         ))}
         {labels.map(({ name, from }) => (
           <ChartLabel key={from} x={scale.x(from) + 1} y={LABEL_ROW / 2 - 1}>

@@ -1,4 +1,5 @@
 import { useMemo, useRef } from 'react'
+import { View } from 'react-native'
 import { Stack, useReveal } from 'components/ui'
 import { EventList } from './EventList'
 import { TimelineCard } from './TimelineCard'
@@ -22,9 +23,9 @@ export function SubjectTimeline({
 }) {
   const subject = useMemo(() => ({ kind, siteId, id }), [kind, siteId, id])
   const view = useHistory(subject)
-  const focusRef = useRef(null)
+  const card = useRef(null)
   const reveal = useReveal()
-  const revealChart = () => reveal(focusRef)
+  const revealChart = () => reveal(card)
 
   function findOnChart(at, eventId) {
     view.pin(at, eventId)
@@ -36,12 +37,9 @@ export function SubjectTimeline({
     view,
     revealChart,
     chart: (
-      <TimelineCard
-        key={id ?? siteId}
-        view={view}
-        title={t(isSite ? 'siteTitle' : 'title')}
-        focusRef={focusRef}
-      />
+      <View ref={card} collapsable={false}>
+        <TimelineCard key={id ?? siteId} view={view} onJump={revealChart} />
+      </View>
     ),
     events: (
       <EventList

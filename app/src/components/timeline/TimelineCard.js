@@ -1,14 +1,16 @@
 import { View } from 'react-native'
+import { contains } from 'components/charts/timeWindow'
 import { Card, QueryState, Stack, useWidth } from 'components/ui'
 import { RangeBar } from './RangeBar'
 import { Spotlight } from './Spotlight'
-import { Summary } from './Summary'
+import { Notes, Summary } from './Summary'
 import { TimelineChart } from './TimelineChart'
 import { useMovingWindow } from './useMovingWindow'
 import { WindowBar } from './WindowBar'
+import { t } from './words'
 
 // About what the chart needs, so that the page does not jump when it arrives.
-const reserved = { minHeight: 420 }
+const reserved = { minHeight: 360 }
 
 /** The parts that follow a pan or a pinch frame by frame. */
 function MovingParts({ view, history }) {
@@ -17,27 +19,38 @@ function MovingParts({ view, history }) {
   const shared = { view, history, window, adjust }
   return (
     <Stack gap={4} onLayout={onLayout} testID="timeline-chart">
-      <WindowBar {...shared} />
+      <WindowBar {...shared} width={width} />
       {width > 0 && <TimelineChart {...shared} width={width} />}
     </Stack>
   )
 }
 
-export function TimelineCard({ view, title, focusRef }) {
+/** A site's card leads with its chart, since the dashboard above has said how things stand. */
+function Content({ view, history }) {
+  const { kind } = view.subject
+  const isSite = kind === 'site'
+  const summary = <Summary kind={kind} history={history} />
   return (
-    <Card title={title}>
-      <RangeBar view={view} />
+    <Stack>
+      {!isSite && summary}
+
+      {(!isSite || contains(view.window, view.pinnedAt)) && (
+        <Spotlight view={view} history={history} />
+      )}
+      <MovingParts view={view} history={history} />
+      {isSite && summary}
+      <Notes notes={history.summary.notes} />
+    </Stack>
+  )
+}
+
+export function TimelineCard({ view, onJump }) {
+  return (
+    <Card role="region" aria-label={t('title')}>
+      <RangeBar view={view} onJump={onJump} />
       <View style={reserved} aria-busy={view.isStale}>
         <QueryState query={view.result}>
-          {(history) => (
-            <Stack>
-              <Summary kind={view.subject.kind} history={history} />
-              <Stack ref={focusRef} collapsable={false}>
-                <Spotlight view={view} history={history} />
-                <MovingParts view={view} history={history} />
-              </Stack>
-            </Stack>
-          )}
+          {(history) => <Content view={view} history={history} />}
         </QueryState>
       </View>
     </Card>

@@ -76,11 +76,15 @@ export function TimelineChart({ view, history, window, adjust, width }) {
     view.showWindow(closer, { pin: pinParams(cluster.at) })
   }
 
+  // People open a dashboard for its throughput, and a client for its events.
+  const lead = chart.kind === 'site' && chart.measures[0]
+  const lanes = chart.measures.filter((measure) => measure !== lead)
   const clock = scale.msPerPixel < 60_000 ? 'seconds' : 'time'
   return (
     <Stack>
       <View>
         <TimeAxis scale={scale} ticks={chart.ticks} />
+        {lead && <MeasureLane chart={chart} measure={lead} />}
         <StateLane chart={chart} />
         <MarksLane
           chart={chart}
@@ -89,7 +93,7 @@ export function TimelineChart({ view, history, window, adjust, width }) {
           }
         />
         {chart.context.length > 0 && <ContextLane chart={chart} />}
-        {chart.measures.map((measure) => (
+        {lanes.map((measure) => (
           <MeasureLane key={measure.name} chart={chart} measure={measure} />
         ))}
         <ChartSurface

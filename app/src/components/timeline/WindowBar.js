@@ -17,6 +17,7 @@ import {
 import { stretchText, t } from './words'
 
 const BUTTON_ZOOM = 3
+const ONE_ROW_WIDTH = 480
 
 function detailText({ stepMs, resolutionMs }) {
   const isCoarse = resolutionMs > SHORTEST_RANGE_MS && resolutionMs >= stepMs
@@ -38,7 +39,7 @@ function Freshness({ view }) {
 }
 
 /** Says what is on screen, in which zone and how finely, and moves it without gestures. */
-export function WindowBar({ view, history, window, adjust }) {
+export function WindowBar({ view, history, window, adjust, width }) {
   const { timezone, pinnedAt } = view
   const zone = t('zone', { timezone, name: zoneName(timezone, window.to) })
   const anchor = contains(window, pinnedAt) ? pinnedAt : undefined
@@ -57,7 +58,7 @@ export function WindowBar({ view, history, window, adjust }) {
           {joined(zone, view.isStale ? t('loading') : detailText(history))}
         </Text>
       </View>
-      <Row gap={0}>
+      <Row gap={0} between style={width < ONE_ROW_WIDTH && styles.ownRow}>
         <IconButton
           label={t('earlier')}
           icon={ChevronLeft}
@@ -86,5 +87,6 @@ export function WindowBar({ view, history, window, adjust }) {
 
 const styles = StyleSheet.create({
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 280, gap: 2 },
+  ownRow: { width: '100%' },
   line: { rowGap: 0 }
 })

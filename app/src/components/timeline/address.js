@@ -52,7 +52,7 @@ export function windowParams(window, now) {
 
 export const pinParams = (at, eventId) => ({
   at: at == null ? undefined : timeText(at),
-  event: eventId?.toString()
+  event: eventId ?? undefined
 })
 
 /** Opens another timeline on the hour around `at`. */

@@ -17,6 +17,7 @@ const shortRate = (bitsPerS) =>
  */
 const usage = {
   name: 'usage',
+  alwaysShown: true,
   least: [0, 10_000],
   format: formatRate,
   formatTick: shortRate,
@@ -77,14 +78,19 @@ const loss = single(
 )
 
 const MEASURES = {
-  client: [usage, signal],
-  device: [usage, clients, poe],
+  client: [signal, usage],
+  device: [usage, { ...clients, hiddenAtZero: true }, poe],
   site: [{ ...usage, name: 'throughput', height: 148 }, clients, latency, loss]
 }
 
-/** Usage always, and the rest where there is any: a wired client has no signal. */
+function hasValues({ series: [{ key }], hiddenAtZero }, samples) {
+  return samples.some((sample) =>
+    hiddenAtZero ? sample[key] > 0 : sample[key] != null
+  )
+}
+
+/** The lanes worth drawing: a wired client has no signal, and a switch no Wi-Fi clients. */
 export const measuresOf = (kind, samples) =>
   MEASURES[kind].filter(
-    ({ series }, index) =>
-      index === 0 || samples.some((sample) => sample[series[0].key] != null)
+    (measure) => measure.alwaysShown || hasValues(measure, samples)
   )

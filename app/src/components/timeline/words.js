@@ -48,6 +48,7 @@ export const clusterText = ({ types, count }) =>
 export function momentOf({ history, clusters, scale }, at) {
   const reach = REACH_PIXELS * scale.msPerPixel
   return {
+    at,
     span: stretchAt(history.spans, at),
     sample: stretchAt(history.samples, at),
     gap: stretchAt(history.gaps, at),

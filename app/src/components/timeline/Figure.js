@@ -1,0 +1,52 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down'
+import ArrowUp from 'lucide-react-native/icons/arrow-up'
+import { StyleSheet, View } from 'react-native'
+import { ReadoutText } from './Lane'
+import { t } from './words'
+
+const ARROWS = { down: ArrowDown, up: ArrowUp }
+
+// In a narrower chart an arrow stands for the name, and the peak goes underneath.
+const ONE_LINE_WIDTH = 600
+
+/** One series' value under the cursor, or its average over the range. */
+export function Figure({ chart, format, series, moment }) {
+  const figures = moment ? moment.sample : chart.history.totals
+  const [value, peak] = [series.key, series.peakKey].map((key) =>
+    figures?.[key] == null ? null : format(figures[key])
+  )
+  const missing = moment?.gap ? t(`states.${moment.gap.state}`) : '–'
+  const isRoomy = chart.scale.width >= ONE_LINE_WIDTH
+  const Arrow = ARROWS[series.name]
+  return (
+    <View style={[styles.row, Arrow && styles.column]}>
+      {Arrow && (
+        <View aria-hidden style={styles.arrow}>
+          <Arrow size={13} color={series.color} strokeWidth={3} />
+        </View>
+      )}
+      <View style={[styles.words, isRoomy && styles.oneLine]}>
+        <ReadoutText testID={`figure-${series.key}`}>
+          {Arrow && isRoomy && `${t(`measures.${series.name}`)} `}
+          <ReadoutText color="heading">{value ?? missing}</ReadoutText>
+          {!moment && value && ` ${t('average')}`}
+        </ReadoutText>
+        {series.peakKey && (
+          <ReadoutText style={styles.peak}>
+            {peak && peak !== value && t('peak', { value: peak })}
+          </ReadoutText>
+        )}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 3, flexShrink: 1 },
+  // Equal columns keep the second figure still while the first one changes.
+  column: { flex: 1, maxWidth: 300 },
+  arrow: { paddingTop: 1.5 },
+  words: { flexShrink: 1 },
+  oneLine: { flexDirection: 'row', gap: 8 },
+  peak: { minHeight: 16 }
+})
