@@ -1,9 +1,11 @@
 // What the report path would otherwise work out for every report. None of it has to
-// agree between processes: a version of a configuration never changes, and the size is a hint.
+// agree between processes: a version of a configuration never changes, the size is a hint,
+// and a device is known to be up to date only for the very same inputs.
 import { LRUCache } from 'lru-cache'
 import { siteConfiguration } from '#server/network/configuration.js'
 
 const MOST_SITES = 2000
+const MOST_DEVICES = 20_000
 const FLEET_SIZE_LIFETIME_MS = 60_000
 
 const cachesByServer = new WeakMap()
@@ -19,6 +21,7 @@ function cachesOf(services) {
   if (!cachesByServer.has(services)) {
     cachesByServer.set(services, {
       configurations: new LRUCache({ max: MOST_SITES }),
+      upToDate: new LRUCache({ max: MOST_DEVICES }),
       fleet: new LRUCache({
         max: 1,
         ttl: FLEET_SIZE_LIFETIME_MS,
@@ -37,5 +40,8 @@ export async function configurationOf(services, site) {
   configurations.set(site.id, configuration)
   return configuration
 }
+
+/** Device id to a digest of the inputs with which it last needed nothing. */
+export const upToDateDevices = (services) => cachesOf(services).upToDate
 
 export const fleetSize = (services) => cachesOf(services).fleet.fetch('size')

@@ -36,16 +36,18 @@ export function sectionsFor({ config, bans }, request) {
   return sections
 }
 
+export const isInForce = ({ config, bans }, request) =>
+  Boolean(config) &&
+  config.token === request.applied &&
+  bans.token === request.bans
+
 /** How far the device has got, as the inventory stores it. */
 export function progressOf(wish, request, device) {
-  const { version, config, bans } = wish
-  const isApplied = Boolean(config) && config.token === request.applied
-  if (isApplied && bans.token === request.bans) {
-    return { appliedVersion: version }
-  }
+  const { version, config } = wish
+  if (isInForce(wish, request)) return { appliedVersion: version }
   // A device that was reset has lost whatever it once confirmed.
   const appliedVersion = request.applied ? device.appliedVersion : 0
-  if (config && (isApplied || config.token !== request.failed)) {
+  if (config && config.token !== request.failed) {
     return {
       appliedVersion,
       failedVersion: device.failedVersion,

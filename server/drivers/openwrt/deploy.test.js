@@ -39,7 +39,9 @@ async function deployedSite({ sections = accessPoint(), ...fields } = {}) {
   }
   async function apply() {
     device.envelope.applied = (await report()).config.token
-    return report()
+    // The second report finds it up to date, which is remembered.
+    await report()
+    await report()
   }
   return {
     id,

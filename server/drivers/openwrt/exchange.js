@@ -2,8 +2,9 @@
 import { program } from '#agent/bundle.js'
 import { normalizeMac } from '#rules/mac.js'
 import { invalid } from '#server/http/errors.js'
-import { configurationOf, fleetSize } from './caches.js'
-import { progressOf, sectionsFor, wishFor } from './deploy.js'
+import { configurationOf, fleetSize, upToDateDevices } from './caches.js'
+import { isInForce, progressOf, sectionsFor, wishFor } from './deploy.js'
+import { digest } from './names.js'
 import { secondsToNextReport } from './pacing.js'
 import { chooseProbeHost } from './probe.js'
 import { isOvertaken, takeReports } from './reports.js'
@@ -25,15 +26,35 @@ export async function answerEnrolment(services, request, arrival) {
   return { fields: { status: isAdopted(known) ? 'adopted' : 'pending' } }
 }
 
-async function reconcile(services, { device, site }, request, facts) {
+/** Notes how far the device has got, and returns the sections that it still needs. */
+async function reconcile(services, { device, site }, request, allFacts) {
   // Adoption alone changes nothing on a device.
   if (site.configVersion === 0) return []
+  const { board, hardware, layout, ownConfig } = allFacts
+  const facts = { board, hardware, layout, ownConfig }
+
+  // Rendering costs more than reading a report, and nearly always has the same result.
+  const upToDate = upToDateDevices(services)
+  const inputs = digest(
+    JSON.stringify([
+      site.configVersion,
+      device.appliedVersion,
+      request.applied,
+      request.bans,
+      facts
+    ])
+  )
+  if (upToDate.get(device.id) === inputs) return []
+
   const configuration = await configurationOf(services, site)
   const wish = wishFor(configuration, { deviceId: device.id, facts })
   await services.equipment.noteConfiguration(
     device,
     progressOf(wish, request, device)
   )
+  if (isInForce(wish, request) && device.appliedVersion === wish.version) {
+    upToDate.set(device.id, inputs)
+  }
   return sectionsFor(wish, request)
 }
 

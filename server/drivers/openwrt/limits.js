@@ -2,9 +2,9 @@
 export const LIMITS = {
   requestBytes: 512 * 1024,
   inflatedBytes: 16 * 1024 * 1024,
-  sectionBytes: 2 * 1024 * 1024,
-  sectionsPerReport: 256,
   reportsPerRequest: 120,
+  reportBytes: 1024 * 1024,
+  sectionsPerReport: 256,
   stations: 2048,
   hosts: 4096,
   ports: 128,

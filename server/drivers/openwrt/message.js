@@ -7,6 +7,8 @@ import { cleanText } from './parse/values.js'
 const PROTOCOL = '1'
 const ENVELOPE_BYTES = 4096
 const HEADING_BYTES = 512
+// Parsing holds up the server, so no further report is begun after this much text.
+const ENOUGH_TEXT_BYTES = LIMITS.reportBytes
 const END = '\n@end'
 const REPORT_HEADING =
   /^(\d{1,15}) (\d{1,10}(?:\.\d+)?) (-?\d{1,12})( thinned)?/
@@ -67,43 +69,53 @@ function* sectionsOf(text, from, to) {
       Math.min(lineEnd, from + HEADING_BYTES)
     )
     const [name, argument] = splitWord(heading)
-    const fits = next - lineEnd <= LIMITS.sectionBytes
-    yield { name, argument, text: fits ? text.slice(lineEnd + 1, next) : null }
+    yield { name, argument, text: text.slice(lineEnd + 1, next) }
     from = next
   }
 }
 
 function startReport(heading) {
   const match = REPORT_HEADING.exec(heading)
-  if (!match) throw refuse('A report has no valid sequence number and time')
+  if (!match) return null
   return {
     sequence: Number(match[1]),
     uptimeMs: Math.round(match[2] * 1000),
     clockMs: match[3] * 1000,
     thinned: Boolean(match[4]),
-    sections: []
+    sections: [],
+    bytes: 0
   }
 }
 
+function addSection(report, section) {
+  if (report.sections.length === LIMITS.sectionsPerReport) return
+  const fits = report.bytes + section.text.length <= LIMITS.reportBytes
+  if (fits) report.bytes += section.text.length
+  report.sections.push(fits ? section : { ...section, text: null })
+}
+
+// A report that cannot be read is skipped: refusing it would block the agent's queue.
 function readReports(sections) {
   const reports = []
-  let room = LIMITS.sectionsPerReport
+  let report = null
+  let bytes = 0
   for (const section of sections) {
-    if (section.name === 'report') {
-      // The rest go unacknowledged, so the agent sends them again.
-      if (reports.length === LIMITS.reportsPerRequest) break
-      reports.push(startReport(section.argument))
-      room = LIMITS.sectionsPerReport
-    } else if (room-- > 0) {
-      reports.at(-1)?.sections.push(section)
-    } else {
-      throw refuse(`A report has over ${LIMITS.sectionsPerReport} sections`)
+    if (section.name !== 'report') {
+      if (report) addSection(report, section)
+      continue
     }
+    bytes += report?.bytes ?? 0
+    const isFull =
+      reports.length === LIMITS.reportsPerRequest || bytes > ENOUGH_TEXT_BYTES
+    // The rest go unacknowledged, so the agent sends them again.
+    if (isFull) break
+    report = startReport(section.argument)
+    if (report) reports.push(report)
   }
   return reports
 }
 
-/** The envelope's fields and `reports`. A section that is too large has `text: null`. */
+/** The envelope's fields and `reports`. A section that its report has no room for has `text: null`. */
 export function readRequest(text) {
   if (!text.endsWith(`${END}\n`) && !text.endsWith(END)) {
     throw refuse('The request was cut short')

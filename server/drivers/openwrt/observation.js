@@ -1,7 +1,7 @@
 // One report, in the terms that the rest of the server uses.
 import { describeIdentity, sectionNamed, sectionsNamed } from './facts.js'
 import { LIMITS } from './limits.js'
-import { describeHosts } from './parse/hosts.js'
+import { describeHosts, parseAnswering } from './parse/hosts.js'
 import { parseLogReply, readLog } from './parse/log.js'
 import { describePorts, parseLinks, parsePoe } from './parse/ports.js'
 import { parseStations } from './parse/stations.js'
@@ -87,6 +87,14 @@ function readEvents(report, { at, bootAt, facts, previous }) {
   }
 }
 
+/** Null when the report has no news of them. */
+function readHosts(report, facts, known) {
+  const neighbours = sectionNamed(report, 'neighbours')
+  if (!neighbours && !sectionNamed(report, 'leases')) return null
+  const answering = parseAnswering(neighbours?.text)
+  return describeHosts(facts, { ...known, answering })
+}
+
 function sumOf(links, counter) {
   const values = links
     .map((link) => link[counter])
@@ -103,8 +111,10 @@ function describeWan(wan, { links, probe, seenAddress }) {
   if (!wan && !probe) return null
   const carriers =
     wan?.devices.map((name) => links?.get(name)).filter(Boolean) ?? []
+  // An interface with a static address stays up without a cable.
+  const isUnplugged = carriers.length > 0 && !carriers.some(({ up }) => up)
   return {
-    linkUp: wan?.up ?? true,
+    linkUp: (wan?.up ?? true) && !isUnplugged,
     address: wan?.address ?? null,
     publicIp: publicIpOf(seenAddress, wan?.publicAddress),
     latencyMs: probe?.latencyMs ?? null,
@@ -121,7 +131,7 @@ function describeWan(wan, { links, probe, seenAddress }) {
  */
 export function observe(report, context) {
   const { at, bootId, facts, previous, seenAddress } = context
-  const { leases, neighbours, soleMacs } = facts
+  const { soleMacs } = facts
   const wan = facts.layout?.wan
   const wanDevices = wan?.devices ?? []
   const hardware = facts.hardware ?? UNKNOWN_HARDWARE
@@ -151,9 +161,7 @@ export function observe(report, context) {
       identity: describeIdentity(facts, { hasPoeService }),
       radios: facts.radios?.map(describeRadio) ?? null,
       stations,
-      hosts: wan
-        ? describeHosts({ leases, neighbours, wanDevices, stations })
-        : null,
+      hosts: wan ? readHosts(report, facts, { wanDevices, stations }) : null,
       ports:
         links && describePorts(links, { hardware, wanDevices, poe, soleMacs }),
       poe: poe && { budgetW: poe.budgetW, usedW: poe.usedW },

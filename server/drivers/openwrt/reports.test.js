@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { describe, test } from 'node:test'
 import fc from 'fast-check'
+import { LIMITS } from './limits.js'
 import { secondsToNextReport } from './pacing.js'
 import { accessPoint, log, PHONE } from './testing/output.js'
 import { BOOTED_AT, observer, reportText } from './testing/requests.js'
@@ -38,6 +39,22 @@ describe('order', () => {
     )
     assert.equal(send({ uptime: 20 }, [whole(2)], at(65)).length, 0)
     assert.equal(send({ uptime: 900 }, [whole(90)], at(900)).length, 1)
+  })
+
+  test('a report that cannot be read does not block those behind it', () => {
+    const reports = [whole(1), '@report 2 soon\n@devices\n{}\n', whole(3)]
+    assert.deepEqual(
+      sinceBoot(observer().send({ uptime: 30 }, reports)),
+      [10_000, 30_000]
+    )
+  })
+
+  test('large reports are taken a few at a time', () => {
+    const padding = 'x'.repeat(LIMITS.reportBytes * 0.6)
+    const reports = [1, 2, 3].map((sequence) =>
+      reportText(sequence, accessPoint({ padding }))
+    )
+    assert.equal(observer().send({ uptime: 30 }, reports).length, 2)
   })
 
   test('nothing is observed before the facts have come', () => {

@@ -1,4 +1,4 @@
-// These lists are stored with every report of a router, so their rows are short arrays.
+// These lists are stored in the cursor, so their rows are short arrays.
 import { LIMITS } from '../limits.js'
 import { addressOf } from './addresses.js'
 import { cleanText, macOf } from './values.js'
@@ -29,20 +29,28 @@ export const parseLeases = (text) =>
     name === '*' ? null : cleanText(name)
   ])
 
-/** `ip neigh` as `[mac, ip, device, answering]` rows. */
+/** `ip neigh` as `[mac, ip, device]` rows. States flip all the time, so they are not kept. */
 export const parseNeighbours = (text) =>
-  rowsOf(text, NEIGHBOUR, ([, ip, device, mac, state]) => [
+  rowsOf(text, NEIGHBOUR, ([, ip, device, mac]) => [
     macOf(mac),
     addressOf(ip),
-    cleanText(device),
-    ANSWERING.includes(state)
-  ])
+    cleanText(device)
+  ])?.sort()
+
+/** The addresses in `ip neigh` that have just answered. */
+export const parseAnswering = (text) =>
+  new Set(
+    [...(text ?? '').matchAll(NEIGHBOUR)]
+      .filter((match) => ANSWERING.includes(match[4]))
+      .map(([, ip]) => ip)
+  )
 
 /** The bridge ports that have one host behind them, as `[port, mac]` rows. */
 export const parseSoleMacs = (text) =>
   rowsOf(text, SOLE_MAC, ([, port, mac]) => [cleanText(port), macOf(mac)])
 
-export function describeHosts({ leases, neighbours, wanDevices, stations }) {
+export function describeHosts({ leases, neighbours }, now) {
+  const { answering, wanDevices, stations } = now
   if (!leases && !neighbours) return null
   const onWifi = new Set(stations?.map(({ mac }) => mac))
   const hosts = new Map()
@@ -54,11 +62,12 @@ export function describeHosts({ leases, neighbours, wanDevices, stations }) {
   for (const [mac, ip, hostname] of leases ?? []) {
     add(mac, ip, hostname, neighbours ? false : null)
   }
-  for (const [mac, ip, device, answering] of neighbours ?? []) {
+  for (const [mac, ip, device] of neighbours ?? []) {
     const known = hosts.get(mac)
     if (wanDevices.includes(device) || known?.present) continue
-    const address = answering ? ip : (known?.ip ?? ip)
-    add(mac, address, known?.hostname ?? null, answering ? true : null)
+    const answers = answering.has(ip)
+    const address = answers ? ip : (known?.ip ?? ip)
+    add(mac, address, known?.hostname ?? null, answers ? true : null)
   }
   return [...hosts.values()]
 }

@@ -53,13 +53,17 @@ export function parseInterfaces(text) {
     .sort(byPreference)
 }
 
-function leadsOutside({ name, device, hasDefaultRoute }, lan, earlierWans) {
+function leadsOutside(entry, lan, earlierWans) {
+  const { name, device, proto, hasDefaultRoute } = entry
+  if (device === lan.device && proto !== 'pppoe') return false
   if (/wan/i.test(name) || earlierWans.includes(name)) return true
   const staysOnLan = splitVlan(device).base === splitVlan(lan.device).base
   return hasDefaultRoute && !staysOnLan
 }
 
 function routes(interfaces, wans, evidence) {
+  const isServed = (entry) => entry.proto === 'static' && !wans.includes(entry)
+  if (!interfaces.some(isServed)) return false
   const isUp = ({ hasDefaultRoute }) => hasDefaultRoute
   if (wans.some(isUp)) return true
   // An access point often keeps its stock `wan`, unplugged, and leaves through the LAN.

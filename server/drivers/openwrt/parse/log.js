@@ -10,7 +10,7 @@ const CAUSE_WITHIN_MS = 7000
 const RADIO_DOWN_WITHIN_MS = 2000
 // One attempt with a wrong password logs about four lines, a second apart.
 const SAME_ATTEMPT_WITHIN_MS = 3000
-const MAX_REMEMBERED = 256
+const MAX_REMEMBERED = 512
 
 // "deauthenticated due to inactivity (timer DEAUTH/REMOVE)" is only clean-up, and not listed.
 const MEANINGS = [
@@ -54,6 +54,12 @@ const keyOf = ({ ifname, mac }) => `${ifname} ${mac}`
 const isWithin = (earlier, line, windowMs) =>
   earlier !== undefined && line.at - earlier.at <= windowMs
 
+function remember(latest, line) {
+  latest.delete(keyOf(line))
+  latest.set(keyOf(line), line)
+  if (latest.size > MAX_REMEMBERED) latest.delete(latest.keys().next().value)
+}
+
 /** Gives an unexplained departure its reason. One from an earlier report is sent again. */
 function explain({ events }, departure, reason, evidence) {
   if (departure.kind !== 'left' || departure.reason) return
@@ -70,7 +76,7 @@ const HANDLERS = {
     latest.delete(keyOf(line))
   },
   fading({ latest }, line) {
-    latest.set(keyOf(line), line)
+    remember(latest, line)
   },
   left(log, line) {
     const before = log.latest.get(keyOf(line))
@@ -81,7 +87,7 @@ const HANDLERS = {
       explain(log, line, 'radioDown', stop.evidence)
     }
     log.events.push(line)
-    log.latest.set(keyOf(line), line)
+    remember(log.latest, line)
   },
   cause(log, line) {
     const before = log.latest.get(keyOf(line))
@@ -95,7 +101,7 @@ const HANDLERS = {
       before?.kind === 'refused' &&
       isWithin(before, line, SAME_ATTEMPT_WITHIN_MS)
     if (!isRepeat) events.push(line)
-    latest.set(keyOf(line), line)
+    remember(latest, line)
   },
   radioDown(log, line) {
     for (const before of log.latest.values()) {
@@ -104,7 +110,7 @@ const HANDLERS = {
         explain(log, before, 'radioDown', line.evidence)
       }
     }
-    log.latest.set(keyOf(line), line)
+    remember(log.latest, line)
   }
 }
 
@@ -125,8 +131,8 @@ export function readLog(lines, recent = [], until = lines.at(-1)?.at) {
   }
   return {
     events: log.events,
-    recent: [...log.latest.values()]
-      .filter((line) => until - line.at <= CAUSE_WITHIN_MS)
-      .slice(-MAX_REMEMBERED)
+    recent: [...log.latest.values()].filter(
+      (line) => until - line.at <= CAUSE_WITHIN_MS
+    )
   }
 }

@@ -139,6 +139,8 @@ export const routing = (wan) => ({
   ]
 })
 
+export const WAN_DOWN = routing({ up: false, route: [], 'ipv4-address': [] })
+
 export const router = (changes) =>
   accessPoint({
     interfaces: routing(),
