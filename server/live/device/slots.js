@@ -53,11 +53,13 @@ export function placeSample(state, measured, step) {
   const { slot } = state
   const sample = slot?.owed ? withOwed(measured, slot.owed) : measured
   const to = endOf(slot, step)
-  // Slots are never filled twice, even when the server's clock is set back.
-  if (to <= slot?.end) {
-    slot.owed = slot.end - to < SLOT_MS * 2 ? owedBy(sample) : undefined
+  const isTaken = to <= slot?.end
+  if (isTaken && slot.end - to < SLOT_MS * 2) {
+    slot.owed = owedBy(sample)
     return null
   }
+  // A slot further ahead than that was filled before the server's clock was set back.
+  const from = isTaken ? to - SLOT_MS : startOf(slot, step, to)
   state.slot = { end: to, filledAt: step.at }
-  return { ...sample, from: startOf(slot, step, to), to }
+  return { ...sample, from, to }
 }

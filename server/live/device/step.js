@@ -1,9 +1,11 @@
-import { MINUTE, SECOND } from '#server/timeline/time.js'
+import { HOUR, MINUTE, SECOND } from '#server/timeline/time.js'
 
 export const DEFAULT_INTERVAL_S = 10
 const LEAST_PATIENCE_S = 45
 const MISSED_REPORTS = 3
 const USUAL_RESTART_MS = MINUTE
+// The series store takes a day at most.
+const LONGEST_SAMPLE_MS = 23 * HOUR
 
 /** How long a device that reports every `intervalS` may be silent and still be online. */
 export const patienceMs = (intervalS) =>
@@ -43,9 +45,9 @@ export function stepBetween(state, observation) {
     const likelyDownAt = step.watched ? bootAt - USUAL_RESTART_MS : 0
     step.downAt = Math.max(likelyDownAt, state.at + 1)
   }
-  step.counted = at - step.from <= patience
   // Counters were last read with the last sample, which a thinned report lacks.
   const readAt = step.restarted ? step.from : state.slot.filledAt
+  step.counted = at - step.from <= patience && at - readAt <= LONGEST_SAMPLE_MS
   step.seconds = Math.max(1, (at - readAt) / SECOND)
   return step
 }

@@ -12,19 +12,21 @@ const CHANGE_TAKES_MS = 90 * SECOND
 const CHANGE_WAITS_MS = 7 * DAY
 // A device confirms a configuration after its radios are back, radar check included.
 const CONFIRMED_WITHIN_MS = 5 * MINUTE
+const RELOAD_TAKES_MS = 30 * SECOND
 const RESTART_ASKED_WITHIN_MS = 5 * MINUTE
 const FAILURE_FELT_WITHIN_MS = 2 * MINUTE
 
-const SWITCHES = ['blocked', 'unblocked', 'scheduledOff', 'scheduledOn']
+const BLOCKS = ['blocked', 'unblocked']
+const SCHEDULES = ['scheduledOff', 'scheduledOn']
 const HAPPENINGS = ['deploy', 'change', 'offline', 'channel']
 
 const isNear = (at, moment, before, after = SLACK_MS) =>
   at >= moment - before && at <= moment + after
 
-function concernsNetwork(note, event) {
-  const { ssidId } = note.data
+/** A note that names no network, such as a change of country, concerns them all. */
+function concernsNetwork({ ssid, data: { ssidId } }, event) {
   if (ssidId && event.data.ssidId) return ssidId === event.data.ssidId
-  return !note.ssid || note.ssid === event.ssid
+  return ssid ? ssid === event.ssid : !ssidId
 }
 
 /** The `on` note that is in force at an event, if any. */
@@ -43,35 +45,39 @@ function lookups(switches, happenings) {
   const ofDevice = (deviceId, type) =>
     (ofDevices.get(deviceId) ?? []).filter((note) => note.type === type)
 
-  function wifiChange(event) {
-    const before = (note) => isNear(note.at, event.at, CHANGE_WAITS_MS)
-    const last = wifiChanges.findLast(before)
-    if (!last) return undefined
-    const change =
-      wifiChanges.findLast(
-        (note) =>
-          isNear(note.at, last.at, CHANGE_TAKES_MS, 0) &&
-          concernsNetwork(note, event)
-      ) ?? last
+  /** How `change` reached the event's access point, if it did so just then. */
+  function takingEffect(change, event) {
     const applied = ofDevice(event.deviceId, 'deploy').find(
-      (note) => note.at >= last.at
+      ({ at }) => at >= change.at && at <= event.at + CONFIRMED_WITHIN_MS
     )
-    const takesEffect = applied
-      ? isNear(applied.at, event.at, 30 * SECOND, CONFIRMED_WITHIN_MS)
-      : event.at - last.at <= CHANGE_TAKES_MS
-    return takesEffect ? { change, applied } : undefined
+    const isJustThen = applied
+      ? event.at - applied.at <= RELOAD_TAKES_MS
+      : event.at - change.at <= CHANGE_TAKES_MS
+    return isJustThen ? { change, applied } : undefined
+  }
+
+  function wifiChange(event) {
+    const recent = wifiChanges.filter(({ at }) =>
+      isNear(at, event.at, CHANGE_WAITS_MS)
+    )
+    const ofItsNetwork = recent.findLast((note) => concernsNetwork(note, event))
+    // Changing one network may restart the radio under the others.
+    const ofAnyNetwork = event.data.reason === 'radioDown' && recent.at(-1)
+    return [ofItsNetwork, ofAnyNetwork]
+      .map((change) => change && takingEffect(change, event))
+      .find(Boolean)
   }
 
   return {
     wifiChange,
     block: (event) =>
-      switchedOn(switchesOf.get(event.mac) ?? [], event, SWITCHES.slice(0, 2)),
+      switchedOn(switchesOf.get(event.mac) ?? [], event, BLOCKS),
     schedule: (event) =>
       [
         switchesOf.get(event.mac) ?? [],
         (switchesOf.get(null) ?? []).filter((n) => concernsNetwork(n, event))
       ]
-        .map((notes) => switchedOn(notes, event, SWITCHES.slice(2)))
+        .map((notes) => switchedOn(notes, event, SCHEDULES))
         .find(Boolean),
     restartRequest: (event) =>
       ofDevice(event.deviceId, 'change').findLast(
@@ -105,7 +111,7 @@ export async function loadCircumstances(db, siteId, events, silences) {
   const switches = await inOrder(
     notesOf(db, siteId)
       .where('at', '<=', to)
-      .whereIn('type', SWITCHES)
+      .whereIn('type', [...BLOCKS, ...SCHEDULES])
       .where((either) =>
         either
           .whereIn('mac', macs)

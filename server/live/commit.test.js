@@ -1,0 +1,121 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { createServices } from '#server/services.js'
+import { brief, every, logged, station, useWorld } from './testing/site.js'
+
+const world = useWorld({ commitWindowMs: 50 })
+
+/** Takes the report if it is the next one, as a driver does with its cursor. */
+const numbered = (number, observation) => (cursor) =>
+  number === (cursor?.number ?? 0) + 1
+    ? { observations: [observation], cursor: { number } }
+    : { observations: [], cursor }
+
+async function statementsDuring(work) {
+  const statements = []
+  const listen = ({ sql }) => statements.push(sql)
+  world.services.db.on('query', listen)
+  await work()
+  world.services.db.off('query', listen)
+  return statements
+}
+
+test('reports that wait together share one transaction', async () => {
+  const site = await world.addSite()
+  const aps = await Promise.all(['A', 'B', 'C'].map((name) => site.add(name)))
+  const statements = await statementsDuring(() =>
+    Promise.all(
+      aps.map((ap) =>
+        world.services.live.record(ap, numbered(1, ap.observation(0)))
+      )
+    )
+  )
+  assert.equal(statements.filter((sql) => /^commit/i.test(sql)).length, 1)
+  assert.equal((await site.events(site.path, 'type=online')).length, 3)
+})
+
+test('one bad report fails alone, and leaves nothing behind', async () => {
+  const site = await world.addSite()
+  const [good, broken, forgotten] = await Promise.all(
+    ['Good', 'Broken', 'Forgotten'].map((name) => site.add(name))
+  )
+  await world.owner.delete(`/devices/${forgotten.id}`)
+  const { record } = world.services.live
+  const halfRead = () => ({
+    observations: [broken.observation(0), broken.observation(NaN)],
+    cursor: { number: 9 }
+  })
+  const outcomes = await Promise.allSettled([
+    record(broken, halfRead),
+    record(forgotten, numbered(1, forgotten.observation(0))),
+    record(good, numbered(1, good.observation(0)))
+  ])
+  assert.deepEqual(
+    outcomes.map(({ status }) => status),
+    ['rejected', 'rejected', 'fulfilled']
+  )
+  assert.deepEqual(
+    (await site.events(site.path)).map(({ apName }) => apName),
+    ['Good']
+  )
+  assert.deepEqual(await record(broken, numbered(1, broken.observation(0))), {
+    number: 1
+  })
+})
+
+test('a steady report rewrites only the readings', async () => {
+  const site = await world.addSite()
+  const ap = await site.add('Hall')
+  const report = (s) =>
+    world.services.live.record(ap, () => ({
+      observations: [
+        ap.observation(s, { stations: [station({ rxCounter: s })] })
+      ],
+      cursor: { s, stable: { board: 'unchanged' } }
+    }))
+  world.clock.advance(10_000)
+  await report(0)
+  const statements = await statementsDuring(() => report(10))
+  const written = statements
+    .map((sql) => /^(?:insert into|update|delete from) .(\w+)/.exec(sql)?.[1])
+    .filter((table) => table && !/inbox/.test(table))
+  assert.deepEqual(written, ['device_status'])
+
+  const unchanged = (cursor) => ({ observations: [], cursor })
+  assert.deepEqual(await world.services.live.record(ap, unchanged), {
+    s: 10,
+    stable: { board: 'unchanged' }
+  })
+})
+
+test(
+  'two servers on one database take each report once',
+  { skip: !process.env.TEST_DATABASE_URL && 'needs TEST_DATABASE_URL' },
+  async (t) => {
+    const { settings, log, live } = world.services
+    const other = await createServices(settings, { clock: world.clock, log })
+    t.after(() => other.close())
+    const site = await world.addSite()
+    const aps = [await site.add('Hall'), await site.add('Yard')]
+    world.clock.advance(100_000)
+    for (const s of every(10, 10, 100)) {
+      // The phone moves to the other access point before each report.
+      const reports = aps.flatMap((ap, index) => {
+        const isHere = (s / 10) % 2 === index
+        const observation = ap.observation(s, {
+          stations: isHere ? [station({ rxCounter: 100 })] : [],
+          events: s > 10 ? [logged(isHere ? 'joined' : 'left', s - 5)] : []
+        })
+        return (index ? [live, other.live] : [other.live, live]).map((server) =>
+          server.record(ap, numbered(s / 10, observation), { urgent: true })
+        )
+      })
+      await Promise.all(reports)
+    }
+    assert.deepEqual(brief(await site.events(site.client())), [
+      'connect 10',
+      ...every(10, 15, 95).map((s) => `roam ${s}`)
+    ])
+    assert.equal((await site.telemetry(site.client())).totals.rxBytes, 900)
+  }
+)
