@@ -72,6 +72,8 @@ test('has one device offline and a switch near its budget', async () => {
     sites.map(({ deviceCounts }) => deviceCounts.offline),
     [1, 0, 0]
   )
+  const silentMs = Date.now() - Date.parse(sites[0].problems[0].since)
+  assert.ok(silentMs > 38 * 60_000 && silentMs < 60 * 60_000)
   const [rack] = await list(`${pathOf('Warehouse')}/devices?type=switch`)
   assert.deepEqual([rack.poeUsedW, rack.poeBudgetW], [140, 150])
 })

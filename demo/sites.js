@@ -13,7 +13,7 @@ export const SITES = {
     world: {
       seed: 11,
       rhythm: 'shop',
-      wan: { latencyMs: 17 },
+      wan: { address: '203.0.113.58', latencyMs: 17 },
       devices: [
         { kind: 'wifiRouter', name: 'Back office' },
         { kind: 'wifi6', name: 'Counter' },
@@ -55,7 +55,7 @@ export const SITES = {
     world: {
       seed: 22,
       rhythm: 'depot',
-      wan: { latencyMs: 6 },
+      wan: { address: '198.51.100.14', latencyMs: 6 },
       // The three access points, eight cameras and two desk phones draw 140 W.
       devices: [
         { kind: 'router', name: 'Gateway' },
@@ -96,7 +96,7 @@ export const SITES = {
     world: {
       seed: 33,
       rhythm: 'home',
-      wan: { latencyMs: 11 },
+      wan: { address: '192.0.2.177', latencyMs: 11 },
       devices: [
         { kind: 'wifiRouter', name: 'Hallway' },
         { kind: 'wifi7', name: 'Upstairs' }
@@ -107,7 +107,7 @@ export const SITES = {
         { kind: 'tablet', near: 'Upstairs', ssid: 'Home' },
         { kind: 'tv', near: 'Hallway', ssid: 'Home' },
         { kind: 'speaker', ssid: 'Home' },
-        { kind: 'sensor', count: 3, ssid: 'Home Things' },
+        { kind: 'sensor', count: 2, ssid: 'Home Things' },
         { kind: 'nas' }
       ]
     }

@@ -23,6 +23,10 @@ export function storyOf({ cafe, warehouse, home }, api, now) {
       .startOf('minute')
       .toMillis()
 
+  const lastLunchtime = [0, 1, 2]
+    .map((days) => daysAgo(cafe, days, 12, 40))
+    .find((at) => at < now - HOUR)
+
   const readerDrops = (at, hint) => ({
     site: cafe,
     at,
@@ -48,7 +52,7 @@ export function storyOf({ cafe, warehouse, home }, api, now) {
       site: warehouse,
       at: daysAgo(warehouse, 9, 11, 2),
       stage: () =>
-        warehouse.stage.changeChannel(warehouse.device('Packing'), {
+        warehouse.stage.changeChannel(warehouse.device('Loading bay'), {
           channel: 44
         })
     },
@@ -71,8 +75,8 @@ export function storyOf({ cafe, warehouse, home }, api, now) {
     ),
     wanTrouble(warehouse, 'degradeWan', now - 0.6 * DAY, 14 * MINUTE),
     {
-      ...wanTrouble(cafe, 'failWan', now - 5 * HOUR, 18 * MINUTE),
-      hint: 'Why could the till take no payments five hours ago?'
+      ...wanTrouble(cafe, 'failWan', lastLunchtime, 18 * MINUTE),
+      hint: 'Why could the till take no payments at lunchtime?'
     },
     readerDrops(now - 110 * MINUTE),
     {

@@ -36,6 +36,10 @@ export function stretchesOf(incidents, start, end) {
     return TIERS.findLast(fits)?.everyMs ?? FINEST_MS
   }
 
+  // Reports are sent at the end of a stretch, and a power cut would lose them.
+  const isImminent = (time) =>
+    incidents.some(({ at }) => at > time && at <= time + FINEST_MS)
+
   const stretches = []
   for (let from = start; from < end; from = stretches.at(-1).to) {
     const action = incidents.find(({ at, byOwner }) => byOwner && at === from)
@@ -44,7 +48,7 @@ export function stretchesOf(incidents, start, end) {
     if (action) {
       const { lastsMs, byOwner } = action
       stretches.push({ from, to: from + lastsMs, everyMs: FINEST_MS, byOwner })
-    } else if (last.everyMs === everyMs && !last.byOwner) {
+    } else if (last.everyMs === everyMs && !last.byOwner && !isImminent(from)) {
       last.to += everyMs
     } else stretches.push({ from, to: from + everyMs, everyMs })
   }

@@ -50,9 +50,10 @@ function radioStatus(device, radio) {
   const { disabled, band, channel, htmode, country } =
     device.config.wireless[radio.name]
   const networks = device.networks.filter((network) => network.radio === radio)
+  const pending = networks.length > 0 && !networks.some(({ up }) => up)
   return {
-    up: disabled !== '1',
-    pending: false,
+    up: disabled !== '1' && !pending,
+    pending,
     disabled: disabled === '1',
     retry_setup_failed: false,
     config: { band, channel, htmode, country },

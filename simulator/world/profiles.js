@@ -17,14 +17,14 @@ export const PROFILES = {
     presence: 'resident',
     roams: true,
     bands: ALL_BANDS,
-    traffic: { restKbps: 2, useKbps: 1800, inUse: 0.3, upload: 0.08 }
+    traffic: { restKbps: 2, useKbps: 900, inUse: 0.3, upload: 0.08 }
   },
   guest: {
     products: [['iPhone'], ['Pixel-8a'], ['Galaxy-S24'], [null]],
     presence: 'visitor',
     roams: true,
     bands: DUAL_BAND,
-    traffic: { restKbps: 4, useKbps: 2200, inUse: 0.55, upload: 0.07 }
+    traffic: { restKbps: 4, useKbps: 1500, inUse: 0.55, upload: 0.07 }
   },
   laptop: {
     products: [
@@ -35,7 +35,7 @@ export const PROFILES = {
     presence: 'resident',
     roams: true,
     bands: ALL_BANDS,
-    traffic: { restKbps: 25, useKbps: 4200, inUse: 0.5, upload: 0.2 }
+    traffic: { restKbps: 25, useKbps: 1700, inUse: 0.5, upload: 0.2 }
   },
   tablet: {
     products: [['iPad', '8c:85:90']],
@@ -66,7 +66,7 @@ export const PROFILES = {
     products: [['Roku-Ultra', 'd8:31:34']],
     presence: 'fixed',
     bands: DUAL_BAND,
-    traffic: { restKbps: 1, useKbps: 11000, inUse: 0.5, upload: 0.01 }
+    traffic: { restKbps: 1, useKbps: 7500, inUse: 0.5, upload: 0.01 }
   },
   speaker: {
     products: [['Sonos-Era', '48:a6:b8']],
@@ -101,7 +101,7 @@ export const PROFILES = {
     products: [['OptiPlex', 'd4:81:d7']],
     presence: 'resident',
     bands: [],
-    traffic: { restKbps: 30, useKbps: 3500, inUse: 0.45, upload: 0.15 }
+    traffic: { restKbps: 30, useKbps: 1500, inUse: 0.45, upload: 0.15 }
   },
   printer: {
     products: [['Printer', '30:05:5c']],
