@@ -87,6 +87,22 @@ test("the browser's Back and reload ask before losing edits", async ({
   await expect(page).toHaveURL('/app/settings')
 })
 
+test('a link asks before leaving a form on the page, but not once it is saved', async ({
+  page,
+  owner
+}) => {
+  await page.goto('/app/settings')
+  await field(page, 'Name').fill('Grace')
+  await openScreen(page, 'Sites')
+  await button(question(page), 'Keep editing').click()
+  await field(page, 'Name').press('Enter')
+  await expect(button(page, 'Account of Grace')).toBeVisible()
+
+  await openScreen(page, 'Sites')
+  await expect(titleOf(page)).toHaveText('Sites')
+  expect((await owner.get('/me')).name).toBe('Grace')
+})
+
 test("the second editor is told, keeps their typing, and does not undo the first's", async ({
   page,
   owner,

@@ -79,6 +79,8 @@ test('the app starts from its cache, again and again, when no call gets through'
     await expect(clientLinks(page)).toHaveCount(3)
     await page.clock.fastForward(POLL)
   }
+  await field(page, 'Search name, IP or MAC').fill('till-2')
+  await expect(page.getByText('Not available offline')).toBeVisible()
   await openScreen(page, 'Audit')
   await expect(page.getByText('Not available offline')).toBeVisible()
 })

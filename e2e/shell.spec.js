@@ -3,6 +3,7 @@ import { addOffice } from './support/office.js'
 import {
   button,
   chooseFromMenu,
+  clientLinks,
   mainMenu,
   openScreen,
   titleOf
@@ -82,7 +83,7 @@ test("a phone shows a site's screens as tabs", async ({
   ])
   await tabs.nth(2).tap()
   await expect(titleOf(page)).toHaveText('Clients')
-  await expect(titleOf(page)).toBeInViewport({ ratio: 1 })
+  await expect(clientLinks(page).first()).toBeInViewport({ ratio: 1 })
   await expect(tabs.nth(2)).toHaveAttribute('aria-current', 'page')
   await expectAccessible(page)
   await page.goBack()
@@ -108,7 +109,8 @@ test('the site selector changes site and keeps the tab', async ({
 
 test('dark mode follows the system until it is set', async ({
   page,
-  owner
+  owner,
+  onPhone
 }) => {
   await owner.addSite()
   await page.goto('/app/sites')
@@ -117,7 +119,13 @@ test('dark mode follows the system until it is set', async ({
   await expect(groundOf(page)).toHaveCSS('background-color', BLACK)
 
   await page.emulateMedia({ colorScheme: 'light' })
-  await chooseFromMenu(page, 'Appearance', 'Dark')
+  if (onPhone) {
+    await openScreen(page, 'Settings')
+    await page.getByRole('radio', { name: 'Dark' }).click()
+    await openScreen(page, 'Sites')
+  } else {
+    await chooseFromMenu(page, 'Appearance', 'Dark')
+  }
   await expect(groundOf(page)).toHaveCSS('background-color', BLACK)
   await page.reload()
   await expect(groundOf(page)).toHaveCSS('background-color', BLACK)

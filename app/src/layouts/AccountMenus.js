@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next'
 import { Menu, useToast } from 'components/ui'
 import { navigate } from 'navigation'
 import { useColorMode, useSignOut, useUser } from 'store'
-import { useTheme } from 'theme'
+import { useLayout, useTheme } from 'theme'
 
 const MODE_ICONS = { system: Monitor, light: Sun, dark: Moon }
 
@@ -17,6 +17,8 @@ export function AccountMenus() {
   const { t } = useTranslation('shell')
   const [colorMode, setColorMode] = useColorMode()
   const { name: themeName } = useTheme()
+  // A phone's navbar needs the room for the site's name. Settings has the same choice.
+  const { isPhone } = useLayout()
   const user = useUser()
   const signOut = useSignOut()
   const toast = useToast()
@@ -28,11 +30,13 @@ export function AccountMenus() {
   }))
   return (
     <>
-      <Menu
-        label={t('appearance.label')}
-        icon={MODE_ICONS[themeName]}
-        items={modes}
-      />
+      {!isPhone && (
+        <Menu
+          label={t('appearance.label')}
+          icon={MODE_ICONS[themeName]}
+          items={modes}
+        />
+      )}
       <Menu
         label={t('account', { name: user.name })}
         icon={CircleUser}

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next'
 
 import { Button, Empty, ErrorState, Row } from 'components/ui'
 import { useOnline } from 'store'
-import { MissingCodeError } from './Lazy'
-import { reloadApp, reloadOnce } from './reload'
+import { isMissingCode, reloadApp, reloadOnce } from './reload'
 
 /** A browser never asks twice for a module that failed, so only a reload brings it. */
 function MissingCode() {
@@ -56,7 +55,7 @@ export class CrashBoundary extends Component {
   render() {
     const { error } = this.state
     if (!error) return this.props.children
-    if (error instanceof MissingCodeError) return <MissingCode />
+    if (isMissingCode(error)) return <MissingCode />
     return (
       <Crashed
         isWholeApp={this.props.isWholeApp}

@@ -4,16 +4,9 @@ import { Loading } from 'components/ui'
 
 const components = new Map()
 
-/** The code of a screen could not be fetched: the server is away, or was upgraded. */
-export class MissingCodeError extends Error {}
-
 /** Fetches a module ahead of its use. `load` is `() => import(...)`. */
 export async function preload(load) {
-  try {
-    components.set(load, (await load()).default)
-  } catch (cause) {
-    throw new MissingCodeError(cause.message, { cause })
-  }
+  components.set(load, (await load()).default)
 }
 
 /**

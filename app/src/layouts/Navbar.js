@@ -60,7 +60,7 @@ function SiteButton({ site, onPress }) {
       <Text
         variant={isPhone ? 'title' : 'strong'}
         lines={1}
-        style={isPhone ? styles.shrink : styles.fill}
+        style={styles.siteName}
       >
         {site?.name ?? t('sites.choose')}
       </Text>
@@ -132,7 +132,7 @@ export function Navbar({ route, site, sites, isMenuOpen, onMenu, skipLink }) {
 
 const useStyles = makeStyles((colors) => ({
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  siteName: { flexGrow: 1, flexShrink: 1 },
   bar: {
     height: 64,
     paddingHorizontal: 14,
@@ -159,7 +159,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.control
   },
   framed: { height: 36, borderWidth: 1, borderColor: colors.control },
-  site: { width: 230 },
+  site: { minWidth: 200, maxWidth: 320 },
   phoneSite: { minHeight: 44 },
   search: { width: 280 },
   key: {

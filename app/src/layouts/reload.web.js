@@ -7,6 +7,10 @@ const LOOP_WINDOW_MS = 15_000
 
 export const isServedByServer = true
 
+/** A failed `import()`, as Chrome, Firefox and Safari word it: the server is away, or was upgraded. */
+export const isMissingCode = (error) =>
+  /dynamically imported module|module script failed/.test(error.message)
+
 export const reloadApp = () => window.location.reload()
 
 /** Reloads if the server is there to answer, and never twice in a row. */

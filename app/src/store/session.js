@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query'
 import { Platform } from 'react-native'
 
 import { api, http } from 'api'
@@ -52,6 +53,8 @@ export const chooseServer =
   (dispatch, _, { offlineCache }) => {
     http.configure({ address: address ?? '' })
     offlineCache.close()
+    // The last server's silence says nothing about the next.
+    onlineManager.setOnline(true)
     dispatch(serverChosen(address))
   }
 

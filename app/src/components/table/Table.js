@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, View } from 'react-native'
 
-import { Button, Empty, QueryState, useWidth } from 'components/ui'
+import { Button, Empty, ErrorState, QueryState, useWidth } from 'components/ui'
 import { linkProps, listParams, usePage } from 'navigation'
 import { routeNamed } from 'routes'
 import { useLayout } from 'theme'
@@ -15,6 +15,7 @@ import { BulkBar, Toolbar } from './Toolbar'
 import { useSelection } from './useSelection'
 
 const EDGES = 24
+const NARROW_BELOW = 720
 const rowLayout = (_, index) => ({
   index,
   length: ROW_HEIGHT,
@@ -152,6 +153,9 @@ export function Table({
   }
 
   function content() {
+    // Rows kept from the last search would pass for this one's.
+    if (query.isPlaceholderData && query.isPaused)
+      return <ErrorState error={{ status: 0 }} />
     if (rows.length === 0)
       return state.isNarrowed ? <NoMatches onClear={state.clear} /> : empty
     if (isPhone)
@@ -203,7 +207,8 @@ export function Table({
       ) : hasNothingAtAll ? null : (
         <Toolbar
           {...{ searchLabel, state, filters, columns, total, onExport }}
-          onStartSelecting={maySelect && (() => setSelecting(true))}
+          isNarrow={isPhone || (width !== null && width < NARROW_BELOW)}
+          onStartSelecting={isPhone && maySelect && (() => setSelecting(true))}
         />
       )}
       <View style={styles.frame}>

@@ -121,8 +121,8 @@ function WideToolbar({ searchLabel, state, filters, total, onExport }) {
   )
 }
 
-/** A phone has room for the search alone, so filters and sorting fold away. */
-function PhoneToolbar({
+/** A phone, or a list beside a pane, has room for the search alone, so filters and sorting fold away. */
+function NarrowToolbar({
   searchLabel,
   state,
   filters,
@@ -177,13 +177,8 @@ function PhoneToolbar({
   )
 }
 
-export function Toolbar(props) {
-  return useLayout().isPhone ? (
-    <PhoneToolbar {...props} />
-  ) : (
-    <WideToolbar {...props} />
-  )
-}
+export const Toolbar = ({ isNarrow, ...props }) =>
+  isNarrow ? <NarrowToolbar {...props} /> : <WideToolbar {...props} />
 
 export function BulkBar({ selection, actions, onDone }) {
   const { t } = useTranslation()

@@ -17,9 +17,9 @@ function Tick({ row, name, selection }) {
   )
 }
 
-function RowMenu({ row, name, menu }) {
+function RowMenu({ name, items }) {
   const { t } = useTranslation()
-  return <Menu label={t('table.actionsFor', { name })} items={menu(row)} />
+  return <Menu label={t('table.actionsFor', { name })} items={items} />
 }
 
 function Value({ column, row }) {
@@ -83,7 +83,7 @@ export function TableRow({
       ))}
       {menu && (
         <View role="cell" style={styles.control}>
-          <RowMenu row={row} name={name} menu={menu} />
+          <RowMenu name={name} items={menu(row)} />
         </View>
       )}
     </Line>
@@ -92,14 +92,18 @@ export function TableRow({
 
 export function CardRow({ row, index, name, card, opener, selection, menu }) {
   const styles = useTableStyles()
+  const actions = menu?.(row)
   const Body = opener ? Touchable : View
   return (
     <View role="listitem" style={[styles.card, index > 0 && styles.divided]}>
       {selection && <Tick row={row} name={name} selection={selection} />}
-      <Body {...opener} style={styles.cardBody}>
+      <Body
+        {...opener}
+        style={[styles.cardBody, actions?.some(Boolean) && styles.besideMenu]}
+      >
         {card(row)}
       </Body>
-      {menu && <RowMenu row={row} name={name} menu={menu} />}
+      {actions && <RowMenu name={name} items={actions} />}
     </View>
   )
 }

@@ -57,5 +57,6 @@ export const useTableStyles = makeStyles((colors) => ({
     alignItems: 'center',
     borderColor: colors.border
   },
-  cardBody: { flex: 1, padding: 12 }
+  cardBody: { flex: 1, padding: 12 },
+  besideMenu: { paddingRight: 0 }
 }))

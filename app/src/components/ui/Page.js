@@ -29,12 +29,21 @@ function ToParent({ icon }) {
 
 function Header({ title, description, actions }) {
   const { route, placement } = usePage()
+  const { isPhone } = useLayout()
   const isPane = placement === 'pane'
+  // The tab above already says it, so only screen readers need the heading.
+  if (isPhone && route.group === 'site' && !description && !actions) {
+    return (
+      <Heading level={1} style={styles.unseen}>
+        {title}
+      </Heading>
+    )
+  }
   return (
     <Row style={styles.header}>
       <Row wrap between gap={12} style={styles.fill}>
         <Row style={styles.naming}>
-          {route?.parent && !isPane ? <ToParent icon={ArrowLeft} /> : null}
+          {route.parent && !isPane ? <ToParent icon={ArrowLeft} /> : null}
           <View style={styles.fill}>
             <Heading level={isPane ? 2 : 1} variant="pageTitle">
               {title}
@@ -92,6 +101,7 @@ export function Page({ title, description, actions, scroll = true, children }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
   content: { gap: 12 },
   header: { minHeight: 40 },
   naming: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },

@@ -1,12 +1,7 @@
 import { useEffect, useState } from 'react'
 
-// For each open overlay, lowest first, the function that marks it as covered.
+// The state setter of each open overlay, lowest first.
 let stack = []
-
-function restack(next) {
-  stack = next
-  stack.forEach((setCovered) => setCovered(setCovered !== stack.at(-1)))
-}
 
 /**
  * Makes an overlay inert while another is above it, and gives focus back to
@@ -14,15 +9,20 @@ function restack(next) {
  */
 export function useOverlayFocus() {
   const [opener] = useState(document.activeElement)
-  const [isCovered, setCovered] = useState(false)
+  const [{ isCovered, refocus }, setCover] = useState({ isCovered: false })
+
   useEffect(() => {
-    restack([...stack, setCovered])
+    stack.at(-1)?.({ isCovered: true })
+    stack.push(setCover)
     return () => {
-      restack(stack.filter((other) => other !== setCovered))
-      // It may be in the overlay below, which takes no focus until it has been drawn again.
-      if (stack.length > 0) requestAnimationFrame(() => opener.focus())
-      else queueMicrotask(() => opener.focus())
+      stack = stack.filter((other) => other !== setCover)
+      // An opener in the overlay below takes no focus until that is drawn again.
+      stack.at(-1)?.({ isCovered: false, refocus: opener })
+      queueMicrotask(() => opener.focus())
     }
   }, [opener])
+
+  useEffect(() => refocus?.focus(), [refocus])
+
   return { inert: isCovered }
 }
