@@ -20,7 +20,7 @@ is_number() {
 }
 
 is_running() {
-  kill -0 "$1" 2>/dev/null
+  [ -n "$1" ] && kill -0 "$1" 2>/dev/null
 }
 
 checksum() {

@@ -7,7 +7,8 @@ SECRETS='key|pass|secret|psk|username|pin$|kh$|_options$'
 # make a fact look new in every report.
 BULK='^(capabilities|extended_capabilities|signature|airtime|packets|rate|rrm|wnm'
 BULK=$BULK'|auth|assoc|preauth|wds|wmm|wps|mfp|mbo|aid|cac_seconds_left|uptime|valid'
-BULK=$BULK'|inactive|ipv6-.*|link-.*|collisions|multicast|[rt]x_.*(errors|packets|dropped))$'
+BULK=$BULK'|inactive|ipv6-.*|link-.*|neigh[46].*|drop_.*|igmpversion|mldversion'
+BULK=$BULK'|collisions|multicast|[rt]x_.*(errors|packets|dropped|compressed))$'
 
 LOG_CURSOR=-1
 LOG_END=-1

@@ -6,6 +6,7 @@ CONFIG=$ROOT/etc/config
 # uci mixes anyone's uncommitted changes into a package of the same name,
 # whatever folder it is in. So the copies have names of their own.
 COPY=copy_
+ORIGINALS_READ_FROM=none
 
 # on_copy ARGUMENTS: uci, on the copies.
 on_copy() {
@@ -16,8 +17,11 @@ show_copy() {
   on_copy -q -X show "$COPY$1" | sed "s/^$COPY//"
 }
 
+# For the files as they are now, which during a trial are the new ones.
 undo_commands() {
-  [ ! -f "$FLASH/applied" ] || tail -n +2 "$FLASH/applied"
+  local file="$FLASH/applied"
+  ! on_trial || file=$TRIAL/applied
+  [ ! -f "$file" ] || tail -n +2 "$file"
 }
 
 # The packages that the commands on standard input name.
@@ -40,15 +44,15 @@ stage_originals() {
 
 print_original_settings() {
   local files
-  files=$(md5sum "$CONFIG/wireless" "$CONFIG/network" "$CONFIG/system" "$FLASH/applied" 2>/dev/null)
-  if [ ! -f "$RAM/originals" ] || [ "$files" != "$(cat "$RAM/originals.md5")" ]; then
+  files=$(md5sum "$CONFIG/wireless" "$CONFIG/network" "$CONFIG/system" 2>/dev/null)
+  if [ "$files" != "$ORIGINALS_READ_FROM" ]; then
     stage_originals wireless network system || return
     { show_copy wireless && show_copy network && show_copy system.ntp; } |
       awk -F '[.=]' -v secrets="$SECRETS" '
         /^(wireless|network|system)\.[A-Za-z0-9_]+=/ { print }
         /^(wireless|network|system)\.[A-Za-z0-9_]+\.[A-Za-z0-9_]+=.*\047$/ && $3 !~ secrets { print }
       ' >"$RAM/originals"
-    echo "$files" >"$RAM/originals.md5"
+    ORIGINALS_READ_FROM=$files
   fi
   cat "$RAM/originals"
 }

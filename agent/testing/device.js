@@ -1,0 +1,182 @@
+import { randomUUID } from 'node:crypto'
+import { mkdtempSync } from 'node:fs'
+import os from 'node:os'
+import path from 'node:path'
+import { systemBoard } from './board.js'
+import {
+  deviceFiles,
+  upgradeFirmware,
+  writeFirmware,
+  writePrograms
+} from './folder.js'
+import { createLog } from './log.js'
+import { createProcd } from './procd.js'
+import { createProcesses } from './processes.js'
+import { serveStandIns } from './stand-ins.js'
+import { realTime, steppedTime } from './time.js'
+import { ubus } from './ubus.js'
+import { parsePackage } from './uci-files.js'
+import { uci } from './uci.js'
+import { uplinkPrograms } from './uplink.js'
+import { createWifi } from './wifi.js'
+import { createWired } from './wired.js'
+
+const BOOT_MS = 20_000
+
+/**
+ * An OpenWrt device in a folder: real BusyBox, with OpenWrt's own programs
+ * played in JavaScript. It needs no privileges and reaches only loopback.
+ *
+ * - `clock`: the test server's manual clock. Time then moves only in `advance`,
+ *   `run` and the like. Without it the device runs in real time.
+ * - `ownNetwork`: the owner already runs a WPA2 network. Otherwise Wi-Fi is off.
+ * - `router`: it has a WAN port.
+ * - `clockErrorMs`: how wrong the device's own clock is.
+ * - `env`: variables for all its processes.
+ */
+export async function createDevice({
+  serial = '02:00:5e:00:53:a1',
+  clock,
+  ownNetwork = false,
+  router = false,
+  clockErrorMs = 0,
+  env
+} = {}) {
+  const hardware = { serial, ownNetwork, router }
+  const files = deviceFiles(mkdtempSync(path.join(os.tmpdir(), 'openwrt-')))
+  const processes = createProcesses(files, env)
+  const requests = []
+  const errors = []
+  const faults = {
+    uplink: 'up', // or 'down', or 'stalled': connections hang
+    cutOffBySsid: null, // the uplink is down while this network is on the air
+    deadRadio: null,
+    radarS: 0, // how long 5 GHz networks listen before they start
+    rewriteAnswer: null, // (path, text) => text
+    powerCutAtSync: null // restart at this many more `sync` calls
+  }
+  let bootedAt
+  let switching = 0
+
+  const time = {
+    ...(clock ? steppedTime(clock, processes, () => switching) : realTime()),
+    uptimeMs: () => time.now() - bootedAt
+  }
+  const deviceClock = () => time.now() + clockErrorMs
+  const log = createLog(deviceClock)
+  const wifi = createWifi({ faults, log: log.write, time })
+  const wired = createWired({ files, router, time })
+  const procd = createProcd({ start, time, errors })
+  const readUci = (name) => parsePackage(files.read(`/etc/config/${name}`))
+
+  function start(command) {
+    writeUptime()
+    return processes.start(command, standIns.port)
+  }
+
+  function writeUptime() {
+    const seconds = (time.uptimeMs() / 1000).toFixed(2).padStart(12)
+    // In place and of one length, so that a reader never finds it empty.
+    files.write('/proc/uptime', `${seconds} 0.00\n`, { flag: 'r+' })
+  }
+
+  async function powerOff() {
+    procd.forget()
+    await processes.endAll()
+    wifi.powerOff()
+  }
+
+  async function powerOn() {
+    bootedAt = time.now() - BOOT_MS
+    files.remove('/tmp')
+    files.write('/tmp/TZ', 'UTC\n')
+    files.write('/proc/sys/kernel/random/boot_id', `${randomUUID()}\n`)
+    files.write('/proc/uptime', '')
+    log.restart()
+    log.write('procd: - init -')
+    wired.powerOn()
+    for (const link of files.list('/etc/rc.d')) {
+      await start([files.at(link), 'boot']).ended
+    }
+    wifi.reload(readUci('wireless'))
+  }
+
+  /** Nothing is shut down first, so this is also a power cut. */
+  async function reboot(whileOff) {
+    switching += 1
+    await powerOff()
+    whileOff?.()
+    await powerOn()
+    switching -= 1
+  }
+
+  const ubusObjects = () => ({
+    system: { board: systemBoard, reboot: () => void reboot() },
+    ...procd.objects(),
+    ...log.objects(),
+    ...wifi.objects(),
+    ...wired.objects()
+  })
+
+  const programs = {
+    ...uplinkPrograms({ faults, requests, time, wifi }),
+    ...wired.programs,
+    ubus: (args) => ubus(ubusObjects(), args),
+    uci: (args, { input }) => uci(files, args, input),
+    procd: procd.command,
+    reload_config: () => wifi.reload(readUci('wireless')),
+    date: () => ({ stdout: `${Math.floor(deviceClock() / 1000)}\n` }),
+    logger: (args) => log.write(`sitewave: ${args.at(-1)}`),
+    sleep: ([seconds], caller) => time.sleep(Number(seconds), caller),
+    async sync() {
+      if (faults.powerCutAtSync && --faults.powerCutAtSync === 0) await reboot()
+    }
+  }
+
+  const standIns = await serveStandIns(async (name, args, caller) => {
+    if (!processes.groups().includes(caller.group)) return { code: 1 }
+    const result = await programs[name](args, caller)
+    if (processes.groups().includes(caller.group)) writeUptime()
+    return result
+  })
+  writePrograms(files)
+  writeFirmware(files, hardware)
+  await powerOn()
+
+  return {
+    serial,
+    files,
+    faults,
+    requests,
+    errors,
+    log,
+    advance: time.advance,
+
+    /** Types a line at the device's shell. Gives `{ code, stdout, stderr }`. */
+    run: (line) => time.during(start([files.at('/bin/sh'), '-c', line]).ended),
+    reboot: () => reboot(),
+    sysupgrade: () => reboot(() => upgradeFirmware(files, hardware)),
+    agentIsRunning: procd.isRunning,
+
+    uci: readUci,
+    networks: wifi.networks,
+    everBroadcast: wifi.everBroadcast,
+    plugIn: wired.plugIn,
+    join: wifi.join,
+    leave: wifi.leave,
+    isConnected: (mac) => Boolean(wifi.station(mac)),
+    /** Bytes as the client sees them. */
+    transfer(mac, { down = 0, up = 0 }) {
+      for (const counters of [wifi.station(mac), wired.uplinkCounters()]) {
+        counters.down += down
+        counters.up += up
+      }
+    },
+
+    async close() {
+      await powerOff()
+      standIns.close()
+      files.remove('/')
+    }
+  }
+}
