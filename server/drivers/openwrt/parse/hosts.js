@@ -29,13 +29,16 @@ export const parseLeases = (text) =>
     name === '*' ? null : cleanText(name)
   ])
 
+const byMacAndAddress = ([macA, ipA], [macB, ipB]) =>
+  macA < macB || (macA === macB && ipA < ipB) ? -1 : 1
+
 /** `ip neigh` as `[mac, ip, device]` rows. States flip all the time, so they are not kept. */
 export const parseNeighbours = (text) =>
   rowsOf(text, NEIGHBOUR, ([, ip, device, mac]) => [
     macOf(mac),
     addressOf(ip),
     cleanText(device)
-  ])?.sort()
+  ])?.sort(byMacAndAddress)
 
 /** The addresses in `ip neigh` that have just answered. */
 export const parseAnswering = (text) =>
