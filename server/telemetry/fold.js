@@ -9,7 +9,7 @@ import { RAW, SLOT_MS, shardOf } from './tiers.js'
 const GRACE_SLOTS = 3
 
 // A step ends at the first window boundary past any of these.
-const STEP_BYTES = 400_000
+const STEP_BYTES = 200_000
 const STEP_INBOX_ROWS = 1000
 const STEP_CHUNKS = 500
 

@@ -44,7 +44,20 @@ export function storedValue(kind, field, reading, slots) {
   return possible ? value : NaN
 }
 
-export const macToNumber = (mac) => Number(`0x${mac.replaceAll(':', '')}`)
+const DIGIT_VALUES = Array.from({ length: 128 }, (_, code) =>
+  parseInt(String.fromCharCode(code), 16)
+)
+
+/** Runs for every sample, so it reads the digits in place. */
+export function macToNumber(mac) {
+  let number = 0
+  for (let at = 0; at < 17; at += 3) {
+    const high = DIGIT_VALUES[mac.charCodeAt(at)]
+    number = number * 256 + high * 16 + DIGIT_VALUES[mac.charCodeAt(at + 1)]
+  }
+  if (Number.isNaN(number)) throw new RangeError(`Not a MAC address: ${mac}`)
+  return number
+}
 
 export const numberToMac = (number) =>
   number.toString(16).padStart(12, '0').match(/../g).join(':')
