@@ -1,3 +1,5 @@
+import { isPostgres } from './open.js'
+
 // Knex writes a many-row SQLite insert as a UNION of at most 500 SELECTs, which
 // is several times slower than the VALUES list that both engines accept.
 
@@ -40,4 +42,24 @@ export async function selectInChunks(values, query) {
   const results = []
   for (const chunk of chunksOf(values)) results.push(await query(chunk))
   return results.flat()
+}
+
+/**
+ * The `columns` of a query's rows, in no promised order. For thousands of small
+ * rows, one JSON array a column is three times quicker than a driver's objects.
+ */
+export async function selectMany(query, columns) {
+  const { client } = query
+  const arrayOf = isPostgres(query) ? 'json_agg' : 'json_group_array'
+  const texts = await query.first(
+    columns.map((name) =>
+      client.raw(`cast(${arrayOf}(??) as text) as ??`, [name, name])
+    )
+  )
+  const values = columns.map((name) => JSON.parse(texts[name] ?? '[]'))
+  return values[0].map((_, index) => {
+    const row = {}
+    for (let i = 0; i < columns.length; i++) row[columns[i]] = values[i][index]
+    return row
+  })
 }

@@ -44,8 +44,10 @@ async function shouldTakeOver(trx, site, device, reporting) {
 
 /** The end of the last slot that any of the site's devices has filled. */
 async function countedUntil(trx, siteId) {
-  const all = await trx('device_status').where({ siteId }).pluck('readings')
-  return Math.max(0, ...all.map((json) => JSON.parse(json).slot?.end ?? 0))
+  const [{ end }] = await trx('device_status')
+    .where({ siteId })
+    .max({ end: 'slotEnd' })
+  return end ?? 0
 }
 
 async function appoint(trx, site, device) {

@@ -45,8 +45,8 @@ export async function saveDevices(trx, devices) {
   for (const device of devices) {
     const { id: deviceId, siteId, clientCount, loaded, packed } = device
     statuses.push({ deviceId, siteId, clientCount, ...packed.status })
-    for (const [name, json = ''] of Object.entries(packed.parts)) {
-      if (json === (loaded.parts[name] ?? '')) continue
+    for (const [name, json] of Object.entries(packed.parts)) {
+      if (json === loaded.parts[name]) continue
       parts.push({ deviceId, name, json })
       if (name === 'equipment') await saveIdentity(trx, device)
     }

@@ -135,7 +135,10 @@ export async function readClients(db, siteId, mac, now) {
   const deviceIds = distinct(
     rows.filter((row) => row.leftAt === null).map((row) => row.deviceId)
   )
-  const accessPoints = await loadDevices(db, deviceIds, ['stations'])
+  const accessPoints = await loadDevices(db, deviceIds, [
+    'equipment',
+    'stations'
+  ])
   for (const stored of accessPoints.values()) {
     stored.listings = unpackState(stored).listings
   }

@@ -30,6 +30,7 @@ const verdict = ({ code, likely }) => (likely ? `likely ${code}` : code)
 
 for (const [reason, rssiDbm, expected] of [
   ['leftNormally', -55, 'leftNormally'],
+  ['leftNormally', -86, 'likely weakSignal'],
   ['idle', -55, 'idleTimeout'],
   ['idle', -86, 'likely weakSignal'],
   ['outOfRange', null, 'likely weakSignal'],
@@ -38,12 +39,14 @@ for (const [reason, rssiDbm, expected] of [
   [null, null, 'unknown']
 ]) {
   test(`leaving for reason ${reason} at ${rssiDbm} dBm reads ${expected}`, async () => {
-    const { cause, leave } = await connectedPhone({ rssiDbm })
+    const { site, cause, leave } = await connectedPhone({ rssiDbm })
     await leave(reason)
     const found = await cause()
     assert.equal(verdict(found), expected)
     assert.ok(found.evidence.includes('logged: left'))
     assert.equal(found.text.startsWith('Cause unknown'), expected === 'unknown')
+    const { summary } = await site.timeline(site.client())
+    assert.equal(summary.leftNormally, expected === 'leftNormally' ? 1 : 0)
   })
 }
 

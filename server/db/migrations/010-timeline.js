@@ -20,24 +20,25 @@ export const up = (db) =>
       table.text('type')
       table.string('previousDeviceId', 36)
       table.bigint('connectedAt')
-      table.text('trouble')
+      // On a join, dropping or bouncing. On a disconnect, leftNormally.
+      table.text('remark')
 
       const partial = (name, columns, condition) =>
         table.index(columns, name, { predicate: db.whereRaw(condition) })
       table.index(['siteId', 'at'])
-      table.index(['deviceId', 'at'])
+      table.index(['deviceId', 'at', 'type'])
       // Holds all that a client's timeline draws, so that it reads no rows.
       partial(
         'events_of_client',
-        ['siteId', 'mac', 'at', 'id', 'type', 'deviceId', 'band', 'trouble'],
+        ['siteId', 'mac', 'at', 'id', 'type', 'deviceId', 'band', 'remark'],
         'mac is not null'
       )
       partial('events_notes', ['siteId', 'at'], "kind = 'note'")
       partial('events_wan', ['siteId', 'at'], "kind = 'wan'")
       partial(
-        'events_trouble',
-        ['siteId', 'at', 'mac', 'trouble'],
-        'trouble is not null'
+        'events_quick_returns',
+        ['siteId', 'at', 'mac', 'remark'],
+        "kind = 'joined' and remark is not null"
       )
     })
     // Where each client's events have left it.

@@ -15,7 +15,10 @@ export const up = (db) =>
       table.integer('clientCount').notNullable()
       table.double('poeBudgetW')
       table.double('poeUsedW')
-      table.text('readings').notNullable()
+      // The series' last slot, and the time of the report that filled it.
+      table.bigint('slotEnd')
+      table.bigint('slotFilledAt')
+      table.binary('readings').notNullable()
     })
     // The rest of a device's state, each part rewritten only when it changes.
     .createTable('device_parts', (table) => {

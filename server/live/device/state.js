@@ -1,22 +1,30 @@
 import { indexBy } from '#server/timeline/collections.js'
+import { packReadings, unpackReadings } from './readings.js'
 import { listingKey } from './stations.js'
 import { DEFAULT_INTERVAL_S, patienceMs } from './step.js'
 
-// A device's state is stored by how often it changes, to spare SD cards:
-// `readings` with every report, and each of the `parts` only when its text differs.
+// A device's state is stored by how often it changes, to spare SD cards: its
+// `status` with every report, and each of its `parts` only when the text differs.
 
 const STATION_NAMES = ['mac', 'band', 'ssid', 'ssidId', 'joinedAt']
 const STATION_READINGS = ['rxCounter', 'txCounter', 'rssiDbm']
 const PORT_READINGS = ['rxCounter', 'txCounter', 'poeW']
 const WAN_READINGS = ['rxCounter', 'txCounter', 'latencyMs', 'lossPct']
 const HOST_FIELDS = ['mac', 'ip', 'hostname', 'present']
+const EQUIPMENT_FIELDS = [
+  ...['bootId', 'intervalS', 'knewStations', 'identity', 'radios', 'channels'],
+  ...['wanHealth', 'lastWanVerdict']
+]
 
-const valuesOf = (item, fields) => fields.map((field) => item[field])
+const toRows = (items, fields) =>
+  JSON.stringify(items.map((item) => fields.map((field) => item[field])))
 
-function assignValues(item, fields, values) {
-  for (let i = 0; i < fields.length; i++) item[fields[i]] = values[i]
-  return item
-}
+const fromRows = (json = '[]', fields) =>
+  JSON.parse(json).map((values) => {
+    const item = {}
+    for (let i = 0; i < fields.length; i++) item[fields[i]] = values[i]
+    return item
+  })
 
 function without(item, fields) {
   const rest = {}
@@ -24,50 +32,50 @@ function without(item, fields) {
   return rest
 }
 
+// In the order that lets a reader stop after the parts that it has loaded.
+const readingGroups = ({ wan, ports = [] }, listings, cursor, countNames) => [
+  [wan ? [wan] : [], WAN_READINGS],
+  [ports, PORT_READINGS],
+  [listings, STATION_READINGS],
+  [cursor ? [cursor] : [], countNames]
+]
+
+const isCount = (value) => Number.isSafeInteger(value) && value >= 0
+
 export function packState(state) {
-  const { identity, radios, channels, ports, wan, wanHealth } = state
-  const { bootId, intervalS, knewStations, lastWanVerdict } = state
+  const { ports, wan, slot, cursor, poe } = state
   const listings = [...state.listings.values()]
-  const { stable, ...movingCursor } = state.cursor ?? {}
-  const readings = {
-    cursor: stable === undefined ? state.cursor : movingCursor,
-    slot: state.slot,
-    stations: listings.map((listing) => valuesOf(listing, STATION_READINGS)),
-    ports: ports?.map((port) => valuesOf(port, PORT_READINGS)),
-    wan: wan && valuesOf(wan, WAN_READINGS)
-  }
+  const countNames = Object.keys(cursor ?? {}).filter((name) =>
+    isCount(cursor[name])
+  )
   const equipment = {
-    bootId,
-    intervalS,
-    knewStations,
-    identity,
-    radios,
-    channels,
     ports: ports?.map((port) => without(port, PORT_READINGS)),
-    wan: wan && without(wan, WAN_READINGS),
-    wanHealth,
-    lastWanVerdict
+    wan: wan && without(wan, WAN_READINGS)
   }
+  for (const field of EQUIPMENT_FIELDS) equipment[field] = state[field]
   return {
     status: {
       firstAt: state.firstAt,
       lastAt: state.at,
-      overdueAt: state.at && state.at + Math.round(patienceMs(intervalS)),
+      overdueAt: state.at && state.at + Math.round(patienceMs(state.intervalS)),
       onlineSince: state.onlineSince,
       uptimeS: state.uptimeS == null ? null : Math.round(state.uptimeS),
-      poeBudgetW: state.poe?.budgetW,
-      poeUsedW: state.poe?.usedW,
-      readings: JSON.stringify(readings)
+      poeBudgetW: poe?.budgetW,
+      poeUsedW: poe?.usedW,
+      slotEnd: slot?.end,
+      slotFilledAt: slot?.filledAt,
+      readings: packReadings(readingGroups(state, listings, cursor, countNames))
     },
     parts: {
-      cursor: JSON.stringify(stable),
       equipment: JSON.stringify(equipment),
-      stations: JSON.stringify(
-        listings.map((listing) => valuesOf(listing, STATION_NAMES))
-      ),
-      hosts: JSON.stringify(
-        [...state.hosts.values()].map((host) => valuesOf(host, HOST_FIELDS))
-      )
+      stations: toRows(listings, STATION_NAMES),
+      hosts: toRows([...state.hosts.values()], HOST_FIELDS),
+      stable: JSON.stringify({ stable: cursor?.stable }),
+      progress: JSON.stringify({
+        cursor: cursor && without(cursor, ['stable', ...countNames]),
+        countNames,
+        owed: slot?.owed
+      })
     }
   }
 }
@@ -75,24 +83,17 @@ export function packState(state) {
 export const poeOf = ({ poeBudgetW, poeUsedW }) =>
   poeUsedW == null ? null : { budgetW: poeBudgetW ?? null, usedW: poeUsedW }
 
-/** Parts that were not loaded come back empty. With no `status`, the device is new. */
+/**
+ * With no `status`, the device is new. A reader may load only `equipment`, or
+ * that and `stations`; the other parts then come back empty.
+ */
 export function unpackState({ status = {}, parts }) {
-  const readings = JSON.parse(status.readings ?? '{}')
   const equipment = JSON.parse(parts.equipment ?? '{}')
-  const listings = JSON.parse(parts.stations ?? '[]').map((names, index) =>
-    assignValues(
-      assignValues({}, STATION_NAMES, names),
-      STATION_READINGS,
-      readings.stations[index]
-    )
-  )
-  const hosts = JSON.parse(parts.hosts ?? '[]').map((values) =>
-    assignValues({}, HOST_FIELDS, values)
-  )
-  equipment.ports?.forEach((port, index) =>
-    assignValues(port, PORT_READINGS, readings.ports[index])
-  )
-  if (equipment.wan) assignValues(equipment.wan, WAN_READINGS, readings.wan)
+  const { cursor, countNames = [], owed } = JSON.parse(parts.progress ?? '{}')
+  const listings = fromRows(parts.stations, STATION_NAMES)
+  const groups = readingGroups(equipment, listings, cursor, countNames)
+  if (status.readings) unpackReadings(status.readings, groups)
+  const { slotEnd: end, slotFilledAt: filledAt } = status
   return {
     intervalS: DEFAULT_INTERVAL_S,
     channels: {},
@@ -102,11 +103,9 @@ export function unpackState({ status = {}, parts }) {
     onlineSince: status.onlineSince,
     uptimeS: status.uptimeS,
     poe: poeOf(status),
-    slot: readings.slot,
-    cursor: parts.cursor
-      ? { ...readings.cursor, stable: JSON.parse(parts.cursor) }
-      : (readings.cursor ?? null),
+    slot: end ? { end, filledAt, owed } : undefined,
+    cursor: cursor ? { ...cursor, ...JSON.parse(parts.stable) } : null,
     listings: indexBy(listings, listingKey),
-    hosts: indexBy(hosts, (host) => host.mac)
+    hosts: indexBy(fromRows(parts.hosts, HOST_FIELDS), (host) => host.mac)
   }
 }

@@ -1,3 +1,4 @@
+import { hadWeakSignal } from '../store/movements.js'
 import { WIRED } from '../store/rows.js'
 import { MINUTE } from '../time.js'
 import { deedOf } from './details.js'
@@ -6,7 +7,6 @@ import { duration } from './wording.js'
 // Each rule explains an event or passes, and the first to explain it wins. A cause
 // is `likely` when it is inferred from timing or signal and not stated by the device.
 
-const WEAK_SIGNAL_DBM = -80
 // An access point that was gone for longer did more than restart.
 const LONGEST_RESTART_MS = 3 * MINUTE
 
@@ -88,7 +88,7 @@ function radioDown(event, { around, words }) {
 }
 
 function weakSignal({ data }) {
-  const wasWeak = data.rssiDbm <= WEAK_SIGNAL_DBM && !data.unwatched
+  const wasWeak = hadWeakSignal({ data })
   if (!wasWeak && data.reason !== 'outOfRange') return null
   const text = wasWeak
     ? `Its signal was too weak, at ${data.rssiDbm} dBm.`

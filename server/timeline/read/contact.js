@@ -27,6 +27,7 @@ export function ongoingSilences(siteId, contact, now) {
     }))
 }
 
+const NEVER_SILENT = []
 const NEVER_HEARD = [{ from: -Infinity, to: Infinity }]
 
 /**
@@ -59,7 +60,7 @@ export async function loadSilences(db, siteId, from, now) {
     contact,
     firstAt,
     knows: (deviceId) => byDevice.has(deviceId),
-    of: (deviceId) => byDevice.get(deviceId) ?? [],
+    of: (deviceId) => byDevice.get(deviceId) ?? NEVER_SILENT,
     ofSite: clip(shared, { from: firstAt, to: Infinity })
   }
 }

@@ -1,5 +1,6 @@
+import { selectMany } from '#server/db/bulk.js'
 import { groupBy } from '../collections.js'
-import { during } from '../store/rows.js'
+import { during, quickReturnsOf } from '../store/rows.js'
 import { DAY } from '../time.js'
 
 // How often in a day a client must come straight back, after a drop or a roam.
@@ -9,20 +10,21 @@ const TIMES_A_DAY = { dropping: 5, bouncing: 6 }
 export function flagOf(events) {
   const isHabit = ([flag, times]) =>
     events
-      .filter(({ trouble }) => trouble === flag)
+      .filter(({ remark }) => remark === flag)
       .some(({ at }, index, all) => all[index + times - 1]?.at - at <= DAY)
   return Object.entries(TIMES_A_DAY).find(isHabit)?.[0] ?? null
 }
 
 /** Map of MAC to 'dropping' or 'bouncing', for the last 24 hours. */
 export async function readFlags(db, siteId, now) {
-  const troubles = await during(db('events'), { from: now - DAY, to: now })
-    .where({ siteId })
-    .whereNotNull('trouble')
-    .orderBy('at')
-    .select('at', 'mac', 'trouble')
+  const lastDay = during(quickReturnsOf(db, siteId), {
+    from: now - DAY,
+    to: now
+  })
+  const returns = await selectMany(lastDay, ['at', 'mac', 'remark'])
+  returns.sort((a, b) => a.at - b.at)
   const flags = new Map()
-  for (const [mac, events] of groupBy(troubles, (event) => event.mac)) {
+  for (const [mac, events] of groupBy(returns, (event) => event.mac)) {
     const flag = flagOf(events)
     if (flag) flags.set(mac, flag)
   }

@@ -22,13 +22,16 @@ export function marksOf(events, grid) {
     }
     mark.lastAt = event.at
     mark.count++
+    if (event.remark === 'leftNormally')
+      mark.leftNormally = (mark.leftNormally ?? 0) + 1
     mark.types[event.type] = (mark.types[event.type] ?? 0) + 1
   }
-  return marks.map(({ first, lastAt, count, types }) => ({
+  return marks.map(({ first, lastAt, count, types, leftNormally }) => ({
     at: isoTime(first.at),
     to: isoTime(lastAt),
     count,
     types,
+    leftNormally,
     eventId: count === 1 ? eventId(first) : null
   }))
 }

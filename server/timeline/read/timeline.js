@@ -1,11 +1,6 @@
+import { selectMany } from '#server/db/bulk.js'
 import { isoTime } from '#server/http/range.js'
-import {
-  during,
-  inOrder,
-  lastBefore,
-  notesOf,
-  wanChangesOf
-} from '../store/rows.js'
+import { during, lastBefore, notesOf, wanChangesOf } from '../store/rows.js'
 import { loadWanSpans, withSilences } from './availability.js'
 import {
   concernOfClient,
@@ -28,11 +23,13 @@ import {
 import { loadWording } from './wording.js'
 
 const MARK_COLUMNS = ['id', 'at', 'type']
-const CLIENT_COLUMNS = [...MARK_COLUMNS, 'deviceId', 'band', 'trouble']
+const CLIENT_COLUMNS = [...MARK_COLUMNS, 'deviceId', 'band', 'remark']
 const WORKING = ['connected', 'online', 'up', 'degraded']
 
-const shown = (query, range, columns = MARK_COLUMNS) =>
-  inOrder(during(query, range).whereNotNull('type')).select(columns)
+async function shown(query, range, columns = MARK_COLUMNS) {
+  const visible = during(query, range).whereNotNull('type')
+  return (await selectMany(visible, columns)).sort(oldestFirst)
+}
 
 async function clientView(db, subject, scene) {
   const { range, silences, wanSpans, words } = scene
@@ -48,6 +45,8 @@ async function clientView(db, subject, scene) {
     spans,
     concerns: concernOfClient(stays),
     flag: flagOf(events),
+    leftNormally: events.filter(({ remark }) => remark === 'leftNormally')
+      .length,
     notes: outageNotes(spans, wanSpans, words)
   }
 }
@@ -65,7 +64,7 @@ async function siteView(db, { siteId }, { range, silences, wanSpans }) {
   const notes = await shown(notesOf(db, siteId), range)
   const wanChanges = await shown(wanChangesOf(db, siteId), range)
   return {
-    events: [...notes, ...wanChanges].sort(oldestFirst),
+    events: [...notes, ...wanChanges],
     spans: withSilences(wanSpans, silences),
     concerns: () => true,
     omitsClients: true
@@ -86,6 +85,7 @@ function summaryOf(view, marks, restarts) {
   return {
     connectedMs: totalMs(spans.filter(({ state }) => WORKING.includes(state))),
     drops: count('disconnect'),
+    leftNormally: view.leftNormally ?? null,
     roams: count('roam'),
     failedJoins: count('failedJoin'),
     restarts,

@@ -3,13 +3,7 @@ import { clientKey, distinct, groupBy, indexBy } from '../collections.js'
 import { byTime, deriveMovements, supersededJoins } from './movements.js'
 import { inOrder, packed, rowOf, unpacked, WIRED } from './rows.js'
 
-const CHANGEABLE = [
-  'type',
-  'previousDeviceId',
-  'connectedAt',
-  'trouble',
-  'data'
-]
+const CHANGEABLE = ['type', 'previousDeviceId', 'connectedAt', 'remark', 'data']
 const ARRIVALS = ['connect', 'roam']
 
 async function loadPresence(trx, facts) {

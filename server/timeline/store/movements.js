@@ -4,10 +4,14 @@ import { MINUTE, SECOND } from '../time.js'
 // the client did (connect, roam, disconnect). The result depends only on the
 // facts and their times, never on the order in which they arrived.
 
+const WEAK_SIGNAL_DBM = -80
 const ROAM_WITHIN_MS = 10 * SECOND
 const QUICK_RETURN_MS = 15 * MINUTE
 // The access point failed the client, so its next join is a new connection.
 const FORCED = ['restart', 'radioDown']
+
+export const hadWeakSignal = ({ data }) =>
+  data.rssiDbm <= WEAK_SIGNAL_DBM && !data.unwatched
 
 const sameRadio = (a, b) => a.deviceId === b.deviceId && a.band === b.band
 
@@ -35,7 +39,7 @@ function markRoam(join, previous) {
   join.type = 'roam'
   join.previousDeviceId = previous.deviceId
   join.connectedAt = previous.connectedAt
-  join.trouble = wentStraightBack ? 'bouncing' : null
+  join.remark = wentStraightBack ? 'bouncing' : null
 }
 
 function markConnect(join, departure) {
@@ -43,7 +47,7 @@ function markConnect(join, departure) {
     departure && join.at - departure.at <= QUICK_RETURN_MS
   join.type = 'connect'
   join.connectedAt = join.at
-  join.trouble = cameStraightBack ? 'dropping' : null
+  join.remark = cameStraightBack ? 'dropping' : null
 }
 
 function applyJoin(position, join) {
@@ -52,7 +56,7 @@ function applyJoin(position, join) {
     if (sameRadio(arrival, join)) return position
     markRoam(join, arrival)
   } else if (arrival && departure && isPartOfRoam(departure, join)) {
-    departure.type = null
+    departure.type = departure.remark = null
     markRoam(join, arrival)
   } else {
     markConnect(join, departure)
@@ -65,6 +69,9 @@ function applyLeave(position, leave) {
   // The newest join wins: an old access point's late goodbye means nothing.
   if (departure || (arrival && !sameRadio(arrival, leave))) return position
   leave.type = 'disconnect'
+  if (leave.data.reason === 'leftNormally' && !hadWeakSignal(leave)) {
+    leave.remark = 'leftNormally'
+  }
   return { arrival, departure: leave }
 }
 
@@ -75,7 +82,7 @@ function applyLeave(position, leave) {
 export function deriveMovements(anchor, facts) {
   let position = { arrival: anchor }
   for (const fact of facts) {
-    fact.type = fact.previousDeviceId = fact.connectedAt = fact.trouble = null
+    fact.type = fact.previousDeviceId = fact.connectedAt = fact.remark = null
     const apply = fact.kind === 'joined' ? applyJoin : applyLeave
     position = apply(position, fact)
   }

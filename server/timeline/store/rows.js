@@ -18,7 +18,7 @@ export function rowOf(fact, kind = fact.kind, type = null) {
     type,
     previousDeviceId: null,
     connectedAt: null,
-    trouble: null
+    remark: null
   }
 }
 
@@ -37,6 +37,11 @@ export const notesOf = (db, siteId) =>
 
 export const wanChangesOf = (db, siteId) =>
   db('events').where({ siteId }).whereRaw("kind = 'wan'")
+
+export const quickReturnsOf = (db, siteId) =>
+  db('events')
+    .where({ siteId })
+    .whereRaw("kind = 'joined' and remark is not null")
 
 export const inOrder = (query) => query.orderBy(['at', 'id'])
 
