@@ -1,8 +1,22 @@
 import { fileURLToPath } from 'node:url'
 import path from 'node:path'
 import knex from 'knex'
+import { LRUCache } from 'lru-cache'
 
 const MIGRATIONS = fileURLToPath(new URL('migrations', import.meta.url))
+
+/** Knex prepares every statement anew, which costs more than most take to run. */
+function reuseStatements(connection) {
+  const prepare = connection.prepare.bind(connection)
+  const statements = new LRUCache({
+    max: 500,
+    maxSize: 500_000,
+    maxEntrySize: 4000,
+    sizeCalculation: (statement, sql) => sql.length,
+    memoMethod: (sql) => prepare(sql)
+  })
+  connection.prepare = (sql) => statements.memo(sql)
+}
 
 function sqliteOptions(dataDir) {
   const afterCreate = (connection, done) => {
@@ -11,6 +25,7 @@ function sqliteOptions(dataDir) {
     connection.pragma('journal_mode = WAL')
     connection.pragma('synchronous = FULL')
     connection.pragma('foreign_keys = ON')
+    reuseStatements(connection)
     done()
   }
   return {

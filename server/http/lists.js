@@ -40,17 +40,24 @@ export function matcherFor(q) {
 const compare = (a, b) =>
   typeof a === 'string' ? collator.compare(a, b) : a - b
 
-/** `sorts` maps a sort key to an item's value. Items without one go last either way. */
+/**
+ * `sorts` maps a sort key to an item's value. Items without one go last either
+ * way, and ties go by name.
+ */
 export function sortBy(items, sorts, sort) {
   const direction = sort.startsWith('-') ? -1 : 1
   const valueOf = sorts[sort.replace(/^-/, '')]
+  const byValue = (a, b) =>
+    a == null || b == null
+      ? (a == null) - (b == null)
+      : direction * compare(a, b)
   return items
-    .map((item) => ({ item, value: valueOf(item) }))
-    .sort((a, b) =>
-      a.value == null || b.value == null
-        ? (a.value == null) - (b.value == null)
-        : direction * compare(a.value, b.value)
-    )
+    .map((item) => ({
+      item,
+      value: valueOf(item),
+      name: sorts.name(item) ?? ''
+    }))
+    .sort((a, b) => byValue(a.value, b.value) || compare(a.name, b.name))
     .map(({ item }) => item)
 }
 

@@ -25,8 +25,7 @@ async function listSites(call) {
   const sites = await visibleSites(db, user.id)
   const found = sites.filter((site) => !matches || matches([site.name]))
   const summaries = (await healthOf(call, found)).map(({ summary }) => summary)
-  const byName = sortBy(summaries, SORTS, 'name')
-  const page = pageOf(sortBy(byName, SORTS, query.sort ?? 'health'), query)
+  const page = pageOf(sortBy(summaries, SORTS, query.sort ?? 'health'), query)
 
   const ids = page.items.map(({ id }) => id)
   const lines = await services.series.sparklines(ids, now - RANGES['24h'], now)
