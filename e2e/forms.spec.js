@@ -42,6 +42,17 @@ test('an error sits at its field and takes the focus, and Enter saves', async ({
   ).toBeVisible()
 })
 
+test('a form that its address opens starts in its first field', async ({
+  page,
+  owner
+}) => {
+  const site = await owner.addSite()
+  await page.goto(`/app/sites/${site.id}/wifi?ssid=new`)
+  await expect(field(page, 'Name')).toBeFocused()
+  await page.keyboard.type('Guests')
+  await expect(field(page, 'Name')).toHaveValue('Guests')
+})
+
 test('Escape closes an untouched form at once, and asks about a changed one', async ({
   page,
   owner

@@ -83,6 +83,7 @@ export function SiteTabs({ route, siteId, children }) {
       }
       initialLayout={{ width }}
       swipeEnabled={false}
+      keyboardDismissMode="none"
       animationEnabled={false}
     />
   )

@@ -8,6 +8,8 @@ export function SystemChrome({ theme }) {
     style.backgroundColor = theme.colors.page
     style.setProperty('--accent', theme.colors.accent)
     style.setProperty('--control', theme.colors.control)
+    // Gluestack sets this itself, but a frame late.
+    document.body.dataset.themeId = theme.name
   }, [theme])
   return null
 }

@@ -105,6 +105,6 @@ const styles = StyleSheet.create({
   tightTile: { gap: 10, paddingHorizontal: 12, paddingVertical: 12 },
   tightFigure: { fontSize: 17, lineHeight: 24 },
   unit: { fontWeight: '400' },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  fact: { minWidth: 150, maxWidth: '100%', gap: 2 }
+  facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 12, columnGap: 24 },
+  fact: { minWidth: 140, maxWidth: '100%', gap: 2 }
 })

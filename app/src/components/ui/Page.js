@@ -44,7 +44,7 @@ function Header({ title, description, actions }) {
       <Row wrap between gap={12} style={styles.fill}>
         <Row style={styles.naming}>
           {route.parent && !isPane ? <ToParent icon={ArrowLeft} /> : null}
-          <View style={styles.fill}>
+          <View style={styles.words}>
             <Heading level={isPane ? 2 : 1} variant="pageTitle">
               {title}
             </Heading>
@@ -101,9 +101,10 @@ export function Page({ title, description, actions, scroll = true, children }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  words: { flex: 1, gap: 4 },
   unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
   content: { gap: 12 },
   header: { minHeight: 40 },
-  naming: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  naming: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
   actions: { flexShrink: 1 }
 })
