@@ -17,10 +17,10 @@ function Series({ samples, series, frame }) {
         <Path
           d={paths(series.peakKey).area}
           fill={series.color}
-          opacity={0.16}
+          opacity={0.2}
         />
       )}
-      {series.filled && <Path d={area} fill={series.color} opacity={0.14} />}
+      {series.filled && <Path d={area} fill={series.color} opacity={0.1} />}
       <Path
         testID={`line-${series.key}`}
         d={line}

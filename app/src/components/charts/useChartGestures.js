@@ -50,7 +50,10 @@ export function useChartGestures({ scale, cursor, selection, actions }) {
     onActivate: (event) => {
       if (drag.current.mode === 'select')
         selection.set(scale.at(drag.current.x))
-      follow(event)
+      // The gesture's own count leaves out the way travelled before it was recognised.
+      const travelled =
+        event.numberOfPointers > 1 ? 0 : event.x - drag.current.x
+      follow({ ...event, changeX: travelled })
     },
     onUpdate: follow,
     onDeactivate: (event) => {
@@ -74,6 +77,8 @@ export function useChartGestures({ scale, cursor, selection, actions }) {
     runOnJS: true,
     maxDistance: 4,
     onActivate: ({ x, y, pointerType }) => {
+      // Enter is reported as a tap in the middle, but has its own command.
+      if (pointerType === PointerType.KEY) return
       if (pointerType !== PointerType.MOUSE) cursor.set(null)
       actions.choose(scale.at(x), y)
     }

@@ -19,7 +19,7 @@ import { useParams, useSetParams } from 'navigation'
 import { makeStyles, useLayout } from 'theme'
 import { momentParams } from './address'
 import { EventStory, otherParty } from './EventStory'
-import { EVENT_GROUPS, typesIn } from './eventTypes'
+import { FILTERS } from './eventTypes'
 import { t } from './words'
 
 const dayOf = (at, zone) =>
@@ -86,8 +86,12 @@ export function EventList({ view, title, pageSize, onChoose }) {
   const styles = useStyles()
   const { show } = useParams()
   const setParams = useSetParams()
-  const group = EVENT_GROUPS.includes(show) ? show : ''
-  const type = typesIn(group).join(',') || undefined
+  // A site's own news would drown in its clients' comings and goings.
+  const offered = Object.keys(FILTERS).filter(
+    (name) => name !== 'network' || view.subject.kind === 'site'
+  )
+  const chosen = offered.includes(show) ? show : offered[0]
+  const type = FILTERS[chosen]?.join(',')
   const events = useEvents(
     view.subject,
     { ...view.query, type, limit: pageSize },
@@ -97,12 +101,14 @@ export function EventList({ view, title, pageSize, onChoose }) {
   const filter = (
     <Select
       label={t('filter.label')}
-      value={group}
-      options={['', ...EVENT_GROUPS].map((value) => ({
+      value={chosen}
+      options={offered.map((value) => ({
         value,
-        label: t(`filter.${value || 'all'}`)
+        label: t(`filter.${value}`)
       }))}
-      onChange={(value) => setParams({ show: value })}
+      onChange={(value) =>
+        setParams({ show: value === offered[0] ? undefined : value })
+      }
     />
   )
   return (
@@ -112,7 +118,7 @@ export function EventList({ view, title, pageSize, onChoose }) {
           events.items.length > 0 ? (
             <Days events={events.items} view={view} onChoose={onChoose} />
           ) : (
-            <Empty message={t(group ? 'filter.nothing' : 'quiet')} />
+            <Empty message={t(type ? 'filter.nothing' : 'quiet')} />
           )
         }
       </QueryState>

@@ -25,7 +25,7 @@ export function Gaps({ chart, top, height }) {
       <Path
         d={bars('away', 'offline')}
         fill={colors.neutralMark}
-        opacity={0.16}
+        opacity={0.12}
       />
       <Hatch d={bars('unobserved', 'unmeasured')} opacity={0.3} />
       {gaps.map((gap) => {

@@ -10,10 +10,10 @@ import { formatDuration, IconButton, Text, Touchable } from 'components/ui'
 import { makeStyles, radius } from 'theme'
 import { pinParams, timeText } from './address'
 import { EventStory } from './EventStory'
-import { typesIn } from './eventTypes'
+import { FILTERS } from './eventTypes'
 import { momentText, spanName, t } from './words'
 
-const PROBLEMS = typesIn('problems')
+const PROBLEMS = FILTERS.problems
 
 const between = (from, to) => ({
   from: timeText(from),

@@ -54,10 +54,19 @@ const UNFAMILIAR = { shape: SHAPES.dot, tone: 'neutral', weight: 0 }
 
 export const lookOf = (type) => byType.get(type) ?? UNFAMILIAR
 
-export const EVENT_GROUPS = ['problems', 'connections', 'roams', 'changes']
+const typesWhere = (matches) => TYPES.filter(matches).map(({ type }) => type)
+const inGroup = (name) => typesWhere(({ group }) => group === name)
+const COMINGS_AND_GOINGS = ['connect', 'disconnect', 'roam', 'failedJoin']
 
-export const typesIn = (group) =>
-  TYPES.filter((look) => look.group === group).map((look) => look.type)
+/** The event list's filters, each with the types that it lets through. */
+export const FILTERS = {
+  network: typesWhere(({ type }) => !COMINGS_AND_GOINGS.includes(type)),
+  all: undefined,
+  problems: inGroup('problems'),
+  connections: inGroup('connections'),
+  roams: inGroup('roams'),
+  changes: inGroup('changes')
+}
 
 export const leadingType = (mark) =>
   greatest(Object.keys(mark.types), (type) => lookOf(type).weight)

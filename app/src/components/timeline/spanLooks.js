@@ -1,6 +1,6 @@
 // The theme's series colours in the order that access points get them. Blue
 // and green come last, since they also mean download and upload.
-const AP_COLORS = [5, 3, 6, 4, 2, 0, 1, 7]
+const AP_COLORS = [3, 5, 6, 4, 2, 0, 1, 7]
 const BAND_OPACITY = { 2.4: 0.45, 5: 1, 6: 1 }
 
 const STATE_LOOKS = {
