@@ -9,6 +9,12 @@ export const up = (db) =>
       table.text('timezone').notNullable()
       table.string('country', 2).notNullable()
       table.text('probeHost')
+      // For an imported site: its local controller, and what that one calls it.
+      table.string('controllerId', 36)
+      table.text('remoteKey')
+      table.unique(['controllerId', 'remoteKey'])
+      // On a linked controller: the name of the backend that now edits this site.
+      table.text('managedFrom')
       table.integer('configVersion').notNullable().defaultTo(0)
       revisionColumn(table)
       table.bigint('createdAt').notNullable()

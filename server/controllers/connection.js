@@ -1,0 +1,99 @@
+import { Pool } from 'undici'
+import { urlOf } from '#server/tls/addresses.js'
+import { isTrusted } from './certificates.js'
+import { dial } from './dial.js'
+import {
+  ControllerFailure,
+  certificateChanged,
+  unreachable
+} from './failures.js'
+
+const TIME_LIMIT_MS = 10_000
+const SIZE_LIMIT_BYTES = 16 * 2 ** 20
+const MOST_SOCKETS = 6
+
+async function readBody(stream, maxBytes) {
+  const chunks = []
+  let size = 0
+  for await (const chunk of stream) {
+    size += chunk.length
+    if (size > maxBytes) {
+      throw unreachable('Its answer was larger than Sitewave accepts.')
+    }
+    chunks.push(chunk)
+  }
+  return Buffer.concat(chunks)
+}
+
+function jsonOrUndefined(bytes) {
+  try {
+    return JSON.parse(bytes)
+  } catch {
+    return undefined
+  }
+}
+
+/**
+ * The only way in which a driver reaches its controller. Every socket is checked
+ * against the address rules and the pin before a byte is sent, and redirects are
+ * returned, never followed. `target` is { accountId, host, port, pins, fingerprint }.
+ */
+export function openConnection(services, target) {
+  async function trustedSocket() {
+    const { socket, certificate } = await dial(services, target)
+    if (isTrusted(certificate, target)) return socket
+    socket.destroy()
+    throw certificateChanged()
+  }
+
+  const pool = new Pool(urlOf('https', target.host, target.port), {
+    connections: MOST_SOCKETS,
+    keepAliveTimeout: 45_000,
+    connect: (_options, done) =>
+      trustedSocket().then((socket) => done(null, socket), done)
+  })
+
+  /** Resolves with `{ status, headers, bytes, json }` for any status. */
+  async function request(path, options = {}) {
+    const { method = 'GET', headers, json, body, signal } = options
+    const { timeoutMs = TIME_LIMIT_MS, maxBytes = SIZE_LIMIT_BYTES } = options
+    const deadline = new AbortController()
+    const timer = setTimeout(() => deadline.abort(), timeoutMs)
+    const stop = () => deadline.abort()
+    signal?.addEventListener('abort', stop)
+    if (signal?.aborted) stop()
+    try {
+      const reply = await pool.request({
+        path,
+        method,
+        headers: {
+          ...(json && { 'content-type': 'application/json' }),
+          ...headers
+        },
+        body: json ? JSON.stringify(json) : body,
+        signal: deadline.signal
+      })
+      const bytes = await readBody(reply.body, maxBytes)
+      return {
+        status: reply.statusCode,
+        headers: reply.headers,
+        bytes,
+        get json() {
+          return (reply.parsed ??= jsonOrUndefined(bytes))
+        }
+      }
+    } catch (error) {
+      if (error instanceof ControllerFailure) throw error
+      throw unreachable(
+        deadline.signal.aborted
+          ? 'It took too long to answer. It may be busy or starting.'
+          : 'It broke off the connection. It may be restarting.'
+      )
+    } finally {
+      clearTimeout(timer)
+      signal?.removeEventListener('abort', stop)
+    }
+  }
+
+  return { request, close: () => pool.destroy() }
+}

@@ -1,0 +1,54 @@
+/**
+ * Why a controller could not be used. `message` says what happened and `advice`
+ * what to try. Both are shown to people, so they hold no secret.
+ */
+export class ControllerFailure extends Error {
+  constructor(kind, message, details = {}) {
+    super(message)
+    Object.assign(this, { kind, advice: null }, details)
+  }
+}
+
+/** No usable answer: down, starting, too slow or too large. Tried again with backoff. */
+export const unreachable = (advice, details) =>
+  new ControllerFailure('unreachable', 'The controller is unreachable', {
+    advice,
+    ...details
+  })
+
+/** Never tried again until the owner acts, since that could lock the account. */
+export const credentialsRefused = (message, advice) =>
+  new ControllerFailure('credentials', message, { advice })
+
+export const throttled = (retryAfterMs = 300_000) =>
+  new ControllerFailure(
+    'throttled',
+    'The controller is turning away sign-ins for now',
+    {
+      advice: 'Your credentials may be right. Wait a few minutes.',
+      retryAfterMs
+    }
+  )
+
+export const certificateChanged = () =>
+  new ControllerFailure(
+    'certificate',
+    'The certificate is not the one that was approved',
+    {
+      advice:
+        'No credential was sent. If the controller was reinstalled or its certificate replaced, compare the new fingerprint and approve it.'
+    }
+  )
+
+export const versionMismatch = (message, advice) =>
+  new ControllerFailure('version', message, { advice })
+
+export const differentController = () =>
+  new ControllerFailure(
+    'identity',
+    'A different controller answers at this address',
+    {
+      advice:
+        'Check the host and port. If this one replaces the old one, confirm it: sites that it does not have keep their history but get no new data.'
+    }
+  )
