@@ -3,13 +3,19 @@ import { advertisedHosts } from './addresses.js'
 
 const RENEW_EVERY_MS = 3_600_000
 
+// Every report is a full handshake, and larger curves triple its cost.
+const KEY_EXCHANGE_CURVES = 'X25519:P-256'
+
 /**
  * The HTTPS server that devices call, under our own authority. Its certificate
  * is renewed in place, which also picks up new addresses of this machine.
  */
 export async function createControllerServer(services, handler) {
   const { authority, settings, log } = services
-  const issue = () => authority.issue(advertisedHosts(settings))
+  const issue = async () => ({
+    ...(await authority.issue(advertisedHosts(settings))),
+    ecdhCurve: KEY_EXCHANGE_CURVES
+  })
 
   const server = https.createServer(
     { ...(await issue()), handshakeTimeout: 20_000, requestTimeout: 60_000 },
