@@ -8,12 +8,15 @@ const REPLY_TIMEOUT_MS = 20_000
 
 /**
  * Posts as uclient-fetch does: chunked, labelled as a form, trusting only the
- * server's authority, and with a full TLS handshake each time. `keepAlive`
- * spares tests the handshakes.
+ * server's authority, and with a full TLS 1.2 handshake each time.
+ * `keepAlive` spares tests the handshakes.
  */
 export function createTransport({ url, authority, keepAlive = false }) {
   const agent = new Agent({
-    secureContext: createSecureContext({ ca: authority }),
+    secureContext: createSecureContext({
+      ca: authority,
+      maxVersion: 'TLSv1.2'
+    }),
     maxCachedSessions: 0,
     keepAlive
   })

@@ -1,4 +1,3 @@
-// eslint-disable-next-line no-restricted-imports -- only tests load this file
 import { manualClock, startTestServer } from '#server/testing/server.js'
 import { adoptSimulatedSite } from '../adopt.js'
 
