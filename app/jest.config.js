@@ -25,6 +25,7 @@ module.exports = {
     'react-native-gesture-handler/jestSetup',
     './src/testing/nativeModules.js'
   ],
+  setupFilesAfterEnv: ['./src/testing/setup.js'],
   transform: { '\\.(m?js|jsx|tsx?)$': ['babel-jest', { cwd: __dirname }] },
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')}))`],
   // The first test of a run compiles the whole app.

@@ -7,7 +7,8 @@ const GATEWAY_STATUSES = [502, 503, 504]
 const connection = { address: '', token: null }
 const listeners = new Map()
 
-function announce(event, value) {
+/** Tells the listeners of `http.on`. */
+export function announce(event, value) {
   listeners.get(event)?.forEach((listener) => listener(value))
 }
 
@@ -58,7 +59,6 @@ async function answerTo(method, path, options) {
   return content
 }
 
-/** Tells the listeners of `http.on` about a failed call. */
 export function announceFailure(error) {
   if (error instanceof UnreachableError) announce('unreachable', error)
   if (error instanceof ApiError) announce(error.status, error)

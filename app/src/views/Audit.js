@@ -49,7 +49,12 @@ const columnsOf = (t, site) =>
       )
     },
     { key: 'actor', width: 130, render: (event) => event.actorName },
-    !site && { key: 'site', width: 130, render: (event) => event.siteName },
+    !site && {
+      key: 'site',
+      width: 170,
+      grow: 2,
+      render: (event) => event.siteName
+    },
     {
       key: 'changes',
       width: 220,
@@ -148,6 +153,7 @@ export default function Audit() {
       )}
       {isAskingPeriod && (
         <Lazy
+          fallback={null}
           load={loadPeriodDialog}
           timezone={timezone}
           onChoose={(chosen) => state.set({ period: chosen })}

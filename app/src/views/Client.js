@@ -9,8 +9,24 @@ import {
 import { ClientFacts } from 'components/clients/ClientFacts'
 import { useClientActions } from 'components/clients/useClientActions'
 import { SubjectTimeline } from 'components/timeline'
-import { Button, Page, QueryState, Row, Text } from 'components/ui'
+import { Button, Menu, Page, QueryState, Row, Text } from 'components/ui'
 import { useParams } from 'navigation'
+import { useLayout } from 'theme'
+
+function Actions({ name, actions }) {
+  const { t } = useTranslation()
+  if (useLayout().isPhone)
+    return <Menu label={t('table.actionsFor', { name })} items={actions} />
+  // Keyed by place, so that Block keeps the focus as it turns into Unblock.
+  return actions.map(({ danger, ...action }, place) => (
+    <Button
+      key={place}
+      small
+      variant={danger ? 'danger' : 'outline'}
+      {...action}
+    />
+  ))
+}
 
 export default function Client() {
   const { t } = useTranslation('clients')
@@ -26,21 +42,15 @@ export default function Client() {
         client && (
           <Row wrap>
             <ClientBadge client={client} />
-            <Text color="muted">{makerOf(t, client)}</Text>
+            {makerOf(t, client) && (
+              <Text color="muted">{makerOf(t, client)}</Text>
+            )}
             <ClientNote client={client} />
           </Row>
         )
       }
       actions={
-        client &&
-        actionsOf(client).map(({ danger, ...action }, index) => (
-          <Button
-            key={index}
-            small
-            variant={danger ? 'danger' : 'outline'}
-            {...action}
-          />
-        ))
+        client && <Actions name={client.label} actions={actionsOf(client)} />
       }
     >
       <QueryState query={query}>

@@ -21,14 +21,14 @@ const columnsOf = (t) =>
     {
       key: 'name',
       sort: 'name',
-      width: 190,
+      width: 176,
       grow: 3,
       render: (client) => <ClientName client={client} />
     },
     {
       key: 'status',
       sort: 'status',
-      width: 124,
+      width: 120,
       render: (client) => <ClientStatus client={client} />
     },
     {
@@ -79,7 +79,7 @@ export default function Clients() {
   const { t } = useTranslation('clients')
   const site = useSite()
   const state = useTableState({
-    sort: 'name',
+    sort: 'status',
     filters: ['status', 'kind', 'apId']
   })
   const clients = useClients(site.id, state.params)

@@ -81,9 +81,9 @@ export default function Device() {
       title={device?.name}
       description={
         device && (
-          <Row wrap>
+          <Row>
             <DeviceBadge device={device} />
-            <Text color="muted">
+            <Text color="muted" style={styles.shrink}>
               {joined(device.type && t(`types.${device.type}`), device.model)}
             </Text>
           </Row>
@@ -91,7 +91,10 @@ export default function Device() {
       }
       actions={
         menu.length > 0 && (
-          <Menu label={t('actionsFor', { name: device.name })} items={menu} />
+          <Menu
+            label={t('common:table.actionsFor', { name: device.name })}
+            items={menu}
+          />
         )
       }
     >
@@ -117,7 +120,8 @@ export default function Device() {
 }
 
 const styles = StyleSheet.create({
+  shrink: { flexShrink: 1 },
   cards: { alignItems: 'stretch' },
   card: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
-  wideCard: { flexGrow: 4, flexShrink: 1, flexBasis: 600 }
+  wideCard: { width: '100%' }
 })

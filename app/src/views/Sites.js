@@ -33,8 +33,8 @@ const columnsOf = (t) => [
     key: 'name',
     title: t('columns.site'),
     sort: 'name',
-    width: 200,
-    grow: 2,
+    width: 220,
+    grow: 4,
     render: (site) => <SiteName site={site} />
   },
   {
@@ -42,13 +42,14 @@ const columnsOf = (t) => [
     title: t('columns.health'),
     sort: 'health',
     width: 240,
-    grow: 3,
+    grow: 2,
     render: (site) => <SiteHealth site={site} />
   },
   {
     key: 'wan',
     title: t('columns.wan'),
-    width: 150,
+    width: 170,
+    grow: 0,
     render: (site) => <SiteWan site={site} />
   },
   {
@@ -166,7 +167,12 @@ export default function Sites() {
         />
       )}
       {edited && (
-        <Lazy load={loadSiteDialog} site={edited} onClose={() => edit(null)} />
+        <Lazy
+          fallback={null}
+          load={loadSiteDialog}
+          site={edited}
+          onClose={() => edit(null)}
+        />
       )}
     </Page>
   )

@@ -61,22 +61,24 @@ export function usePages(about, readPage, options) {
 /**
  * A write. It settles once the answers whose keys start with one of `changes`
  * are fresh again, so a list already shows the change when its dialog closes.
+ * With `removes`, its input is an id that is no longer worth asking about.
  */
-export function useWrite(write, changes) {
+export function useWrite(write, changes, { removes = false } = {}) {
   const queryClient = useQueryClient()
-  const refresh = (kinds) =>
+  const refresh = (kinds, removedId) =>
     queryClient.invalidateQueries({
-      predicate: ({ queryKey }) => kinds.includes(queryKey[0])
+      predicate: ({ queryKey }) =>
+        kinds.includes(queryKey[0]) &&
+        !(removedId && queryKey.includes(removedId))
     })
   return useMutation({
     mutationFn: (input) => write(input),
-    // Fail at once when offline; a write must not fire by itself hours later.
-    networkMode: 'always',
     // What was typed may hold a password.
     gcTime: 0,
-    onSuccess: () => {
-      refresh(['audit', 'search', 'history'])
-      return refresh(changes)
+    onSuccess: (_, input) => {
+      const removedId = removes && input
+      refresh(['audit', 'search', 'history'], removedId)
+      return refresh(changes, removedId)
     },
     onError: (error) => {
       if (error.status === 409) refresh(changes)

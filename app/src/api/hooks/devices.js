@@ -32,4 +32,5 @@ export const useUpdateDevice = () =>
 
 export const useAdoptDevice = () => useWrite(api.devices.adopt, CHANGES)
 export const useRestartDevice = () => useWrite(api.devices.restart, CHANGES)
-export const useForgetDevice = () => useWrite(api.devices.forget, CHANGES)
+export const useForgetDevice = () =>
+  useWrite(api.devices.forget, CHANGES, { removes: true })

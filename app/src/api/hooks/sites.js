@@ -30,4 +30,4 @@ export const useSaveSite = () =>
   )
 
 export const useRemoveSite = () =>
-  useWrite(api.sites.remove, ['sites', 'members'])
+  useWrite(api.sites.remove, ['sites', 'members'], { removes: true })

@@ -76,7 +76,7 @@ export const ClientSignal = ({ client }) =>
 const usageOf = ({ rxBytes, txBytes }) =>
   formatBytes(rxBytes == null ? null : rxBytes + txBytes)
 
-export const directionsOf = (t, { rxBytes, txBytes }) =>
+const directionsOf = (t, { rxBytes, txBytes }) =>
   rxBytes == null
     ? null
     : t('directions', { down: formatBytes(rxBytes), up: formatBytes(txBytes) })
@@ -99,21 +99,20 @@ export function ClientCard({ client }) {
       <ClientName client={client}>
         <ClientBadge client={client} />
       </ClientName>
-      <Row between>
-        <TwoLines
-          top={joined(networkOf(t, client), client.apName) || null}
-          bottom={joined(client.ip, client.mac)}
-        />
-      </Row>
-      <Row gap={12} wrap>
-        {hasSignal(client) && <Signal rssiDbm={client.rssiDbm} />}
-        {client.rxBytes != null && (
-          <Text variant="small">
-            {t('usedToday', { bytes: usageOf(client) })}
-          </Text>
-        )}
+      <Stack gap={2}>
+        <Row between>
+          <TwoLines top={joined(networkOf(t, client), client.apName) || null} />
+          {hasSignal(client) && <Signal rssiDbm={client.rssiDbm} />}
+        </Row>
+        <Text variant="small">
+          {joined(
+            client.ip,
+            client.mac,
+            client.rxBytes != null && usageOf(client)
+          )}
+        </Text>
         <ClientNote client={client} />
-      </Row>
+      </Stack>
     </Stack>
   )
 }

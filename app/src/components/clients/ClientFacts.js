@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { Card, Facts, formatTime, Link, Text } from 'components/ui'
 import { useSite } from 'navigation'
-import { directionsOf, hasSignal, networkOf } from './ClientCells'
+import { hasSignal, networkOf } from './ClientCells'
 import { Signal } from './Signal'
 
 export function ClientFacts({ client }) {
@@ -20,8 +20,7 @@ export function ClientFacts({ client }) {
     connectedSince: online && since ? formatTime(since, timezone) : null,
     ip: client.ip,
     mac: client.mac,
-    hostname: client.hostname === client.label ? null : client.hostname,
-    usage: directionsOf(t, client)
+    hostname: client.hostname === client.label ? null : client.hostname
   }
   return (
     <Card>

@@ -6,9 +6,10 @@ import { Platform, View } from 'react-native'
 
 import { Button, Text } from 'components/ui'
 import { copyText } from 'platform/clipboard'
-import { makeStyles, radius } from 'theme'
+import { makeStyles, radius, useLayout } from 'theme'
 
 const CONFIRM_MS = 2000
+const FITS_BESIDE_BUTTON = 24
 
 /** `name` says what is copied, for screen readers. */
 export function CopyButton({ text, name }) {
@@ -38,15 +39,15 @@ export function CopyButton({ text, name }) {
 }
 
 /** Text that is meant to be pasted somewhere else. */
-export function CopyBlock({ text, name, lines }) {
+export function CopyBlock({ text, name }) {
   const styles = useStyles()
+  const isStacked = useLayout().isPhone && text.length > FITS_BESIDE_BUTTON
   return (
-    <View style={styles.block}>
+    <View style={[styles.block, isStacked && styles.stacked]}>
       <Text
         variant="mono"
         color="heading"
         selectable
-        lines={lines}
         testID={name}
         style={styles.text}
       >
@@ -69,5 +70,15 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.inset
   },
-  text: { flex: 1, ...Platform.select({ web: { wordBreak: 'break-all' } }) }
+  stacked: {
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    gap: 8,
+    padding: 12
+  },
+  text: {
+    flexGrow: 1,
+    flexShrink: 1,
+    ...Platform.select({ web: { wordBreak: 'break-all' } })
+  }
 }))

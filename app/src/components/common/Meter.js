@@ -23,7 +23,6 @@ export function Meter({ label, text, value, max, tone }) {
       <Svg width="100%" height={HEIGHT} aria-hidden>
         <Rect width="100%" height={HEIGHT} rx={RADIUS} fill={colors.selected} />
         <Rect
-          testID="meter-fill"
           width={`${(filled / max) * 100}%`}
           height={HEIGHT}
           rx={RADIUS}

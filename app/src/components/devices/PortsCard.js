@@ -5,7 +5,7 @@ import { View } from 'react-native'
 
 import { joined } from 'components/common'
 import { Card, Icon, Row, Text } from 'components/ui'
-import { makeStyles, radius } from 'theme'
+import { makeStyles, radius, useLayout } from 'theme'
 import { watts } from './PoeCard'
 
 function linkWords(t, { up, speedMbps }) {
@@ -19,6 +19,7 @@ function linkWords(t, { up, speedMbps }) {
 function Port({ port }) {
   const { t } = useTranslation('devices')
   const styles = useStyles()
+  const { isPhone } = useLayout()
   const isWan = port.role === 'wan'
   const more = joined(
     isWan
@@ -28,7 +29,14 @@ function Port({ port }) {
     port.poeW > 0 && t('poe.watts', { watts: watts(port.poeW) })
   )
   return (
-    <View role="listitem" style={[styles.port, !port.up && styles.idle]}>
+    <View
+      role="listitem"
+      style={[
+        styles.port,
+        { width: isPhone ? 105 : 85 },
+        !port.up && styles.idle
+      ]}
+    >
       <Row gap={6}>
         <Icon
           as={isWan ? Globe : EthernetPort}
@@ -71,7 +79,6 @@ export function PortsCard({ ports, style }) {
 const useStyles = makeStyles((colors) => ({
   ports: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   port: {
-    width: 104,
     gap: 2,
     padding: 8,
     borderWidth: 1,

@@ -55,6 +55,7 @@ export function Deployment({
     return <Text color="muted">{t('neverDeployed', { count: total })}</Text>
 
   const progress = t('applied', { applied, total })
+  const carriers = devices.filter(({ state }) => state === 'applied')
   const behind = devices.filter(({ state }) => state !== 'applied')
   return (
     <Stack gap={8}>
@@ -73,6 +74,13 @@ export function Deployment({
         max={total}
         tone={isDraft ? 'neutral' : 'success'}
       />
+      {applied > 0 && (
+        <Text variant="small" lines={2}>
+          {t('carriedBy', {
+            names: carriers.map((device) => device.name).join(', ')
+          })}
+        </Text>
+      )}
       {behind.length > 0 && (
         <Stack gap={6} role="list">
           {behind.map((device) => (

@@ -1,0 +1,155 @@
+import { writeFile } from '@dr.pogodin/react-native-fs'
+import Clipboard from '@react-native-clipboard/clipboard'
+import { screen } from '@testing-library/react-native'
+import Share from 'react-native-share'
+
+import { api } from 'api'
+import { tokenStore } from 'platform/tokenStore'
+import { aClient, aDevice, anSsid, aSite, aUser, idOf } from 'testing/fixtures'
+import { expectText, fill, goTo, launchAt, press, wait } from 'testing/phone'
+
+test('a site in trouble says what is wrong and since when, in its own time', async () => {
+  const problems = [
+    { code: 'wanDown', since: '2027-01-05T10:30:00Z', count: null }
+  ]
+  await launchAt('Sites', { sites: [aSite({ wanStatus: 'down', problems })] })
+
+  await expectText('Internet down')
+  expect(
+    screen.getByText('For 1h 30m, since 5 Jan, 11:30 GMT+1')
+  ).toBeOnTheScreen()
+})
+
+test('the install line is copied, and a pending device adopted', async () => {
+  const fake = await launchAt('Devices', {
+    devices: [aDevice({ status: 'pending' })]
+  })
+  await press('Add device')
+  await press('Copy: Install line')
+  expect(Clipboard.setString).toHaveBeenCalledWith(
+    'install https://sitewave.test'
+  )
+
+  await expectText(/deployed Wi-Fi networks will be sent to it/)
+  await press('Adopt Loading bay')
+  await expectText('Adopting')
+  expect(api.devices.adopt).toHaveBeenCalledWith(fake.data.devices[0].id)
+})
+
+test('a device is forgotten only after a yes', async () => {
+  await launchAt('Devices', { devices: [aDevice()] })
+  for (const answer of ['Cancel', 'Forget']) {
+    expect(api.devices.forget).not.toHaveBeenCalled()
+    await press('Actions for Loading bay')
+    await press('Forget', 'menuitem')
+    await press(answer)
+  }
+  await expectText('No devices yet')
+})
+
+test("a client's new name is in the list on going back", async () => {
+  await launchAt('Clients', { clients: [aClient()] })
+  await press(/^till/, 'link')
+  await screen.findByRole('heading', { name: 'till' })
+  await press('Actions for till')
+  await press('Rename', 'menuitem')
+  await fill({ Name: 'Front till' })
+  await press('Save')
+  await press('Back to Clients', 'link')
+
+  expect(
+    await screen.findByRole('link', { name: /^Front till/ })
+  ).toBeOnTheScreen()
+})
+
+test('a CSV export reaches the share sheet, whatever the site is called', async () => {
+  await launchAt('Clients', {
+    sites: [aSite({ name: 'Shop #1 / back' })],
+    clients: [aClient()]
+  })
+  await press('List actions')
+  await press('Export CSV', 'menuitem')
+  await wait(0)
+
+  const path = '/caches/exports/Shop-1-back-clients.csv'
+  expect(writeFile).toHaveBeenCalledWith(
+    path,
+    'mac\r\n00:00:5e:00:53:10',
+    'utf8'
+  )
+  expect(Share.open).toHaveBeenCalledWith(
+    expect.objectContaining({ url: `file://${path}`, type: 'text/csv' })
+  )
+})
+
+test('a failed deploy names the device and its reason', async () => {
+  const devices = [
+    { id: idOf(10), name: 'Front', state: 'applied' },
+    {
+      id: idOf(11),
+      name: 'Back',
+      state: 'failed',
+      reason: 'radio1 did not start'
+    },
+    { id: idOf(12), name: 'Yard', state: 'pending' }
+  ]
+  const deployment = { applied: 1, total: 3, devices }
+  await launchAt('Wifi', {
+    ssids: [anSsid({ deployState: 'failed', deployment })]
+  })
+
+  await expectText('1 of 3 applied')
+  expect(screen.getByText('radio1 did not start')).toBeOnTheScreen()
+  expect(screen.getByText('Pending until it reconnects')).toBeOnTheScreen()
+  await press('Deploy again Staff')
+  await expectText('Deploying')
+})
+
+test('a viewer sees no edit controls', async () => {
+  const site = aSite({ role: 'viewer' })
+  await launchAt('Sites', {
+    user: aUser({
+      accounts: [{ id: site.accountId, name: 'Ben', isOwner: false }]
+    }),
+    sites: [site],
+    devices: [aDevice({ status: 'pending' })],
+    clients: [aClient()],
+    ssids: [anSsid({ password: undefined })]
+  })
+  const shown = {
+    Sites: '0 devices',
+    Devices: 'Loading bay',
+    Clients: 'till',
+    Wifi: 'Staff'
+  }
+  for (const [route, name] of Object.entries(shown)) {
+    await goTo(route, route === 'Sites' ? {} : { siteId: site.id })
+    await expectText(name)
+    expect(
+      screen.queryAllByRole('button', {
+        name: /^(Add|Adopt|Actions|Deploy|Edit|Remove|Copy)/
+      })
+    ).toEqual([])
+  }
+})
+
+test('an invite link is made for chosen sites', async () => {
+  const fake = await launchAt('Members')
+  await press('Invite someone')
+  await press('Manager', 'radio')
+  await press('Warehouse', 'checkbox')
+  await press('Create invite link')
+
+  await expectText('https://sitewave.test/app/invite#fake')
+  expect(fake.data.invites).toMatchObject([
+    { role: 'manager', siteIds: [aSite().id] }
+  ])
+})
+
+test('signing out empties the keychain', async () => {
+  await launchAt('Settings')
+  await press('Sign out')
+
+  await screen.findByRole('heading', { name: 'Sign in' })
+  expect(await tokenStore.read()).toBeNull()
+})

@@ -1,0 +1,186 @@
+import {
+  aDevice,
+  anAuditEvent,
+  anSsid,
+  aSite,
+  dashboardOf,
+  idOf,
+  noTelemetry,
+  noTimeline,
+  NOW
+} from './fixtures'
+
+const listOf = (items) => ({ items, next: null, total: items.length })
+const csvOf = (items, field) =>
+  [field, ...items.map((item) => item[field])].join('\r\n')
+
+/** The methods of the real client, over the lists in `data`. They keep what is written, and check nothing. */
+export function fakeResources(data) {
+  let lastId = 100
+  const find = (list, id) =>
+    data[list].find((item) => (item.id ?? item.mac) === id)
+  const remove = (list) => (id) => {
+    data[list] = data[list].filter((item) => item.id !== id)
+  }
+  const update = (list) => (id, values) => Object.assign(find(list, id), values)
+  function add(list, item) {
+    data[list].push({ ...item, id: idOf(++lastId) })
+    return data[list].at(-1)
+  }
+
+  function editSsid(id, { revision, ...values }) {
+    const ssid = find('ssids', id)
+    const changes = Object.entries(values)
+      .filter(([field, to]) => String(ssid[field]) !== String(to))
+      .map(([field, to]) => [
+        field,
+        field === 'password' ? { secret: true } : { from: ssid[field], to }
+      ])
+    const detail = { changes: Object.fromEntries(changes) }
+    data.audit.unshift(
+      anAuditEvent({
+        id: String(++lastId),
+        action: 'ssid.update',
+        target: values.name,
+        detail
+      })
+    )
+    return Object.assign(ssid, values, {
+      revision: revision + 1,
+      deployState: 'draft'
+    })
+  }
+
+  const enter = () => ({ token: 'fake-token', user: data.user })
+  const address = 'https://sitewave.test'
+
+  return {
+    audit: {
+      list: () => listOf(data.audit),
+      csv: () => csvOf(data.audit, 'action'),
+      facets: () => ({
+        actors: [data.user],
+        actions: [...new Set(data.audit.map(({ action }) => action))]
+      })
+    },
+    auth: { signUp: enter, signIn: enter, signOut: () => {} },
+    clients: {
+      list: () => listOf(data.clients),
+      csv: () => csvOf(data.clients, 'mac'),
+      get: (_, mac) => find('clients', mac),
+      update: (_, mac, { name }) =>
+        update('clients')(mac, { name, label: name ?? mac }),
+      updateMany(_, { macs, blocked }) {
+        macs.forEach((mac) => update('clients')(mac, { blocked }))
+        return { changed: macs.length }
+      }
+    },
+    devices: {
+      list: () => listOf(data.devices),
+      csv: () => csvOf(data.devices, 'serial'),
+      addBySerial: (_, { serial, name }) =>
+        add(
+          'devices',
+          aDevice({
+            serial,
+            name: name ?? serial,
+            status: 'pending',
+            reserved: true
+          })
+        ),
+      enrolment: () => ({ installLine: `install ${address}`, expiresAt: NOW }),
+      get: (id) => find('devices', id),
+      update: update('devices'),
+      adopt: (id) =>
+        update('devices')(id, { status: 'adopting', awaitingApproval: false }),
+      restart: (id) => find('devices', id),
+      forget: remove('devices')
+    },
+    history: {
+      telemetry: () => noTelemetry,
+      timeline: () => noTimeline,
+      events: () => listOf([]),
+      telemetryCsv: () => csvOf([], 'at'),
+      eventsCsv: () => csvOf([], 'at')
+    },
+    invites: {
+      list: () => listOf(data.invites),
+      create: (_, grant) =>
+        add('invites', {
+          ...grant,
+          expiresAt: NOW,
+          url: `${address}/app/invite#fake`
+        }),
+      revoke: remove('invites'),
+      preview: () => ({
+        accountName: 'Ben',
+        invitedBy: 'Ben',
+        role: 'viewer',
+        siteNames: ['Shop'],
+        expiresAt: NOW
+      }),
+      accept: () => data.user
+    },
+    me: {
+      get: () => data.user,
+      update: (values) => Object.assign(data.user, values),
+      changePassword: () => {},
+      sessions: () => listOf(data.sessions),
+      createToken: ({ label }) =>
+        add('sessions', {
+          label,
+          kind: 'apiToken',
+          token: 'fake-api-token',
+          lastUsedAt: NOW,
+          expiresAt: NOW
+        }),
+      revokeSession: remove('sessions')
+    },
+    members: {
+      list: () => listOf(data.members),
+      update: (_, id, { role, siteIds }) =>
+        update('members')(id, {
+          isOwner: role === 'owner',
+          sites: siteIds.map((siteId) => ({
+            siteId,
+            role,
+            siteName: find('sites', siteId).name
+          }))
+        }),
+      remove: (_, id) => remove('members')(id)
+    },
+    search: { find: () => listOf([]) },
+    server: {
+      describe: () => ({
+        product: 'Sitewave',
+        version: '0.1.0',
+        build: null,
+        signUp: 'open',
+        signedIn: false
+      }),
+      connection: () => ({
+        url: address,
+        needsAuthority: true,
+        fingerprint: 'AB:CD',
+        authorityUrl: `${address}/authority.crt`
+      }),
+      settings: () => data.settings,
+      updateSettings: (values) => Object.assign(data.settings, values)
+    },
+    sites: {
+      list: () => listOf(data.sites),
+      create: (values) => add('sites', aSite(values)),
+      update: update('sites'),
+      remove: remove('sites'),
+      dashboard: (id) => dashboardOf(find('sites', id), data.devices),
+      topClients: () => listOf([])
+    },
+    ssids: {
+      list: () => listOf(data.ssids),
+      create: (siteId, values) => add('ssids', anSsid({ ...values, siteId })),
+      update: editSsid,
+      remove: remove('ssids'),
+      deploy: (id) => update('ssids')(id, { deployState: 'deploying' })
+    }
+  }
+}

@@ -1,0 +1,171 @@
+// Answers as the server gives them. realServer.test.js keeps their fields equal to the real ones.
+
+export const NOW = '2027-01-05T12:00:00.000Z'
+const HOUR_AGO = '2027-01-05T11:00:00.000Z'
+
+export const idOf = (number) =>
+  `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`
+
+const ACCOUNT_ID = idOf(1)
+const SITE_ID = idOf(2)
+const DEVICE_ID = idOf(3)
+
+export const aUser = (fields) => ({
+  id: idOf(4),
+  name: 'Ada Okafor',
+  email: 'ada@example.com',
+  authProvider: 'password',
+  createdAt: HOUR_AGO,
+  isOperator: false,
+  accounts: [{ id: ACCOUNT_ID, name: 'Ada Okafor', isOwner: true }],
+  ...fields
+})
+
+export const aSite = (fields) => ({
+  id: SITE_ID,
+  accountId: ACCOUNT_ID,
+  name: 'Warehouse',
+  timezone: 'Europe/Berlin',
+  country: 'DE',
+  probeHost: null,
+  role: 'owner',
+  revision: 1,
+  wanStatus: null,
+  publicIp: null,
+  latencyMs: null,
+  deviceCounts: { total: 0, online: 0, offline: 0, pending: 0 },
+  clientCount: 0,
+  problems: [],
+  sparkline: [],
+  ...fields
+})
+
+export const aDevice = (fields) => ({
+  id: DEVICE_ID,
+  siteId: SITE_ID,
+  serial: '00:00:5e:00:53:01',
+  name: 'Loading bay',
+  model: 'Zyxel NWA50AX',
+  type: 'ap',
+  status: 'online',
+  reserved: false,
+  awaitingApproval: false,
+  firmware: 'OpenWrt 24.10.2',
+  ip: '192.168.1.2',
+  abilities: { bands: ['2.4', '5'], wifi: '6', poe: false, routing: false },
+  since: HOUR_AGO,
+  lastContactAt: NOW,
+  clientCount: 1,
+  uptimeS: 3600,
+  poeBudgetW: null,
+  poeUsedW: null,
+  configFailure: null,
+  revision: 1,
+  radios: [],
+  ports: [],
+  ...fields
+})
+
+export const aClient = (fields) => ({
+  mac: '00:00:5e:00:53:10',
+  siteId: SITE_ID,
+  name: null,
+  label: 'till',
+  hostname: 'till',
+  maker: 'Square',
+  privateMac: false,
+  ip: '192.168.1.20',
+  online: true,
+  wired: false,
+  ssid: 'Staff',
+  ssidId: null,
+  band: '5',
+  apId: DEVICE_ID,
+  apName: 'Loading bay',
+  rssiDbm: -55,
+  rxBytes: 2_000_000,
+  txBytes: 500_000,
+  blocked: false,
+  flag: null,
+  since: HOUR_AGO,
+  firstSeenAt: HOUR_AGO,
+  lastSeenAt: NOW,
+  revision: 1,
+  ...fields
+})
+
+export const anSsid = (fields) => ({
+  id: idOf(5),
+  siteId: SITE_ID,
+  name: 'Staff',
+  password: 'staff password',
+  bands: ['2.4', '5'],
+  security: 'wpa2wpa3',
+  hidden: false,
+  sixGhzAllowedChannels: [5, 21],
+  revision: 1,
+  deployState: 'draft',
+  deployment: { applied: 0, total: 0, devices: [] },
+  ...fields
+})
+
+export const anAuditEvent = (fields) => ({
+  id: '1',
+  at: NOW,
+  actorId: idOf(4),
+  actorName: 'Ada Okafor',
+  siteId: SITE_ID,
+  siteName: 'Warehouse',
+  action: 'site.create',
+  target: 'Warehouse',
+  detail: {},
+  ...fields
+})
+
+const LAST_HOUR = { from: HOUR_AGO, to: NOW, timezone: 'Europe/Berlin' }
+
+export const noTelemetry = {
+  ...LAST_HOUR,
+  stepS: 10,
+  resolutionS: 10,
+  points: [],
+  totals: {
+    rxBytes: 0,
+    txBytes: 0,
+    coveredS: 0,
+    rxPeakBps: null,
+    txPeakBps: null
+  }
+}
+
+export const noTimeline = {
+  ...LAST_HOUR,
+  spans: [],
+  marks: [],
+  context: [],
+  summary: {
+    connectedMs: 0,
+    drops: 0,
+    roams: 0,
+    failedJoins: 0,
+    restarts: 0,
+    flag: null,
+    notes: []
+  }
+}
+
+export const dashboardOf = (site, devices) => ({
+  site,
+  wan: {
+    status: site.wanStatus,
+    since: null,
+    silent: false,
+    lastContactAt: null,
+    publicIp: site.publicIp,
+    latencyMs: site.latencyMs,
+    lossPct: null
+  },
+  availability: { uptimePct: null, spans: [], outages: [] },
+  devices,
+  clientCount: site.clientCount
+})

@@ -1,0 +1,81 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import {
+  act,
+  fireEventAsync,
+  renderAsync,
+  screen
+} from '@testing-library/react-native'
+
+import App from 'App'
+import { navigate } from 'navigation'
+import { tokenStore } from 'platform/tokenStore'
+import { installFakeApi } from './fakeApi'
+import { aSite, NOW } from './fixtures'
+
+const SERVER = 'https://sitewave.test'
+
+/** Starts the whole app on a phone that remembers what is `stored`, and nothing else. */
+export async function launch({ token, ...stored } = {}) {
+  await AsyncStorage.clear()
+  await (token ? tokenStore.write(token) : tokenStore.clear())
+  for (const [name, value] of Object.entries(stored)) {
+    await AsyncStorage.setItem(`sitewave.${name}`, JSON.stringify(value))
+  }
+  await renderAsync(<App />)
+}
+
+function installFakes(fixtures) {
+  jest.useFakeTimers({ now: new Date(NOW) })
+  return installFakeApi(fixtures)
+}
+
+export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms))
+
+export async function launchSignedOut() {
+  const fake = installFakes()
+  await launch({ serverUrl: SERVER })
+  return fake
+}
+
+/** Starts signed in against the fake API, and goes to a screen of the first site. */
+export async function launchAt(route, { params, ...fixtures } = {}) {
+  const fake = installFakes({ sites: [aSite()], ...fixtures })
+  await launch({ serverUrl: SERVER, user: fake.data.user, token: 'fake-token' })
+  await screen.findByRole('heading', { name: 'Sites' })
+  if (route !== 'Sites')
+    await goTo(route, { siteId: fake.data.sites[0].id, ...params })
+  return fake
+}
+
+export const goTo = (route, params) => act(() => navigate(route, params))
+
+/** Presses the topmost control of that name, as a dialog's button may share one with the page below. */
+export async function press(name, role = 'button') {
+  const controls = await screen.findAllByRole(role, { name })
+  await fireEventAsync.press(controls.at(-1))
+}
+
+export async function fill(values) {
+  for (const [label, text] of Object.entries(values)) {
+    await fireEventAsync.changeText(await screen.findByLabelText(label), text)
+  }
+}
+
+export async function signUp({ name, email }) {
+  await press('Create an account', 'link')
+  await screen.findByRole('heading', { name: 'Create your account' })
+  await fill({ Name: name, Email: email, Password: 'correct horse' })
+  await press('Create account')
+}
+
+export async function addFirstSite(name) {
+  await press('Create your first site')
+  await fill({ Name: name })
+  await press('Country')
+  await fill({ 'Find a country': 'Germany' })
+  await fireEventAsync.press(await screen.findByTestId('country-selector-DE'))
+  await press('Create site')
+}
+
+export const expectText = async (text) =>
+  expect(await screen.findByText(text)).toBeOnTheScreen()
