@@ -14,8 +14,8 @@ banned_macs() {
 
 # ban OBJECT MAC MILLISECONDS: zero lifts the ban.
 ban() {
-  ubus -t 3 call "$1" del_client \
-    "{\"addr\":\"$2\",\"reason\":1,\"deauth\":true,\"ban_time\":$3}" 2>/dev/null
+  call "$1" del_client \
+    "{\"addr\":\"$2\",\"reason\":1,\"deauth\":true,\"ban_time\":$3}"
 }
 
 enforce_bans() {
@@ -27,7 +27,7 @@ enforce_bans() {
   fi
   for object in $(access_points); do
     held=
-    [ -n "$renewing" ] || held=$(ubus -t 3 call "$object" list_bans 2>/dev/null)
+    [ -n "$renewing" ] || held=$(call "$object" list_bans)
     for mac in $macs; do
       case $held in *"$mac"*) ;; *) ban "$object" "$mac" "$BAN_MS" ;; esac
     done

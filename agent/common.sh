@@ -23,6 +23,11 @@ is_running() {
   [ -n "$1" ] && kill -0 "$1" 2>/dev/null
 }
 
+# call OBJECT METHOD [MESSAGE]: prints nothing if the service is absent or stuck.
+call() {
+  ubus -t 5 call "$@" 2>/dev/null
+}
+
 checksum() {
   sha256sum "$1" | cut -d ' ' -f 1
 }

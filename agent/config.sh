@@ -118,7 +118,7 @@ silent_network() {
   local section ifname radio
   uci -q -X show wireless | enabled_networks | while read -r section ifname radio _; do
     case $section in sitewave_*) ;; *) continue ;; esac
-    if ! ubus -t 3 call "hostapd.$ifname" get_status 2>/dev/null | grep -q '"status": "ENABLED"'; then
+    if ! call "hostapd.$ifname" get_status | grep -q '"status": "ENABLED"'; then
       echo "\"$(uci -q get "wireless.$section.ssid")\" on $radio"
       break
     fi
@@ -128,7 +128,7 @@ silent_network() {
 listening_for_radar() {
   local object
   for object in $(access_points); do
-    ubus -t 3 call "$object" get_status 2>/dev/null
+    call "$object" get_status
   done | grep -q '"cac_active": true'
 }
 
@@ -169,6 +169,7 @@ roll_back() {
   on_trial && read -r token <"$TRIAL/applied" || return 0
   mkdir -p "$RAM"
   for file in "$TRIAL/config/"*; do
+    [ -f "$file" ] || continue
     # With no room for a second copy, overwriting is better than giving up.
     replace_file "$file" "$CONFIG/${file##*/}" || cp "$file" "$CONFIG/" || return
   done

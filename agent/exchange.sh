@@ -93,7 +93,7 @@ follow_acknowledgement() {
 follow_orders() {
   # Commands come first: the server sends them only once.
   case $REPLY_COMMAND in
-    restart) ubus call system reboot && exit ;;
+    restart) call system reboot && exit ;;
     uninstall) uninstall_agent ;;
   esac
   end_probation

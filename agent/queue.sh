@@ -8,13 +8,15 @@
 
 BUFFER_KB=${SITEWAVE_BUFFER_KB:-4096}
 PACK_SIZE=30
+# Gives names one length, so that they sort.
+NAME_BASE=1000000000
 SEQUENCE=0
+ACKNOWLEDGED=0
 
 queue_report() {
   local file
   SEQUENCE=$((SEQUENCE + 1))
-  # The leading 1 makes names sort, without zeros that would read as octal.
-  file=$RAM/queue/$((1000000000 + SEQUENCE)).report
+  file=$RAM/queue/$((NAME_BASE + SEQUENCE)).report
   if take_report "$SEQUENCE" && gzip <"$RAM/report" >"$RAM/report.gz" && mv "$RAM/report.gz" "$file"; then
     LOG_CURSOR=$LOG_END
   else
@@ -84,15 +86,25 @@ queue_is_empty() {
   [ ! -f "$1" ]
 }
 
-# Succeeds if that made the queue shorter.
+# drop_acknowledged SEQUENCE: fails if that is no news.
 drop_acknowledged() {
-  local file name dropped=
-  [ "$1" -le "$SEQUENCE" ] || SEQUENCE=$1
+  local file name
+  [ "$1" -gt "$ACKNOWLEDGED" ] || return
+  ACKNOWLEDGED=$1
   for file in "$RAM/queue/"*; do
+    [ -f "$file" ] || break
     name=${file##*/}
-    if [ -f "$file" ] && [ "${name%.*}" -le $((1000000000 + $1)) ]; then
-      rm "$file" && dropped=1
+    if [ "${name%.*}" -le $((NAME_BASE + $1)) ]; then
+      rm "$file"
+    else
+      [ "${name#*.}" = report ] || trim_pack "$file" "$1"
+      break
     fi
   done
-  [ -n "$dropped" ]
+}
+
+# trim_pack FILE SEQUENCE: the server may take only the start of a large pack.
+trim_pack() {
+  [ "$(gunzip -c "$1" 2>/dev/null | awk '{ print $2; exit }')" -le "$2" ] || return 0
+  gunzip -c "$1" | awk -v last="$2" '$1 == "@report" { keep = $2 > last } keep' | requeue "$1"
 }

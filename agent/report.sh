@@ -21,7 +21,7 @@ access_points() {
 # section HEADER OBJECT METHOD: a call that fails leaves its section empty.
 section() {
   echo "@$1"
-  ubus -t 3 call "$2" "$3" 2>/dev/null
+  call "$2" "$3"
 }
 
 # "PORT MAC" for each bridge port behind which there is exactly one station.
@@ -72,7 +72,7 @@ print_samples() {
 }
 
 read_log() {
-  ubus -t 3 call log read "{\"lines\":$1,\"stream\":false}" 2>/dev/null
+  call log read "{\"lines\":$1,\"stream\":false}"
 }
 
 find_log_end() {

@@ -117,6 +117,6 @@ uninstall_agent() {
   rm -rf "$FLASH" "$RAM" "$PROGRAM" "$KEEP_LIST" "$SERVICE"
   sync
   echo "Sitewave is removed, and the original settings are back."
-  [ -z "${SERVER:-}" ] || ubus call service delete '{"name":"sitewave"}'
+  [ -z "${SERVER:-}" ] || call service delete '{"name":"sitewave"}'
   exit 0
 }

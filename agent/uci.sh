@@ -91,7 +91,7 @@ run_batch() {
     esac
     errors=$(printf '%s %s\n' "$command" "$COPY$rest" | on_copy batch 2>&1)
     if [ -n "$errors" ] && [ "$command" != delete ]; then
-      echo "Could not set $path (${errors#uci: })"
+      echo "Could not set $path (${errors##*: })"
       return 1
     fi
   done <"$1"

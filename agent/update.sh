@@ -3,6 +3,8 @@
 # and reaches the flash only once it has shown that it can deliver a report.
 
 PROBATION_S=120
+# An outage can fail a good program too.
+UPDATE_RETRY_S=86400
 ON_PROBATION=
 
 end_probation() {
@@ -22,9 +24,10 @@ passes_probation() {
 
 # try_update SHA256
 try_update() {
-  local candidate="$RAM/candidate"
+  local candidate="$RAM/candidate" refused='' refused_at=0
   [ -z "$ON_PROBATION" ] && ! on_trial || return 0
-  ! grep -qsxF "$1" "$RAM/refused-updates" || return 0
+  [ ! -f "$RAM/refused-update" ] || read -r refused refused_at <"$RAM/refused-update"
+  [ "$1" != "$refused" ] || [ $((NOW - refused_at)) -ge "$UPDATE_RETRY_S" ] || return 0
 
   start_download /agent/program "$candidate"
   wait_for "$DOWNLOAD_PID" "$REQUEST_LIMIT_S"
@@ -35,7 +38,7 @@ try_update() {
   if passes_probation "$candidate" && replace_file "$candidate" "$PROGRAM"; then
     log "Updated the agent"
   else
-    echo "$1" >>"$RAM/refused-updates"
+    echo "$1 $NOW" >"$RAM/refused-update"
     log "The agent's update did not work here, and was left out"
   fi
   rm -f "$candidate"

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict'
+import { fileURLToPath } from 'node:url'
 import { gunzipSync } from 'node:zlib'
 import { manualClock, startTestServer } from '#server/testing/server.js'
+import { shellQuote } from '../bundle.js'
 import { createDevice } from './device.js'
 import { flashFiles } from './folder.js'
 
@@ -52,6 +54,10 @@ export const sentTexts = (device) =>
   device.requests
     .filter(({ body }) => body)
     .map(({ body }) => String(gunzipSync(body)))
+
+/** Shell text that loads one of the agent's files, to call its functions directly. */
+export const using = (name) =>
+  `RAM=$SITEWAVE_ROOT/tmp/sitewave; . ${shellQuote(fileURLToPath(new URL(`../${name}`, import.meta.url)))}`
 
 export const ssidsOnAir = (device) => device.networks().map(({ ssid }) => ssid)
 
