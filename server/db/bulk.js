@@ -45,21 +45,17 @@ export async function selectInChunks(values, query) {
 }
 
 /**
- * The `columns` of a query's rows, in no promised order. For thousands of small
- * rows, one JSON array a column is three times quicker than a driver's objects.
+ * An array of values for each of `columns`, with the rows in no promised order. For
+ * thousands of small rows, this is three times quicker than a driver's objects.
  */
-export async function selectMany(query, columns) {
-  const { client } = query
+export async function selectColumns(query, columns) {
   const arrayOf = isPostgres(query) ? 'json_agg' : 'json_group_array'
   const texts = await query.first(
     columns.map((name) =>
-      client.raw(`cast(${arrayOf}(??) as text) as ??`, [name, name])
+      query.client.raw(`cast(${arrayOf}(??) as text) as ??`, [name, name])
     )
   )
-  const values = columns.map((name) => JSON.parse(texts[name] ?? '[]'))
-  return values[0].map((_, index) => {
-    const row = {}
-    for (let i = 0; i < columns.length; i++) row[columns[i]] = values[i][index]
-    return row
-  })
+  return Object.fromEntries(
+    columns.map((name) => [name, JSON.parse(texts[name] ?? '[]')])
+  )
 }

@@ -11,6 +11,18 @@ import { chooseWanSources, lockSites } from './site-sources.js'
 import { loadStaleStations } from './stale-stations.js'
 import { loadDevices, saveDevices } from './stored-devices.js'
 
+// After an outage every device sends its backlog at once, and one commit of it all
+// would keep requests waiting. A small site's devices still go together, so that
+// its roams are known before its series are written.
+const OBSERVATIONS_PER_COMMIT = 300
+const SMALL_SITE_DEVICES = 10
+
+function mustWait({ device: { siteId } }, taken, observationCount) {
+  if (observationCount < OBSERVATIONS_PER_COMMIT) return false
+  const hasBegun = [...taken.values()].some((other) => other.siteId === siteId)
+  return !hasBegun || taken.size >= SMALL_SITE_DEVICES
+}
+
 /** Works on a copy of the device's state, so a report that throws leaves no trace. */
 function takeReport({ device, read }, earlier, { loaded, stale, now }) {
   const { id, siteId } = device
@@ -24,7 +36,9 @@ function takeReport({ device, read }, earlier, { loaded, stale, now }) {
   for (const part of Object.keys(result)) {
     result[part] = earlier?.[part].concat(result[part]) ?? result[part]
   }
-  return { id, siteId, loaded, state, packed: packState(state), ...result }
+  const { length: observationCount } = observations
+  const packed = packState(state)
+  return { id, siteId, loaded, state, packed, observationCount, ...result }
 }
 
 async function recordEvents({ timeline }, trx, devices) {
@@ -58,7 +72,7 @@ async function recordSeries({ series }, trx, devices, { sites, stale }) {
 
 /**
  * Commits the state, cursor, events and series of many reports in `trx`.
- * Returns `{ cursor }` or `{ error }` for each.
+ * Returns `{ cursor }` or `{ error }` for each, or null for one that must wait.
  */
 export async function commitReports(services, trx, reports) {
   const idsOf = (key) => distinct(reports.map(({ device }) => device[key]))
@@ -68,12 +82,16 @@ export async function commitReports(services, trx, reports) {
   const now = services.clock.now()
 
   const byId = new Map()
+  let observationCount = 0
   const outcomes = reports.map((report) => {
+    if (mustWait(report, byId, observationCount)) return null
     const { id } = report.device
     try {
       const loaded = stored.get(id)
-      byId.set(id, takeReport(report, byId.get(id), { loaded, stale, now }))
-      return { cursor: byId.get(id).state.cursor }
+      const taken = takeReport(report, byId.get(id), { loaded, stale, now })
+      byId.set(id, taken)
+      observationCount += taken.observationCount
+      return { cursor: taken.state.cursor }
     } catch (error) {
       return { error }
     }

@@ -20,6 +20,9 @@ async function statementsDuring(work) {
   return statements
 }
 
+const commitsIn = (statements) =>
+  statements.filter((sql) => /^commit/i.test(sql)).length
+
 test('reports that wait together share one transaction', async () => {
   const site = await world.addSite()
   const aps = await Promise.all(['A', 'B', 'C'].map((name) => site.add(name)))
@@ -30,8 +33,21 @@ test('reports that wait together share one transaction', async () => {
       )
     )
   )
-  assert.equal(statements.filter((sql) => /^commit/i.test(sql)).length, 1)
+  assert.equal(commitsIn(statements), 1)
   assert.equal((await site.events(site.path, 'type=online')).length, 3)
+})
+
+test("many sites' backlogs are committed in turn, and none is lost", async () => {
+  const sites = [await world.addSite(), await world.addSite()]
+  const aps = await Promise.all(sites.map((site) => site.add('Hall')))
+  const backlog = (s) => ({ stations: [station({ rxCounter: s })] })
+  const statements = await statementsDuring(() =>
+    Promise.all(aps.map((ap) => ap.report(every(10, 0, 3600), backlog)))
+  )
+  assert.equal(commitsIn(statements), 2)
+  for (const site of sites) {
+    assert.equal((await site.telemetry(site.client())).totals.rxBytes, 3600)
+  }
 })
 
 test('one bad report fails alone, and leaves nothing behind', async () => {

@@ -5,7 +5,8 @@ const MOST_PER_COMMIT = 100
 
 /**
  * Gathers work for `windowMs`, so that many reports share one write to disk.
- * `commit(items)` returns `{ cursor }` or `{ error }` for each item.
+ * `commit(items)` returns `{ cursor }` or `{ error }` for each item, or null
+ * to have it offered again in the next commit.
  */
 export function createGroupCommit(commit, windowMs) {
   const waiting = []
@@ -23,9 +24,15 @@ export function createGroupCommit(commit, windowMs) {
       await settle(entries.slice(0, half))
       return settle(entries.slice(half))
     }
-    outcomes.forEach(({ cursor, error }, index) =>
-      error ? entries[index].reject(error) : entries[index].resolve(cursor)
-    )
+    entries.forEach(({ resolve, reject }, index) => {
+      const outcome = outcomes[index]
+      if (outcome?.error) reject(outcome.error)
+      else if (outcome) resolve(outcome.cursor)
+    })
+    const putOff = entries.filter((_, index) => !outcomes[index])
+    if (putOff.length === 0) return
+    await nextTurn()
+    await settle(putOff)
   }
 
   async function drain() {

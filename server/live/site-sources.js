@@ -1,5 +1,3 @@
-import { insertRows } from '#server/db/bulk.js'
-import { isPostgres } from '#server/db/open.js'
 import { indexBy } from '#server/timeline/collections.js'
 import { MINUTE } from '#server/timeline/time.js'
 
@@ -9,20 +7,20 @@ import { MINUTE } from '#server/timeline/time.js'
 
 const REPLACE_AFTER_MS = 5 * MINUTE
 
-/** Commits for one site take turns, in any process. Returns a Map by site id. */
+/** Writes to one site take turns, in any process. Returns each site's WAN source, by id. */
 export async function lockSites(trx, siteIds) {
-  const load = () =>
-    trx('site_status')
-      .whereIn('siteId', siteIds)
-      .orderBy('siteId')
-      .modify((query) => isPostgres(trx) && query.forUpdate())
-  let rows = await load()
-  if (rows.length < siteIds.length) {
-    const blank = siteIds.toSorted().map((siteId) => ({ siteId }))
-    await insertRows(trx, 'site_status', blank, 'on conflict do nothing')
-    rows = await load()
-  }
-  return indexBy(rows, (row) => row.siteId)
+  await trx('sites')
+    .whereIn('id', siteIds)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .select('id')
+  const stored = await trx('site_status').whereIn('siteId', siteIds)
+  const blank = siteIds.map((siteId) => ({
+    siteId,
+    wanDeviceId: null,
+    routedFrom: null
+  }))
+  return indexBy([...blank, ...stored], (row) => row.siteId)
 }
 
 const isRouter = ({ state }) => state.identity?.type === 'router'
@@ -57,8 +55,7 @@ async function appoint(trx, site, device) {
     device && isRouter(device)
       ? Math.max(await countedUntil(trx, siteId), device.samples[0]?.from ?? 0)
       : null
-  const { wanDeviceId, routedFrom } = site
-  await trx('site_status').where({ siteId }).update({ wanDeviceId, routedFrom })
+  await trx('site_status').insert(site).onConflict('siteId').merge()
 }
 
 async function releaseForgotten(trx, sites) {

@@ -1,7 +1,7 @@
 import { readAvailability } from './read/availability.js'
 import { readFlags } from './read/flags.js'
 import { recordFacts } from './store/record.js'
-import { expireEvents } from './store/retention.js'
+import { expireHistory } from './store/retention.js'
 import { HOUR } from './time.js'
 
 export { routes } from './routes.js'
@@ -9,7 +9,7 @@ export { routes } from './routes.js'
 /** What happened at each site, and why. */
 export function createTimeline(services) {
   const { jobs, clock } = services
-  jobs.every('timeline.expire', HOUR, () => expireEvents(services))
+  jobs.every('timeline.expire', HOUR, () => expireHistory(services))
   return {
     record: recordFacts,
     flags: (db, siteId) => readFlags(db, siteId, clock.now()),

@@ -3,38 +3,17 @@ import assert from 'node:assert/strict'
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
 import { test } from 'node:test'
-import { DateTime } from 'luxon'
 import { readLog } from '#server/drivers/openwrt/parse/log.js'
+import { timedLines } from '#server/drivers/openwrt/testing/log-files.js'
 import { START, useWorld } from '#server/live/testing/site.js'
 
 const folder = process.env.RECORDED_SAMPLES
 
-const LOGREAD = /^\w{3} (\w{3}) +(\d+ \S+ \d{4}) (?:\[([\d.]+)\] )?\S+ (.*)/
-const HOSTAPD_FILE = /^([\d.]+): (?:[\d.]+: )?(.*)/
-
-function parseLine(line) {
-  const [, month, rest, exact, text] = LOGREAD.exec(line) ?? []
-  if (exact) return { at: Math.round(exact * 1000), text }
-  if (text) {
-    const format = 'LLL d HH:mm:ss yyyy'
-    const time = DateTime.fromFormat(`${month} ${rest}`, format, {
-      zone: 'UTC',
-      locale: 'en'
-    })
-    return { at: time.toMillis(), text }
-  }
-  const [, seconds, message] = HOSTAPD_FILE.exec(line) ?? []
-  return (
-    seconds && { at: Math.round(seconds * 1e3), text: `hostapd: ${message}` }
-  )
-}
-
 /** Plays a log, a line to a report, with each radio as an access point of its own. */
 async function replay(world, file) {
-  const lines = readFileSync(path.join(folder, 'openwrt', file), 'utf8')
-    .split('\n')
-    .map(parseLine)
-    .filter(Boolean)
+  const lines = timedLines(
+    readFileSync(path.join(folder, 'openwrt', file), 'utf8')
+  )
   const site = await world.addSite()
   const aps = {}
   let recent = []

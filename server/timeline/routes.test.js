@@ -124,7 +124,7 @@ test('bad input is refused by name, and other accounts see nothing', async () =>
   assert.equal(foreign.status, 404)
 })
 
-test('events expire after 13 months, apart from those that still hold', async () => {
+test('events and clients expire after 13 months, apart from those that still hold', async () => {
   const site = await world.addSite()
   const router = await site.add('Router', 'router')
   const steady = { wan: wan(), stations: [station({ mac: TILL })] }
@@ -150,4 +150,9 @@ test('events expire after 13 months, apart from those that still hold', async ()
   assert.equal(uptimePct, 100)
   world.clock.set(ms(0))
   assert.deepEqual(brief(await site.events(site.client(TILL))), ['connect 0'])
+  const { items } = await world.owner.get(`${site.path}/clients`)
+  assert.deepEqual(
+    items.map(({ mac }) => mac),
+    [TILL]
+  )
 })

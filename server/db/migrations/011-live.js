@@ -27,7 +27,7 @@ export const up = (db) =>
       table.text('json').notNullable()
       table.primary(['deviceId', 'name'])
     })
-    // Which device speaks for the site's WAN. Commits lock these rows.
+    // Which device speaks for the site's WAN.
     .createTable('site_status', (table) => {
       parentColumn(table, 'siteId', 'sites').primary()
       table.string('wanDeviceId', 36)

@@ -14,6 +14,7 @@ import {
   routing,
   SHOP_ID
 } from './testing/output.js'
+import { timedLines } from './testing/log-files.js'
 import { factsOf, observeOnce } from './testing/requests.js'
 
 const folder = process.env.RECORDED_SAMPLES
@@ -33,16 +34,9 @@ function shown(config, file) {
     .join('\n')
 }
 
-function timedLine(line) {
-  const own = /^([\d.]+): (?:[\d.]+: )?(.*)/.exec(line)
-  if (own) return { at: own[1] * 1000, text: `hostapd: ${own[2]}` }
-  const [, date, text] = /^(.{24}) (?:\[\S+\] )?\w+\.\w+ (.*)/.exec(line) ?? []
-  return text && { at: Date.parse(`${date} UTC`), text }
-}
-
 const storyOf = (file) =>
-  readLog(sample(file).split('\n').map(timedLine).filter(Boolean)).events.map(
-    ({ ifname, kind, reason }) => [ifname, kind, reason].join(' ').trim()
+  readLog(timedLines(sample(file))).events.map(({ ifname, kind, reason }) =>
+    [ifname, kind, reason].join(' ').trim()
   )
 
 function identityTests() {

@@ -109,7 +109,10 @@ function follow(round, station) {
   const listing = round.listings.get(key)
   const logged = round.logged.get(key)
   const rejoin = (traffic) => {
-    const found = open(round, station, step.at, { inferred: true })
+    const found = open(round, station, step.at, {
+      inferred: true,
+      alreadyThere: !round.knewStations || null
+    })
     return { listing: found.listing, traffic }
   }
   if (!listing || !sameNetwork(listing, station)) {

@@ -56,7 +56,10 @@ const wiredDetail = ({ band }) => (band === WIRED ? 'Wired' : null)
 const scheduleDetail = ({ data }) => `Schedule ${data.scheduleName}`
 
 const DETAILS = {
-  connect: wiredDetail,
+  connect: (event) =>
+    event.data.alreadyThere
+      ? 'Already connected when first seen'
+      : wiredDetail(event),
   disconnect: wiredDetail,
   roam: ({ deviceId, previousDeviceId }) =>
     deviceId === previousDeviceId ? 'Changed band' : null,

@@ -1,4 +1,4 @@
-import { selectMany } from '#server/db/bulk.js'
+import { selectColumns } from '#server/db/bulk.js'
 import { isoTime } from '#server/http/range.js'
 import { during, lastBefore, notesOf, wanChangesOf } from '../store/rows.js'
 import { loadWanSpans, withSilences } from './availability.js'
@@ -26,9 +26,29 @@ const MARK_COLUMNS = ['id', 'at', 'type']
 const CLIENT_COLUMNS = [...MARK_COLUMNS, 'deviceId', 'band', 'remark']
 const WORKING = ['connected', 'online', 'up', 'degraded']
 
+/** Rows nearly always come in order already, and checking is quicker than sorting. */
+function sortedByTime(events) {
+  const isSorted = events.every(
+    (event, i) => i === 0 || oldestFirst(events[i - 1], event) < 0
+  )
+  return isSorted ? events : events.sort(oldestFirst)
+}
+
 async function shown(query, range, columns = MARK_COLUMNS) {
   const visible = during(query, range).whereNotNull('type')
-  return (await selectMany(visible, columns)).sort(oldestFirst)
+  const { id, at, type, deviceId, band, remark } = await selectColumns(
+    visible,
+    columns
+  )
+  const events = id.map((_, i) => ({
+    id: id[i],
+    at: at[i],
+    type: type[i],
+    deviceId: deviceId?.[i],
+    band: band?.[i],
+    remark: remark?.[i]
+  }))
+  return sortedByTime(events)
 }
 
 async function clientView(db, subject, scene) {
@@ -108,7 +128,7 @@ export async function readTimeline({ db, site, now }, subject, grid) {
   const { concerns, spans } = view
   const ongoing = ongoingSilences(site.id, silences.contact, now)
   const events = silencesAmong(ongoing, subject, range).concat(view.events)
-  const marks = marksOf(events.sort(oldestFirst), grid)
+  const marks = marksOf(sortedByTime(events), grid)
   const restarts = moments.filter(
     ({ type, deviceId, at }) => type === 'restart' && concerns(deviceId, at)
   )

@@ -19,7 +19,7 @@ const sameNetwork = (a, b) => !a.ssid || !b.ssid || a.ssid === b.ssid
 
 /** A stable sort with this keeps each device's facts in the order it gave them. */
 export const byTime = (a, b) =>
-  a.at - b.at || a.deviceId.localeCompare(b.deviceId)
+  a.at - b.at || (a.deviceId > b.deviceId) - (a.deviceId < b.deviceId)
 
 function isPartOfRoam(departure, join) {
   const { reason, uncertainMs = 0 } = departure.data

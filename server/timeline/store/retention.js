@@ -25,18 +25,43 @@ function expired(db, siteId, cutoff, wanChangeId) {
     .whereNotExists(stillBlocked)
 }
 
-/** Deletes old events in small steps, with a turn for requests after each. */
-export async function expireEvents({ db, clock }) {
+/** Calls `step` until it has no more to delete, with a turn for requests after each. */
+async function inSteps(step) {
+  let deleted
+  do {
+    deleted = await step()
+    await nextTurn()
+  } while (deleted === ROWS_PER_STEP)
+}
+
+/** Private MACs change, so clients pile up. Those that someone named or blocked stay. */
+async function forgetSomeClients(trx, siteId, cutoff) {
+  const macs = await trx('client_presence')
+    .where({ siteId })
+    .where('leftAt', '<', cutoff)
+    .limit(ROWS_PER_STEP)
+    .pluck('mac')
+  const rowsOf = (table) => trx(table).where({ siteId }).whereIn('mac', macs)
+  await rowsOf('clients').where({ name: null, blocked: false }).delete()
+  return rowsOf('client_presence').delete()
+}
+
+export async function expireHistory({ db, clock }) {
   const cutoff = clock.now() - KEEP_MS
   for (const siteId of await db('sites').pluck('id')) {
     const wanChange = await lastBefore(wanChangesOf(db, siteId), cutoff)
-    let deleted
-    do {
+    await inSteps(() => {
       const some = expired(db, siteId, cutoff, wanChange?.id ?? 0)
         .limit(ROWS_PER_STEP)
         .select('id')
-      deleted = await db('events').whereIn('id', some).delete()
-      await nextTurn()
-    } while (deleted === ROWS_PER_STEP)
+      return db('events').whereIn('id', some).delete()
+    })
+    await inSteps(() =>
+      db.transaction(async (trx) => {
+        // A commit may be recording the return of one of them.
+        await trx('sites').where({ id: siteId }).forNoKeyUpdate().first('id')
+        return forgetSomeClients(trx, siteId, cutoff)
+      })
+    )
   }
 }
