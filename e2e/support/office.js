@@ -1,4 +1,4 @@
-import { onlineDevice, station } from '#server/testing/equipment.js'
+import { callingDevice, station } from '#server/testing/equipment.js'
 
 export const macOf = (number) =>
   `00:00:5e:00:${number.toString(16).padStart(4, '0').replace(/../, '$&:')}`
@@ -10,11 +10,12 @@ export async function addOffice(
   { clients = 3, ...details } = {}
 ) {
   const site = await owner.addSite(details)
-  const router = await onlineDevice(server, owner, site, {
+  const router = await callingDevice(server, owner, site, {
     type: 'router',
     hostname: 'Front desk',
     serial: `02:${site.id.replaceAll('-', '').match(/../g).slice(0, 5).join(':')}`
   })
+  await owner.post(`/devices/${router.id}/adopt`)
   const numbers = Array.from({ length: clients }, (_, index) => index + 1)
   await router.report({
     stations: numbers.map((number) => station(macOf(number))),

@@ -94,7 +94,7 @@ function SearchButton({ onPress }) {
   )
 }
 
-export function Navbar({ route, site, sites, isMenuOpen, onMenu, skipLink }) {
+export function Navbar({ route, site, sites, isMenuOpen, onMenu }) {
   const { t } = useTranslation('shell')
   const styles = useStyles()
   const { isPhone } = useLayout()
@@ -105,7 +105,6 @@ export function Navbar({ route, site, sites, isMenuOpen, onMenu, skipLink }) {
   const hasSiteButton = sites.length > 0
   return (
     <Row gap={isPhone ? 0 : 8} style={[styles.bar, isPhone && styles.phoneBar]}>
-      {skipLink}
       <Row gap={isPhone ? 0 : 8} style={!isPhone && styles.start}>
         <IconButton
           label={t('menu')}

@@ -1,12 +1,10 @@
-import { useEffect, useRef, useState } from 'react'
-import { useTranslation } from 'react-i18next'
+import { useEffect, useRef } from 'react'
 import { KeyboardAvoidingView, Platform, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useDispatch } from 'react-redux'
 
 import { useMe, useSites } from 'api'
-import { Button } from 'components/ui'
 import { routes } from 'routes'
 import {
   refreshUser,
@@ -15,10 +13,9 @@ import {
   usePreference
 } from 'store'
 import { makeStyles, useLayout } from 'theme'
-import { Banners } from './Banners'
+import { Header } from './Header'
 import { preload } from './Lazy'
-import { Navbar } from './Navbar'
-import { PhoneMenu, Sidebar } from './Sidebar'
+import { Sidebar } from './Sidebar'
 
 const isWeb = Platform.OS === 'web'
 const PRELOAD_AFTER_MS = 2500
@@ -65,22 +62,6 @@ function useFocusOnArrival(main, place) {
   }, [main, place])
 }
 
-function SkipLink({ onPress }) {
-  const { t } = useTranslation('shell')
-  const styles = useStyles()
-  const [isFocused, setFocused] = useState(false)
-  return (
-    <View style={[styles.skip, !isFocused && styles.offScreen]}>
-      <Button
-        label={t('skip')}
-        onPress={onPress}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
-      />
-    </View>
-  )
-}
-
 /** Navbar, sidebar and banners around the signed-in screens. */
 export default function Shell({ route, siteId, children }) {
   const styles = useStyles()
@@ -88,8 +69,7 @@ export default function Shell({ route, siteId, children }) {
   const { isPhone } = useLayout()
   const sites = useSites().data ?? []
   const site = useCurrentSite(sites, siteId)
-  const [isFolded, setFolded] = usePreference('isSidebarFolded')
-  const [isMenuOpen, setMenuOpen] = useState(false)
+  const [isFolded] = usePreference('isSidebarFolded')
   const main = useRef(null)
   useFreshUser()
   usePreloadedScreens()
@@ -105,30 +85,13 @@ export default function Shell({ route, siteId, children }) {
   }
   return (
     <GestureHandlerRootView style={[styles.shell, safeArea]}>
-      <View role="banner">
-        <Navbar
-          route={route}
-          site={site}
-          sites={sites}
-          isMenuOpen={isPhone ? isMenuOpen : !isFolded}
-          onMenu={() => (isPhone ? setMenuOpen(true) : setFolded(!isFolded))}
-          skipLink={isWeb && <SkipLink onPress={() => main.current.focus()} />}
-        />
-        <Banners />
-      </View>
+      <Header route={route} site={site} sites={sites} main={main} />
       <KeyboardAvoidingView behavior={KEYBOARD_BEHAVIOR} style={styles.body}>
         {!isPhone && <Sidebar route={route} site={site} isFolded={isFolded} />}
         <View ref={main} role="main" tabIndex={-1} style={styles.main}>
           {children}
         </View>
       </KeyboardAvoidingView>
-      {isPhone && isMenuOpen && (
-        <PhoneMenu
-          route={route}
-          site={site}
-          onClose={() => setMenuOpen(false)}
-        />
-      )}
     </GestureHandlerRootView>
   )
 }
@@ -136,7 +99,5 @@ export default function Shell({ route, siteId, children }) {
 const useStyles = makeStyles((colors) => ({
   shell: { flex: 1, backgroundColor: colors.navbar },
   body: { flex: 1, flexDirection: 'row' },
-  main: { flex: 1, backgroundColor: colors.page },
-  skip: { position: 'absolute', left: 12, zIndex: 1 },
-  offScreen: { top: -100 }
+  main: { flex: 1, backgroundColor: colors.page }
 }))

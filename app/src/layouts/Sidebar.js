@@ -1,4 +1,5 @@
 import X from 'lucide-react-native/icons/x'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 
@@ -80,14 +81,14 @@ function Groups({ route: current, site, isFolded, onFollow }) {
   )
 }
 
-export function Sidebar(props) {
+export const Sidebar = memo(function Sidebar(props) {
   const styles = useStyles()
   return (
     <View style={[styles.sidebar, { width: props.isFolded ? 64 : 240 }]}>
       <Groups {...props} />
     </View>
   )
-}
+})
 
 export function PhoneMenu({ onClose, ...props }) {
   const { t } = useTranslation('shell')

@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x'
-import { useEffect, useRef, useState } from 'react'
+import { memo, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, View } from 'react-native'
 
@@ -66,7 +66,7 @@ function useOpening({ link, onOpen }) {
 }
 
 /** Draws only the rows near the screen, and asks for the next page before they run out. */
-function VirtualRows({ rows, query, scope, ...props }) {
+function Rows({ rows, query, scope, ...props }) {
   const list = useRef(null)
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false })
@@ -78,7 +78,7 @@ function VirtualRows({ rows, query, scope, ...props }) {
 
       initialNumToRender={16}
       windowSize={2}
-      onEndReached={query.isPlaceholderData ? undefined : query.loadMore}
+      onEndReached={query.loadMore}
       onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -86,6 +86,9 @@ function VirtualRows({ rows, query, scope, ...props }) {
     />
   )
 }
+
+// The last search's rows stay as they are while the next one is on its way.
+const VirtualRows = memo(Rows, (_, next) => next.query.isPlaceholderData)
 
 /**
  * A list that the server sorts, filters and pages: a table, or cards on a phone.
