@@ -18,6 +18,11 @@ const LEAST_ROLE = {
   'account.manage': 'owner'
 }
 
+/** The permissions that change a site, as opposed to reading it or running its account. */
+export const SITE_EDITS = Object.keys(LEAST_ROLE).filter(
+  (permission) => !/\.read|^account\./.test(permission)
+)
+
 export function can(role, permission) {
   const leastRole = LEAST_ROLE[permission]
   if (!leastRole) throw new Error(`Unknown permission: ${permission}`)

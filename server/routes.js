@@ -1,5 +1,6 @@
 import { routes as accounts } from './accounts/index.js'
 import { routes as audit } from './audit/index.js'
+import { routes as controllers } from './controllers/index.js'
 import { routes as openwrt } from './drivers/openwrt/index.js'
 import { routes as equipment } from './equipment/index.js'
 import { routes as network } from './network/index.js'
@@ -15,6 +16,7 @@ export const routes = [
   ...network,
   ...telemetry,
   ...timeline,
+  ...controllers,
   ...audit,
   ...openwrt
 ]

@@ -1,5 +1,6 @@
 import { mkdirSync } from 'node:fs'
 import pino from 'pino'
+import { createControllers } from './controllers/index.js'
 import { scheduleExpiry } from './db/expiry.js'
 import { createJobs } from './db/jobs.js'
 import { openDatabase } from './db/open.js'
@@ -18,7 +19,8 @@ const FACTORIES = {
   series: createSeries,
   timeline: createTimeline,
   live: createLive,
-  equipment: createEquipment
+  equipment: createEquipment,
+  controllers: createControllers
 }
 
 /** Everything that routes and jobs share. `urls` is set once the ports are open. */

@@ -64,6 +64,7 @@ export async function startServer(settings, options) {
       public: settings.publicUrl ?? lan
     }
     ports.people = await listen(app.server, host, port, 'PORT')
+    services.controllers.start()
     return {
       url: urlOf(tlsCert ? 'https' : 'http', host, ports.people),
       deviceUrl: services.urls.device,

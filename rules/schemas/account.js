@@ -68,5 +68,6 @@ export const inviteSchema = Joi.object({
 })
 
 export const serverSettingsSchema = Joi.object({
-  signUp: Joi.string().valid('local', 'open', 'closed').required()
+  signUp: Joi.string().valid('local', 'open', 'closed').required(),
+  privateControllers: Joi.string().valid('operator', 'everyone')
 })

@@ -1,6 +1,6 @@
 import { can } from '#rules/roles.js'
 import { readValue } from '#server/db/values.js'
-import { forbidden, notFound } from '#server/http/errors.js'
+import { conflict, forbidden, notFound } from '#server/http/errors.js'
 
 const UUID = /^[0-9a-f-]{36}$/
 
@@ -80,6 +80,14 @@ async function scopeOf({ db, user }, table, id, lock) {
   return scope && item && { ...scope, item }
 }
 
+/** A change that the site's controller would not apply is refused, not saved. */
+async function refuseLimited({ services, db, request }, site, permission) {
+  if (!site || ['GET', 'HEAD'].includes(request.method)) return
+  const standings = await services.controllers.ofSites(db, [site])
+  const reason = standings.get(site.id).limits[permission]
+  if (reason) throw conflict(reason)
+}
+
 /**
  * The one place where roles are enforced. Another account's things answer 404,
  * like things that do not exist; a role that falls short answers 403.
@@ -94,5 +102,6 @@ export async function authorize(call, access, { lock = false } = {}) {
   const scope = UUID.test(id) && (await scopeOf(call, access.on, id, lock))
   if (!scope) throw notFound()
   if (!can(scope.role, access.can)) throw forbidden()
+  await refuseLimited(call, scope.site, access.can)
   return { ...scope, can: (permission) => can(scope.role, permission) }
 }

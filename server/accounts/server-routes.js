@@ -1,4 +1,5 @@
 import { serverSettingsSchema } from '#rules/schemas/account.js'
+import { privateReach } from '#server/controllers/reach.js'
 import { readValue, writeValue } from '#server/db/values.js'
 import { planEdit } from '#server/http/edits.js'
 import { VERSION } from '#server/settings.js'
@@ -26,13 +27,15 @@ function describeConnection({ services: { urls, authority } }) {
 }
 
 const readServerSettings = async ({ db }) => ({
-  signUp: await signUpPolicy(db)
+  signUp: await signUpPolicy(db),
+  privateControllers: await privateReach(db)
 })
 
 async function editServerSettings(call) {
   const current = await readServerSettings(call)
   const { value, changes } = planEdit(call, serverSettingsSchema, current)
   await writeValue(call.db, 'signUp', value.signUp)
+  await writeValue(call.db, 'privateControllers', value.privateControllers)
   await call.audit({
     accountId: await readValue(call.db, 'operatorAccountId'),
     action: 'server.update',
@@ -70,14 +73,14 @@ export const serverRoutes = [
   {
     method: 'GET',
     path: '/server/settings',
-    summary: 'Read who may sign up',
+    summary: 'Read who may sign up, and who may reach private addresses',
     access: 'operator',
     read: readServerSettings
   },
   {
     method: 'PUT',
     path: '/server/settings',
-    summary: 'Set who may sign up',
+    summary: 'Set who may sign up, and who may reach private addresses',
     access: 'operator',
     edits: serverSettingsSchema,
     write: editServerSettings

@@ -4,9 +4,12 @@ import { isTrusted } from './certificates.js'
 import { dial } from './dial.js'
 import {
   ControllerFailure,
+  addressRefused,
   certificateChanged,
+  tooSlow,
   unreachable
 } from './failures.js'
+import { mayReachPrivate, refusalOf } from './reach.js'
 
 const TIME_LIMIT_MS = 10_000
 const SIZE_LIMIT_BYTES = 16 * 2 ** 20
@@ -39,8 +42,11 @@ function jsonOrUndefined(bytes) {
  * returned, never followed. `target` is { accountId, host, port, pins, fingerprint }.
  */
 export function openConnection(services, target) {
+  let address
+
   async function trustedSocket() {
     const { socket, certificate } = await dial(services, target)
+    address = socket.remoteAddress
     if (isTrusted(certificate, target)) return socket
     socket.destroy()
     throw certificateChanged()
@@ -74,26 +80,32 @@ export function openConnection(services, target) {
         signal: deadline.signal
       })
       const bytes = await readBody(reply.body, maxBytes)
+      let parsed
       return {
         status: reply.statusCode,
         headers: reply.headers,
         bytes,
         get json() {
-          return (reply.parsed ??= jsonOrUndefined(bytes))
+          return (parsed ??= jsonOrUndefined(bytes))
         }
       }
     } catch (error) {
       if (error instanceof ControllerFailure) throw error
-      throw unreachable(
-        deadline.signal.aborted
-          ? 'It took too long to answer. It may be busy or starting.'
-          : 'It broke off the connection. It may be restarting.'
-      )
+      throw deadline.signal.aborted
+        ? tooSlow()
+        : unreachable('It broke off the connection. It may be restarting.')
     } finally {
       clearTimeout(timer)
       signal?.removeEventListener('abort', stop)
     }
   }
 
-  return { request, close: () => pool.destroy() }
+  /** An open socket must not outlast the operator's leave to use it. */
+  async function checkReach() {
+    if (!address || !refusalOf(address, false)) return
+    const isAllowed = await mayReachPrivate(services.db, target.accountId)
+    if (!isAllowed) throw addressRefused(refusalOf(address, false))
+  }
+
+  return { request, checkReach, close: () => pool.destroy() }
 }

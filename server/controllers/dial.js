@@ -3,10 +3,11 @@ import { once } from 'node:events'
 import net from 'node:net'
 import tls from 'node:tls'
 import { certificateOf } from './certificates.js'
-import { ControllerFailure, unreachable } from './failures.js'
+import { within } from './deadline.js'
+import { ControllerFailure, addressRefused, unreachable } from './failures.js'
 import { mayReachPrivate, refusalOf } from './reach.js'
 
-export const DIAL_LIMIT_MS = 6000
+const DIAL_LIMIT_MS = 6000
 
 const NO_ANSWER =
   'Nothing answered. Check that the controller is on, and that firewalls and port forwarding let this server reach it.'
@@ -22,25 +23,11 @@ const ADVICE = {
 const PORT_CLOSED =
   'The machine answered, but nothing listens on this port. Check the port, and that the controller is running.'
 
-/** Rejects when `signal` aborts, for work that takes no signal itself. */
-function within(signal, work) {
-  signal.throwIfAborted()
-  const aborted = once(signal, 'abort').then(() => signal.throwIfAborted())
-  return Promise.race([work, aborted])
-}
-
-function refuse(step, reason) {
-  return unreachable('Use another address for this controller.', {
-    step,
-    reason
-  })
-}
-
 async function allowedAddresses(host, isPrivateAllowed, signal) {
   const found = await within(signal, dns.lookup(host, { all: true }))
   const refusalFor = ({ address }) => refusalOf(address, isPrivateAllowed)
   const allowed = found.filter((entry) => !refusalFor(entry))
-  if (allowed.length === 0) throw refuse('lookup', refusalFor(found[0]))
+  if (allowed.length === 0) throw addressRefused(refusalFor(found[0]), 'lookup')
   return allowed
 }
 
@@ -73,7 +60,10 @@ export async function dial({ db, authority }, { accountId, host, port }) {
 
     const certificate = certificateOf(socket)
     if (certificate.fingerprints.authority === authority.fingerprint) {
-      throw refuse(step, 'that is this server, which cannot link to itself')
+      throw addressRefused(
+        'that is this server, which cannot link to itself',
+        step
+      )
     }
     return { socket, certificate }
   } catch (error) {

@@ -16,6 +16,9 @@ export const unreachable = (advice, details) =>
     ...details
   })
 
+export const addressRefused = (reason, step) =>
+  unreachable('Use another address for this controller.', { reason, step })
+
 /** Never tried again until the owner acts, since that could lock the account. */
 export const credentialsRefused = (message, advice) =>
   new ControllerFailure('credentials', message, { advice })
@@ -52,3 +55,16 @@ export const differentController = () =>
         'Check the host and port. If this one replaces the old one, confirm it: sites that it does not have keep their history but get no new data.'
     }
   )
+
+export const tooSlow = () =>
+  unreachable('It took too long to answer. It may be busy or starting.')
+
+/** Any error of a driver's as a failure. One that it did not foresee is logged. */
+export function asFailure(error, log) {
+  if (error instanceof ControllerFailure) return error
+  if (error.name === 'TimeoutError') return tooSlow()
+  log.error({ err: error }, 'A controller could not be read')
+  return unreachable(
+    "Its answer could not be used. The server's log has the cause."
+  )
+}

@@ -27,9 +27,10 @@ export function refusalOf(address, mayReachPrivate) {
   return "only this server's operator may reach private addresses"
 }
 
-export const othersMayReachPrivate = async (db) =>
-  (await readValue(db, 'privateControllers')) === 'everyone'
+/** Whose controllers may be at private addresses: 'operator' or 'everyone'. */
+export const privateReach = async (db) =>
+  (await readValue(db, 'privateControllers')) ?? 'operator'
 
 export const mayReachPrivate = async (db, accountId) =>
   accountId === (await readValue(db, 'operatorAccountId')) ||
-  othersMayReachPrivate(db)
+  (await privateReach(db)) === 'everyone'

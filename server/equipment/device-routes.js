@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import Joi from 'joi'
 import { adoptionSchema, deviceSchema } from '#rules/schemas/equipment.js'
 import { noteOnTimeline } from '#server/audit/timeline-notes.js'
+import { controllersInstallLine } from '#server/controllers/install-line.js'
 import { installLine } from '#server/drivers/openwrt/index.js'
 import { csvReply, formatParameter } from '#server/http/csv.js'
 import { planEdit } from '#server/http/edits.js'
@@ -177,8 +178,9 @@ async function forget(call) {
 }
 
 async function createInstallLine(call) {
-  const { code, expiresAt } = await createEnrolmentCode(call)
   await call.audit({ action: 'installLine.create', target: call.site.name })
+  if (call.prepared) return call.prepared
+  const { code, expiresAt } = await createEnrolmentCode(call)
   return {
     installLine: await installLine(call.services, code),
     expiresAt: isoTime(expiresAt)
@@ -210,6 +212,7 @@ export const deviceRoutes = [
     summary: 'Create the line that installs the agent, good for a day',
     access: { can: 'devices.manage', on: 'sites' },
     status: 201,
+    prepare: controllersInstallLine,
     write: createInstallLine
   },
   {

@@ -65,6 +65,9 @@ async function runWrite(route, call) {
     Object.assign(call, { ...inside, db: call.db })
     return written
   })
+  // Its controller should hear of a site's change now, not at the next sync.
+  const controllerId = call.site?.controllerId
+  if (controllerId) call.services.controllers.wake(controllerId)
   return route.respond ? route.respond(call, result) : result
 }
 

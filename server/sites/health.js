@@ -1,8 +1,11 @@
 import { devicesOf } from '#server/equipment/devices.js'
+import { pick } from '#server/http/edits.js'
 import { isoTime } from '#server/http/range.js'
 
 /** From worst to least bad. */
 const PROBLEMS = [
+  'controllerUnauthorized',
+  'controllerOffline',
   'noContact',
   'wanDown',
   'devicesOffline',
@@ -31,11 +34,22 @@ function wanProblem({ silent, lastContactAt, wanStatus, wanSince }) {
   return code && { code, since: wanSince }
 }
 
-function problemsOf(state, devices) {
+function controllerProblem(controller) {
+  const code = {
+    offline: 'controllerOffline',
+    unauthorized: 'controllerUnauthorized'
+  }[controller?.status]
+  return code && { code, since: controller.statusSince }
+}
+
+function problemsOf(state, devices, controller) {
+  // Nothing is heard of a site whose controller is away, so nothing else is claimed.
+  const away = controllerProblem(controller)
   // When the whole site is silent, that is the problem, not each device.
-  const offline = state.silent ? [] : devices.filter(hasStatus('offline'))
+  const offline =
+    away || state.silent ? [] : devices.filter(hasStatus('offline'))
   return [
-    wanProblem(state),
+    away ?? wanProblem(state),
     deviceProblem('devicesOffline', offline, (device) => device.state.since),
     deviceProblem(
       'deployFailed',
@@ -61,9 +75,20 @@ function problemsOf(state, devices) {
 export const severityOf = ({ problems }) =>
   problems.length ? PROBLEMS.indexOf(problems[0].code) : PROBLEMS.length
 
-const presentSite = (site, state, devices) => ({
+const presentSite = (
+  site,
+  state,
+  devices,
+  { controller, limits, unserved }
+) => ({
   id: site.id,
   accountId: site.accountId,
+  controllerId: site.controllerId,
+  controller: controller
+    ? pick(controller, ['id', 'name', 'product', 'status'])
+    : null,
+  limits,
+  unserved,
   name: site.name,
   timezone: site.timezone,
   country: site.country,
@@ -80,13 +105,14 @@ const presentSite = (site, state, devices) => ({
     pending: devices.filter(hasStatus('pending')).length
   },
   clientCount: state.clientCount ?? 0,
-  problems: problemsOf(state, devices)
+  problems: problemsOf(state, devices, controller)
 })
 
 /** For each site: its `summary` as the API shows it, its live `state` and its `devices`. */
 export async function healthOf(call, sites) {
   const ids = sites.map(({ id }) => id)
   const states = await call.services.live.sites(call.db, ids)
+  const standings = await call.services.controllers.ofSites(call.db, sites)
   const devicesBySite = new Map(ids.map((id) => [id, []]))
   for (const device of await devicesOf(call, ids)) {
     devicesBySite.get(device.siteId).push(device)
@@ -94,6 +120,7 @@ export async function healthOf(call, sites) {
   return sites.map((site) => {
     const state = states.get(site.id) ?? {}
     const devices = devicesBySite.get(site.id)
-    return { summary: presentSite(site, state, devices), state, devices }
+    const summary = presentSite(site, state, devices, standings.get(site.id))
+    return { summary, state, devices }
   })
 }

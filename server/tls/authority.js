@@ -14,7 +14,7 @@ const NOT_BEFORE = new Date('2019-06-01')
 const newKeys = () => subtle.generateKey(ALGORITHM, true, ['sign', 'verify'])
 const yearsAhead = (years) => new Date(Date.now() + years * YEAR_MS)
 
-async function createAuthority() {
+export async function createAuthority() {
   const keys = await newKeys()
   const certificate = await x509.X509CertificateGenerator.createSelfSigned({
     name: `CN=Sitewave authority ${randomBytes(4).toString('hex')}`,
@@ -40,7 +40,7 @@ const alternativeNames = (hosts) => [
   ...hosts.filter(isIP).map((value) => ({ type: 'ip', value }))
 ]
 
-async function issueCertificate(authority, hosts) {
+export async function issueCertificate(authority, hosts) {
   const issuer = new x509.X509Certificate(authority.certificate)
   const keys = await newKeys()
   const certificate = await x509.X509CertificateGenerator.create({

@@ -1,0 +1,12 @@
+import { conflict } from '#server/http/errors.js'
+
+/** An imported site's devices call its controller, so that one words the line. Null for other sites. */
+export async function controllersInstallLine({ services, site }) {
+  if (!site.controllerId) return null
+  const line = await services.controllers.withSession(
+    site.controllerId,
+    (session, controller) => session.installLine?.({ controller, site })
+  )
+  if (line) return line
+  throw conflict("This site's devices are set up with its own controller")
+}

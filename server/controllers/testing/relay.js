@@ -1,0 +1,31 @@
+import { once } from 'node:events'
+import net from 'node:net'
+import { pipeline } from 'node:stream'
+
+/** A loopback port that forwards to another, like a link that a test can cut. */
+export async function openRelay(targetPort) {
+  const sockets = new Set()
+  const server = net.createServer((socket) => {
+    sockets.add(socket)
+    const target = net.connect(targetPort, '127.0.0.1')
+    pipeline(socket, target, socket, () => sockets.delete(socket))
+  })
+  const listen = (port) => once(server.listen(port, '127.0.0.1'), 'listening')
+  await listen(0)
+  const { port } = server.address()
+
+  async function cut() {
+    if (!server.listening) return
+    const closed = once(server.close(), 'close')
+    for (const socket of sockets) socket.destroy()
+    await closed
+  }
+  return { port, cut, restore: () => listen(port) }
+}
+
+/** A relay that lasts as long as the test `t`. */
+export async function startRelay(t, targetPort) {
+  const relay = await openRelay(targetPort)
+  t.after(relay.cut)
+  return relay
+}
