@@ -19,9 +19,9 @@ test('name and password are changed, and the new password signs in', async ({
 }) => {
   consoleErrors.allow(/422/)
   await page.goto('/app/settings')
-  await field(page, 'Name').fill('Ada Okafor')
+  await field(page, 'Name').fill('Account Owner')
   await page.keyboard.press('Enter')
-  await expect(button(page, 'Account of Ada Okafor')).toBeVisible()
+  await expect(button(page, 'Account of Account Owner')).toBeVisible()
   await expectAccessible(page)
 
   await button(page, 'Change password').click()
@@ -41,7 +41,7 @@ test('name and password are changed, and the new password signs in', async ({
     email: owner.email,
     password: 'a new password'
   })
-  expect(user.name).toBe('Ada Okafor')
+  expect(user.name).toBe('Account Owner')
 })
 
 test('an API token is shown once, works, and stops when revoked', async ({
@@ -100,20 +100,25 @@ test('someone is invited, given another role, and removed', async ({
   await button(page, 'Done').click()
   await expect(page.getByText('Viewer · Shop')).toBeVisible()
 
-  const ben = await server.signUp({ name: 'Ben', invite: link.hash.slice(1) })
-  const sitesOfBen = async () =>
-    (await ben.get('/sites')).items.map(({ name, role }) => `${name}: ${role}`)
+  const member = await server.signUp({
+    name: 'New Member',
+    invite: link.hash.slice(1)
+  })
+  const sitesOfMember = async () =>
+    (await member.get('/sites')).items.map(
+      ({ name, role }) => `${name}: ${role}`
+    )
   await page.reload()
-  await chooseFromMenu(page, 'Actions for Ben', 'Change access')
+  await chooseFromMenu(page, 'Actions for New Member', 'Change access')
   await radio(page, 'Manager').click()
   await page.getByRole('checkbox', { name: 'Depot' }).click()
   await button(page, 'Save').click()
-  await expect.poll(sitesOfBen).toEqual(['Depot: manager', 'Shop: manager'])
+  await expect.poll(sitesOfMember).toEqual(['Depot: manager', 'Shop: manager'])
   await expect(page.getByRole('dialog')).toHaveCount(0)
   await expectAccessible(page)
 
-  await confirmFromMenu(page, 'Ben', 'Remove member')
-  await expect.poll(sitesOfBen).toEqual([])
+  await confirmFromMenu(page, 'New Member', 'Remove member')
+  await expect.poll(sitesOfMember).toEqual([])
 })
 
 test('the last owner is told why they cannot leave', async ({

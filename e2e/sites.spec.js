@@ -20,8 +20,8 @@ test('a fresh account creates its first site, which has 0 devices', async ({
   page
 }) => {
   await page.goto('/app/sign-up')
-  await field(page, 'Name').fill('Ada Okafor')
-  await field(page, 'Email').fill('ada@example.com')
+  await field(page, 'Name').fill('Account Owner')
+  await field(page, 'Email').fill('owner@example.com')
   await field(page, 'Password').fill(PASSWORD)
   await page.keyboard.press('Enter')
   await expect(button(page, 'Create your first site')).toBeVisible()

@@ -15,12 +15,12 @@ import { palettes } from 'theme/palettes'
 
 test('a fresh account is asked to create its first site', async () => {
   await launchSignedOut()
-  await signUp({ name: 'Ada Okafor', email: 'Ada@Example.com ' })
+  await signUp({ name: 'Account Owner', email: 'Owner@Example.com ' })
 
   await expectText('Create your first site')
   expect(api.auth.signUp).toHaveBeenCalledWith({
-    name: 'Ada Okafor',
-    email: 'ada@example.com',
+    name: 'Account Owner',
+    email: 'owner@example.com',
     password: 'correct horse'
   })
 })
@@ -90,8 +90,10 @@ test('an edited SSID tops the audit trail, with actor and time', async () => {
   await screen.findByRole('button', { name: 'Edit Crew' })
   await press('Audit', 'link')
 
-  const [top] = await screen.findAllByRole('button', { name: / · Ada Okafor$/ })
+  const [top] = await screen.findAllByRole('button', {
+    name: / · Account Owner$/
+  })
   expect(top).toHaveTextContent(
-    'Edited Wi-Fi networkCrewName: Staff → Crew5 Jan, 13:00 · Ada Okafor'
+    'Edited Wi-Fi networkCrewName: Staff → Crew5 Jan, 13:00 · Account Owner'
   )
 })

@@ -62,7 +62,7 @@ test('a phone signs up, adds a site, adopts a device and deploys an SSID', async
   await launch()
   await fill({ 'Server address': address })
   await press('Connect')
-  await signUp({ name: 'Ada Okafor', email: 'ada@example.com' })
+  await signUp({ name: 'Account Owner', email: 'owner@example.com' })
   await addFirstSite('Warehouse')
   await press(/^Warehouse/, 'link')
 
@@ -84,7 +84,7 @@ test('a phone signs up, adds a site, adopts a device and deploys an SSID', async
 
   await press('Audit', 'link')
   const events = await screen.findAllByRole('button', {
-    name: / · Ada Okafor$/
+    name: / · Account Owner$/
   })
   expect(events[0]).toHaveTextContent(/^Deployed Wi-Fi networkStaff/)
   await expectText('Adopted device')

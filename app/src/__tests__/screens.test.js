@@ -109,7 +109,7 @@ test('a viewer sees no edit controls', async () => {
   const site = aSite({ role: 'viewer' })
   await launchAt('Sites', {
     user: aUser({
-      accounts: [{ id: site.accountId, name: 'Ben', isOwner: false }]
+      accounts: [{ id: site.accountId, name: 'Other Owner', isOwner: false }]
     }),
     sites: [site],
     devices: [aDevice({ status: 'pending' })],

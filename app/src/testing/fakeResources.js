@@ -113,8 +113,8 @@ export function fakeResources(data) {
         }),
       revoke: remove('invites'),
       preview: () => ({
-        accountName: 'Ben',
-        invitedBy: 'Ben',
+        accountName: 'Other Owner',
+        invitedBy: 'Other Owner',
         role: 'viewer',
         siteNames: ['Shop'],
         expiresAt: NOW

@@ -12,12 +12,12 @@ const DEVICE_ID = idOf(3)
 
 export const aUser = (fields) => ({
   id: idOf(4),
-  name: 'Ada Okafor',
-  email: 'ada@example.com',
+  name: 'Account Owner',
+  email: 'owner@example.com',
   authProvider: 'password',
   createdAt: HOUR_AGO,
   isOperator: false,
-  accounts: [{ id: ACCOUNT_ID, name: 'Ada Okafor', isOwner: true }],
+  accounts: [{ id: ACCOUNT_ID, name: 'Account Owner', isOwner: true }],
   ...fields
 })
 
@@ -113,7 +113,7 @@ export const anAuditEvent = (fields) => ({
   id: '1',
   at: NOW,
   actorId: idOf(4),
-  actorName: 'Ada Okafor',
+  actorName: 'Account Owner',
   siteId: SITE_ID,
   siteName: 'Warehouse',
   action: 'site.create',
