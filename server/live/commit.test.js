@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { createServices } from '#server/services.js'
-import { brief, every, logged, station, useWorld } from './testing/site.js'
+import {
+  brief,
+  every,
+  logged,
+  queriesDuring,
+  station,
+  useWorld
+} from './testing/site.js'
 
 const world = useWorld({ commitWindowMs: 50 })
 
@@ -12,12 +19,8 @@ const numbered = (number, observation) => (cursor) =>
     : { observations: [], cursor }
 
 async function statementsDuring(work) {
-  const statements = []
-  const listen = ({ sql }) => statements.push(sql)
-  world.services.db.on('query', listen)
-  await work()
-  world.services.db.off('query', listen)
-  return statements
+  const queries = await queriesDuring(world.services.db, work)
+  return queries.map(({ sql }) => sql)
 }
 
 const commitsIn = (statements) =>

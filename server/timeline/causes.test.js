@@ -148,6 +148,18 @@ test('a deploy that waited for a day is named when it takes effect, and only the
   assert.equal((await causeWith(-86_380)).code, 'radioDown')
 })
 
+test("a wired client's drop is put down to its port losing its link", async () => {
+  const site = await world.addSite()
+  const router = await site.add('Router', 'router')
+  await router.report(every(10, 0, 60), (s) => ({
+    hosts: [{ mac: PHONE, ip: '10.0.0.5', present: s < 60 }],
+    ports: [{ name: 'lan2', up: s < 20, clientMac: s < 20 ? PHONE : null }]
+  }))
+  const [{ cause }] = await site.events(site.client(), 'type=disconnect')
+  assert.equal(verdict(cause), 'likely linkDown')
+  assert.match(cause.text, /lan2 of Router/)
+})
+
 test('repeated wrong passwords are one event, whichever access point reports first', async () => {
   const site = await world.addSite()
   const [hall, yard] = [await site.add('Hall'), await site.add('Yard')]

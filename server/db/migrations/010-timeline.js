@@ -34,6 +34,11 @@ export const up = (db) =>
         'mac is not null'
       )
       partial('events_notes', ['siteId', 'at'], "kind = 'note'")
+      partial(
+        'events_blocks',
+        ['siteId', 'mac', 'at'],
+        "type in ('blocked', 'unblocked')"
+      )
       partial('events_wan', ['siteId', 'at'], "kind = 'wan'")
       partial(
         'events_quick_returns',
@@ -53,6 +58,9 @@ export const up = (db) =>
       table.bigint('joinedAt')
       table.bigint('leftAt')
       table.primary(['siteId', 'mac'])
+      table.index(['siteId', 'mac'], 'client_presence_wired', {
+        predicate: db.whereRaw("band = 'wired'")
+      })
     })
 
 export { irreversible as down } from '../columns.js'

@@ -50,7 +50,15 @@ export function trackPorts(state, ports, { step, facts }) {
     const before = sameName(previous, port)
     const { name, up, speedMbps } = port
     if (before && (before.up !== up || before.speedMbps !== speedMbps)) {
-      facts.push({ kind: 'link', at: step.at, port: name, up, speedMbps })
+      const { clientMac } = before
+      facts.push({
+        kind: 'link',
+        at: step.at,
+        port: name,
+        up,
+        speedMbps,
+        clientMac
+      })
     }
   }
   state.ports = ports

@@ -152,3 +152,13 @@ export const briefSpans = ({ spans }) =>
   spans.map(({ state, apName, from }) =>
     [state, apName, secondsOf(from)].filter((part) => part != null).join(' ')
   )
+
+/** The `{ sql, bindings }` that `db` runs while `work` does. */
+export async function queriesDuring(db, work) {
+  const queries = []
+  const listen = (query) => queries.push(query)
+  db.on('query', listen)
+  await work()
+  db.off('query', listen)
+  return queries
+}

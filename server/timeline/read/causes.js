@@ -87,6 +87,16 @@ function radioDown(event, { around, words }) {
   return cause('radioDown', `${radio} stopped carrying ${network}.`)
 }
 
+function linkDown(event, { around, words }) {
+  const note = around.lostLink(event)
+  if (!note) return null
+  const port = `${note.data.port} of ${words.name(note.deviceId)}`
+  return cause('linkDown', `It was unplugged or switched off, at ${port}.`, {
+    likely: true,
+    evidence: [`The link went down at ${words.time(note.at)}`]
+  })
+}
+
 function weakSignal({ data }) {
   const wasWeak = hadWeakSignal({ data })
   if (!wasWeak && data.reason !== 'outOfRange') return null
@@ -158,7 +168,7 @@ function recordedEvidence({ type, data }) {
 /** Why an event happened, in one sentence with its evidence. Null for events that need no cause. */
 export function causeOf(event, context) {
   const isWired = event.band === WIRED && event.type === 'disconnect'
-  const rules = isWired ? [block, unknownDrop] : (RULES[event.type] ?? [])
+  const rules = isWired ? [linkDown, unknownDrop] : (RULES[event.type] ?? [])
   for (const rule of rules) {
     const found = rule(event, context)
     if (!found) continue

@@ -1,5 +1,12 @@
 import { distinct, groupBy } from '../collections.js'
-import { during, inOrder, notesOf, unpacked } from '../store/rows.js'
+import {
+  blocksOf,
+  during,
+  inOrder,
+  notesOf,
+  oldestFirst,
+  unpacked
+} from '../store/rows.js'
 import { DAY, MINUTE, SECOND } from '../time.js'
 
 // What else was going on at a site around a client's event. It is looked up when
@@ -14,11 +21,12 @@ const CHANGE_WAITS_MS = 7 * DAY
 const CONFIRMED_WITHIN_MS = 5 * MINUTE
 const RELOAD_TAKES_MS = 30 * SECOND
 const RESTART_ASKED_WITHIN_MS = 5 * MINUTE
+const ROUTER_NOTICES_WITHIN_MS = 15 * MINUTE
 const FAILURE_FELT_WITHIN_MS = 2 * MINUTE
 
 const BLOCKS = ['blocked', 'unblocked']
 const SCHEDULES = ['scheduledOff', 'scheduledOn']
-const HAPPENINGS = ['deploy', 'change', 'offline', 'channel']
+const HAPPENINGS = ['deploy', 'change', 'offline', 'channel', 'link']
 
 const isNear = (at, moment, before, after = SLACK_MS) =>
   at >= moment - before && at <= moment + after
@@ -91,6 +99,14 @@ function lookups(switches, happenings) {
           note.band === event.band &&
           isNear(note.at, event.at, SLACK_MS, FAILURE_FELT_WITHIN_MS)
       ),
+    lostLink(event) {
+      const last = happenings.findLast(
+        (note) =>
+          note.data.clientMac === event.mac &&
+          isNear(note.at, event.at, ROUTER_NOTICES_WITHIN_MS, MINUTE)
+      )
+      return last?.data.up === false ? last : undefined
+    },
     silence: (deviceId, at) =>
       ofDevice(deviceId, 'offline').find((note) =>
         isNear(note.at, at, FAILURE_FELT_WITHIN_MS, 0)
@@ -107,19 +123,11 @@ export async function loadCircumstances(db, siteId, events, silences) {
     during(notesOf(db, siteId), { from, to }).whereIn('type', HAPPENINGS)
   )
   const macs = distinct(events.map((event) => event.mac))
-  // A block may be of any age. A schedule switches at least once a week.
-  const switches = await inOrder(
-    notesOf(db, siteId)
-      .where('at', '<=', to)
-      .whereIn('type', [...BLOCKS, ...SCHEDULES])
-      .where((either) =>
-        either
-          .whereIn('mac', macs)
-          .orWhere((ofSsid) => ofSsid.whereNull('mac').where('at', '>=', from))
-      )
-  )
-  return lookups(switches.map(unpacked), [
-    ...happenings.map(unpacked),
-    ...silences
-  ])
+  const blocks = await blocksOf(db, siteId).whereIn('mac', macs)
+  // A schedule switches at least once a week.
+  const schedules = await during(notesOf(db, siteId), { from, to })
+    .whereIn('type', SCHEDULES)
+    .where((either) => either.whereIn('mac', macs).orWhereNull('mac'))
+  const switches = [...blocks, ...schedules].sort(oldestFirst).map(unpacked)
+  return lookups(switches, [...happenings.map(unpacked), ...silences])
 }

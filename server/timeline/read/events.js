@@ -1,7 +1,13 @@
 import { clientLabel } from '#server/equipment/clients.js'
 import { isoTime } from '#server/http/range.js'
 import { distinct } from '../collections.js'
-import { during, unpacked, WIRED } from '../store/rows.js'
+import {
+  during,
+  newestFirst,
+  oldestFirst,
+  unpacked,
+  WIRED
+} from '../store/rows.js'
 import { causeOf, mayHaveCause } from './causes.js'
 import { loadCircumstances } from './circumstances.js'
 import { loadContact, ongoingSilences } from './contact.js'
@@ -19,8 +25,6 @@ export function matchingEvents(db, subject, { from, to, types }) {
   return types ? query.whereIn('type', types) : query.whereNotNull('type')
 }
 
-export const oldestFirst = (a, b) => a.at - b.at || a.id - b.id
-
 /** The ongoing silences that are among a subject's events in a range. */
 export const silencesAmong = (silences, { deviceId, mac }, { from, to }) =>
   silences.filter(
@@ -36,10 +40,11 @@ async function loadPage(db, subject, request, silences) {
   const range = { ...request, to: Math.min(request.to, cursor?.at ?? Infinity) }
   const query = matchingEvents(db, subject, range)
   if (cursor) query.whereRaw('(at < ? or id < ?)', [cursor.at, cursor.id])
-  const stored = await query
-    .orderBy('at', 'desc')
-    .orderBy('id', 'desc')
+  // Asked for whole rows, SQLite would look for a client among all of its site's events.
+  const ids = newestFirst(query)
     .limit(limit + 1)
+    .select('id')
+  const stored = await db('events').whereIn('id', ids)
   const ongoing = silencesAmong(silences, subject, range).filter(
     (event) =>
       (types?.includes(event.type) ?? true) &&

@@ -1,6 +1,12 @@
 import { selectColumns } from '#server/db/bulk.js'
 import { isoTime } from '#server/http/range.js'
-import { during, lastBefore, notesOf, wanChangesOf } from '../store/rows.js'
+import {
+  during,
+  lastBefore,
+  notesOf,
+  oldestFirst,
+  wanChangesOf
+} from '../store/rows.js'
 import { loadWanSpans, withSilences } from './availability.js'
 import {
   concernOfClient,
@@ -9,7 +15,7 @@ import {
   outageNotes
 } from './context.js'
 import { loadSilences, ongoingSilences } from './contact.js'
-import { eventsOf, oldestFirst, silencesAmong } from './events.js'
+import { eventsOf, silencesAmong } from './events.js'
 import { flagOf } from './flags.js'
 import { totalMs } from './intervals.js'
 import { marksOf } from './marks.js'

@@ -38,15 +38,23 @@ export const notesOf = (db, siteId) =>
 export const wanChangesOf = (db, siteId) =>
   db('events').where({ siteId }).whereRaw("kind = 'wan'")
 
+export const blocksOf = (db, siteId) =>
+  db('events').where({ siteId }).whereRaw("type in ('blocked', 'unblocked')")
+
 export const quickReturnsOf = (db, siteId) =>
   db('events')
     .where({ siteId })
     .whereRaw("kind = 'joined' and remark is not null")
 
+export const oldestFirst = (a, b) => a.at - b.at || a.id - b.id
+
 export const inOrder = (query) => query.orderBy(['at', 'id'])
 
+export const newestFirst = (query) =>
+  query.orderBy('at', 'desc').orderBy('id', 'desc')
+
 export const lastBefore = (query, at) =>
-  query.where('at', '<', at).orderBy('at', 'desc').orderBy('id', 'desc').first()
+  newestFirst(query.where('at', '<', at)).first()
 
 export const during = (query, { from, to }) =>
   query.where('at', '>=', from).where('at', '<=', to)
