@@ -49,6 +49,7 @@ function Notices({ device }) {
 }
 
 function Hardware({ device: { radios, ports, poeUsedW, poeBudgetW } }) {
+  if (radios.length + ports.length === 0 && poeUsedW == null) return null
   return (
     <Row wrap gap={12} style={styles.cards}>
       {radios.length > 0 && <RadiosCard radios={radios} style={styles.card} />}

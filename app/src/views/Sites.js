@@ -48,7 +48,7 @@ const columnsOf = (t) => [
   {
     key: 'wan',
     title: t('columns.wan'),
-    width: 170,
+    width: 190,
     grow: 0,
     render: (site) => <SiteWan site={site} />
   },

@@ -22,19 +22,20 @@ function Member({ member, menu }) {
   return (
     <ListRow
       after={
-        <Menu label={t('common:table.actionsFor', { name })} items={menu} />
+        <Row gap={4}>
+          <Badge
+            tone={member.isOwner ? 'info' : 'neutral'}
+            label={t(`roles.${role}`)}
+          />
+          <Menu label={t('common:table.actionsFor', { name })} items={menu} />
+        </Row>
       }
     >
       <Identity
         icon={User}
         name={member.id === useUser().id ? t('you', { name }) : name}
         detail={email}
-      >
-        <Badge
-          tone={member.isOwner ? 'info' : 'neutral'}
-          label={t(`roles.${role}`)}
-        />
-      </Identity>
+      />
       {sites.length > 0 && (
         <Row wrap gap={6} style={styles.underName}>
           {sites.map((site) => (

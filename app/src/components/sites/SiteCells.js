@@ -43,10 +43,7 @@ export const SiteName = ({ site, children }) => (
 export function SiteHealth({ site }) {
   const { t } = useTranslation('sites')
   const tone = toneOfSite(site)
-  const [worst] = site.problems
-  const problems = site.problems.map(({ code, count }) =>
-    t(`problems.${code}`, { count })
-  )
+  const [worst, ...others] = site.problems
   const calm =
     tone === 'success'
       ? 'healthy'
@@ -67,7 +64,10 @@ export function SiteHealth({ site }) {
         <TwoLines
           variant="strong"
           color={tone}
-          top={joined(...problems)}
+          top={joined(
+            t(`problems.${worst.code}`, { count: worst.count }),
+            others.length > 0 && t('moreProblems', { count: others.length })
+          )}
           bottom={since}
         />
       ) : (
@@ -94,7 +94,7 @@ export function SiteWan({ site }) {
     <Row>
       <WanBadge site={site} />
       {isMeasured && (
-        <Text variant="small">
+        <Text variant="small" lines={1}>
           {t('latency', { ms: Math.round(site.latencyMs) })}
         </Text>
       )}

@@ -143,6 +143,6 @@ export function SsidCard({ ssid, onEdit }) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 }
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 }
 })
