@@ -2,13 +2,7 @@ import { findEntry } from './format/chunk.js'
 import { firstCopies, mentionOf, partOf, readPart } from './format/inbox.js'
 import { decodeTable } from './format/table.js'
 import { layoutOf } from './layouts.js'
-import {
-  SLOTS,
-  START,
-  mergeSamples,
-  pushSample,
-  sampleWidth
-} from './samples.js'
+import { SLOTS, START, SlotWindow, sampleWidth } from './samples.js'
 import { Summaries } from './summaries.js'
 import { RAW } from './tiers.js'
 
@@ -69,17 +63,16 @@ export class Buckets extends Summaries {
   addInbox(windows, identity) {
     const { kind, edges } = this
     for (const [start, rows] of windows) {
-      const samples = []
+      const window = new SlotWindow(kind, start)
       const options = {
         mentioning: mentionOf(kind, identity),
         isNew: firstCopies().isNew,
         visit(sampleKind, sampleIdentity, sample) {
-          if (sampleIdentity === identity) pushSample(kind, samples, sample)
+          if (sampleIdentity === identity) window.add(sample, 0)
         }
       }
       for (const { data } of rows) readPart(partOf(kind), data, options)
-      const merged = mergeSamples(kind, samples, start)
-      this.addSamples(merged, edges[0], edges.at(-1))
+      this.addSamples(window.toSamples(), edges[0], edges.at(-1))
     }
   }
 }

@@ -4,11 +4,9 @@
 const MAX_GAUGE = 1e8
 const MAX_BYTES_PER_SLOT = 5e11 // 400 Gbit/s
 
-const add = (a, b) => a + b
-
-// `combine` settles two sources that speak about the same slot.
-const counter = (name) => ({ name, scale: 1, combine: add })
-const gauge = (name, scale, combine) => ({ name, scale, combine })
+// When two sources speak of the same slot, a field adds up or the higher counts.
+const sum = (name, scale = 1) => ({ name, scale, adds: true })
+const highest = (name, scale = 1) => ({ name, scale, adds: false })
 
 export const RX = 0
 export const TX = 1
@@ -16,17 +14,17 @@ export const FIRST_GAUGE = 2
 
 const kind = (name, ...gauges) => ({
   name,
-  fields: [counter('rxBytes'), counter('txBytes'), ...gauges]
+  fields: [sum('rxBytes'), sum('txBytes'), ...gauges]
 })
 
 export const KINDS = {
-  client: kind('client', gauge('rssiDbm', 1, Math.max)),
-  device: kind('device', gauge('clients', 1, add), gauge('poeW', 10, add)),
+  client: kind('client', highest('rssiDbm')),
+  device: kind('device', sum('clients'), sum('poeW', 10)),
   site: kind(
     'site',
-    gauge('clients', 1, add),
-    gauge('latencyMs', 10, Math.max),
-    gauge('lossPct', 10, Math.max)
+    sum('clients'),
+    highest('latencyMs', 10),
+    highest('lossPct', 10)
   )
 }
 

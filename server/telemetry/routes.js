@@ -3,7 +3,8 @@ import { normalizeMac } from '#rules/mac.js'
 import { csvReply, formatParameter, zonedTime } from '#server/http/csv.js'
 import { notFound } from '#server/http/errors.js'
 import { rangeQuery, resolveRange } from '#server/http/range.js'
-import { FIRST_GAUGE, KINDS } from './kinds.js'
+import { figureNames, seriesSerializer } from './json.js'
+import { KINDS } from './kinds.js'
 import { DEFAULT_POINTS } from './read.js'
 
 // Enough for a day of 10 s samples in one export.
@@ -14,43 +15,42 @@ const seriesQuery = rangeQuery.keys({
   format: formatParameter
 })
 
-const TRAFFIC_COLUMNS = ['rxBytes', 'txBytes', 'rxPeakBps', 'txPeakBps']
-
-function asCsv(reply, subject, { points, timezone, stepS }) {
-  const gauges = KINDS[subject.kind].fields.slice(FIRST_GAUGE)
-  const columns = [
-    ...['at', 'coveredS', 'resolutionS', ...TRAFFIC_COLUMNS],
-    ...gauges.map(({ name }) => name)
-  ]
+function asCsv(reply, kind, { points, timezone, stepS }) {
   const rows = points.map((point) => ({
     resolutionS: stepS,
     ...point,
     at: zonedTime(point.at, timezone)
   }))
-  return csvReply(reply, `${subject.kind}-telemetry`, columns, rows)
+  const columns = ['at', ...figureNames(KINDS[kind])]
+  return csvReply(reply, `${kind}-telemetry`, columns, rows)
 }
 
 /** `confirm` may refuse a subject that turned out to have no data. */
-const seriesRoute = ({ kind, path, on, keyOf, confirm }) => ({
-  method: 'GET',
-  path: `${path}/telemetry`,
-  summary: `A ${kind}'s traffic and readings over time`,
-  access: { can: 'site.read', on },
-  query: seriesQuery,
-  async read(call) {
-    const { services, site, query, reply } = call
-    const subject = { kind, key: keyOf(call) }
-    const series = await services.series.read({
-      ...resolveRange(call),
-      siteId: site.id,
-      subject,
-      maxPoints: query.points,
-      timezone: site.timezone
-    })
-    if (series.points.length === 0) await confirm?.(call, subject.key)
-    return query.format === 'csv' ? asCsv(reply, subject, series) : series
+function seriesRoute({ kind, path, on, keyOf, confirm }) {
+  const toJson = seriesSerializer(KINDS[kind])
+  return {
+    method: 'GET',
+    path: `${path}/telemetry`,
+    summary: `A ${kind}'s traffic and readings over time`,
+    access: { can: 'site.read', on },
+    query: seriesQuery,
+    async read(call) {
+      const { services, site, query, reply } = call
+      const subject = { kind, key: keyOf(call) }
+      const series = await services.series.read({
+        ...resolveRange(call),
+        siteId: site.id,
+        subject,
+        maxPoints: query.points,
+        timezone: site.timezone
+      })
+      if (series.points.length === 0) await confirm?.(call, subject.key)
+      if (query.format === 'csv') return asCsv(reply, kind, series)
+      reply.type('application/json; charset=utf-8')
+      return toJson(series)
+    }
   }
-})
+}
 
 const noSuchClient = () => notFound('This site has no such client')
 

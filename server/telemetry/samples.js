@@ -46,51 +46,60 @@ function isDisjoint(samples, width) {
   return true
 }
 
-function addToSlot(kind, merged, target, samples, row, offset) {
-  merged[target + RESOLUTION] = Math.max(
-    merged[target + RESOLUTION] || 0,
-    samples[row + RESOLUTION]
-  )
-  for (let field = 0; field < kind.fields.length; field++) {
-    let value = samples[row + FIELDS + field]
-    if (Number.isNaN(value)) continue
-    if (field < FIRST_GAUGE) {
-      value = bytesBetween(value, samples[row + SLOTS], offset, offset + 1)
+/**
+ * One window, slot by slot. This is where a site's shares, or a roaming
+ * client's two access points, become one series.
+ */
+export class SlotWindow {
+  constructor(kind, start) {
+    this.fields = kind.fields
+    this.width = sampleWidth(kind)
+    this.start = start
+    this.cells = new Array(RAW.window * this.width).fill(NaN)
+  }
+
+  add(samples, row) {
+    const { cells, fields } = this
+    const slots = samples[row + SLOTS]
+    for (let offset = 0; offset < slots; offset++) {
+      const target = (samples[row + START] + offset - this.start) * this.width
+      if (!(cells[target + RESOLUTION] >= samples[row + RESOLUTION])) {
+        cells[target + RESOLUTION] = samples[row + RESOLUTION]
+      }
+      for (let field = 0; field < fields.length; field++) {
+        let value = samples[row + FIELDS + field]
+        if (Number.isNaN(value)) continue
+        if (field < FIRST_GAUGE) {
+          value = bytesBetween(value, slots, offset, offset + 1)
+        }
+        const earlier = cells[target + FIELDS + field]
+        if (fields[field].adds) value += earlier || 0
+        else if (earlier > value) value = earlier
+        cells[target + FIELDS + field] = value
+      }
     }
-    const earlier = merged[target + FIELDS + field]
-    merged[target + FIELDS + field] = Number.isNaN(earlier)
-      ? value
-      : kind.fields[field].combine(earlier, value)
+  }
+
+  /** One sample for each slot that has data, in order. */
+  toSamples() {
+    const { cells, width } = this
+    const samples = []
+    for (let slot = 0; slot < RAW.window; slot++) {
+      if (Number.isNaN(cells[slot * width + RESOLUTION])) continue
+      samples.push(this.start + slot, 1)
+      for (let column = RESOLUTION; column < width; column++) {
+        samples.push(cells[slot * width + column])
+      }
+    }
+    return samples
   }
 }
 
-/**
- * Puts one window's samples in order, with no two in the same slot. This is
- * where a site's shares, or a roaming client's two access points, become one.
- */
+/** Puts one window's samples in order, with no two in the same slot. */
 export function mergeSamples(kind, samples, windowStart) {
   const width = sampleWidth(kind)
   if (isDisjoint(samples, width)) return samples
-
-  const merged = new Array(RAW.window * width).fill(NaN)
-  for (let row = 0; row < samples.length; row += width) {
-    for (let offset = 0; offset < samples[row + SLOTS]; offset++) {
-      const target = (samples[row + START] + offset - windowStart) * width
-      addToSlot(kind, merged, target, samples, row, offset)
-    }
-  }
-
-  let length = 0
-  for (let slot = 0; slot < RAW.window; slot++) {
-    const row = slot * width
-    if (Number.isNaN(merged[row + RESOLUTION])) continue
-    merged[length + START] = windowStart + slot
-    merged[length + SLOTS] = 1
-    for (let column = RESOLUTION; column < width; column++) {
-      merged[length + column] = merged[row + column]
-    }
-    length += width
-  }
-  merged.length = length
-  return merged
+  const window = new SlotWindow(kind, windowStart)
+  for (let row = 0; row < samples.length; row += width) window.add(samples, row)
+  return window.toSamples()
 }

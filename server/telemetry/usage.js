@@ -6,7 +6,7 @@ import { layoutOf } from './layouts.js'
 import { FIELDS, SLOTS, START, bytesBetween } from './samples.js'
 import { scan } from './scan.js'
 import { SUMS } from './summaries.js'
-import { createPacer } from './support.js'
+import { createPacer, entryOf } from './support.js'
 import { DAY, RAW, TIERS, floorTo, shardOf, toSlotRange } from './tiers.js'
 
 const COARSEST = TIERS.at(-1)
@@ -17,6 +17,8 @@ class Tallies {
   byKey = []
   /** By MAC as a number: clients that were never folded, and so have no key. */
   keyless = new Map()
+  links = new Map()
+  lastLink = { mac: NaN, tally: null, next: null }
 
   ofKey(key) {
     while (this.byKey.length <= key) this.byKey.push(undefined)
@@ -24,6 +26,20 @@ class Tallies {
   }
 
   ofMac({ keys }, mac) {
+    // Batches list their clients in much the same order, and a right guess is
+    // far cheaper than looking up a 48-bit number.
+    if (this.lastLink.next?.mac !== mac) {
+      this.lastLink.next = entryOf(this.links, mac, () => ({
+        mac,
+        tally: this.find(keys, mac),
+        next: null
+      }))
+    }
+    this.lastLink = this.lastLink.next
+    return this.lastLink.tally
+  }
+
+  find(keys, mac) {
     const key = keys.get(mac)
     if (key !== undefined) return this.ofKey(key)
     if (!this.keyless.has(mac)) this.keyless.set(mac, [0, 0])
@@ -98,7 +114,9 @@ export async function usage(store, { siteId, from, to }) {
   let site = await store.catalog.guess(siteId)
   // A long range of a large site goes in slices. They share no slot, so the sum
   // is exact even when a fold falls between two of them.
-  const days = Math.ceil(CHUNKS_PER_SCAN / (shardOf(COARSEST, site.memberCount) + 1))
+  const days = Math.ceil(
+    CHUNKS_PER_SCAN / (shardOf(COARSEST, site.memberCount) + 1)
+  )
   const pause = createPacer()
   const tallies = new Tallies()
   for (let start = range.from; start < range.to;) {

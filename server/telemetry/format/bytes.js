@@ -64,6 +64,9 @@ export class ByteWriter {
   }
 }
 
+const HASHED_BYTES = 6
+const recentTexts = new Array(4096).fill('')
+
 export class ByteReader {
   constructor(buffer) {
     this.buffer = buffer
@@ -102,10 +105,22 @@ export class ByteReader {
     return this.offset + length
   }
 
+  /** For ids, which repeat: comparing bytes is much quicker than decoding. */
   text() {
+    const { buffer } = this
     const end = this.blockEnd()
-    const text = this.buffer.toString('utf8', this.offset, end)
+    const start = this.offset
     this.offset = end
-    return text
+    let hash = 0
+    for (let at = Math.max(start, end - HASHED_BYTES); at < end; at++) {
+      hash = (hash * 31 + buffer[at]) & (recentTexts.length - 1)
+    }
+    const recent = recentTexts[hash]
+    let matches = recent.length === end - start
+    for (let at = start; matches && at < end; at++) {
+      matches = buffer[at] < 128 && buffer[at] === recent.charCodeAt(at - start)
+    }
+    if (!matches) recentTexts[hash] = buffer.toString('utf8', start, end)
+    return recentTexts[hash]
   }
 }

@@ -17,8 +17,13 @@ const ORDER_BITS = 6
 const SMALL = 2 // the code order for counts and single values
 
 const writer = new BitWriter()
-// Scratch space for one column. No table can have a day's slots twice over.
-const codes = new Float64Array(2 ** 14)
+// Above the largest possible table: one receipt for each slot of a day.
+const MAX_CELLS = 2 ** 14
+// Copying this is the quickest way to get an array of unboxed numbers.
+const UNKNOWNS = Array.from({ length: MAX_CELLS }, () => NaN)
+// Scratch space for one column.
+const codes = new Float64Array(MAX_CELLS)
+const knownRows = new Uint16Array(MAX_CELLS)
 
 function writeCodes(from, to) {
   if (from === to) return
@@ -82,14 +87,12 @@ function writeKnown(table, column, width) {
   return count
 }
 
-/** Marks the cells that have a value with 0, and counts them. */
-function readKnown(reader, table, column, width) {
+/** Leaves the rows that have a value in `knownRows`, and counts them. */
+function readKnown(reader, rows) {
   const known = reader.golomb(0)
   let count = 0
-  for (let cell = column; cell < table.length; cell += width) {
-    const has = known === Known.SOME ? reader.bits(1) : known === Known.ALL
-    table[cell] = has ? 0 : NaN
-    if (has) count++
+  for (let row = 0; row < rows && known !== Known.NONE; row++) {
+    if (known === Known.ALL || reader.bits(1)) knownRows[count++] = row
   }
   return count
 }
@@ -133,12 +136,13 @@ export function encodeTable(table, layout, grid) {
 export function decodeTable(buffer, offset, layout, grid) {
   const reader = new BitReader(buffer, offset)
   const width = layout.length
-  const table = new Array(reader.golomb(SMALL) * width)
+  const rows = reader.golomb(SMALL)
+  const table = UNKNOWNS.slice(0, rows * width)
   for (let column = 0; column < width; column++) {
-    const count = readKnown(reader, table, column, width)
+    const count = readKnown(reader, rows)
     if (count > 0) readValues(reader, layout[column], count, grid)
-    for (let cell = column, next = 0; next < count; cell += width) {
-      if (table[cell] === 0) table[cell] = codes[next++]
+    for (let index = 0; index < count; index++) {
+      table[knownRows[index] * width + column] = codes[index]
     }
   }
   return table
