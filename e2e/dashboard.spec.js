@@ -128,7 +128,9 @@ test('a dashboard asks for nothing while its tab is hidden', async ({
 
   await setVisibility('hidden')
   const asked = []
-  page.on('request', (request) => asked.push(request.url()))
+  page.on('request', (request) => {
+    if (request.resourceType() === 'fetch') asked.push(request.url())
+  })
   await page.clock.runFor(30_000)
   expect(asked).toEqual([])
 

@@ -107,6 +107,9 @@ test('the event list pages, filters, exports and finds an event on the chart', a
     '34 bouncing between APs'
   )
 
+  await expect(page.getByTestId('summary-leftNormally')).toHaveText('1')
+  await expect(page.getByTestId('summary-drops')).toHaveText('0')
+
   await expect(rowsOf(page)).toHaveCount(30)
   await page.getByRole('button', { name: 'Show older events' }).click()
   await expect(rowsOf(page)).toHaveCount(36)

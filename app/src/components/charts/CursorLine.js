@@ -2,6 +2,7 @@ import { Text, View } from 'react-native'
 import { bodyFont, makeStyles, radius } from 'theme'
 import { useCursor } from './cursor'
 import { AXIS_HEIGHT, GUTTER, LABEL_SIZE, labelWidth } from './metrics'
+import { ownLayer } from './ownLayer'
 import { clamp } from './timeWindow'
 
 const CHIP_HEIGHT = 22
@@ -45,6 +46,7 @@ const useStyles = makeStyles((colors) => ({
     top: AXIS_HEIGHT - 6,
     bottom: 0,
     width: 1,
+    ...ownLayer,
     pointerEvents: 'none'
   },
   selection: {
@@ -56,6 +58,7 @@ const useStyles = makeStyles((colors) => ({
     position: 'absolute',
     top: (AXIS_HEIGHT - CHIP_HEIGHT) / 2,
     height: CHIP_HEIGHT,
+    ...ownLayer,
     borderRadius: radius.control,
     alignItems: 'center',
     justifyContent: 'center',

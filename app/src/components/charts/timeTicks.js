@@ -15,8 +15,11 @@ const STEPS = [
   ...[1, 2, 3, 6].map((n) => n * MONTH)
 ]
 
-// 1 January 1970 was a Thursday; this puts weekly ticks on Mondays.
-const DAYS_TO_FIRST_MONDAY = 4
+// Counting days from a Monday puts weekly ticks on Mondays.
+const FIRST_MONDAY = Date.UTC(1970, 0, 5)
+const dayNumber = ({ year, month, day }) =>
+  (Date.UTC(year, month - 1, day) - FIRST_MONDAY) / DAY
+const monthNumber = ({ year, month }) => (year - 1970) * 12 + month - 1
 
 /** Round times on the wall clock, on both sides of a clock change. */
 function clockTimes({ from, to }, zone, step) {
@@ -28,20 +31,28 @@ function clockTimes({ from, to }, zone, step) {
   })
 }
 
+/** Midnights, found by counting days or months so that panning does not move them. */
 function calendarTimes({ from, to }, zone, step) {
-  const unit = step < MONTH ? 'day' : 'month'
-  const isTick = (time) => {
-    if (unit === 'month') return (time.month - 1) % (step / MONTH) === 0
-    const day = Date.UTC(time.year, time.month - 1, time.day) / DAY
-    return (day - DAYS_TO_FIRST_MONDAY) % (step / DAY) === 0
-  }
-  const times = []
-  let time = DateTime.fromMillis(from, { zone }).startOf(unit)
-  while (time <= to) {
-    if (time >= from && isTick(time)) times.push(time.toMillis())
-    time = time.plus({ [unit]: 1 }).startOf(unit)
-  }
-  return times
+  const [first, last] = [from, to].map((at) =>
+    DateTime.fromMillis(at, { zone })
+  )
+  const multiples = (numberOf, every) =>
+    range(Math.ceil(numberOf(first) / every) * every, numberOf(last) + 1, every)
+  const dates =
+    step < MONTH
+      ? multiples(dayNumber, step / DAY).map(
+          (days) => FIRST_MONDAY + days * DAY
+        )
+      : multiples(monthNumber, step / MONTH).map((months) =>
+          Date.UTC(1970, months)
+        )
+  return dates
+    .map((date) =>
+      DateTime.fromMillis(date, { zone: 'utc' })
+        .setZone(zone, { keepLocalTime: true })
+        .toMillis()
+    )
+    .filter((at) => at >= from)
 }
 
 function describe(at, zone, step) {

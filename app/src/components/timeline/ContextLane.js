@@ -4,11 +4,13 @@ import { barsPath } from 'components/charts/paths'
 import { joined } from 'components/common'
 import { useTheme } from 'theme'
 import { lookOf } from './eventTypes'
+import { restatesBand } from './history'
 import { inPlot, Lane, ReadoutText } from './Lane'
 import { t } from './words'
 
 const HEIGHT = 8
 const NARROWEST = 4
+const MOST_NAMED = 5
 
 const textOf = (items) => joined(...new Set(items.map(({ text }) => text)))
 
@@ -32,10 +34,17 @@ export function ContextBars({ items, scale, top, height, minWidth, opacity }) {
 /** What went on around the subject: outages, restarts, deploys and changes. */
 export function ContextLane({ chart }) {
   const { colors } = useTheme()
-  const { scale, context } = chart
+  const { scale, kind } = chart
+  const context = chart.context.filter((item) => !restatesBand(kind, item))
+  if (context.length === 0) return null
+
   const readout = (moment) => (
     <ReadoutText color={moment ? 'heading' : 'muted'}>
-      {textOf(moment?.context ?? context.slice(-5).reverse())}
+      {textOf(
+        moment
+          ? context.filter((item) => moment.context.includes(item))
+          : context.slice(-MOST_NAMED).reverse()
+      )}
     </ReadoutText>
   )
   return (

@@ -1,6 +1,8 @@
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { joined } from 'components/common'
-import { Badge, Row, Text } from 'components/ui'
+import { Row, Text } from 'components/ui'
+import { typeOf } from './eventTypes'
 import { Glyph } from './Glyph'
 import { formatSignal } from './measures'
 import { bandName, t, typeName } from './words'
@@ -36,7 +38,9 @@ function headline(event, subject) {
       previous
     })
   }
-  return joined(otherParty(event, subject)?.name, what)
+  // The router only noticed what happened to the internet.
+  const who = type.startsWith('wan') ? null : otherParty(event, subject)
+  return joined(who?.name, what)
 }
 
 const particulars = (event) =>
@@ -52,12 +56,12 @@ function Cause({ cause, brief }) {
   const evidence = cause.evidence.map((line) => `• ${line}`)
   return (
     <>
-      <Row gap={6} style={[styles.top, styles.sentence]}>
-        {cause.likely && <Badge tone="warning" label={t('likely')} />}
-        <Text color="heading" style={styles.shrink}>
-          {cause.text}
-        </Text>
-      </Row>
+      <Text color="heading">
+        {cause.likely && (
+          <Text variant="strong" color="warning">{`${t('likely')} `}</Text>
+        )}
+        {cause.text}
+      </Text>
       {evidence.length > 0 && (
         <Text variant="small" lines={brief ? 1 : undefined}>
           {evidence.join(brief ? '  ' : '\n')}
@@ -68,12 +72,17 @@ function Cause({ cause, brief }) {
 }
 
 /** What happened, when, and why. `brief` keeps it to about three lines. */
-export function EventStory({ event, subject, time, brief }) {
+export const EventStory = memo(function EventStory({
+  event,
+  subject,
+  time,
+  brief
+}) {
   const details = !(brief && event.cause) && particulars(event)
   return (
     <View style={styles.story}>
       <View style={styles.glyph}>
-        <Glyph type={event.type} />
+        <Glyph type={typeOf(event)} />
       </View>
       <View style={styles.words}>
         <Row between style={styles.top}>
@@ -89,7 +98,7 @@ export function EventStory({ event, subject, time, brief }) {
       </View>
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   story: { flexDirection: 'row', gap: 10 },
@@ -97,6 +106,6 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: 2 },
   top: { alignItems: 'flex-start' },
   time: { lineHeight: 20, flexShrink: 0, fontVariant: ['tabular-nums'] },
-  sentence: { marginTop: 2 },
+
   shrink: { flexShrink: 1 }
 })

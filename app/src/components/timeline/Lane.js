@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { useCursor } from 'components/charts/cursor'
 import { GUTTER } from 'components/charts/metrics'
+import { ownLayer } from 'components/charts/ownLayer'
 import { contains } from 'components/charts/timeWindow'
 import { Text } from 'components/ui'
 
@@ -40,7 +41,13 @@ export const ReadoutText = ({ style, ...props }) => (
 export const inPlot = { marginLeft: GUTTER }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', gap: 12, paddingTop: 10, paddingBottom: 2 },
+  heading: {
+    flexDirection: 'row',
+    gap: 12,
+    paddingTop: 10,
+    paddingBottom: 2,
+    ...ownLayer
+  },
   title: { fontWeight: '600' },
   words: { flexShrink: 1, fontVariant: ['tabular-nums'] }
 })

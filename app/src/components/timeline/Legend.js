@@ -28,8 +28,8 @@ export function Legend({ chart }) {
   return (
     <Row wrap gap={4} style={{ columnGap: 14 }}>
       {sort(spanGroups(chart, colors), ({ name }) => name).map(
-        ({ name, look }) => (
-          <Entry key={name} name={name}>
+        ({ key, name, look }) => (
+          <Entry key={key} name={name}>
             <Svg width={SWATCH.width} height={BAR_HEIGHT} aria-hidden>
               <SpanBars spans={[SWATCH.window]} look={look} scale={SWATCH} />
             </Svg>

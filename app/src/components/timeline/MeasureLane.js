@@ -2,6 +2,7 @@ import { extent } from 'd3-array'
 import { View } from 'react-native'
 import { Path } from 'react-native-svg'
 import { GUTTER } from 'components/charts/metrics'
+import { ownLayer } from 'components/charts/ownLayer'
 import { barsPath } from 'components/charts/paths'
 import { PLOT_PADDING, SeriesPlot } from 'components/charts/SeriesPlot'
 import { stretchesIn } from 'components/charts/stretches'
@@ -100,6 +101,7 @@ const useStyles = makeStyles((colors) => ({
     height: DOT,
     borderRadius: DOT / 2,
     borderWidth: 1,
+    ...ownLayer,
     borderColor: colors.card
   }
 }))

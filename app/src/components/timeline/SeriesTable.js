@@ -1,4 +1,4 @@
-import { View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { RANGES } from '#rules/ranges.js'
 import { useTelemetry } from 'api'
 import { uncovered } from 'components/charts/stretches'
@@ -17,6 +17,8 @@ import { momentText, t } from './words'
 
 const DAY = RANGES['24h']
 const MOST_ROWS = 62
+
+const fill = { flexGrow: 1 }
 
 /** A row a day when there are several days, so that these are daily totals. */
 function rowsFor(window) {
@@ -86,12 +88,19 @@ export function SeriesTable({ view, onClose }) {
         {(data) => {
           const { headings, rows } = cellsOf(data, view)
           return (
-            <View role="table" aria-label={title} tabIndex={0}>
-              <Cells cells={headings} role="columnheader" />
-              {rows.map((cells, index) => (
-                <Cells key={index} cells={cells} role="cell" color="heading" />
-              ))}
-            </View>
+            <ScrollView horizontal tabIndex={0} contentContainerStyle={fill}>
+              <View role="table" aria-label={title} style={fill}>
+                <Cells cells={headings} role="columnheader" />
+                {rows.map((cells, index) => (
+                  <Cells
+                    key={index}
+                    cells={cells}
+                    role="cell"
+                    color="heading"
+                  />
+                ))}
+              </View>
+            </ScrollView>
           )
         }}
       </QueryState>
@@ -107,6 +116,11 @@ const useStyles = makeStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.border
   },
-  time: { flex: 1.4 },
-  figure: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] }
+  time: { width: 100 },
+  figure: {
+    flexGrow: 1,
+    width: 68,
+    textAlign: 'right',
+    fontVariant: ['tabular-nums']
+  }
 }))

@@ -10,7 +10,8 @@ import { formatDuration, IconButton, Text, Touchable } from 'components/ui'
 import { makeStyles, radius } from 'theme'
 import { pinParams, timeText } from './address'
 import { EventStory } from './EventStory'
-import { FILTERS } from './eventTypes'
+import { FILTERS, LEFT, typeOf } from './eventTypes'
+import { restatesBand } from './history'
 import { momentText, spanName, t } from './words'
 
 const PROBLEMS = FILTERS.problems
@@ -20,11 +21,11 @@ const between = (from, to) => ({
   to: timeText(to + 1000)
 })
 
-/** The query that holds the problem nearest to `at`, if the window has any. */
-function problemQuery(marks, window, at) {
+/** The query that holds the event of `types` nearest to `at`, if the window has any. */
+function nearestQuery(marks, window, at, types) {
   const troubled = marks.filter(
     (mark) =>
-      contains(window, mark.from) && PROBLEMS.some((type) => mark.types[type])
+      contains(window, mark.from) && types.some((type) => mark.types[type])
   )
   const mark = least(troubled, ({ from, to }) =>
     Math.abs(clamp(at, from, to) - at)
@@ -32,9 +33,11 @@ function problemQuery(marks, window, at) {
   return mark && { ...between(mark.from, mark.to), type: PROBLEMS.join(',') }
 }
 
-function stateAt({ spans, context }, at) {
+function stateAt(kind, { spans, context }, at) {
   const span = stretchAt(spans, at)
-  const goingOn = context.filter((item) => contains(item, at))
+  const goingOn = context.filter(
+    (item) => contains(item, at) && !restatesBand(kind, item)
+  )
   return joined(span && spanName(span), ...goingOn.map(({ text }) => text))
 }
 
@@ -54,16 +57,18 @@ export function Spotlight({ view, history }) {
   const isPinned = contains(window, pinnedAt)
   const at = isPinned ? pinnedAt : window.to
   const eventId = isPinned ? view.eventId : undefined
+  // Someone who asks about a time also wants to hear that the client simply left.
+  const types = isPinned ? [...PROBLEMS, LEFT] : PROBLEMS
   const query = eventId
     ? between(at, at)
-    : problemQuery(history.marks, window, at)
+    : nearestQuery(history.marks, window, at, types)
   const { items } = useEvents(subject, query ?? {}, { enabled: Boolean(query) })
 
   const offset = (event) => Date.parse(event.at) - at
+  const isWanted = (one) =>
+    eventId ? one.id === eventId : types.includes(typeOf(one))
   const event =
-    query &&
-    (items.find(({ id }) => id === eventId) ??
-      least(items, (one) => Math.abs(offset(one))))
+    query && least(items.filter(isWanted), (one) => Math.abs(offset(one)))
 
   function zoomToEvent() {
     const time = Date.parse(event.at)
@@ -82,7 +87,7 @@ export function Spotlight({ view, history }) {
         {isPinned ? (
           <>
             <Text variant="strong">{momentText(at, timezone)}</Text>
-            {!eventId && `  ${stateAt(history, at)}`}
+            {!eventId && `  ${stateAt(subject.kind, history, at)}`}
           </>
         ) : (
           t(query ? 'spotlight.latest' : 'spotlight.none')

@@ -12,11 +12,17 @@ import { spanName, t } from './words'
 
 const LABEL_ROW = 16
 
-/** The visible spans by name, each group with its look; urgent ones last, on top. */
+/** The visible spans that look alike, with their name and look; urgent ones last, on top. */
 export function spanGroups({ history, scale, spanLook }, colors) {
-  const named = groups(cutTo(history.spans, scale.window), spanName).map(
-    ([name, spans]) => ({ name, spans, look: spanLook(spans[0], colors) })
-  )
+  const named = groups(
+    cutTo(history.spans, scale.window),
+    ({ state, apId, band }) => `${state} ${apId} ${band}`
+  ).map(([key, spans]) => ({
+    key,
+    spans,
+    name: spanName(spans[0]),
+    look: spanLook(spans[0], colors)
+  }))
   return sort(named, ({ look }) => Boolean(look.urgent))
 }
 
@@ -51,8 +57,8 @@ export function StateLane({ chart }) {
         style={inPlot}
         aria-hidden
       >
-        {shown.map(({ name, spans, look }) => (
-          <SpanBars key={name} {...{ spans, look, scale }} top={top} />
+        {shown.map(({ key, spans, look }) => (
+          <SpanBars key={key} {...{ spans, look, scale }} top={top} />
         ))}
         {labels.map(({ name, from }) => (
           <ChartLabel key={from} x={scale.x(from) + 1} y={LABEL_ROW / 2 - 1}>

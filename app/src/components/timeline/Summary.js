@@ -17,7 +17,8 @@ function figuresOf(kind, { summary, totals }) {
   if (kind === 'device') return [['online', time], count('restarts'), ...data]
   return [
     ['connected', time],
-    count('drops'),
+    ['drops', summary.drops - (summary.leftNormally ?? 0)],
+    summary.leftNormally > 0 && count('leftNormally'),
     count('roams'),
     summary.failedJoins > 0 && count('failedJoins'),
     ...data,

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { View } from 'react-native'
 import { ChartSurface } from 'components/charts/ChartSurface'
 import { clusterMarks, clusterNear } from 'components/charts/clusters'
@@ -61,6 +61,9 @@ export function TimelineChart({ view, history, window, adjust, width }) {
   const chart = { ...lasting, ...layOut(view, history, window, width) }
   const { scale, clusters, cursor } = chart
 
+  // A finger leaves the cursor behind, which would then hide a new pin's readings.
+  useEffect(() => cursor.set(null), [cursor, view.pinnedAt])
+
   function isOnMarks(y) {
     const box = marksBox.current
     return box && y >= box.y && y <= box.y + box.height
@@ -83,7 +86,7 @@ export function TimelineChart({ view, history, window, adjust, width }) {
   return (
     <Stack>
       <View>
-        <TimeAxis scale={scale} ticks={chart.ticks} />
+        <TimeAxis scale={scale} ticks={chart.ticks} pinnedAt={view.pinnedAt} />
         {lead && <MeasureLane chart={chart} measure={lead} />}
         <StateLane chart={chart} />
         <MarksLane
@@ -92,7 +95,7 @@ export function TimelineChart({ view, history, window, adjust, width }) {
             (marksBox.current = nativeEvent.layout)
           }
         />
-        {chart.context.length > 0 && <ContextLane chart={chart} />}
+        <ContextLane chart={chart} />
         {lanes.map((measure) => (
           <MeasureLane key={measure.name} chart={chart} measure={measure} />
         ))}

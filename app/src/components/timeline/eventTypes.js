@@ -4,6 +4,7 @@ import { greatest } from 'd3-array'
 const DISC = 'M-6 0a6 6 0 1 0 12 0a6 6 0 1 0-12 0Z'
 const SHAPES = {
   up: 'M0-5.5L6 5H-6Z',
+  hollowDown: 'M0 5.5L6-5H-6ZM0 2L3-3.2H-3Z',
   down: 'M0 5.5L6-5H-6Z',
   diamond: 'M0-6L6 0L0 6L-6 0Z',
   cross:
@@ -19,6 +20,12 @@ const SHAPES = {
   frame: 'M-5-5h10v10h-10ZM-2.8-2.8h5.6v5.6h-5.6Z'
 }
 
+/** Our own type for a disconnect that the client chose, which must not look like a fault. */
+export const LEFT = 'left'
+
+export const typeOf = ({ type, cause }) =>
+  type === 'disconnect' && cause?.code === 'leftNormally' ? LEFT : type
+
 // Weightiest first: a cluster takes the look of the first type that it holds.
 const TYPES = [
   ['wanDown', 'noEntry', 'error', 'problems'],
@@ -31,6 +38,7 @@ const TYPES = [
   ['wanDegraded', 'half', 'warning', 'problems'],
   ['deploy', 'square', 'info', 'changes'],
   ['change', 'frame', 'info', 'changes'],
+  [LEFT, 'hollowDown', 'neutral'],
   ['roam', 'diamond', 'info', 'roams'],
   ['channel', 'diamond', 'neutral', 'changes'],
   ['link', 'plus', 'neutral', 'connections'],
@@ -60,7 +68,9 @@ const COMINGS_AND_GOINGS = ['connect', 'disconnect', 'roam', 'failedJoin']
 
 /** The event list's filters, each with the types that it lets through. */
 export const FILTERS = {
-  network: typesWhere(({ type }) => !COMINGS_AND_GOINGS.includes(type)),
+  network: typesWhere(
+    ({ type, group }) => group && !COMINGS_AND_GOINGS.includes(type)
+  ),
   all: undefined,
   problems: inGroup('problems'),
   connections: inGroup('connections'),

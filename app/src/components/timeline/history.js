@@ -2,6 +2,7 @@
 import { RANGES } from '#rules/ranges.js'
 import { cutTo, uncovered } from 'components/charts/stretches'
 import { lengthOf } from 'components/charts/timeWindow'
+import { LEFT } from './eventTypes'
 
 // The newest report may still be on its way, which is not a gap.
 const REPORT_DELAY_MS = 45_000
@@ -57,6 +58,24 @@ export function gapsOf(samples, spans, window) {
   })
 }
 
+function markOf({ at, to, types, eventId, leftNormally = 0 }) {
+  const counts = Object.entries({
+    ...types,
+    disconnect: types.disconnect - leftNormally,
+    [LEFT]: leftNormally
+  })
+  return stretchOf({
+    from: at,
+    to,
+    eventId,
+    types: Object.fromEntries(counts.filter(([, count]) => count > 0))
+  })
+}
+
+/** Whether a context item only says what the subject's own band shows. */
+export const restatesBand = (kind, { type }) =>
+  type === { site: 'wanDown', device: 'offline' }[kind]
+
 export function readHistory(telemetry, timeline, now) {
   const samples = samplesOf(telemetry)
   const spans = timeline.spans.map(stretchOf)
@@ -72,7 +91,7 @@ export function readHistory(telemetry, timeline, now) {
     samples,
     spans,
     gaps: gapsOf(samples, spans, known),
-    marks: timeline.marks.map((mark) => stretchOf({ ...mark, from: mark.at })),
+    marks: timeline.marks.map(markOf),
     context: timeline.context.map((item) =>
       stretchOf({ ...item, to: item.to ?? timeline.to })
     ),

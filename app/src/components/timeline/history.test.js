@@ -61,6 +61,21 @@ test('neither the future nor a report on its way is a gap', () => {
   )
 })
 
+test('a client that left by itself is not marked as having dropped', () => {
+  const mark = {
+    at: iso(5),
+    to: iso(6),
+    types: { disconnect: 2, connect: 1 },
+    leftNormally: 2
+  }
+  const { marks } = readHistory(
+    { ...HOUR, points: [], totals: {} },
+    { ...HOUR, spans: [], marks: [mark], context: [] },
+    START
+  )
+  expect(marks[0].types).toEqual({ left: 2, connect: 1 })
+})
+
 test('a coarse sample lasts for its own resolution', () => {
   const samples = samplesOf({
     ...HOUR,

@@ -51,8 +51,8 @@ const signal = single(
   {
     least: [-80, -50],
     format: formatSignal,
-    height: 72,
-    tickCount: 3,
+    height: 80,
+    tickCount: 4,
     weakBelow: -80
   }
 )

@@ -37,10 +37,10 @@ export const momentText = (at, timezone, clock = 'seconds') =>
 
 export const typeName = (type) => t(`types.${type}`, { defaultValue: type })
 
-export const clusterText = ({ types, count }) =>
+export const clusterText = ({ types }) =>
   sort(Object.keys(types), (type) => -lookOf(type).weight)
     .map((type) =>
-      count === 1 ? typeName(type) : `${typeName(type)} ×${types[type]}`
+      types[type] === 1 ? typeName(type) : `${typeName(type)} ×${types[type]}`
     )
     .join(', ')
 
