@@ -3,6 +3,7 @@ import Gauge from 'lucide-react-native/icons/gauge'
 import Laptop from 'lucide-react-native/icons/laptop'
 import Router from 'lucide-react-native/icons/router'
 import ScrollText from 'lucide-react-native/icons/scroll-text'
+import Server from 'lucide-react-native/icons/server'
 import Settings from 'lucide-react-native/icons/settings'
 import Smartphone from 'lucide-react-native/icons/smartphone'
 import Users from 'lucide-react-native/icons/users'
@@ -19,6 +20,7 @@ const TIMELINE_PARAMS = ['range', 'from', 'to', 'at', 'event', 'show']
  * owns     the URL parameters that are dropped on the way back to that list
  * pane     on a wide screen it opens beside its parent
  * needs    a permission from rules/roles.js
+ * edits    the permission that its changes need; a site's `limits` on it are explained
  * access   'guest' (signed out only) or 'anyone'; by default, signed in only
  */
 export const routes = [
@@ -30,10 +32,27 @@ export const routes = [
     load: () => import('views/Sites')
   },
   {
+    name: 'Controllers',
+    path: 'controllers',
+    group: 'general',
+    icon: Server,
+    needs: 'account.manage',
+    load: () => import('views/Controllers')
+  },
+  {
+    name: 'Controller',
+    path: 'controllers/:controllerId',
+    parent: 'Controllers',
+    owns: ['controllerId'],
+    needs: 'account.manage',
+    load: () => import('views/Controller')
+  },
+  {
     name: 'Dashboard',
     path: 'sites/:siteId',
     group: 'site',
     icon: Gauge,
+    edits: 'site.manage',
     load: () => import('views/Dashboard')
   },
   {
@@ -41,6 +60,7 @@ export const routes = [
     path: 'sites/:siteId/devices',
     group: 'site',
     icon: Router,
+    edits: 'devices.manage',
     load: () => import('views/Devices')
   },
   {
@@ -55,6 +75,7 @@ export const routes = [
     path: 'sites/:siteId/clients',
     group: 'site',
     icon: Laptop,
+    edits: 'clients.edit',
     load: () => import('views/Clients')
   },
   {
@@ -70,6 +91,7 @@ export const routes = [
     path: 'sites/:siteId/wifi',
     group: 'site',
     icon: Wifi,
+    edits: 'wifi.edit',
     load: () => import('views/Wifi')
   },
   {

@@ -1,12 +1,15 @@
 /** The server answered, and refused. `fields` maps a field name to its message. */
 export class ApiError extends Error {
-  constructor(status, { message, fields = {}, current } = {}) {
+  constructor(status, details = {}) {
+    const { message, fields = {}, current } = details
     super(message ?? `The server answered with status ${status}.`)
     this.name = 'ApiError'
     this.status = status
     this.fields = fields
     // On a stale edit (409), the item as someone else saved it.
     this.current = current
+    // The whole answer, for refusals that say more, such as a controller's test.
+    this.details = details
   }
 }
 

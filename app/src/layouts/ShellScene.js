@@ -4,6 +4,11 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { ScreenVisible, useSites } from 'api'
+import {
+  isUnserved,
+  ManagedElsewhere,
+  SiteBanner
+} from 'components/controllers/SiteBanner'
 import { Button, ErrorState, Loading, Page, QueryState } from 'components/ui'
 import { mayOpen, PageContext } from 'navigation'
 import { routeNamed } from 'routes'
@@ -25,7 +30,7 @@ function Refusal({ status }) {
 }
 
 /** A view is drawn only once its site is known and the person may open it. */
-function Admitted({ route, params, site, sites }) {
+function Admitted({ route, params, site, placement, sites }) {
   const user = useUser()
   if (params.siteId && !site) {
     // The list may be older than the site, so a refresh under way gets its chance.
@@ -41,10 +46,14 @@ function Admitted({ route, params, site, sites }) {
       </QueryState>
     )
   }
-  return mayOpen(route, user, site) ? (
-    <Lazy load={route.load} />
-  ) : (
-    <Refusal status={403} />
+  if (!mayOpen(route, user, site)) return <Refusal status={403} />
+  if (isUnserved(route, site))
+    return <ManagedElsewhere route={route} site={site} />
+  return (
+    <>
+      {site && placement !== 'pane' && <SiteBanner route={route} site={site} />}
+      <Lazy load={route.load} />
+    </>
   )
 }
 
@@ -60,7 +69,7 @@ function Placed({ route, params, placement }) {
   return (
     <PageContext value={page}>
       <CrashBoundary key={identity}>
-        <Admitted route={route} params={params} site={site} sites={sites} />
+        <Admitted {...page} sites={sites} />
       </CrashBoundary>
     </PageContext>
   )

@@ -11,6 +11,8 @@ const MESSAGES = {
 
 const NO_LISTS = {
   sites: [],
+  controllers: [],
+  offeredSites: [],
   devices: [],
   clients: [],
   ssids: [],
@@ -30,7 +32,7 @@ const copyOf = (value) => value && JSON.parse(JSON.stringify(value))
 export function installFakeApi(fixtures) {
   const data = copyOf({
     user: aUser(),
-    settings: { signUp: 'local' },
+    settings: { signUp: 'local', privateControllers: 'operator' },
     ...NO_LISTS,
     ...fixtures
   })

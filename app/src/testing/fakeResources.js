@@ -1,3 +1,4 @@
+import { fakeControllers } from './fakeControllers'
 import {
   aDevice,
   anAuditEvent,
@@ -5,12 +6,12 @@ import {
   aSite,
   dashboardOf,
   idOf,
+  listOf,
   noTelemetry,
   noTimeline,
   NOW
 } from './fixtures'
 
-const listOf = (items) => ({ items, next: null, total: items.length })
 const csvOf = (items, field) =>
   [field, ...items.map((item) => item[field])].join('\r\n')
 
@@ -75,6 +76,7 @@ export function fakeResources(data) {
         return { changed: macs.length }
       }
     },
+    controllers: fakeControllers(data),
     devices: {
       list: () => listOf(data.devices),
       csv: () => csvOf(data.devices, 'serial'),

@@ -6,6 +6,8 @@ const HOUR_AGO = '2027-01-05T11:00:00.000Z'
 export const idOf = (number) =>
   `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`
 
+export const listOf = (items) => ({ items, next: null, total: items.length })
+
 const ACCOUNT_ID = idOf(1)
 const SITE_ID = idOf(2)
 const DEVICE_ID = idOf(3)
@@ -24,6 +26,10 @@ export const aUser = (fields) => ({
 export const aSite = (fields) => ({
   id: SITE_ID,
   accountId: ACCOUNT_ID,
+  controllerId: null,
+  controller: null,
+  limits: {},
+  unserved: [],
   name: 'Warehouse',
   timezone: 'Europe/Berlin',
   country: 'DE',
@@ -37,6 +43,30 @@ export const aSite = (fields) => ({
   clientCount: 0,
   problems: [],
   sparkline: [],
+  ...fields
+})
+
+export const FINGERPRINT = Array(32).fill('AB').join(':')
+
+export const aController = (fields) => ({
+  id: idOf(30),
+  accountId: ACCOUNT_ID,
+  kind: 'local',
+  name: 'Back office',
+  host: 'unifi.test',
+  port: 8443,
+  product: 'unifi',
+  version: '9.0.114',
+  fingerprint: FINGERPRINT,
+  credentialKinds: ['apiKey', 'password'],
+  allowChanges: false,
+  status: 'online',
+  since: HOUR_AGO,
+  problem: null,
+  lastSyncAt: NOW,
+  lagS: 4,
+  sites: [],
+  revision: 1,
   ...fields
 })
 

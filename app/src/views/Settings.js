@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useServer } from 'api'
 import { optionsOf, useAction } from 'components/common'
+import { PrivateReachCard } from 'components/settings/PrivateReachCard'
 import { ProfileCard } from 'components/settings/ProfileCard'
 import { SessionsCard } from 'components/settings/SessionsCard'
 import { SignUpCard } from 'components/settings/SignUpCard'
@@ -92,6 +93,7 @@ export default function Settings() {
           <ProfileCard />
           <AppearanceCard />
           {isOperator && <SignUpCard />}
+          {isOperator && <PrivateReachCard />}
         </Stack>
         <Stack>
           <SessionsCard />

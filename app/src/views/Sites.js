@@ -1,13 +1,15 @@
 import Building from 'lucide-react-native/icons/building-2'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
+import Server from 'lucide-react-native/icons/server'
 import Trash from 'lucide-react-native/icons/trash'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { can } from '#rules/roles.js'
 import { useRemoveSite, useSites } from 'api'
 import { filterOf, question, useAction } from 'components/common'
+import { canOn } from 'components/common/useCan'
+import { useControllerActions } from 'components/controllers/useControllerActions'
 import { boardRows } from 'components/sites/board'
 import { totalsOf } from 'components/sites/health'
 import {
@@ -112,11 +114,12 @@ export default function Sites() {
   const add = useUser().accounts.some(({ isOwner }) => isOwner)
     ? () => edit({})
     : undefined
+  const controllers = useControllerActions()
   const items = boardRows(sites.data ?? [], state.params)
   const totals = sites.data?.length > 0 && totalsOf(sites.data)
 
   const menuOf = (site) =>
-    can(site.role, 'site.manage')
+    canOn(site, 'site.manage')
       ? [
           {
             label: t('edit'),
@@ -131,7 +134,10 @@ export default function Sites() {
             edits: true,
             onPress: () =>
               act(() => remove.mutateAsync(site.id), {
-                ask: question(t, 'remove', { name: site.name }),
+                ask: question(t, 'remove', {
+                  name: site.name,
+                  context: site.controller ? 'imported' : undefined
+                }),
                 done: t('remove.done', { name: site.name })
               })
           }
@@ -145,7 +151,20 @@ export default function Sites() {
       description={totals && t('summary', { count: totals.troubled })}
       actions={
         add &&
-        totals && <Button edits icon={Plus} label={t('add')} onPress={add} />
+        sites.data && (
+          <>
+            <Button
+              edits
+              variant="outline"
+              icon={Server}
+              label={t('controllers:titles.add')}
+              onPress={controllers.add}
+            />
+            {totals && (
+              <Button edits icon={Plus} label={t('add')} onPress={add} />
+            )}
+          </>
+        )
       }
     >
       {totals && !isPhone && <SiteTotals totals={totals} />}
@@ -174,6 +193,7 @@ export default function Sites() {
           onClose={() => edit(null)}
         />
       )}
+      {controllers.dialog}
     </Page>
   )
 }

@@ -1,6 +1,7 @@
 import { audit } from './audit'
 import { auth } from './auth'
 import { clients } from './clients'
+import { controllers } from './controllers'
 import { devices } from './devices'
 import { history } from './history'
 import { invites } from './invites'
@@ -15,6 +16,7 @@ export const api = {
   audit,
   auth,
   clients,
+  controllers,
   devices,
   history,
   invites,

@@ -1,5 +1,8 @@
 import { can } from '#rules/roles.js'
 import { useSite } from 'navigation'
 
-/** Whether this person's role on the current site has a permission of rules/roles.js. */
-export const useCan = (permission) => can(useSite().role, permission)
+/** Whether this person's role has a permission of rules/roles.js, and the site can use it. */
+export const canOn = (site, permission) =>
+  can(site.role, permission) && !site.limits[permission]
+
+export const useCan = (permission) => canOn(useSite(), permission)

@@ -87,16 +87,20 @@ export function Form({ submitLabel, wideButton, children, ...options }) {
   )
 }
 
-/** A Form in a Dialog, which closes after saving. Render it only while it is open. */
+/** A Form in a Dialog, which closes after saving unless it `staysOpen`. Render it only while it is open. */
 export function FormDialog({
   title,
   wide,
+  staysOpen,
   onClose,
   submitLabel,
   children,
   ...options
 }) {
-  const editor = useEditor({ ...options, onSaved: onClose })
+  const editor = useEditor({
+    ...options,
+    onSaved: staysOpen ? undefined : onClose
+  })
   async function close() {
     if (await editor.mayDiscard()) onClose()
   }

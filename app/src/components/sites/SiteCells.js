@@ -33,7 +33,11 @@ export const SiteName = ({ site, children }) => (
     icon={Building}
     tone={toneOfSite(site)}
     name={site.name}
-    detail={joined(site.country, site.timezone.replaceAll('_', ' '))}
+    detail={joined(
+      site.controller?.name,
+      site.country,
+      site.timezone.replaceAll('_', ' ')
+    )}
   >
     {children}
   </Identity>

@@ -1,4 +1,6 @@
 const PROBLEM_TONES = {
+  controllerOffline: 'error',
+  controllerUnauthorized: 'error',
   noContact: 'error',
   wanDown: 'error',
   wanDegraded: 'warning',

@@ -1,0 +1,76 @@
+import { screen } from '@testing-library/react-native'
+
+import { api } from 'api'
+import { aController, anSsid, aSite, FINGERPRINT } from 'testing/fixtures'
+import { expectText, fill, launchAt, press } from 'testing/phone'
+
+const offeredSites = [
+  { key: 'default', name: 'Corner shop' },
+  { key: 'depot', name: 'Depot' }
+]
+
+test('a controller on port 8443 of an unreachable host shows the message and imports nothing', async () => {
+  const fake = await launchAt('Sites', { sites: [], offeredSites })
+  await press('Add local controller')
+  expect(await screen.findByLabelText('Port')).toHaveDisplayValue('443')
+  await fill({ Host: 'unifi.test', Port: '8443', Name: 'Back office' })
+  await press('Test connection')
+
+  await expectText('Controller unreachable at unifi.test:8443')
+  await press('Retry')
+  expect(api.controllers.retry).toHaveBeenCalledTimes(1)
+  expect(fake.data.controllers).toMatchObject([{ status: 'offline' }])
+  expect(fake.data.sites).toEqual([])
+})
+
+test('a pasted URL leads through approval and sign-in to the chosen sites', async () => {
+  const fake = await launchAt('Sites', {
+    sites: [],
+    offeredSites,
+    controllerPort: 11443
+  })
+  await press('Add local controller')
+  await fill({ Host: 'https://unifi.test:11443/network', Name: 'Back office' })
+  await press('Test connection')
+
+  await press('Trust certificate')
+  await expectText('Compare the fingerprints, then tick this box')
+  await press('The fingerprints match', 'checkbox')
+  await press('Trust certificate')
+  await press('Local account', 'radio')
+  await fill({ Username: 'sitewave', Password: ' as typed ' })
+  await press('Connect')
+  await press('Depot', 'checkbox')
+  await press('Import')
+
+  await expectText('1 site was imported.')
+  expect(api.controllers.add).toHaveBeenLastCalledWith({
+    host: 'unifi.test',
+    port: 11443,
+    name: 'Back office',
+    fingerprint: FINGERPRINT,
+    credentials: { username: 'sitewave', password: ' as typed ' }
+  })
+  expect(fake.data.sites).toMatchObject([{ name: 'Corner shop' }])
+})
+
+test('a read-only site says why, and offers no edit', async () => {
+  const site = aSite({
+    controller: aController(),
+    limits: { 'wifi.edit': 'Changes are off for Back office.' }
+  })
+  await launchAt('Wifi', { sites: [site], ssids: [anSsid()] })
+  await expectText('Changes are off for Back office.')
+  await expectText('Staff')
+  expect(screen.queryByRole('button', { name: 'Edit Staff' })).toBeNull()
+})
+
+test('a tab that UniFi cannot serve says so', async () => {
+  const site = aSite({
+    controller: aController(),
+    limits: { 'wifi.edit': 'Open UniFi to change it.' },
+    unserved: ['wifi.edit']
+  })
+  await launchAt('Wifi', { sites: [site] })
+  await expectText('Managed in UniFi')
+})

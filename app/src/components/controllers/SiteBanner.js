@@ -1,0 +1,69 @@
+import Lock from 'lucide-react-native/icons/lock'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import { can } from '#rules/roles.js'
+import { Button, Card, Empty, Notice, Page } from 'components/ui'
+import { routeNamed } from 'routes'
+
+const editsOf = (route) => route.edits ?? routeNamed(route.parent)?.edits
+
+export const isUnserved = (route, site) =>
+  Boolean(site?.unserved.includes(editsOf(route)))
+
+/** In place of a screen that the site's controller has nothing for. */
+export function ManagedElsewhere({ route, site }) {
+  const { t } = useTranslation('controllers')
+  return (
+    <Page>
+      <Card>
+        <Empty
+          icon={Lock}
+          title={t('managedIn', { context: site.controller.product })}
+          message={site.limits[editsOf(route)]}
+        />
+      </Card>
+    </Page>
+  )
+}
+
+/** Why a site's data is old, or else why this screen cannot change it. */
+export function SiteBanner({ route, site: { controller, limits, role } }) {
+  const { t } = useTranslation('controllers')
+  const edits = editsOf(route)
+  const isAway = controller && controller.status !== 'online'
+  const limit = edits && can(role, edits) && limits[edits]
+  if (!isAway && !limit) return null
+
+  const action = controller && can(role, 'account.manage') && (
+    <Button
+      small
+      variant="outline"
+      label={t('banner.open')}
+      to="Controller"
+      params={{ controllerId: controller.id }}
+    />
+  )
+  const away =
+    isAway && t(`banner.${controller.status}`, { name: controller.name })
+  return (
+    <Notice
+      tone={isAway ? 'warning' : 'info'}
+      icon={isAway ? undefined : Lock}
+      action={action}
+      style={styles.banner}
+    >
+      {[away, limit].filter(Boolean).join(' ')}
+    </Notice>
+  )
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    borderRadius: 0,
+    borderWidth: 0,
+    borderBottomWidth: 1,
+    paddingHorizontal: 20,
+    paddingVertical: 8
+  }
+})

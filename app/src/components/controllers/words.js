@@ -1,0 +1,24 @@
+import { formatAddress } from '#rules/controller-address.js'
+import { joined } from 'components/common'
+import { formatDuration, formatTime, zoneName } from 'components/ui'
+
+export const STATUS_TONES = {
+  online: 'success',
+  offline: 'error',
+  unauthorized: 'warning'
+}
+
+export const productWords = (t, product) =>
+  product && t(`controllers:products.${product}`, { defaultValue: product })
+
+export const whereWords = (t, controller) =>
+  joined(productWords(t, controller.product), formatAddress(controller))
+
+/** A controller belongs to no one site, so its times are the reader's own. */
+export const timeWords = (at) => `${formatTime(at)} ${zoneName(undefined, at)}`
+
+export const sinceWords = (t, since) =>
+  t('since', {
+    duration: formatDuration(Date.now() - new Date(since)),
+    time: timeWords(since)
+  })

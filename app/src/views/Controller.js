@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next'
+
+import { useController } from 'api'
+import {
+  ChangesCard,
+  OutagesCard,
+  SitesCard,
+  StatusCard
+} from 'components/controllers/ControllerCards'
+import { ControllerBadge } from 'components/controllers/ControllerCells'
+import { ProblemNotice } from 'components/controllers/ProblemNotice'
+import { useControllerActions } from 'components/controllers/useControllerActions'
+import { whereWords } from 'components/controllers/words'
+import { Button, Grid, Page, QueryState, Row, Stack, Text } from 'components/ui'
+import { useNavigate, useParams } from 'navigation'
+
+export default function Controller() {
+  const { t } = useTranslation('controllers')
+  const navigate = useNavigate()
+  const query = useController(useParams().controllerId)
+  const { actionsOf, importSites, dialog } = useControllerActions({
+    onRemoved: () => navigate('Controllers')
+  })
+  const controller = query.data
+  const actions = controller && actionsOf(controller)
+
+  return (
+    <Page
+      title={controller?.name}
+      description={
+        controller && (
+          <Row wrap>
+            <ControllerBadge controller={controller} />
+            <Text color="muted" selectable>
+              {whereWords(t, controller)}
+            </Text>
+          </Row>
+        )
+      }
+      actions={
+        actions && (
+          <>
+            <Button
+              variant={controller.status === 'offline' ? 'primary' : 'outline'}
+              {...actions.retry}
+            />
+            <Button variant="outline" {...actions.edit} />
+            <Button variant="danger" {...actions.remove} />
+          </>
+        )
+      }
+    >
+      <QueryState query={query}>
+        {() => (
+          <>
+            {controller.problem && (
+              <ProblemNotice controller={controller} actions={actions} />
+            )}
+            <Grid minWidth={400}>
+              <Stack>
+                <StatusCard
+                  controller={controller}
+                  signIn={
+                    controller.problem?.kind !== 'credentials' && actions.signIn
+                  }
+                />
+                <SitesCard
+                  controller={controller}
+                  onImport={() => importSites(controller)}
+                />
+              </Stack>
+              <Stack>
+                {controller.allowChanges !== null && (
+                  <ChangesCard controller={controller} />
+                )}
+                <OutagesCard controller={controller} />
+              </Stack>
+            </Grid>
+          </>
+        )}
+      </QueryState>
+      {dialog}
+    </Page>
+  )
+}

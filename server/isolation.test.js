@@ -1,0 +1,124 @@
+// Generated from the route table, so that a new route cannot go unchecked.
+import assert from 'node:assert/strict'
+import { after, before, test } from 'node:test'
+import { can } from '#rules/roles.js'
+import { linkController } from './controllers/testing/link.js'
+import {
+  API_KEY,
+  plainDriver,
+  startPlainController
+} from './controllers/testing/plain-controller.js'
+import { routes } from './routes.js'
+import { onlineDevice, station } from './testing/equipment.js'
+import { httpClient } from './testing/http-client.js'
+import { manualClock, startTestServer } from './testing/server.js'
+
+const MAC = '00:00:5e:00:53:77'
+
+let server, stopController, owner, ids, callers
+before(async () => {
+  const clock = manualClock()
+  server = await startTestServer({ clock })
+  owner = await server.signUp()
+  const site = await owner.addSite()
+  const otherSite = await owner.addSite({ name: 'Shop' })
+  const device = await onlineDevice(server, owner, site)
+  clock.advance(10_000)
+  await device.report({ stations: [station(MAC)] })
+
+  server.services.controllers.drivers.unshift(plainDriver)
+  const { port } = await startPlainController({
+    after: (stop) => (stopController = stop)
+  })
+  const { controller } = await linkController(owner, {
+    port,
+    credentials: { apiKey: API_KEY }
+  })
+
+  const idOf = async (path, body) => (await owner.post(path, body)).id
+  ids = {
+    accounts: owner.accountId,
+    controllers: controller.id,
+    sites: site.id,
+    devices: device.id,
+    ssids: await idOf(`/sites/${site.id}/ssids`, {
+      name: 'Staff',
+      password: '12345678'
+    }),
+    invites: await idOf(`/accounts/${owner.accountId}/invites`, {
+      role: 'owner'
+    })
+  }
+  callers = {
+    stranger: server.anonymous,
+    device: httpClient(server.url, { token: device.key }),
+    otherAccount: await server.signUp(),
+    managerElsewhere: await server.addMember(owner, 'manager', [otherSite.id]),
+    viewer: await server.addMember(owner, 'viewer', [site.id]),
+    manager: await server.addMember(owner, 'manager', [site.id])
+  }
+})
+after(() => Promise.all([server.close(), stopController()]))
+
+function pathOf({ path, access }) {
+  if (access.on)
+    assert.ok(ids[access.on], `Add one of ${access.on} to this test`)
+  return path
+    .replace(':id', ids[access.on] ?? ids.sites)
+    .replace(':userId', owner.user.id)
+    .replace(':mac', MAC)
+}
+
+/** The status that each caller who must be refused gets. */
+function refusalsOf({ access }) {
+  const refusals = { stranger: 401, device: 401 }
+  if (access === 'signedIn') return refusals
+  refusals.otherAccount = access === 'operator' ? 403 : 404
+  refusals.managerElsewhere = 403
+  for (const role of ['viewer', 'manager']) {
+    if (access === 'operator' || !can(role, access.can)) refusals[role] = 403
+  }
+  return refusals
+}
+
+test('only these routes are open to everyone', () => {
+  const open = routes.filter(({ access }) => access === 'public')
+  assert.deepEqual(open.map(({ path }) => path).sort(), [
+    '/auth/login',
+    '/auth/signup',
+    '/authority.crt',
+    '/invites/preview',
+    '/server'
+  ])
+})
+
+test('no route of a site lets a viewer write', () => {
+  const writes = routes.filter(
+    ({ method, access }) => method !== 'GET' && access.can
+  )
+  assert.deepEqual(
+    writes.filter(({ access }) => can('viewer', access.can)),
+    []
+  )
+})
+
+for (const route of routes.filter(({ access }) => access !== 'public')) {
+  test(`${route.method} ${route.path} refuses whom it must`, async () => {
+    const body = route.method === 'GET' ? undefined : {}
+    const statusFor = async (caller) =>
+      (await caller.request(route.method, pathOf(route), body)).status
+
+    if (route.access === 'device') {
+      assert.equal(
+        await statusFor(owner),
+        404,
+        'is served on the controller port alone'
+      )
+      return
+    }
+    for (const [name, status] of Object.entries(refusalsOf(route))) {
+      assert.equal(await statusFor(callers[name]), status, name)
+    }
+    if (route.method === 'GET') assert.equal(await statusFor(owner), 200)
+  })
+}
