@@ -8,6 +8,8 @@ module.exports = {
   plugins: [
     // gluestack's react-stately uses static blocks, which the preset cannot read.
     '@babel/plugin-transform-class-static-block',
+    // Nor can it read chrono-node's `export * as`.
+    '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin'
   ],
   overrides: [
