@@ -5,7 +5,7 @@ import { WAN_TONES } from 'components/sites/health'
 import { stretchOf } from 'components/timeline/history'
 import { Row, Stack, Text } from 'components/ui'
 import { makeStyles, useLayout, useTheme } from 'theme'
-import { availabilityText, segmentsOf } from './availability'
+import { availabilityText, endOf, segmentsOf } from './availability'
 
 // Half hours on a phone, and quarter hours where there is room.
 const SEGMENTS = { phone: 48, wide: 96 }
@@ -19,7 +19,7 @@ export function AvailabilityStrip({ availability }) {
   const { isPhone } = useLayout()
   const styles = useStyles()
   const spans = availability.spans.map(stretchOf)
-  const to = spans.at(-1)?.to ?? 0
+  const to = endOf(availability)
   const segments = segmentsOf(
     spans,
     { from: to - RANGES['24h'], to },

@@ -14,11 +14,11 @@ import { radius, useLayout } from 'theme'
 
 const SHOWN_AT_FIRST = 3
 
-function Outage({ outage, timezone, onChoose }) {
+function Outage({ outage, now, timezone, onChoose }) {
   const { t } = useTranslation('dashboard')
   const { controlSize } = useLayout()
   const from = Date.parse(outage.from)
-  const stretch = { from, to: outage.to ? Date.parse(outage.to) : Date.now() }
+  const stretch = { from, to: outage.to ? Date.parse(outage.to) : now }
   const when = outage.to
     ? stretchText(stretch, timezone)
     : `${formatTime(from, timezone)} – ${t('wan.ongoing')}`

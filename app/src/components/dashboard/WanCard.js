@@ -14,6 +14,7 @@ import {
   Text
 } from 'components/ui'
 import { makeStyles, useLayout } from 'theme'
+import { endOf } from './availability'
 import { AvailabilityStrip } from './AvailabilityStrip'
 import { Outages } from './Outages'
 
@@ -84,6 +85,7 @@ export function WanCard({ dashboard, onChooseOutage }) {
           <AvailabilityStrip availability={availability} />
           <View style={styles.rule} />
           <Outages
+            now={endOf(availability)}
             outages={availability.outages}
             timezone={site.timezone}
             onChoose={onChooseOutage}

@@ -3,6 +3,10 @@ import { stretchesIn } from 'components/charts/stretches'
 
 const SEVERITY = ['unobserved', 'up', 'degraded', 'down']
 
+/** The server's now, where its spans end. */
+export const endOf = ({ spans }) =>
+  spans.length > 0 ? Date.parse(spans.at(-1).to) : Date.now()
+
 /** Equal parts of `window`, each in the worst state that it saw, so no outage is averaged away. */
 export function segmentsOf(spans, window, count) {
   const length = (window.to - window.from) / count

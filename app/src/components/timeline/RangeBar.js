@@ -78,6 +78,6 @@ export function RangeBar({ view, onJump }) {
 
 const styles = StyleSheet.create({
   top: { alignItems: 'flex-start' },
-  end: { flexGrow: 1, flexBasis: 240, maxWidth: 360 },
+  end: { flexGrow: 1, flexBasis: 236, maxWidth: 360 },
   jump: { flex: 1 }
 })
