@@ -55,6 +55,33 @@ describe('deploying', needsProgram('busybox'), () => {
     assert.deepEqual([...device.everBroadcast], ['Shop'])
   })
 
+  it('has nothing to do on a device without Wi-Fi', async (t) => {
+    const { device, deploy } = await adoptedDevice(t)
+    device.files.remove('/etc/config/wireless')
+    await device.advance(12)
+
+    await deploy()
+    await device.advance(12)
+
+    assert.match(sentTexts(device).join(''), /^@wireless\n{}$/m)
+    assert.match(sentTexts(device).at(-1), /^applied /m)
+    assert.doesNotMatch(sentTexts(device).join(''), /^(trying|failed) /m)
+    assert.deepEqual(device.errors, [])
+  })
+
+  it('keeps its networks when the server no longer knows it', async (t) => {
+    const { device, deploy } = await adoptedDevice(t)
+    await advanceUntil(device, hasState((await deploy()).progress, 'applied'))
+    device.faults.rewriteAnswer = () => 'status unknown\nuninstall\n@end\n'
+    device.requests.length = 0
+
+    await device.advance(100)
+
+    assert.deepEqual(ssidsOnAir(device), ['Shop', 'Shop'])
+    assert.equal(device.requests.length, 2)
+    assert.match((await device.run('sitewave status')).stdout, /refused/)
+  })
+
   it('rolls back a change that cuts the device off, and tries it only once', async (t) => {
     const { device, deploy } = await adoptedDevice(t)
     await advanceUntil(device, hasState((await deploy()).progress, 'applied'))
@@ -96,22 +123,27 @@ describe('deploying', needsProgram('busybox'), () => {
     await advanceUntil(device, hasState(progress, 'applied'))
   })
 
-  it('survives a power cut at each write of a bad change', async (t) => {
+  it('is all old or all new after a power cut at each write', async (t) => {
     const { device, owner, deploy } = await adoptedDevice(t)
-    const { path } = await deploy({ name: 'Loop' })
-    const before = settingsOf(device)
-    device.faults.cutOffBySsid = 'Loop'
+    const { path, progress } = await deploy()
+    await advanceUntil(device, hasState(progress, 'applied'))
 
-    // Two files are replaced, with a sync before and after each.
-    for (const syncs of [4, 3, 2, 1]) {
-      await owner.put(path, { password: `attempt number ${syncs}` })
+    async function renameWithPowerCut(syncs) {
+      await owner.put(path, { name: `Cut ${syncs}` })
       await owner.post(`${path}/deploy`, {})
       device.faults.powerCutAtSync = syncs
       await advanceUntil(device, () => device.faults.powerCutAtSync === 0)
-      await device.advance(1)
-      assert.deepEqual(settingsOf(device), before)
-      assert.equal(device.everBroadcast.size, 0)
+      await device.advance(45)
+      return [(await progress()).state, ssidsOnAir(device)[0]]
     }
+
+    // The trial's marker and then the configuration are written, each between
+    // two syncs. The fifth follows the confirmation.
+    assert.deepEqual(await renameWithPowerCut(1), ['applied', 'Cut 1'])
+    for (const syncs of [2, 3, 4]) {
+      assert.deepEqual(await renameWithPowerCut(syncs), ['failed', 'Cut 1'])
+    }
+    assert.deepEqual(await renameWithPowerCut(5), ['applied', 'Cut 5'])
   })
 
   it('rolls back at boot, ahead of the network, after a power cut on trial', async (t) => {

@@ -135,6 +135,18 @@ describe('installing the agent', needsProgram('busybox'), () => {
 })
 
 describe('removing the agent', needsProgram('busybox'), () => {
+  it('leaves no trace on a device that had no deploy', async (t) => {
+    const { device, installLine } = await siteAndDevice(t)
+    const before = flashContents(device)
+    await device.run(installLine)
+
+    const { code, stdout } = await device.run('sitewave uninstall')
+
+    assert.equal(code, 0)
+    assert.match(stdout, /Sitewave is removed/)
+    assert.deepEqual(flashContents(device), before)
+  })
+
   const removals = {
     'at the shell': ({ device }) => device.run('sitewave uninstall'),
     'by forgetting the device': ({ owner, item }) => owner.delete(item)

@@ -17,6 +17,14 @@ show_copy() {
   on_copy -q -X show "$COPY$1" | sed "s/^$COPY//"
 }
 
+# One by one, because a plain "uci commit" fails when there are none.
+commit_copies() {
+  local file
+  for file in "$RAM/stage/$COPY"*; do
+    [ ! -f "$file" ] || on_copy commit "${file##*/}" || return
+  done
+}
+
 # For the files as they are now, which during a trial are the new ones.
 undo_commands() {
   local file="$FLASH/applied"
@@ -39,7 +47,7 @@ stage_originals() {
     [ ! -f "$CONFIG/$package" ] || cp -p "$CONFIG/$package" "$RAM/stage/$COPY$package" || return
   done
   undo_commands | sed "s/ / $COPY/" | on_copy -q batch
-  on_copy commit
+  commit_copies
 }
 
 print_original_settings() {
@@ -95,7 +103,7 @@ run_batch() {
       return 1
     fi
   done <"$1"
-  on_copy commit 2>&1
+  commit_copies 2>&1
 }
 
 # From "uci show wireless", one line per access point that is switched on:
