@@ -1,9 +1,7 @@
+import { insertRows } from '#server/db/bulk.js'
 import { CLIENTS, EQUIPMENT, encodePart } from './format/inbox.js'
-import { insertRows } from './sql.js'
 import { entryOf } from './support.js'
 import { DAY, RAW, SLOT_MS, floorTo, horizon } from './tiers.js'
-
-const COLUMNS = ['siteId', 'start', EQUIPMENT.column, CLIENTS.column]
 
 function slotsOf({ sourceId, from, to }) {
   const first = from / SLOT_MS
@@ -45,13 +43,13 @@ export async function append(trx, batches, nowMs) {
   const rows = []
   for (const [siteId, windows] of piecesBySite) {
     for (const [start, pieces] of windows) {
-      rows.push([
+      rows.push({
         siteId,
         start,
-        encodePart(EQUIPMENT, pieces),
-        encodePart(CLIENTS, pieces)
-      ])
+        equipment: encodePart(EQUIPMENT, pieces),
+        clients: encodePart(CLIENTS, pieces)
+      })
     }
   }
-  await insertRows(trx, 'series_inbox', COLUMNS, rows)
+  await insertRows(trx, 'series_inbox', rows)
 }

@@ -47,18 +47,22 @@ export class ChunkSet {
     chunk.changed = true
   }
 
-  /** The changed chunks, as rows in the order of CHUNK_COLUMNS. */
+  /** The changed chunks, as rows of series_chunks. */
   changedRows() {
     const rows = []
     for (const [start, shards] of this.windows) {
       for (const [shard, { entries, changed }] of shards) {
         if (!changed) continue
         const data = encodeChunk(entries)
-        rows.push([this.site.key, this.tier.level, start, shard, data])
+        rows.push({
+          siteKey: this.site.key,
+          level: this.tier.level,
+          start,
+          shard,
+          data
+        })
       }
     }
     return rows
   }
 }
-
-export const CHUNK_COLUMNS = ['siteKey', 'level', 'start', 'shard', 'data']

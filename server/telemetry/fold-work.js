@@ -27,7 +27,12 @@ class KeyIssuer {
     return entryOf(this.issued, identity, () => {
       const key = this.site.memberCount + 1 + this.newMembers.length
       const name = kind === KINDS.client ? numberToMac(identity) : identity
-      this.newMembers.push([this.site.key, key, kind.name, name])
+      this.newMembers.push({
+        siteKey: this.site.key,
+        key,
+        kind: kind.name,
+        name
+      })
       return key
     })
   }

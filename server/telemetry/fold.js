@@ -1,8 +1,7 @@
 // Moves closed windows from the inbox into chunks, a bounded step at a time.
-import { CHUNK_COLUMNS } from './chunk-set.js'
+import { chunksOf, insertRows, upsertRows } from '#server/db/bulk.js'
 import { computeFold } from './fold-work.js'
-import { insertRows } from './sql.js'
-import { createPacer, groupByWindow } from './support.js'
+import { createPacer, groupBy } from './support.js'
 import { RAW, SLOT_MS, shardOf } from './tiers.js'
 
 /** How long a window stays open for reports that are merely on their way. */
@@ -11,12 +10,9 @@ const GRACE_SLOTS = 3
 // A step ends at the first window boundary past any of these.
 const STEP_BYTES = 200_000
 const STEP_INBOX_ROWS = 1000
-const STEP_CHUNKS = 500
+const STEP_CHUNKS = 200
 
-const IDS_PER_DELETE = 1000
-const MEMBER_COLUMNS = ['siteKey', 'key', 'kind', 'name']
-const REPLACE_CHUNK =
-  'on conflict ("siteKey", "level", "start", "shard") do update set "data" = excluded."data"'
+const CHUNK_KEY = ['siteKey', 'level', 'start', 'shard']
 
 /** The start of the last window that the next step should take, or undefined. */
 async function lastWindowOfStep(db, site, lastDue) {
@@ -54,18 +50,11 @@ async function commit(trx, site, inboxRows, { chunkRows, memberRows }) {
       memberCount: site.memberCount + memberRows.length
     })
   if (!won) return
-  const ids = inboxRows.map((row) => row.id)
-  while (ids.length > 0) {
-    await trx('series_inbox').whereIn('id', ids.splice(0, IDS_PER_DELETE)).del()
+  for (const ids of chunksOf(inboxRows.map((row) => row.id))) {
+    await trx('series_inbox').whereIn('id', ids).del()
   }
-  await insertRows(trx, 'series_members', MEMBER_COLUMNS, memberRows)
-  await insertRows(
-    trx,
-    'series_chunks',
-    CHUNK_COLUMNS,
-    chunkRows,
-    REPLACE_CHUNK
-  )
+  await insertRows(trx, 'series_members', memberRows)
+  await upsertRows(trx, 'series_chunks', chunkRows, CHUNK_KEY)
 }
 
 /** Returns whether the site may have more to fold. */
@@ -84,7 +73,7 @@ async function foldStep({ db, catalog }, siteId, lastDue, pause) {
     .orderBy(['start', 'id'])
   if (inboxRows.length === 0) return true
 
-  const result = await computeFold(db, site, groupByWindow(inboxRows), pause)
+  const result = await computeFold(db, site, groupBy(inboxRows, 'start'), pause)
   await pause()
   await db.transaction((trx) => commit(trx, site, inboxRows, result))
   return true

@@ -1,24 +1,26 @@
 import { createPacer } from './support.js'
 import { HOUR, RECEIPTS, TIERS, horizon } from './tiers.js'
 
-const ROWS_PER_DELETE = 200
+const CHUNKS_PER_DELETE = 100
 
-/** Deletes what `select()` matches in small commits; returns whether it is all gone. */
-async function deleteInSteps({ db, deadline, pause }, table, column, select) {
+/** Deletes the chunks that `narrow` picks, in small commits, until the deadline. */
+async function deleteChunks({ db, deadline, pause }, narrow) {
   while (performance.now() < deadline) {
     await pause()
-    const doomed = await select(db(table)).limit(ROWS_PER_DELETE).pluck(column)
-    if (doomed.length === 0) return true
-    await select(db(table)).whereIn(column, doomed).del()
+    const ids = await narrow(db('series_chunks'))
+      .limit(CHUNKS_PER_DELETE)
+      .pluck('id')
+    if (ids.length === 0) return { finished: true }
+    await db('series_chunks').whereIn('id', ids).del()
   }
-  return false
+  return { finished: false }
 }
 
 async function expire(work, site, nowMs) {
   for (const tier of [RECEIPTS, ...TIERS]) {
     // The spare hour is for late batches that were accepted and not yet folded.
     const lastExpired = horizon(tier, nowMs) - HOUR - tier.window
-    await deleteInSteps(work, 'series_chunks', 'id', (chunks) =>
+    await deleteChunks(work, (chunks) =>
       chunks
         .where({ siteKey: site.key, level: tier.level })
         .where('start', '<=', lastExpired)
@@ -27,12 +29,15 @@ async function expire(work, site, nowMs) {
 }
 
 async function remove(work, { key, version }) {
-  const ofSite = (rows) => rows.where('siteKey', key)
-  const isEmpty =
-    (await deleteInSteps(work, 'series_chunks', 'id', ofSite)) &&
-    (await deleteInSteps(work, 'series_members', 'key', ofSite))
-  // After a fold in between, the row stays and the next run finishes the job.
-  if (isEmpty) await work.db('series_sites').where({ key, version }).del()
+  const { finished } = await deleteChunks(work, (chunks) =>
+    chunks.where('siteKey', key)
+  )
+  if (!finished) return
+  await work.db.transaction(async (trx) => {
+    // After a fold in between, the site stays and the next run finishes the job.
+    const removed = await trx('series_sites').where({ key, version }).del()
+    if (removed) await trx('series_members').where('siteKey', key).del()
+  })
 }
 
 /** Drops history that has passed its tier's age, and that of deleted sites. */

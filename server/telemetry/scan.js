@@ -1,7 +1,6 @@
 // Fetches a range of one site: chunks up to the fold mark, inbox rows past it.
 import { partOf } from './format/inbox.js'
-import { selectRows } from './sql.js'
-import { groupByWindow } from './support.js'
+import { groupBy } from './support.js'
 import { RAW, TIERS, ceilTo, floorTo, shardOf } from './tiers.js'
 
 const INBOX = -1
@@ -22,7 +21,10 @@ function cover(from, to, tier) {
   ]
 }
 
-/** One statement is one snapshot, on either engine and without a transaction. */
+/**
+ * One statement is one snapshot, on either engine and without a transaction.
+ * It is plain SQL because building it with Knex takes longer than running it.
+ */
 function statementFor(site, segments, { from, to }, kind, key) {
   const parts = [
     `select ${INBOX} as "part", "start", "${partOf(kind).column}" as "data" from "series_inbox"
@@ -62,13 +64,15 @@ export async function scan(store, siteId, range, coarsest, subject) {
     const statement = statementFor(site, segments, range, kind, key)
     const inboxRows = []
     let version = 0
-    for (const row of await selectRows(store.db, ...statement)) {
+    const result = await store.db.raw(...statement)
+    // PostgreSQL's driver wraps its rows.
+    for (const row of result.rows ?? result) {
       if (row.part === VERSION) version = row.start
       else if (row.part === INBOX) inboxRows.push(row)
       else segments[row.part].chunks.push(row)
     }
     if (version === site.version) {
-      return { site, key, segments, inbox: groupByWindow(inboxRows) }
+      return { site, key, segments, inbox: groupBy(inboxRows, 'start') }
     }
     site = await store.catalog.load(siteId)
   }

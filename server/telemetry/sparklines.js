@@ -1,7 +1,7 @@
 import { Buckets } from './buckets.js'
 import { KINDS, RX, TX } from './kinds.js'
 import { SUMS } from './summaries.js'
-import { entryOf, groupByWindow } from './support.js'
+import { groupBy } from './support.js'
 import {
   RAW,
   SITE_KEY,
@@ -38,12 +38,6 @@ function meanRates({ table, columns }) {
   })
 }
 
-function groupBySite(rows) {
-  const bySite = new Map()
-  for (const row of rows) entryOf(bySite, row.siteId, () => []).push(row)
-  return bySite
-}
-
 /**
  * Each site's mean traffic, both ways together, in bit/s. It leaves out the
  * minutes that wait in the inbox, except for a site that has only just begun
@@ -71,14 +65,14 @@ export async function sparklines({ db }, siteIds, fromMs, toMs) {
     )
     .whereBetween('start', [floorTo(to, RAW.window) - 2 * RAW.window, to - 1])
 
-  const chunksBySite = groupBySite(chunks)
-  const unfoldedBySite = groupBySite(unfolded)
+  const chunksBySite = groupBy(chunks, 'siteId')
+  const unfoldedBySite = groupBy(unfolded, 'siteId')
   return new Map(
     siteIds.map((siteId) => {
       const buckets = new Buckets(KINDS.site, edges)
       const chunks = chunksBySite.get(siteId) ?? []
       buckets.addSegment({ tier, from, to, chunks }, SITE_KEY)
-      buckets.addInbox(groupByWindow(unfoldedBySite.get(siteId) ?? []), null)
+      buckets.addInbox(groupBy(unfoldedBySite.get(siteId) ?? [], 'start'), null)
       return [siteId, meanRates(buckets)]
     })
   )

@@ -22,11 +22,9 @@ export function createPacer() {
   }
 }
 
-/** Inbox rows as a map from a window's start to its rows. */
-export function groupByWindow(inboxRows) {
-  const windows = new Map()
-  for (const row of inboxRows) {
-    entryOf(windows, row.start, () => []).push(row)
-  }
-  return windows
+/** Rows as a map from each value of a column to the rows that have it. */
+export function groupBy(rows, column) {
+  const groups = new Map()
+  for (const row of rows) entryOf(groups, row[column], () => []).push(row)
+  return groups
 }

@@ -17,8 +17,6 @@ class Tallies {
   byKey = []
   /** By MAC as a number: clients that were never folded, and so have no key. */
   keyless = new Map()
-  links = new Map()
-  lastLink = { mac: NaN, tally: null, next: null }
 
   ofKey(key) {
     while (this.byKey.length <= key) this.byKey.push(undefined)
@@ -26,24 +24,9 @@ class Tallies {
   }
 
   ofMac({ keys }, mac) {
-    // Batches list their clients in much the same order, and a right guess is
-    // far cheaper than looking up a 48-bit number.
-    if (this.lastLink.next?.mac !== mac) {
-      this.lastLink.next = entryOf(this.links, mac, () => ({
-        mac,
-        tally: this.find(keys, mac),
-        next: null
-      }))
-    }
-    this.lastLink = this.lastLink.next
-    return this.lastLink.tally
-  }
-
-  find(keys, mac) {
     const key = keys.get(mac)
     if (key !== undefined) return this.ofKey(key)
-    if (!this.keyless.has(mac)) this.keyless.set(mac, [0, 0])
-    return this.keyless.get(mac)
+    return entryOf(this.keyless, mac, () => [0, 0])
   }
 
   byMac({ macs }) {
