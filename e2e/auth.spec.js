@@ -9,8 +9,8 @@ import {
 } from './support/shell.js'
 
 async function fillSignUp(page, password = PASSWORD) {
-  await field(page, 'Name').fill('Ada')
-  await field(page, 'Email').fill(' Ada@Example.com ')
+  await field(page, 'Name').fill('Owner')
+  await field(page, 'Email').fill(' Owner@Example.com ')
   await field(page, 'Password').fill(password)
 }
 
@@ -48,7 +48,7 @@ test('a new person signs up, stays signed in over a reload, and signs out', asyn
   await expect(titleOf(page)).toHaveText('Sites')
   expect(await context.cookies()).toMatchObject([{ httpOnly: true }])
 
-  await chooseFromMenu(page, 'Account of Ada', 'Sign out')
+  await chooseFromMenu(page, 'Account of Owner', 'Sign out')
   await expect(page).toHaveURL('/app/sign-in')
   expect(await context.cookies()).toEqual([])
 })
@@ -90,7 +90,7 @@ test("the server's 422 appears at its field, which takes the focus", async ({
   consoleErrors
 }) => {
   consoleErrors.allow(/422/)
-  await server.signUp({ email: 'ada@example.com' })
+  await server.signUp({ email: 'owner@example.com' })
   await page.goto('/app/sign-up')
   await fillSignUp(page)
   await page.keyboard.press('Enter')
@@ -121,7 +121,7 @@ test.describe('on a server with a public address', () => {
     )
     await page.keyboard.press('Enter')
 
-    await chooseFromMenu(page, 'Account of Ada', 'Sign out')
+    await chooseFromMenu(page, 'Account of Owner', 'Sign out')
     await page.getByRole('link', { name: 'Create an account' }).click()
     await expect(page.getByText('by invite only')).toBeVisible()
   })
@@ -133,9 +133,9 @@ test('an invite link signs a new person up, and works once', async ({
   consoleErrors
 }) => {
   consoleErrors.allow(/4\d\d/)
-  const link = await inviteTo(await server.signUp({ name: 'Grace' }), 'manager')
+  const link = await inviteTo(await server.signUp({ name: 'Owner' }), 'manager')
   await page.goto(link)
-  await expect(page.getByText('Grace has invited you')).toBeVisible()
+  await expect(page.getByText('Owner has invited you')).toBeVisible()
   await expect(page.getByText('Site manager')).toBeVisible()
   await expectAccessible(page)
   await page.reload()

@@ -103,15 +103,15 @@ test('a link asks before leaving a form on the page, but not once it is saved', 
   owner
 }) => {
   await page.goto('/app/settings')
-  await field(page, 'Name').fill('Grace')
+  await field(page, 'Name').fill('Second owner')
   await openScreen(page, 'Sites')
   await button(question(page), 'Keep editing').click()
   await field(page, 'Name').press('Enter')
-  await expect(button(page, 'Account of Grace')).toBeVisible()
+  await expect(button(page, 'Account of Second owner')).toBeVisible()
 
   await openScreen(page, 'Sites')
   await expect(titleOf(page)).toHaveText('Sites')
-  expect((await owner.get('/me')).name).toBe('Grace')
+  expect((await owner.get('/me')).name).toBe('Second owner')
 })
 
 test("the second editor is told, keeps their typing, and does not undo the first's", async ({

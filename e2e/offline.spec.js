@@ -119,9 +119,9 @@ test("someone else's sign-in in the same browser replaces what was cached", asyn
   await page.goto('/app/sites')
   await expect.poll(() => stored(page)).toContain('Warehouse')
 
-  await signInAs(page, server, await server.signUp({ name: 'Grace' }))
+  await signInAs(page, server, await server.signUp({ name: 'Second owner' }))
   await page.reload()
-  await expect(button(page, 'Account of Grace')).toBeVisible()
+  await expect(button(page, 'Account of Second owner')).toBeVisible()
   await expect(button(page, 'Create your first site')).toBeVisible()
   await expect.poll(() => stored(page)).not.toContain('Warehouse')
 })

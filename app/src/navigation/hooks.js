@@ -1,7 +1,6 @@
 import { createContext, useContext } from 'react'
 import { Platform } from 'react-native'
 
-import { ScreenVisible } from 'api'
 import { navigate, setParams } from './actions'
 import { addressOf } from './linking'
 
@@ -14,7 +13,6 @@ export const PageContext = createContext({ params: {} })
 export const usePage = () => useContext(PageContext)
 export const useParams = () => usePage().params
 export const useSite = () => usePage().site
-export const useIsVisible = () => useContext(ScreenVisible)
 export const useNavigate = () => navigate
 export const useSetParams = () => setParams
 
