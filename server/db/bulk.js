@@ -59,3 +59,13 @@ export async function selectColumns(query, columns) {
     columns.map((name) => [name, JSON.parse(texts[name] ?? '[]')])
   )
 }
+
+/** The same, put together as rows. */
+export async function selectMany(query, columns) {
+  const values = Object.values(await selectColumns(query, columns))
+  return values[0].map((_, index) => {
+    const row = {}
+    for (let i = 0; i < columns.length; i++) row[columns[i]] = values[i][index]
+    return row
+  })
+}

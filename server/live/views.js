@@ -1,4 +1,4 @@
-import { selectInChunks } from '#server/db/bulk.js'
+import { selectInChunks, selectMany } from '#server/db/bulk.js'
 import { distinct, groupBy } from '#server/timeline/collections.js'
 import { WIRED } from '#server/timeline/store/rows.js'
 import { poeOf, unpackState } from './device/state.js'
@@ -122,16 +122,16 @@ function clientSummary(row, accessPoint, now) {
   }
 }
 
+const CLIENT_COLUMNS = [
+  ...['mac', 'hostname', 'ip', 'firstSeenAt', 'deviceId', 'band', 'ssid'],
+  ...['ssidId', 'connectedAt', 'joinedAt', 'leftAt']
+]
+
 export async function readClients(db, siteId, mac, now) {
-  const rows = await db('clients')
-    .leftJoin('client_presence as presence', (join) =>
-      join
-        .on('presence.siteId', 'clients.siteId')
-        .on('presence.mac', 'clients.mac')
-    )
-    .where({ 'clients.siteId': siteId, ...(mac && { 'clients.mac': mac }) })
-    .select('clients.mac', 'hostname', 'ip', 'firstSeenAt', 'deviceId', 'band')
-    .select('ssid', 'ssidId', 'connectedAt', 'joinedAt', 'leftAt')
+  const clients = db('clients')
+    .leftJoin('client_presence', (join) => join.using(['siteId', 'mac']))
+    .where({ siteId, ...(mac && { mac }) })
+  const rows = await selectMany(clients, CLIENT_COLUMNS)
   const deviceIds = distinct(
     rows.filter((row) => row.leftAt === null).map((row) => row.deviceId)
   )

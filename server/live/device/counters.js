@@ -75,7 +75,7 @@ export function interfaceTraffic(before, after, step) {
 }
 
 /** Adds numbers of which either may be unknown. */
-export const addKnown = (a, b) => (a == null ? (b ?? null) : a + (b ?? 0))
+const addKnown = (a, b) => (a == null ? (b ?? null) : a + (b ?? 0))
 
 export const addTraffic = (a, b) => ({
   rxBytes: addKnown(a?.rxBytes, b?.rxBytes),

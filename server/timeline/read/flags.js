@@ -1,4 +1,4 @@
-import { selectColumns } from '#server/db/bulk.js'
+import { selectMany } from '#server/db/bulk.js'
 import { groupBy } from '../collections.js'
 import { during, quickReturnsOf } from '../store/rows.js'
 import { DAY } from '../time.js'
@@ -21,14 +21,8 @@ export async function readFlags(db, siteId, now) {
     from: now - DAY,
     to: now
   })
-  const { at, mac, remark } = await selectColumns(lastDay, [
-    'at',
-    'mac',
-    'remark'
-  ])
-  const returns = at
-    .map((_, i) => ({ at: at[i], mac: mac[i], remark: remark[i] }))
-    .sort((a, b) => a.at - b.at)
+  const returns = await selectMany(lastDay, ['at', 'mac', 'remark'])
+  returns.sort((a, b) => a.at - b.at)
   const flags = new Map()
   for (const [mac, events] of groupBy(returns, (event) => event.mac)) {
     const flag = flagOf(events)
