@@ -1,12 +1,12 @@
 import { Pool } from 'undici'
 import { urlOf } from '#server/tls/addresses.js'
 import { isTrusted } from './certificates.js'
+import { deadlineOf, within } from './deadline.js'
 import { dial } from './dial.js'
 import {
   ControllerFailure,
   addressRefused,
   certificateChanged,
-  tooSlow,
   unreachable
 } from './failures.js'
 import { mayReachPrivate, refusalOf } from './reach.js'
@@ -63,22 +63,22 @@ export function openConnection(services, target) {
   async function request(path, options = {}) {
     const { method = 'GET', headers, json, body, signal } = options
     const { timeoutMs = TIME_LIMIT_MS, maxBytes = SIZE_LIMIT_BYTES } = options
-    const deadline = new AbortController()
-    const timer = setTimeout(() => deadline.abort(), timeoutMs)
-    const stop = () => deadline.abort()
-    signal?.addEventListener('abort', stop)
-    if (signal?.aborted) stop()
+    const deadline = deadlineOf(timeoutMs, signal)
     try {
-      const reply = await pool.request({
-        path,
-        method,
-        headers: {
-          ...(json && { 'content-type': 'application/json' }),
-          ...headers
-        },
-        body: json ? JSON.stringify(json) : body,
-        signal: deadline.signal
-      })
+      // An abort alone would wait for a socket that is still connecting.
+      const reply = await within(
+        deadline.signal,
+        pool.request({
+          path,
+          method,
+          headers: {
+            ...(json && { 'content-type': 'application/json' }),
+            ...headers
+          },
+          body: json ? JSON.stringify(json) : body,
+          signal: deadline.signal
+        })
+      )
       const bytes = await readBody(reply.body, maxBytes)
       let parsed
       return {
@@ -91,12 +91,9 @@ export function openConnection(services, target) {
       }
     } catch (error) {
       if (error instanceof ControllerFailure) throw error
-      throw deadline.signal.aborted
-        ? tooSlow()
-        : unreachable('It broke off the connection. It may be restarting.')
+      throw unreachable('It broke off the connection. It may be restarting.')
     } finally {
-      clearTimeout(timer)
-      signal?.removeEventListener('abort', stop)
+      deadline.end()
     }
   }
 

@@ -1,4 +1,4 @@
-import { within } from './deadline.js'
+import { deadlineOf, within } from './deadline.js'
 import { asFailure } from './failures.js'
 import { noteStatus, problemOf, storedProblem } from './status.js'
 
@@ -42,10 +42,10 @@ export async function syncOnce(
   const { db, clock, log } = services
   const startedAt = clock.now()
   const sites = await importedSites(db, controller)
-  const signal = AbortSignal.any([
-    stop,
-    AbortSignal.timeout(driver.syncLimitMs ?? DEFAULT_LIMIT_MS)
-  ])
+  const { signal, end } = deadlineOf(
+    driver.syncLimitMs ?? DEFAULT_LIMIT_MS,
+    stop
+  )
   const work = sessions.use(controller, (session) =>
     session.sync({ controller, sites, signal })
   )
@@ -64,5 +64,6 @@ export async function syncOnce(
     return { failure }
   } finally {
     await Promise.allSettled([work])
+    end()
   }
 }

@@ -1,14 +1,22 @@
 import { once } from 'node:events'
 import net from 'node:net'
-import { pipeline } from 'node:stream'
+import { Transform, pipeline } from 'node:stream'
 
-/** A loopback port that forwards to another, like a link that a test can cut. */
+/**
+ * A loopback port that forwards to another, like a link that a test can `cut`
+ * and `restore`. After `hang` it takes connections and passes nothing on.
+ */
 export async function openRelay(targetPort) {
   const sockets = new Set()
+  let isHanging = false
+
   const server = net.createServer((socket) => {
     sockets.add(socket)
+    const gate = new Transform({
+      transform: (chunk, _, done) => done(null, isHanging ? null : chunk)
+    })
     const target = net.connect(targetPort, '127.0.0.1')
-    pipeline(socket, target, socket, () => sockets.delete(socket))
+    pipeline(socket, gate, target, socket, () => sockets.delete(socket))
   })
   const listen = (port) => once(server.listen(port, '127.0.0.1'), 'listening')
   await listen(0)
@@ -20,7 +28,12 @@ export async function openRelay(targetPort) {
     for (const socket of sockets) socket.destroy()
     await closed
   }
-  return { port, cut, restore: () => listen(port) }
+  return {
+    port,
+    cut,
+    restore: () => listen(port),
+    hang: () => (isHanging = true)
+  }
 }
 
 /** A relay that lasts as long as the test `t`. */

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
 import { validate } from '#rules/validate.js'
 import { ApiError, useImportSites, useOfferedSites } from 'api'
@@ -34,10 +35,10 @@ const refuse = (fields) => new ApiError(422, { fields })
 /** One form serves every stage, so each stage checks its own part of it. */
 async function checked(schemaOf, values) {
   const schema = schemaOf(await import('#rules/schemas/controller.js'))
-  const part = Object.keys(BLANK)
-    .filter((name) => name in schema.describe().keys)
-    .map((name) => [name, values[name]])
-  const { value, fields } = validate(schema, Object.fromEntries(part))
+  const { value, fields } = validate(
+    schema.prefs({ stripUnknown: true }),
+    values
+  )
   if (fields) throw refuse(fields)
   return value
 }
@@ -139,9 +140,12 @@ export default function ConnectDialog({ connect }) {
             variant="link"
             label={t('changeAddress')}
             onPress={connect.back}
+            style={styles.back}
           />
         </Row>
       )}
     </FormDialog>
   )
 }
+
+const styles = StyleSheet.create({ back: { paddingHorizontal: 0 } })

@@ -2,7 +2,7 @@ import Server from 'lucide-react-native/icons/server'
 import { useTranslation } from 'react-i18next'
 
 import { Identity, joined } from 'components/common'
-import { Badge, formatAgo, Stack, Text } from 'components/ui'
+import { Badge, formatAgo, Row, Stack, Text } from 'components/ui'
 import { sinceWords, STATUS_TONES, whereWords } from './words'
 
 export function ControllerBadge({ controller: { status } }) {
@@ -10,7 +10,7 @@ export function ControllerBadge({ controller: { status } }) {
   return <Badge tone={STATUS_TONES[status]} label={t(`status.${status}`)} />
 }
 
-export function ControllerName({ controller, children }) {
+export function ControllerName({ controller }) {
   const { t } = useTranslation('controllers')
   return (
     <Identity
@@ -18,9 +18,7 @@ export function ControllerName({ controller, children }) {
       tone={STATUS_TONES[controller.status]}
       name={controller.name}
       detail={whereWords(t, controller)}
-    >
-      {children}
-    </Identity>
+    />
   )
 }
 
@@ -41,18 +39,19 @@ export function ControllerCard({ controller }) {
   const { problem, sites, lastSyncAt } = controller
   return (
     <Stack gap={10}>
-      <ControllerName controller={controller}>
-        <ControllerBadge controller={controller} />
-      </ControllerName>
+      <ControllerName controller={controller} />
       {problem && (
         <Text color={STATUS_TONES[controller.status]}>{problem.message}</Text>
       )}
-      <Text variant="small">
-        {joined(
-          t('siteCount', { count: sites.length }),
-          lastSyncAt && t('synced', { ago: formatAgo(lastSyncAt) })
-        )}
-      </Text>
+      <Row wrap>
+        <ControllerBadge controller={controller} />
+        <Text variant="small">
+          {joined(
+            t('siteCount', { count: sites.length }),
+            lastSyncAt && t('synced', { ago: formatAgo(lastSyncAt) })
+          )}
+        </Text>
+      </Row>
     </Stack>
   )
 }
