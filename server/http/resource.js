@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto'
+import { advanceConfiguration } from '#server/network/version.js'
 import { changesBetween, fieldsOf, pick, planEdit } from './edits.js'
-import { invalid } from './errors.js'
+import { conflict, invalid } from './errors.js'
 import { listQuery, matcherFor, pageOf, sortBy } from './lists.js'
-
-const SORTS = { name: (item) => item.name }
+import { refuseForeign, refuseUsed } from './references.js'
 
 /** How a field is kept in its column. Any other field is stored as it is. */
 export const STORED_AS = {
@@ -15,14 +15,17 @@ export const STORED_AS = {
   secret: {
     write: (text, vault) => vault.seal(text),
     read: (sealed, vault) => vault.open(sealed)
-  }
+  },
+  // Not in this table: `afterSave` writes it and `decorate` reads it.
+  elsewhere: {}
 }
 
 function codecFor({ schema, columns }) {
   const convert = (direction) => (source, vault) => {
     const converted = pick(source, fieldsOf(schema))
     for (const [field, codec] of Object.entries(columns)) {
-      converted[field] = codec[direction](source[field], vault)
+      if (codec === STORED_AS.elsewhere) delete converted[field]
+      else converted[field] = codec[direction](source[field], vault)
     }
     return converted
   }
@@ -31,7 +34,8 @@ function codecFor({ schema, columns }) {
 
 /**
  * Derives the routes, role checks, audit events and API description of
- * something that a site's people create and edit. Names are unique in a site.
+ * something that a site's people create and edit. A `name` field is unique
+ * in a site.
  *
  *   name, noun    'ssid' for audit actions, 'Wi-Fi network' for messages
  *   table, path   where it is stored and served
@@ -39,11 +43,25 @@ function codecFor({ schema, columns }) {
  *   columns       field -> one of STORED_AS
  *   editedWith    the permission to change it
  *   secretsReadWith  the permission to see its secret fields
- *   decorate(call, entries)  optional: more to show, for each `{ row, fields }`
- *   beforeDelete(call)       optional: may refuse, or clean up
+ *
+ * and optionally
+ *
+ *   labelOf(row or fields)   what audit events and searches call it; by default its name
+ *   sorts          sort key -> a row's value; the first is the list's default order
+ *   mostPerSite    how many a site may have
+ *   references     field -> the table whose row, in the same site, it names
+ *   appliesOnSave  every change advances the site's configuration, and the row's
+ *                  `savedVersion` column holds the version that first had it
+ *   decorate(call, entries)  more to show, for each `{ row, fields }`
+ *   beforeSave(call, save)   may refuse, or return more columns to write
+ *   afterSave(call, save)    `save` is `{ id, value, before, changes }`; `before` is null if new
+ *   usedBy(call)             phrases naming what uses `call.item`, which then cannot be deleted
+ *   beforeDelete(call)       may refuse, or clean up
  */
 export function defineResource(resource) {
   const { name, noun, table, path, schema, columns, editedWith } = resource
+  const { labelOf = (item) => item.name, mostPerSite } = resource
+  const sorts = { ...resource.sorts, name: labelOf }
   const { toColumns, fieldsOfRow } = codecFor(resource)
   const secrets = Object.keys(columns).filter(
     (field) => columns[field] === STORED_AS.secret
@@ -69,6 +87,7 @@ export function defineResource(resource) {
   }
 
   async function refuseTakenName({ db, site }, id, value) {
+    if (!value.name) return
     const namesake = await db(table)
       .where({ siteId: site.id, name: value.name })
       .whereNot({ id })
@@ -82,52 +101,73 @@ export function defineResource(resource) {
     call.audit({ action: `${name}.${verb}`, target, detail: { changes } })
 
   async function list(call) {
-    const { q, sort = 'name' } = call.query
+    const { q, sort = Object.keys(sorts)[0] } = call.query
     const matches = q && matcherFor(q)
     const rows = await call.db(table).where({ siteId: call.site.id })
-    const found = rows.filter((row) => !matches || matches([row.name]))
-    const page = pageOf(sortBy(found, SORTS, sort), call.query)
+    const found = rows.filter((row) => !matches || matches([labelOf(row)]))
+    const page = pageOf(sortBy(found, sorts, sort), call.query)
     return { ...page, items: await presentAll(call, page.items) }
   }
 
-  async function create(call) {
-    const { db, body, site, services, now } = call
-    const id = randomUUID()
-    await refuseTakenName(call, id, body)
-    await db(table).insert({
-      ...toColumns(body, services.vault),
-      id,
-      siteId: site.id,
-      createdAt: now
-    })
-    await audit(call, 'create', body.name, changesBetween({}, body, secrets))
+  async function refuseOneTooMany({ db, site }) {
+    if (!mostPerSite) return
+    const { count } = await db(table)
+      .where({ siteId: site.id })
+      .first(db.raw('count(*) as count'))
+    if (count >= mostPerSite) {
+      throw conflict(`A site can have at most ${mostPerSite} ${noun}s`)
+    }
+  }
+
+  /** What creating and editing share. `store` writes the columns. */
+  async function saveWith(call, save, store) {
+    const { id, value, before, changes } = save
+    await refuseTakenName(call, id, value)
+    await refuseForeign(call, resource.references, value)
+    const row = {
+      ...toColumns(value, call.services.vault),
+      ...(await resource.beforeSave?.(call, save))
+    }
+    if (resource.appliesOnSave) {
+      row.savedVersion = await advanceConfiguration(call)
+    }
+    await store(row)
+    await resource.afterSave?.(call, save)
+    await audit(call, before ? 'update' : 'create', labelOf(value), changes)
     return present(call, id)
+  }
+
+  async function create(call) {
+    const { db, body: value, site, now } = call
+    const id = randomUUID()
+    await refuseOneTooMany(call)
+    const changes = changesBetween({}, value, secrets)
+    return saveWith(call, { id, value, before: null, changes }, (row) =>
+      db(table).insert({ ...row, id, siteId: site.id, createdAt: now })
+    )
   }
 
   async function update(call) {
     const { id } = call.item
-    const current = await present(call, id)
-    const { value, changes, revision } = planEdit(
-      call,
-      schema,
-      current,
-      secrets
+    const before = await present(call, id)
+    const { value, changes, revision } = planEdit(call, schema, before, secrets)
+    return saveWith(call, { id, value, before, changes }, (row) =>
+      call
+        .db(table)
+        .where({ id })
+        .update({ ...row, revision })
     )
-    await refuseTakenName(call, id, value)
-    await call
-      .db(table)
-      .where({ id })
-      .update({ ...toColumns(value, call.services.vault), revision })
-    await audit(call, 'update', value.name, changes)
-    return present(call, id)
   }
 
   async function remove(call) {
     const { db, item, services } = call
+    const fields = fieldsOfRow(item, services.vault)
+    const label = labelOf(fields)
+    refuseUsed(label, (await resource.usedBy?.(call)) ?? [])
     await resource.beforeDelete?.(call)
     await db(table).where({ id: item.id }).delete()
-    const fields = fieldsOfRow(item, services.vault)
-    await audit(call, 'delete', item.name, changesBetween(fields, {}, secrets))
+    if (resource.appliesOnSave) await advanceConfiguration(call)
+    await audit(call, 'delete', label, changesBetween(fields, {}, secrets))
   }
 
   const inSite = `/sites/:id/${path}`
@@ -138,7 +178,7 @@ export function defineResource(resource) {
       path: inSite,
       summary: `List a site's ${noun}s`,
       access: { can: 'site.read', on: 'sites' },
-      query: listQuery(SORTS),
+      query: listQuery(sorts),
       read: list
     },
     {
@@ -173,5 +213,5 @@ export function defineResource(resource) {
       write: remove
     }
   ]
-  return { routes, present, fieldsOfRow }
+  return { ...resource, secrets, routes, present, fieldsOfRow, toColumns }
 }

@@ -1,3 +1,5 @@
+export { advanceConfiguration } from './version.js'
+
 /** The SSIDs of a site as last deployed, oldest first. */
 export async function deployedSsids({ vault }, db, siteId) {
   const rows = await db('ssids')
@@ -26,13 +28,4 @@ export async function siteConfiguration(services, db, siteId) {
       .orderBy('mac')
       .pluck('mac')
   }
-}
-
-/** Call this in the write that changes a site's configuration. Returns the new version. */
-export async function advanceConfiguration({ db, site }) {
-  const [{ configVersion }] = await db('sites')
-    .where({ id: site.id })
-    .increment('configVersion')
-    .returning('configVersion')
-  return configVersion
 }

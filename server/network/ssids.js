@@ -47,7 +47,7 @@ async function takeOffTheAir(call) {
   })
 }
 
-const resource = defineResource({
+export const ssidResource = defineResource({
   name: 'ssid',
   noun: 'Wi-Fi network',
   table: 'ssids',
@@ -79,7 +79,7 @@ export function sixGhzClash(ssids, country) {
 
 async function deploy(call) {
   const { db, item, site, services } = call
-  const fields = resource.fieldsOfRow(item, services.vault)
+  const fields = ssidResource.fieldsOfRow(item, services.vault)
   // The site's country may have changed since the draft was saved.
   checked(ssidSchema, fields, site)
 
@@ -110,11 +110,11 @@ async function deploy(call) {
     ssid: fields.name,
     ssidId: item.id
   })
-  return resource.present(call, item.id)
+  return ssidResource.present(call, item.id)
 }
 
 export const ssidRoutes = [
-  ...resource.routes,
+  ...ssidResource.routes,
   {
     method: 'POST',
     path: '/ssids/:id/deploy',
