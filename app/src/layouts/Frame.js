@@ -1,5 +1,6 @@
-import { useEffect } from 'react'
+import { Fragment, useEffect } from 'react'
 
+import { useSites } from 'api'
 import { addressOf, PageContext, placeAt, startOver } from 'navigation'
 import { routeNamed } from 'routes'
 import { useSession } from 'store'
@@ -34,6 +35,12 @@ function Redirect({ to }) {
   return null
 }
 
+/** Asks for the sites while the shell's code is still on its way. */
+function EarlySites() {
+  useSites({ live: false })
+  return null
+}
+
 function Frame({ entry, children }) {
   const { status, user } = useSession()
   const route = routeNamed(entry.name)
@@ -53,14 +60,12 @@ function Frame({ entry, children }) {
   if (elsewhere) return <Redirect to={elsewhere} />
   if (route.access) return children
   return (
-    <Lazy
-      key={user.id}
-      load={loadShell}
-      route={route}
-      siteId={entry.params?.siteId}
-    >
-      {children}
-    </Lazy>
+    <Fragment key={user.id}>
+      <EarlySites />
+      <Lazy load={loadShell} route={route} siteId={entry.params?.siteId}>
+        {children}
+      </Lazy>
+    </Fragment>
   )
 }
 
