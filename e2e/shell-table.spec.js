@@ -31,7 +31,7 @@ test('sort and filters come from the server and are kept in the URL', async ({
   owner,
   onPhone
 }) => {
-  await openClients({ page, server, owner }, 120)
+  await openClients({ page, server, owner }, 120, '?sort=name')
   if (onPhone) {
     await button(page, 'Filter and sort').click()
     await field(page, 'Sort by').selectOption('Client ↓')

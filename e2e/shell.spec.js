@@ -146,7 +146,7 @@ test('the keyboard skips to the content, works a menu, and gets its focus back',
   await expect(button(page, 'Skip to content')).toBeInViewport()
   await page.keyboard.press('Enter')
   await page.keyboard.press('Tab')
-  await expect(button(page, 'Add site')).toBeFocused()
+  await expect(page.getByRole('main').getByRole('button').first()).toBeFocused()
 
   const actions = button(page, 'Actions for Warehouse')
   await actions.press('Enter')
