@@ -3,6 +3,9 @@ import { advertisedHosts } from './addresses.js'
 
 const RENEW_EVERY_MS = 3_600_000
 
+// Longer than the pause between a backend's syncs, which then share one handshake.
+const KEEP_ALIVE_MS = 20_000
+
 // Every report is a full handshake, and larger curves triple its cost.
 const KEY_EXCHANGE_CURVES = 'X25519:P-256'
 
@@ -18,7 +21,12 @@ export async function createControllerServer(services, handler) {
   })
 
   const server = https.createServer(
-    { ...(await issue()), handshakeTimeout: 20_000, requestTimeout: 60_000 },
+    {
+      ...(await issue()),
+      handshakeTimeout: 20_000,
+      requestTimeout: 60_000,
+      keepAliveTimeout: KEEP_ALIVE_MS
+    },
     (request, response) => {
       request.onControllerPort = true
       handler(request, response)

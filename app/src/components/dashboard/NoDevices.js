@@ -3,10 +3,12 @@ import Router from 'lucide-react-native/icons/router'
 import { useTranslation } from 'react-i18next'
 import { useCan } from 'components/common'
 import { Button, Card, Empty, Row } from 'components/ui'
+import { useSite } from 'navigation'
 
 /** A site with nothing to chart yet, and the next step to take. */
 export function NoDevices({ siteId, waiting }) {
   const { t } = useTranslation('dashboard')
+  const { controller } = useSite()
   const mayAdd = useCan('devices.manage')
   const actions = (
     <Row wrap style={{ justifyContent: 'center' }}>
@@ -31,7 +33,9 @@ export function NoDevices({ siteId, waiting }) {
         title={
           waiting ? t('empty.waiting', { count: waiting }) : t('empty.title')
         }
-        message={t(mayAdd ? 'empty.message' : 'empty.messageViewer')}
+        message={t(mayAdd ? 'empty.message' : 'empty.messageViewer', {
+          context: controller?.product
+        })}
         action={mayAdd && actions}
       />
     </Card>
