@@ -39,6 +39,13 @@ settingFlags(program.command('serve', { isDefault: true }))
   .description('run the server (the default)')
   .action(serve)
 
+settingFlags(program.command('pair'))
+  .description('print a one-time code with which a backend can link')
+  .action(async (flags) => {
+    const { pair } = await import('./link/pair-command.js')
+    await pair(readSettings(flags))
+  })
+
 // The data folder holds keys: no other user may read what we write.
 process.umask(0o077)
 

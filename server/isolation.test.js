@@ -8,6 +8,7 @@ import {
   plainDriver,
   startPlainController
 } from './controllers/testing/plain-controller.js'
+import { asBackend, linkToken } from './link/testing/backend.js'
 import { routes } from './routes.js'
 import { onlineDevice, station } from './testing/equipment.js'
 import { httpClient } from './testing/http-client.js'
@@ -52,6 +53,7 @@ before(async () => {
   callers = {
     stranger: server.anonymous,
     device: httpClient(server.url, { token: device.key }),
+    backend: httpClient(server.url, { token: await linkToken(server, owner) }),
     otherAccount: await server.signUp(),
     managerElsewhere: await server.addMember(owner, 'manager', [otherSite.id]),
     viewer: await server.addMember(owner, 'viewer', [site.id]),
@@ -71,7 +73,7 @@ function pathOf({ path, access }) {
 
 /** The status that each caller who must be refused gets. */
 function refusalsOf({ access }) {
-  const refusals = { stranger: 401, device: 401 }
+  const refusals = { stranger: 401, device: 401, backend: 401 }
   if (access === 'signedIn') return refusals
   refusals.otherAccount = access === 'operator' ? 403 : 404
   refusals.managerElsewhere = 403
@@ -88,6 +90,8 @@ test('only these routes are open to everyone', () => {
     '/auth/signup',
     '/authority.crt',
     '/invites/preview',
+    '/link',
+    '/link/identity',
     '/server'
   ])
 })
@@ -114,6 +118,13 @@ for (const route of routes.filter(({ access }) => access !== 'public')) {
         404,
         'is served on the controller port alone'
       )
+      return
+    }
+    if (route.access === 'link') {
+      assert.equal(await statusFor(owner), 404, 'is on the controller port')
+      for (const { token } of [owner, callers.device, callers.stranger]) {
+        assert.equal(await statusFor(asBackend(server, token)), 401)
+      }
       return
     }
     for (const [name, status] of Object.entries(refusalsOf(route))) {

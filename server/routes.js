@@ -3,6 +3,7 @@ import { routes as audit } from './audit/index.js'
 import { routes as controllers } from './controllers/index.js'
 import { routes as openwrt } from './drivers/openwrt/index.js'
 import { routes as equipment } from './equipment/index.js'
+import { routes as link } from './link/index.js'
 import { routes as network } from './network/index.js'
 import { routes as sites } from './sites/index.js'
 import { routes as telemetry } from './telemetry/index.js'
@@ -17,6 +18,7 @@ export const routes = [
   ...telemetry,
   ...timeline,
   ...controllers,
+  ...link,
   ...audit,
   ...openwrt
 ]

@@ -1,6 +1,13 @@
-/** Puts what the caller just did on the site's timeline, where it can explain a drop. */
-export const noteOnTimeline = ({ services, db, site, user, now }, ...facts) =>
-  services.timeline.record(
+import { isMirrored, queueOrder } from '#server/drivers/sitewave/orders.js'
+
+/**
+ * Puts what the caller just did on the site's timeline, where it can explain a drop.
+ * A linked site's timeline is its controller's, so the note goes there and comes back.
+ */
+export function noteOnTimeline(call, ...facts) {
+  const { services, db, site, user, now } = call
+  if (isMirrored(site)) return queueOrder(call, { kind: 'notes', facts })
+  return services.timeline.record(
     db,
     facts.map((fact) => ({
       siteId: site.id,
@@ -9,3 +16,4 @@ export const noteOnTimeline = ({ services, db, site, user, now }, ...facts) =>
       ...fact
     }))
   )
+}

@@ -1,3 +1,5 @@
+import { driver as sitewave } from '#server/drivers/sitewave/index.js'
+
 /*
  * A driver is all that Sitewave knows about one product of local controller:
  *
@@ -34,4 +36,4 @@
  *
  * All of them throw the failures of failures.js.
  */
-export const DRIVERS = []
+export const DRIVERS = [sitewave]

@@ -3,6 +3,7 @@ const EXPIRING_TABLES = [
   'invites',
   'enrolment_codes',
   'attempts',
+  'link_journal',
   'forgotten_keys'
 ]
 

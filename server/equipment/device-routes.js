@@ -4,6 +4,7 @@ import { adoptionSchema, deviceSchema } from '#rules/schemas/equipment.js'
 import { noteOnTimeline } from '#server/audit/timeline-notes.js'
 import { controllersInstallLine } from '#server/controllers/install-line.js'
 import { installLine } from '#server/drivers/openwrt/index.js'
+import { orderDevice } from '#server/drivers/sitewave/orders.js'
 import { csvReply, formatParameter } from '#server/http/csv.js'
 import { planEdit } from '#server/http/edits.js'
 import { conflict, invalid } from '#server/http/errors.js'
@@ -16,7 +17,11 @@ import {
 } from '#server/http/lists.js'
 import { isoTime } from '#server/http/range.js'
 import { deviceName, devicesOf, presentDevice, withState } from './devices.js'
-import { createEnrolmentCode, forgetDevices } from './enrolment.js'
+import {
+  adoptionChanges,
+  createEnrolmentCode,
+  forgetDevices
+} from './enrolment.js'
 
 const STATUSES = ['pending', 'offline', 'adopting', 'online']
 
@@ -85,26 +90,16 @@ const updateDevice = ({ db }, { id }, columns) =>
   db('devices').where({ id }).update(columns)
 
 async function adopt(call, device) {
-  if (device.claimKeyHash) {
-    // A reset device has lost its configuration, so it is sent again.
-    await updateDevice(call, device, {
-      keyHash: device.claimKeyHash,
-      claimKeyHash: null,
-      appliedVersion: 0,
-      failedVersion: 0
-    })
-  } else if (device.adoption === 'pending') {
-    await updateDevice(call, device, {
-      adoption: 'adopted',
-      adoptedAt: call.now
-    })
-  } else {
+  const changes = adoptionChanges(device, call.now)
+  if (!changes) {
     throw conflict(
       device.adoption === 'reserved'
         ? 'This serial is reserved. It is adopted as soon as the device calls.'
         : 'This device is already adopted'
     )
   }
+  await updateDevice(call, device, changes)
+  await orderDevice(call, 'adopt', device)
   await call.audit({
     action: device.claimKeyHash ? 'device.approve' : 'device.adopt',
     target: deviceName(device),
@@ -134,6 +129,7 @@ async function adoptBySerial(call) {
     adoption: 'reserved',
     createdAt: now
   })
+  await orderDevice(call, 'adopt', { id, serial })
   await call.audit({ action: 'device.reserve', target: name ?? serial })
   return readDevice(call, id)
 }
@@ -161,6 +157,7 @@ async function restart(call) {
     )
   }
   await updateDevice(call, device, { command: 'restart', commandAt: call.now })
+  await orderDevice(call, 'restart', device)
   const event = { action: 'device.restart', target: device.name }
   await call.audit(event)
   await noteOnTimeline(call, { kind: 'change', deviceId: device.id, ...event })
@@ -170,6 +167,7 @@ async function restart(call) {
 async function forget(call) {
   const { item } = call
   await forgetDevices(call, { id: item.id })
+  await orderDevice(call, 'forget', item)
   await call.audit({
     action: 'device.forget',
     target: deviceName(item),

@@ -68,6 +68,16 @@ function changesForNewKey(device, keyHash, identity, now) {
   return { keyHash, ...identityColumns(identity), ...adoption }
 }
 
+/** What adopting a device, or approving its new key, changes. Null if neither is due. */
+export function adoptionChanges({ adoption, claimKeyHash }, now) {
+  if (claimKeyHash) {
+    // A reset device has lost its configuration, so it is sent again.
+    const unconfigured = { appliedVersion: 0, failedVersion: 0 }
+    return { keyHash: claimKeyHash, claimKeyHash: null, ...unconfigured }
+  }
+  return adoption === 'pending' ? { adoption: 'adopted', adoptedAt: now } : null
+}
+
 /** Lets go of a key that another row holds, as when a device moves between sites. */
 async function releaseKey(db, keyHash) {
   await db('devices').where({ keyHash }).update({ keyHash: null })

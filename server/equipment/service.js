@@ -55,6 +55,10 @@ export function createEquipment({ db, clock, timeline }) {
     const at = clock.now()
     const failure = outcome.failure ?? null
     await db.transaction(async (trx) => {
+      await trx('sites')
+        .where({ id: device.siteId })
+        .forNoKeyUpdate()
+        .first('id')
       await deviceRow(device.id, trx).update({
         appliedVersion,
         failedVersion,

@@ -10,6 +10,7 @@ const ERROR = {
 
 const WHO_MAY_CALL = {
   public: 'Needs no sign-in.',
+  link: 'For a linked backend, on the controller port.',
   signedIn: 'For anyone signed in.',
   operator: "For the server's operator."
 }

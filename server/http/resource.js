@@ -49,6 +49,7 @@ function codecFor({ schema, columns }) {
  *   labelOf(row or fields)   what audit events and searches call it; by default its name
  *   sorts          sort key -> a row's value; the first is the list's default order
  *   mostPerSite    how many a site may have
+ *   sealedColumns  encrypted columns besides its secret fields
  *   references     field -> the table whose row, in the same site, it names
  *   appliesOnSave  every change advances the site's configuration, and the row's
  *                  `savedVersion` column holds the version that first had it

@@ -1,6 +1,7 @@
 import { authorize } from '#server/accounts/access.js'
 import { authenticate } from '#server/accounts/sessions.js'
 import { recordAudit } from '#server/audit/record.js'
+import { authenticateLink } from '#server/link/pairing.js'
 import { notFound } from './errors.js'
 import { checked } from './input.js'
 
@@ -8,8 +9,9 @@ import { checked } from './input.js'
  * A route is data:
  *
  *   method, path, summary
- *   access   'public', 'signedIn', 'operator', 'device', or { can, on }: a permission
- *            from rules/roles.js, and the table that the path's :id belongs to
+ *   access   'public', 'signedIn', 'operator', 'device', 'link' (a backend's token), or
+ *            { can, on }: a permission from rules/roles.js, and the table that the
+ *            path's :id belongs to
  *   query    joi schema (optional)
  *   body     joi schema (optional)
  *   edits    joi schema, for the API description of a route that checks its own body
@@ -22,13 +24,14 @@ import { checked } from './input.js'
  *                 `call.audit({ action, target, detail })`. Writes to one site take
  *                 turns. Slow work goes first, in `prepare(call)`, whose result is
  *                 `call.prepared`. `respond(call, result)` runs after the commit.
- *   handle(call)  for devices: `call.body` is the raw bytes, up to `bodyLimit`
+ *   handle(call)  for devices: `call.body` is the raw bytes, up to `bodyLimit`.
+ *                 For a backend: `call.link`. It opens its own transaction, if any.
  *
  * `call` holds services, db, request, reply, params, query, body and now; for a
  * person also user and session; and for { can, on } also item, site, accountId and role.
  */
 
-const ANONYMOUS = ['public', 'device']
+const WITHOUT_A_PERSON = ['public', 'device', 'link']
 
 function checkInput(route, { request, site }) {
   return {
@@ -77,6 +80,10 @@ async function run(route, call) {
     const { query, body = Buffer.alloc(0) } = call.request
     return route.handle({ ...call, query, body })
   }
+  if (route.access === 'link') {
+    Object.assign(call, await authenticateLink(call))
+    return route.handle({ ...call, ...checkInput(route, call) })
+  }
   if (route.write) return runWrite(route, call)
   await admit(route, call)
   return route.read(call)
@@ -97,7 +104,7 @@ function register(app, services, route) {
         reply,
         params: request.params
       }
-      if (!ANONYMOUS.includes(route.access)) {
+      if (!WITHOUT_A_PERSON.includes(route.access)) {
         Object.assign(call, await authenticate(call))
       }
       const result = await run(route, call)

@@ -74,9 +74,8 @@ function siteSummary(statuses, wanSource, now) {
   if (summary.silent) {
     return { ...summary, wanStatus: 'down', wanSince: lastContactAt }
   }
-  if (!isOnline(wanSource?.status, now) || wanHealth.state === 'unknown') {
-    return summary
-  }
+  const isJudged = wan && wanHealth && wanHealth.state !== 'unknown'
+  if (!isJudged || !isOnline(wanSource.status, now)) return summary
   const { state: wanStatus, since: wanSince } = wanHealth
   const { latencyMs, lossPct } = wan
   return { ...summary, wanStatus, wanSince, latencyMs, lossPct }

@@ -59,6 +59,7 @@ export const ssidResource = defineResource({
     hidden: STORED_AS.boolean,
     sixGhzAllowedChannels: STORED_AS.json
   },
+  sealedColumns: ['deployed'],
   editedWith: 'wifi.edit',
   secretsReadWith: 'wifi.readPasswords',
   decorate,

@@ -12,7 +12,7 @@ const STEP_BYTES = 200_000
 const STEP_INBOX_ROWS = 1000
 const STEP_CHUNKS = 200
 
-const CHUNK_KEY = ['siteKey', 'level', 'start', 'shard']
+export const CHUNK_KEY = ['siteKey', 'level', 'start', 'shard']
 
 /** The start of the last window that the next step should take, or undefined. */
 async function lastWindowOfStep(db, site, lastDue) {
@@ -42,10 +42,11 @@ async function lastWindowOfStep(db, site, lastDue) {
 
 /** Writes a step, unless another process has folded this site meanwhile. */
 async function commit(trx, site, inboxRows, { chunkRows, memberRows }) {
+  const version = site.version + 1
   const won = await trx('series_sites')
     .where({ key: site.key, version: site.version })
     .update({
-      version: site.version + 1,
+      version,
       foldedTo: Math.max(site.foldedTo, inboxRows.at(-1).start + RAW.window),
       memberCount: site.memberCount + memberRows.length
     })
@@ -54,7 +55,8 @@ async function commit(trx, site, inboxRows, { chunkRows, memberRows }) {
     await trx('series_inbox').whereIn('id', ids).del()
   }
   await insertRows(trx, 'series_members', memberRows)
-  await upsertRows(trx, 'series_chunks', chunkRows, CHUNK_KEY)
+  const stamped = chunkRows.map((row) => ({ ...row, version }))
+  await upsertRows(trx, 'series_chunks', stamped, CHUNK_KEY)
 }
 
 /** Returns whether the site may have more to fold. */
@@ -87,7 +89,13 @@ export async function foldDue(store, deadline = Infinity) {
   const { db, clock } = store
   const now = Math.floor(clock.now() / SLOT_MS)
   const lastDue = now - GRACE_SLOTS - RAW.window
+  // A linked site's rows are copies, which its controller folds.
+  const copied = db('sites')
+    .whereNotNull('controllerId')
+    .whereNotNull('mirroredAt')
+    .select('id')
   const waiting = await db('series_inbox')
+    .whereNotIn('siteId', copied)
     .where('start', '<=', lastDue)
     .distinct()
     .pluck('siteId')

@@ -1,6 +1,7 @@
 // The series store. docs/telemetry.md describes its format and guarantees.
 import { append } from './append.js'
 import { createCatalog } from './catalog.js'
+import { prepareCopy } from './copy/receive.js'
 import { foldDue } from './fold.js'
 import { read } from './read.js'
 import { applyRetention } from './retention.js'
@@ -28,6 +29,8 @@ export function createSeries({ db, clock, jobs }) {
     read: (query) => read(store, query),
     usage: (query) => usage(store, query),
     sparklines: (siteIds, from, to) => sparklines(store, siteIds, from, to),
+    prepareCopy: (siteId, changes, rename) =>
+      prepareCopy(store, siteId, changes, rename),
     /** Folds the whole backlog now, as after a bulk load. */
     foldAll: () => foldDue(store)
   }

@@ -13,6 +13,8 @@ export const up = (db) =>
       table.string('controllerId', 36)
       table.text('remoteKey')
       table.unique(['controllerId', 'remoteKey'])
+      // When a linked Sitewave controller handed it over.
+      table.bigint('mirroredAt')
       // On a linked controller: the name of the backend that now edits this site.
       table.text('managedFrom')
       table.integer('configVersion').notNullable().defaultTo(0)

@@ -22,9 +22,14 @@ export const up = (db) =>
       table.bigint('connectedAt')
       // On a join, dropping or bouncing. On a disconnect, leftNormally.
       table.text('remark')
+      // For a copy of a linked controller's event: its id there.
+      table.bigint('remoteId')
 
       const partial = (name, columns, condition) =>
         table.index(columns, name, { predicate: db.whereRaw(condition) })
+      table.unique(['siteId', 'remoteId'], {
+        predicate: db.whereNotNull('remoteId')
+      })
       table.index(['siteId', 'at'])
       table.index(['deviceId', 'at', 'type'])
       // Holds all that a client's timeline draws, so that it reads no rows.

@@ -38,7 +38,10 @@ export async function up(db) {
       table.smallint('level').notNullable()
       table.bigint('start').notNullable()
       table.integer('shard').notNullable()
+      // The site's version that last wrote it, by which a backend finds what is new.
+      table.integer('version').notNullable().defaultTo(0)
       table.binary('data').notNullable()
+      table.index(['siteKey', 'version', 'id'])
       table.unique(['siteKey', 'level', 'start', 'shard'])
     })
   if (!isPostgres(db)) return

@@ -137,6 +137,9 @@ export function decodeTable(buffer, offset, layout, grid) {
   const reader = new BitReader(buffer, offset)
   const width = layout.length
   const rows = reader.golomb(SMALL)
+  if (!(rows * width <= MAX_CELLS)) {
+    throw new RangeError('Stored telemetry is damaged: a table is too long')
+  }
   const table = UNKNOWNS.slice(0, rows * width)
   for (let column = 0; column < width; column++) {
     const count = readKnown(reader, rows)

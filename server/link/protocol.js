@@ -1,0 +1,19 @@
+// What both ends of a link agree on. docs/on-site.md describes the exchange.
+import { createHash } from 'node:crypto'
+import { readdirSync } from 'node:fs'
+
+const PROTOCOL = 1
+const MIGRATIONS = new URL('../db/migrations', import.meta.url)
+
+export const digestOf = (value) =>
+  createHash('sha256').update(JSON.stringify(value)).digest('hex').slice(0, 20)
+
+/** Rows cross the link as they are stored, so both ends need the same tables. */
+export const FORMAT = `${PROTOCOL}-${digestOf(readdirSync(MIGRATIONS).sort())}`
+export const FORMAT_HEADER = 'x-sitewave-link'
+export const OTHER_FORMAT_STATUS = 426
+
+export const MESSAGE_BYTES = 16 * 2 ** 20
+
+/** The most that one exchange carries of each. Small, so that no request waits long. */
+export const PAGE = { events: 400, journal: 400, clients: 400, orders: 100 }

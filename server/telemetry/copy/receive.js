@@ -1,0 +1,120 @@
+// Keeps a copy of another server's rows for a site. That server folds them; we never do.
+import { randomUUID } from 'node:crypto'
+import Joi from 'joi'
+import { mac } from '#rules/schemas/common.js'
+import { insertRows, upsertRows } from '#server/db/bulk.js'
+import { CHUNK_KEY } from '../fold.js'
+import { CLIENTS, EQUIPMENT } from '../format/inbox.js'
+import { KINDS } from '../kinds.js'
+import { createPacer } from '../support.js'
+import { SITE_KEY } from '../tiers.js'
+import { checkChunk, checkedInboxPart, insist } from './check.js'
+import { PAGE } from './send.js'
+
+const MOST_MEMBERS = 150_000
+const MOST_INBOX_BYTES = 32 * 2 ** 20
+
+const whole = Joi.number().integer().min(0).max(1e11).required()
+const bytes = Joi.binary()
+  .encoding('base64')
+  .max(2 ** 21)
+  .required()
+const listOf = (most, keys) =>
+  Joi.array().items(Joi.object(keys)).max(most).required()
+
+export const seriesChangesSchema = Joi.object({
+  members: listOf(PAGE.members, {
+    key: whole.max(MOST_MEMBERS),
+    kind: Joi.valid('client', 'device').required(),
+    name: Joi.when('kind', {
+      is: 'client',
+      then: mac.required(),
+      otherwise: Joi.string().max(64).required()
+    })
+  }),
+  foldedTo: whole.allow(null),
+  chunks: listOf(PAGE.rows, {
+    level: whole.min(-1),
+    start: whole,
+    shard: whole,
+    data: bytes
+  }),
+  inbox: listOf(PAGE.rows, { start: whole, equipment: bytes, clients: bytes })
+})
+
+/** Checks a page, pausing for requests. `rename` turns a device's id there into ours. */
+export async function prepareCopy({ catalog }, siteId, changes, rename) {
+  const site = await catalog.load(siteId)
+  const members = changes.members.map(({ key, kind, name }, index) => {
+    insist(key === site.memberCount + 1 + index, 'a member is out of turn')
+    return { key, kind, name: kind === 'device' ? rename(name) : name }
+  })
+  function kindOf(key) {
+    if (key === SITE_KEY) return KINDS.site
+    if (key > site.memberCount) {
+      return KINDS[members[key - site.memberCount - 1]?.kind]
+    }
+    return site.members.macs[key] ? KINDS.client : KINDS.device
+  }
+
+  const pause = createPacer()
+  for (const chunk of changes.chunks) {
+    checkChunk(chunk, kindOf)
+    await pause()
+  }
+  const inbox = []
+  for (const { start, equipment, clients } of changes.inbox) {
+    inbox.push({
+      siteId,
+      start,
+      equipment: checkedInboxPart(EQUIPMENT, start, equipment, rename),
+      clients: checkedInboxPart(CLIENTS, start, clients, rename)
+    })
+    await pause()
+  }
+  return { ...changes, siteId, members, inbox }
+}
+
+async function storeFolded(trx, { siteId, members, chunks, foldedTo }) {
+  await trx('series_sites').insert({ siteId }).onConflict('siteId').ignore()
+  const [{ key: siteKey, version }] = await trx('series_sites')
+    .where({ siteId })
+    .update({
+      version: trx.raw('"version" + 1'),
+      memberCount: trx.raw('"memberCount" + ?', [members.length]),
+      foldedTo: foldedTo ?? undefined
+    })
+    .returning(['key', 'version'])
+  const memberRows = members.map((member) => ({ ...member, siteKey }))
+  const chunkRows = chunks.map((chunk) => ({ ...chunk, siteKey, version }))
+  await insertRows(trx, 'series_members', memberRows)
+  await upsertRows(trx, 'series_chunks', chunkRows, CHUNK_KEY)
+}
+
+/** Stores what `prepareCopy` returned. */
+export async function storeCopy(trx, page) {
+  const { siteId, members, chunks, foldedTo, inbox } = page
+  const ofSite = () => trx('series_inbox').where({ siteId })
+  if (foldedTo !== null) await ofSite().delete()
+  if (foldedTo !== null || members.length > 0 || chunks.length > 0) {
+    await storeFolded(trx, page)
+  }
+  if (inbox.length === 0) return
+  await insertRows(trx, 'series_inbox', inbox)
+  const { size } = await ofSite()
+    .sum({ size: trx.raw('64 + length("equipment") + length("clients")') })
+    .first()
+  insist(size <= MOST_INBOX_BYTES, 'too much of it is unfolded')
+}
+
+/** Empties a site's series at once. Retention clears the rows that this orphans. */
+export async function discardCopy(trx, siteId) {
+  await trx('series_inbox').where({ siteId }).delete()
+  const [old] = await trx('series_sites')
+    .where({ siteId })
+    .update({ siteId: randomUUID() })
+    .returning('version')
+  // A higher version tells every process that its catalog entry is stale.
+  if (old)
+    await trx('series_sites').insert({ siteId, version: old.version + 1 })
+}
