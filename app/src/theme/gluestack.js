@@ -18,7 +18,7 @@ const Button = {
   borderWidth: 1,
   borderRadius: radius.control,
   ':active': { opacity: 0.7 },
-  ':disabled': { opacity: 0.45 },
+
   variants: {
     variant: {
       primary: buttonLook('$primary', 'transparent', '$primaryHover'),

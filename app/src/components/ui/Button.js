@@ -54,7 +54,7 @@ export function Button({
       variant={variant}
       isDisabled={isDisabled}
       aria-busy={busy}
-      style={[size, style]}
+      style={[size, isDisabled && styles.disabled, style]}
       {...action}
       {...props}
     >
@@ -101,6 +101,8 @@ export function IconButton({
 const styles = StyleSheet.create({
   label: { flexShrink: 1, textAlign: 'center' },
   small: { fontSize: 13 },
+  // Not in gluestack's theme, whose states go stale when the colour mode changes.
+  disabled: { opacity: 0.45 },
   square: {
     alignItems: 'center',
     justifyContent: 'center',
