@@ -1,6 +1,8 @@
+import { isDeepStrictEqual } from 'node:util'
 import { originalConfig, reloadWifi, runBatch } from '../openwrt/uci.js'
 import { reachesInternet } from '../world/devices.js'
 import { restart, setBans } from '../world/networks.js'
+import { readDowntime } from './downtime.js'
 import { parseReply } from './reply.js'
 import { createReporter, uptimeAt } from './reporter.js'
 
@@ -13,6 +15,10 @@ export function createAgent(world, device, { clock, existingSsid }) {
   let reporter = null
   let probeHost = null
   let installed = true
+  let config = original
+  let blockedMacs = []
+  let offAt = readDowntime()
+  let off = offAt(0)
   reloadWifi(world, device, original, 0)
 
   // The queue is in RAM, so a restart empties it.
@@ -40,13 +46,34 @@ export function createAgent(world, device, { clock, existingSsid }) {
     return reply
   }
 
-  function tryConfig(token, lines) {
+  function enforce(wanted) {
+    const switched = structuredClone(wanted)
+    for (const section of off.sections)
+      switched.wireless[section].disabled = '1'
+    reloadWifi(world, device, switched)
+    setBans(world, device, [...blockedMacs, ...off.macs])
+    config = wanted
+  }
+
+  function followDowntime() {
+    const offNow = offAt(world.now())
+    if (isDeepStrictEqual(offNow, off)) return
+    off = offNow
+    enforce(config)
+  }
+
+  function tryConfig(token, { uci, downtime }) {
+    const before = { offAt, off }
     const { deployFailure } = device
     try {
       if (deployFailure) throw new Error(deployFailure)
-      reloadWifi(world, device, runBatch(original, lines))
+      offAt = readDowntime(downtime?.lines)
+      off = offAt(world.now())
+      enforce(runBatch(original, uci?.lines ?? []))
       envelope.trying = token
     } catch (error) {
+      offAt = before.offAt
+      off = before.off
       envelope.failed = `${token} ${error.message}`
     }
   }
@@ -65,11 +92,12 @@ export function createAgent(world, device, { clock, existingSsid }) {
     if (envelope.trying && device.networks.every(({ up }) => up))
       confirmConfig()
     if (sections.bans) {
-      setBans(world, device, sections.bans.lines)
+      blockedMacs = sections.bans.lines
+      setBans(world, device, [...blockedMacs, ...off.macs])
       envelope.bans = sections.bans.token
     }
     if (sections.config) {
-      tryConfig(sections.config.token, sections.uci?.lines ?? [])
+      tryConfig(sections.config.token, sections)
     }
     if ('uninstall' in fields) {
       installed = false
@@ -85,7 +113,9 @@ export function createAgent(world, device, { clock, existingSsid }) {
 
   return {
     takeReport() {
-      if (isRunning()) currentReporter().take(probeHost)
+      if (!isRunning()) return
+      followDowntime()
+      currentReporter().take(probeHost)
     },
 
     async enrol(transport, code) {

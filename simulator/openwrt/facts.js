@@ -1,6 +1,6 @@
 // What OpenWrt's programs print about things that seldom change.
 import { isConnected } from '../world/clients.js'
-import { UCI_BANDS, showConfig } from './uci.js'
+import { UCI_BANDS, sectionsOf, showConfig } from './uci.js'
 
 const FIRST_CHANNEL_MHZ = { 2.4: 2407, 5: 5000, 6: 5950 }
 const DNS_SERVERS = ['9.9.9.9', '149.112.112.112']
@@ -97,9 +97,16 @@ function interfaces(world, device) {
   })
   const { wan } = device.hardware
   const gateway = world.router?.ip ?? `${world.subnet}.0.254`
+  const { network } = device.config
+  const vlans = sectionsOf(network, 'interface')
+    .filter(([, { ipaddr }]) => ipaddr)
+    .map(([name, vlan]) =>
+      describe(name, vlan.device, 'static', vlan.ipaddr, 24)
+    )
   const list = wan
     ? [
-        describe('lan', 'br-lan', 'static', device.ip, 16),
+        describe('lan', network.lan.device, 'static', device.ip, 16),
+        ...vlans,
         {
           ...describe('wan', wan, 'dhcp', world.wan.address, 24),
           ...uplink(world.wan.address.replace(/\d+$/, '1'), DNS_SERVERS)
@@ -107,7 +114,7 @@ function interfaces(world, device) {
       ]
     : [
         {
-          ...describe('lan', 'br-lan', 'dhcp', device.ip, 16),
+          ...describe('lan', network.lan.device, 'dhcp', device.ip, 16),
           ...uplink(gateway, [gateway])
         }
       ]
@@ -151,10 +158,28 @@ function portMacs({ ports }) {
   return textSection('macs', lines)
 }
 
+function installed({ hardware }) {
+  const routerPrograms = ['fw4', 'dnsmasq', 'swanctl', 'strongswan-openssl']
+  return textSection('installed', [
+    'dropbear',
+    ...(hardware.wan ? routerPrograms : [])
+  ])
+}
+
+/** Every peer answers, for as long as the internet does. */
+function tunnels(world, { config }) {
+  const sections = sectionsOf(config.ipsec, 'remote', 'tunnel')
+  const lines = sections.map(
+    ([name, options]) =>
+      `${name} ${options['.type'] === 'remote' ? 'ESTABLISHED' : 'INSTALLED'}`
+  )
+  return textSection('tunnels', world.wan.state === 'down' ? [] : lines)
+}
+
 /** The sections that only a firmware upgrade would change. */
 export function fixedFacts(device, originalConfig) {
   const uci = textSection('uci', [showConfig(originalConfig)])
-  return board(device) + boardJson(device) + uci
+  return board(device) + boardJson(device) + installed(device) + uci
 }
 
 /** Groups of sections, each of which is sent when it differs from the last. */
@@ -164,6 +189,7 @@ export function changingFacts(world, device) {
     interfaces(world, device),
     leases(world, device),
     neighbours(world, device),
-    portMacs(device)
+    portMacs(device),
+    tunnels(world, device)
   ]
 }

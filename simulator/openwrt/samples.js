@@ -1,6 +1,7 @@
 // What OpenWrt's programs print about things that change all the time.
 import { hasCarrier } from '../world/devices.js'
 import { frequencyOf, jsonSection } from './facts.js'
+import { sectionsOf } from './uci.js'
 
 const round = (value) => Math.round(value * 10) / 10
 
@@ -20,8 +21,23 @@ function clients({ ifname, radio, stations }) {
   })
 }
 
-function devices({ ports }) {
-  const statuses = {}
+function bridge({ network }, ports) {
+  const [[, { name }]] = sectionsOf(network, 'device')
+  const vlans = sectionsOf(network, 'bridge-vlan').map(([, options]) => ({
+    id: Number(options.vlan),
+    ports: [options.ports ?? []].flat().flatMap((list) => list.split(' '))
+  }))
+  return {
+    [name]: {
+      up: true,
+      'bridge-members': ports,
+      ...(vlans.length > 0 && { 'bridge-vlans': vlans })
+    }
+  }
+}
+
+function devices({ ports, config, hardware }) {
+  const statuses = bridge(config, hardware.lan)
   for (const port of ports) {
     const carrier = hasCarrier(port)
     const slow = port.peer?.wired && port.peer.drawW > 0

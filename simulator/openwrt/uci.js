@@ -10,6 +10,46 @@ const quote = (value) => `'${value.replaceAll("'", "'\\''")}'`
 const unquote = (text) =>
   text.startsWith("'") ? text.slice(1, -1).replaceAll("'\\''", "'") : text
 
+const zone = (name) => ({ '.type': 'zone', name, network: [name] })
+
+const ROUTER_CONFIG = {
+  dhcp: {
+    cfg01411c: { '.type': 'dnsmasq', domain: 'lan' },
+    lan: { '.type': 'dhcp', interface: 'lan' }
+  },
+  firewall: { cfg02dc81: zone('lan'), cfg03dc81: zone('wan') },
+  ipsec: {}
+}
+
+function stockNetwork({ lan: ports, wan, target }) {
+  // Realtek switches filter by VLAN from the start.
+  const filters = target.startsWith('realtek/')
+  const name = filters ? 'switch' : 'br-lan'
+  return {
+    cfg030f15: { '.type': 'device', name, type: 'bridge', ports },
+    ...(filters && {
+      lan_vlan: {
+        '.type': 'bridge-vlan',
+        device: name,
+        vlan: '1',
+        ports: ports.join(' ')
+      }
+    }),
+    lan: {
+      '.type': 'interface',
+      device: filters ? `${name}.1` : name,
+      proto: wan ? 'static' : 'dhcp'
+    },
+    ...(wan && { wan: { '.type': 'interface', device: wan, proto: 'dhcp' } })
+  }
+}
+
+/** `[name, options]` of the sections of some types in a package. */
+export const sectionsOf = (sections = {}, ...types) =>
+  Object.entries(sections).filter(([, options]) =>
+    types.includes(options['.type'])
+  )
+
 /** As it left the factory, or with one SSID that its owner set up by hand. */
 export function originalConfig(device, existingSsid) {
   const wireless = {}
@@ -35,10 +75,10 @@ export function originalConfig(device, existingSsid) {
       })
     }
   }
-  const proto = device.hardware.wan ? 'static' : 'dhcp'
   return {
     wireless,
-    network: { lan: { '.type': 'interface', device: 'br-lan', proto } },
+    network: stockNetwork(device.hardware),
+    ...(device.hardware.wan && structuredClone(ROUTER_CONFIG)),
     system: { ntp: { '.type': 'timeserver', server: NTP_SERVERS } }
   }
 }
@@ -66,7 +106,12 @@ export function runBatch(original, lines) {
     const [, command, packageName, name, option, text] =
       COMMAND.exec(line) ?? []
     const sections = config[packageName]
-    if (command === 'set' && !option && name.startsWith('sitewave_')) {
+    if (
+      command === 'set' &&
+      sections &&
+      !option &&
+      name.startsWith('sitewave_')
+    ) {
       sections[name] = { '.type': unquote(text) }
       return
     }
@@ -74,7 +119,7 @@ export function runBatch(original, lines) {
     if (!section || !option) throw new Error(`uci refused line ${index + 1}`)
     if (command === 'delete') delete section[option]
     else if (command === 'set') section[option] = unquote(text)
-    else section[option] = [...(section[option] ?? []), unquote(text)]
+    else section[option] = [section[option] ?? [], unquote(text)].flat()
   })
   return config
 }
@@ -100,6 +145,7 @@ function networksOnRadio(wireless, radio, radioIndex) {
       section,
       ifname: options.ifname ?? `phy${radioIndex}-ap${index}`,
       ssid: options.ssid,
+      bridgedTo: options.network,
       encryption: options.encryption,
       key: options.key,
       hidden: options.hidden === '1'

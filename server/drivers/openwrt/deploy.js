@@ -6,16 +6,21 @@ const tokenOf = (value) => digest(JSON.stringify(value)).slice(0, 20)
 
 /**
  * Tokens follow content, not the site's version, so a change that does not concern a device
- * is confirmed with nothing sent. Deploying an SSID again changes `ssids`, which gives
+ * is confirmed with nothing sent. Deploying an SSID again changes its version, which gives
  * a configuration that failed another try.
  */
 export function wishFor(configuration, device) {
   const { version, ssids, blockedMacs } = configuration
-  const { lines, failure } = renderUci(configuration, device)
+  const { lines, parts, failure } = renderUci(configuration, device)
+  const deployedAt = ssids.map(({ deployedVersion }) => deployedVersion)
   return {
     version,
     failure,
-    config: lines && { token: tokenOf([lines, ssids]), lines },
+    config: lines && {
+      token: tokenOf([lines, parts, deployedAt]),
+      lines,
+      parts
+    },
     bans: { token: tokenOf(blockedMacs), lines: blockedMacs }
   }
 }
@@ -30,7 +35,8 @@ export function sectionsFor({ config, bans }, request) {
   if (config && !known.includes(config.token)) {
     sections.push(
       { heading: `config ${config.token}` },
-      { heading: 'uci', lines: config.lines }
+      { heading: 'uci', lines: config.lines },
+      ...config.parts
     )
   }
   return sections

@@ -1,16 +1,31 @@
-// What the server answers an agent. Both return `{ fields, sections }`.
+// What the server answers an agent. A reply is `{ fields, sections }`.
 import { program } from '#agent/bundle.js'
 import { normalizeMac } from '#rules/mac.js'
-import { invalid } from '#server/http/errors.js'
+import { invalid, notFound } from '#server/http/errors.js'
 import { configurationOf, fleetSize, upToDateDevices } from './caches.js'
 import { isInForce, progressOf, sectionsFor, wishFor } from './deploy.js'
 import { digest } from './names.js'
 import { secondsToNextReport } from './pacing.js'
 import { chooseProbeHost } from './probe.js'
+import { renderUci } from './render/index.js'
 import { isOvertaken, takeReports } from './reports.js'
 
 const isAdopted = ({ device, approved }) =>
   approved && device.adoption === 'adopted'
+
+const renderingFacts = ({ board, hardware, layout, ownConfig, installed }) => ({
+  board,
+  hardware,
+  layout,
+  ownConfig,
+  installed
+})
+
+/** Only an address that the operator set is worth moving to. */
+function newAddress({ settings, urls }, request) {
+  const address = settings.deviceUrl && new URL(urls.device).origin
+  return request.server && request.server !== address && address
+}
 
 export async function answerEnrolment(services, request, arrival) {
   const serial = normalizeMac(request.serial ?? '')
@@ -30,8 +45,7 @@ export async function answerEnrolment(services, request, arrival) {
 async function reconcile(services, { device, site }, request, allFacts) {
   // Adoption alone changes nothing on a device.
   if (site.configVersion === 0) return []
-  const { board, hardware, layout, ownConfig } = allFacts
-  const facts = { board, hardware, layout, ownConfig }
+  const facts = renderingFacts(allFacts)
 
   // Rendering costs more than reading a report, and nearly always has the same result.
   const upToDate = upToDateDevices(services)
@@ -47,7 +61,11 @@ async function reconcile(services, { device, site }, request, allFacts) {
   if (upToDate.get(device.id) === inputs) return []
 
   const configuration = await configurationOf(services, site)
-  const wish = wishFor(configuration, { deviceId: device.id, facts })
+  const wish = wishFor(configuration, {
+    deviceId: device.id,
+    facts,
+    now: services.clock.now()
+  })
   await services.equipment.noteConfiguration(
     device,
     progressOf(wish, request, device)
@@ -71,6 +89,8 @@ async function answerAdopted(services, known, request, arrival) {
   const fields = {
     status: 'adopted',
     ack: request.reports.at(-1)?.sequence,
+    time: Math.floor(services.clock.now() / 1000),
+    server: newAddress(services, request),
     refresh: !stable?.factsAreCurrent,
     probe:
       stable && chooseProbeHost(stable.facts, stable.probes, site.probeHost),
@@ -104,4 +124,23 @@ export async function answerReport(services, request, arrival) {
   // Its reports are dropped, so each must be whole in case adoption comes next.
   const ack = request.reports.at(-1)?.sequence
   return { fields: { status: 'pending', ack, refresh: true } }
+}
+
+/** The text of a file in the caller's own configuration. */
+export async function findFile(services, request) {
+  const known = await services.equipment.identify(request.key)
+  if (!known?.device || !isAdopted(known)) throw notFound()
+  const cursor = await services.live.record(
+    known.device,
+    (stored) => ({ observations: [], cursor: stored }),
+    { urgent: true }
+  )
+  if (!cursor) throw notFound()
+  const { files } = renderUci(await configurationOf(services, known.site), {
+    deviceId: known.device.id,
+    facts: renderingFacts(cursor.stable.facts)
+  })
+  const file = files?.find(({ sha256 }) => sha256 === request.file)
+  if (!file) throw notFound()
+  return file.text
 }

@@ -3,6 +3,7 @@ import { BANDS } from '#rules/channels.js'
 import { parseBoard, parseHardware } from './parse/board.js'
 import { parseLeases, parseNeighbours, parseSoleMacs } from './parse/hosts.js'
 import { describeLayout, parseInterfaces } from './parse/interfaces.js'
+import { parseInstalled, parseTunnels } from './parse/services.js'
 import { parseOwnConfig } from './parse/uci.js'
 import { parseRadios } from './parse/wireless.js'
 
@@ -14,7 +15,9 @@ export const NO_FACTS = Object.freeze({
   leases: null,
   neighbours: null,
   soleMacs: null,
-  layout: null
+  layout: null,
+  installed: [],
+  tunnels: null
 })
 
 // These never all change at once, so a report with all of them has every fact.
@@ -58,6 +61,8 @@ const READERS = [
     (text, _, report) => parseRadios(text, statusesOf(report))
   ],
   ['uci', 'ownConfig', parseOwnConfig],
+  ['installed', 'installed', parseInstalled],
+  ['tunnels', 'tunnels', parseTunnels],
   ['leases', 'leases', parseLeases],
   ['neighbours', 'neighbours', parseNeighbours],
   ['macs', 'soleMacs', parseSoleMacs],

@@ -54,6 +54,8 @@ function readEnvelope(text) {
     failed,
     failure: cleanText(failure, 200),
     bans: fields.get('bans'),
+    server: fields.get('server'),
+    file: fields.get('file'),
     code: fields.get('code'),
     serial: fields.get('serial')
   }

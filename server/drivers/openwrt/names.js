@@ -18,3 +18,5 @@ export const ssidIdOfSection = (section) =>
 /** Fixed, or adding one SSID would renumber and restart the others. At most 15 characters. */
 export const ssidInterface = (ssidId, radioName) =>
   `sw-${digest(ssidSection(ssidId, radioName)).slice(0, 8)}`
+
+export const filePath = (name) => `/tmp/sitewave-files/${name}`

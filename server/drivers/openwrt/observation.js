@@ -166,6 +166,8 @@ export function observe(report, context) {
         links && describePorts(links, { hardware, wanDevices, poe, soleMacs }),
       poe: poe && { budgetW: poe.budgetW, usedW: poe.usedW },
       wan: describeWan(wan, { links, probe, seenAddress }),
+      vlans: facts.layout?.vlans ?? null,
+      tunnels: facts.tunnels,
       events,
       lostEvents: lost
     },

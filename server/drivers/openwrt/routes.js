@@ -1,6 +1,6 @@
 import { installer, program } from '#agent/bundle.js'
 import { ApiError } from '#server/http/errors.js'
-import { answerEnrolment, answerReport } from './exchange.js'
+import { answerEnrolment, answerReport, findFile } from './exchange.js'
 import { LIMITS } from './limits.js'
 import { inflate, readRequest, writeReply } from './message.js'
 
@@ -57,5 +57,14 @@ export const routes = [
     access: 'device',
     bodyLimit: LIMITS.requestBytes,
     handle: exchange(answerReport)
+  },
+  {
+    method: 'POST',
+    path: '/agent/file',
+    summary: 'Fetch a file of the configuration by its checksum',
+    access: 'device',
+    bodyLimit: LIMITS.requestBytes,
+    handle: ({ services, body }) =>
+      findFile(services, readRequest(inflate(body)))
   }
 ]

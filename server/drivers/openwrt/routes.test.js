@@ -71,7 +71,8 @@ test('a device waits, unrecorded, until it is adopted', async () => {
   assert.equal((await owner.get(`/sites/${site.id}/clients`)).total, 0)
 
   await owner.post(`/devices/${waiting.id}/adopt`)
-  assert.deepEqual(await device.report(), { status: 'adopted', ack: '3' })
+  const { status, ack } = await device.report()
+  assert.deepEqual([status, ack], ['adopted', '3'])
   const client = await owner.get(`/sites/${site.id}/clients/${PHONE}`)
   assert.deepEqual(
     [client.online, client.ssid, client.band],

@@ -1,5 +1,6 @@
+import ipaddr from 'ipaddr.js'
 import { addressOf, publicAddress } from './addresses.js'
-import { cleanText, jsonObject, listOf, unique } from './values.js'
+import { cleanText, integerIn, jsonObject, listOf, unique } from './values.js'
 
 const MAX_INTERFACES = 128
 const TUNNEL = /^(wireguard|openconnect|openfortivpn|vpnc|vti|xfrm|gre|vxlan)/
@@ -11,6 +12,12 @@ export function splitVlan(device) {
   return match
     ? { base: match[1], vlanId: Number(match[2]) }
     : { base: device, vlanId: null }
+}
+
+function subnetOf(entry) {
+  const cidr = `${addressOf(entry?.address)}/${integerIn(entry?.mask, 1, 32)}`
+  if (!ipaddr.IPv4.isValidCIDR(cidr)) return []
+  return `${ipaddr.IPv4.networkAddressFromCIDR(cidr)}/${entry.mask}`
 }
 
 function parseInterface(entry) {
@@ -26,6 +33,7 @@ function parseInterface(entry) {
     address:
       addressOf(entry['ipv4-address']?.[0]?.address) ??
       addressOf(entry['ipv6-address']?.[0]?.address),
+    subnets: listOf(entry['ipv4-address']).slice(0, 8).flatMap(subnetOf),
     hasDefaultRoute: entry.up === true && Boolean(route),
     metric: Number.isInteger(entry.metric) ? entry.metric : 0,
     resolvers: listOf(entry['dns-server'])
@@ -99,6 +107,17 @@ export function describeLayout(interfaces, { earlier, servesDhcp }) {
   return {
     lanName: lan.name,
     ip: lan.address,
+    // What a new VLAN must keep clear of.
+    subnets: interfaces
+      .filter(({ name }) => !name.startsWith('sitewave_'))
+      .flatMap(({ subnets }) => subnets),
+    vlans: interfaces
+      .filter((entry) => !wans.includes(entry))
+      .map(({ device, subnets }) => ({
+        vlanId: splitVlan(device).vlanId,
+        subnet: subnets[0]
+      }))
+      .filter(({ vlanId, subnet }) => vlanId && subnet),
     wan: {
       names: wans.map(({ name }) => name),
       devices: unique(devices.filter(Boolean)),

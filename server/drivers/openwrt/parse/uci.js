@@ -2,7 +2,7 @@ import { LIMITS } from '../limits.js'
 import { cleanText, cleanTexts } from './values.js'
 import { bandNamed, parseHtmode } from './wireless.js'
 
-const MAX_SECTIONS = 512
+const MAX_SECTIONS = 2048
 const LINE =
   /^(\w{1,64})\.(\w{1,64}|@[\w-]{1,64}\[\d+\])(?:\.(\w{1,64}))?=(.*)$/gm
 const VALUE = /(?:'[^']*'|\\'|[^\s'])+/g
@@ -50,6 +50,29 @@ const describeWifi = (section) => ({
     KEYLESS.includes(first(section, 'encryption') ?? 'none')
 })
 
+// A list may also be written as one value with spaces in it.
+const wordsOf = (section, option) =>
+  cleanTexts(section.options.get(option)?.join(' ').split(' '), LIMITS.ports)
+
+const describeBridge = (section, vlanSections) => ({
+  name: first(section, 'name'),
+  ports: wordsOf(section, 'ports'),
+  vlans: vlanSections
+    .filter((vlan) => first(vlan, 'device') === first(section, 'name'))
+    .map((vlan) => ({
+      section: vlan.name,
+      id: Number(first(vlan, 'vlan')),
+      members: wordsOf(vlan, 'ports')
+    }))
+})
+
+const describeZone = (section) => ({
+  section: section.name,
+  name: first(section, 'name'),
+  networks: wordsOf(section, 'network'),
+  masqDest: wordsOf(section, 'masq_dest')
+})
+
 /** What the owner has set up, as far as rendering and the probe need to know. */
 export function parseOwnConfig(text) {
   const sections = parseUciShow(text ?? '')
@@ -63,6 +86,22 @@ export function parseOwnConfig(text) {
     enabledWifi: ofType('wireless', 'wifi-iface')
       .filter((section) => !isDisabled(section))
       .map(describeWifi),
+    interfaces: ofType('network', 'interface').map((section) => ({
+      name: section.name,
+      device: first(section, 'device')
+    })),
+    bridges: ofType('network', 'device')
+      .filter((section) => first(section, 'type') === 'bridge')
+      .map((section) =>
+        describeBridge(section, ofType('network', 'bridge-vlan'))
+      ),
+    zones: ofType('firewall', 'zone').map(describeZone),
+    dnsmasq: ofType('dhcp', 'dnsmasq').map(({ name }) => name),
+    dhcpPools: ofType('dhcp', 'dhcp').map((section) => ({
+      section: section.name,
+      instance: first(section, 'instance')
+    })),
+    hasIpsecSection: ofType('ipsec', 'ipsec').length > 0,
     timeServers: cleanTexts(
       ofType('system', 'timeserver')[0]?.options.get('server'),
       4

@@ -1,11 +1,20 @@
 import { batchLines, RenderError } from './batch.js'
+import { networkChanges } from './network.js'
+import { downtimeLines, fileLine, filesOf, keyLines } from './parts.js'
 import { wirelessChanges } from './wireless.js'
 
-// One per UCI package: (site configuration, { deviceId, facts }) => changes.
-const RENDERERS = [wirelessChanges]
+/**
+ * Each is `(site configuration, { deviceId, facts }) => entries`. An entry is one of:
+ * - `{ config, section, type, options }`, a change to UCI
+ * - `{ file, text, service }`, a file at `filePath(file)` that the service reads
+ * - `{ offAt, ssidId }` or `{ offAt, mac }`, downtime as `[from, to]` minutes of the site's week
+ * - `{ authorizedKey }`, a line for root's authorized_keys
+ */
+const RENDERERS = [networkChanges, wirelessChanges]
 
 /**
- * All that Sitewave wants on one device, as `{ lines }` for `uci batch`, or `{ failure }`.
+ * All that Sitewave wants on one device, or `{ failure }`: `lines` for `uci batch`, the other
+ * `parts` of the reply, and the `files` that they name.
  * The agent takes back what came before, so whatever is not here goes away.
  */
 export function renderUci(configuration, device) {
@@ -13,8 +22,20 @@ export function renderUci(configuration, device) {
     return { failure: 'Its own configuration cannot be read' }
   }
   try {
-    const changes = RENDERERS.flatMap((render) => render(configuration, device))
-    return { lines: batchLines(changes) }
+    const entries = RENDERERS.flatMap((render) => render(configuration, device))
+    const files = filesOf(entries)
+    const parts = Object.entries({
+      files: files.map(fileLine),
+      downtime: downtimeLines(entries, configuration.timezone, device.now ?? 0),
+      keys: keyLines(entries)
+    })
+    return {
+      lines: batchLines(entries.filter(({ config }) => config)),
+      parts: parts
+        .filter(([, lines]) => lines.length > 0)
+        .map(([heading, lines]) => ({ heading, lines })),
+      files
+    }
   } catch (error) {
     if (error instanceof RenderError) return { failure: error.message }
     throw error

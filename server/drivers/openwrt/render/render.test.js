@@ -104,10 +104,10 @@ test("adding or removing a network leaves another's lines as they were", () => {
 })
 
 test('a device that carries nothing is asked for nothing', () => {
-  assert.deepEqual(render([]), { lines: [] })
+  assert.deepEqual(render([]), { lines: [], parts: [], files: [] })
   assert.deepEqual(
     render([{}], { wireless: { 'network.lan=interface': {} } }),
-    { lines: [] }
+    { lines: [], parts: [], files: [] }
   )
 })
 

@@ -1,6 +1,7 @@
 import { ssidInterface, ssidSection } from '../names.js'
 import { RenderError } from './batch.js'
 import { sixGhzOptions } from './six-ghz.js'
+import { vlansOn } from './vlans.js'
 
 const SECURITY = {
   wpa2: { encryption: 'psk2' },
@@ -51,7 +52,9 @@ function networksToKeepOff({ enabledWifi }, plans) {
   )
 }
 
-export function wirelessChanges({ ssids, country }, { deviceId, facts }) {
+export function wirelessChanges(configuration, device) {
+  const { ssids, country } = configuration
+  const { deviceId, facts } = device
   const { ownConfig, layout, board } = facts
   const plans = ownConfig.radios.map((radio) => ({
     radio,
@@ -62,13 +65,20 @@ export function wirelessChanges({ ssids, country }, { deviceId, facts }) {
     throw new RenderError('It has no LAN for the Wi-Fi networks to join')
   }
   const place = { country, deviceId, release: board?.release }
+  const networks = new Map(
+    vlansOn(configuration, device).map(({ vlanId, network }) => [
+      vlanId,
+      network
+    ])
+  )
+  const networkOf = ({ vlanId }) => networks.get(vlanId) ?? layout.lanName
   return [
     ...networksToKeepOff(ownConfig, plans).map(({ name }) =>
       change(name, { disabled: 1 })
     ),
     ...plans.map((plan) => radioChange(plan, place)),
     ...plans.flatMap((plan) =>
-      plan.ssids.map((ssid) => ssidChange(ssid, plan.radio, layout.lanName))
+      plan.ssids.map((ssid) => ssidChange(ssid, plan.radio, networkOf(ssid)))
     )
   ]
 }

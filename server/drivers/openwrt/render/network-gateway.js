@@ -1,0 +1,101 @@
+// What a router adds for each VLAN: an address, a DHCP pool, and a way to the internet only.
+import ipaddr from 'ipaddr.js'
+import { RenderError } from './batch.js'
+import { vlanInterface } from './vlans.js'
+import { vlanZone, wanZone } from './zones.js'
+
+const PREFIX_LENGTH = 24
+
+/** No two VLANs share a candidate, so adding one never renumbers another. */
+function candidateAddresses(vlanId) {
+  const [high, low] = [Math.floor(vlanId / 256), vlanId % 256]
+  return [
+    `10.${100 + high}.${low}.1`,
+    `172.${16 + high}.${low}.1`,
+    `10.${200 + high}.${low}.1`,
+    ...(high === 0 ? [`192.168.${low}.1`] : [])
+  ]
+}
+
+const parseSubnets = (subnets) =>
+  subnets.filter(ipaddr.IPv4.isValidCIDR).map(ipaddr.IPv4.parseCIDR)
+
+const isClearOf = (subnets) => (address) =>
+  !subnets.some(([other, length]) =>
+    ipaddr.parse(address).match(other, Math.min(length, PREFIX_LENGTH))
+  )
+
+function chooseAddress(vlanId, inUse, remote) {
+  const free = candidateAddresses(vlanId).filter(isClearOf(inUse))
+  if (free.length === 0) {
+    throw new RenderError(`It has no free subnet for VLAN ${vlanId}`)
+  }
+  // A tunnel may claim nearly everything, as 0.0.0.0/1 does.
+  return free.find(isClearOf(remote)) ?? free[0]
+}
+
+function changesFor(vlanId, { address, instance, wan }) {
+  const network = vlanInterface(vlanId)
+  const zone = vlanZone(vlanId)
+  const firewall = (type, options) => ({
+    config: 'firewall',
+    section: `${network}_${type}`,
+    type,
+    options
+  })
+  return [
+    {
+      config: 'network',
+      section: network,
+      options: { ipaddr: address, netmask: '255.255.255.0' }
+    },
+    {
+      config: 'dhcp',
+      section: network,
+      type: 'dhcp',
+      options: {
+        interface: network,
+        instance,
+        start: 10,
+        limit: 240,
+        leasetime: '12h'
+      }
+    },
+    firewall('zone', {
+      name: zone,
+      network: [network],
+      input: 'REJECT',
+      output: 'ACCEPT',
+      forward: 'REJECT'
+    }),
+    firewall('forwarding', { src: zone, dest: wan }),
+    firewall('rule', {
+      name: `VLAN ${vlanId} DNS and DHCP`,
+      src: zone,
+      proto: 'tcp udp',
+      dest_port: [53, 67],
+      target: 'ACCEPT'
+    })
+  ]
+}
+
+export function gatewayChanges(vlanIds, { vpnTunnels = [] }, device) {
+  if (vlanIds.length === 0) return []
+  const { ownConfig, layout } = device.facts
+  const [instance] = ownConfig.dnsmasq
+  const wan = wanZone(device)?.name
+  if (!instance || !wan) {
+    const lacking = instance ? 'firewall zone for its WAN' : 'dnsmasq'
+    throw new RenderError(
+      `It cannot route VLAN ${vlanIds[0]}: it has no ${lacking}`
+    )
+  }
+  const inUse = parseSubnets(layout.subnets)
+  const remote = parseSubnets(
+    vpnTunnels.flatMap((tunnel) => tunnel.remoteSubnets)
+  )
+  return vlanIds.flatMap((vlanId) => {
+    const address = chooseAddress(vlanId, inUse, remote)
+    return changesFor(vlanId, { address, instance, wan })
+  })
+}
