@@ -10,6 +10,7 @@ const LEAST_ROLE = {
   'schedules.edit': 'manager',
   'devices.operate': 'manager',
   'devices.manage': 'owner',
+  'filters.editLists': 'owner',
   'ports.edit': 'owner',
   'firewall.edit': 'owner',
   'vpn.edit': 'owner',

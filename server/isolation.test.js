@@ -46,6 +46,15 @@ before(async () => {
       name: 'Staff',
       password: '12345678'
     }),
+    schedule_profiles: await idOf(`/sites/${site.id}/schedules`, {
+      name: 'Night'
+    }),
+    filter_profiles: await idOf(`/sites/${site.id}/filters`, { name: 'Kids' }),
+    category_lists: await idOf(`/sites/${site.id}/category-lists`, {
+      name: 'hosts',
+      category: 'ads',
+      text: 'ads.example'
+    }),
     invites: await idOf(`/accounts/${owner.accountId}/invites`, {
       role: 'owner'
     })

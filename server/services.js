@@ -7,6 +7,7 @@ import { openDatabase } from './db/open.js'
 import { openVault } from './db/vault.js'
 import { createEquipment } from './equipment/index.js'
 import { createLive } from './live/index.js'
+import { keepScheduleLog } from './network/schedules/log.js'
 import { createSeries } from './telemetry/index.js'
 import { createTimeline } from './timeline/index.js'
 import { openAuthority } from './tls/authority.js'
@@ -49,5 +50,6 @@ export async function createServices(settings, { clock = Date, log } = {}) {
     throw error
   }
   scheduleExpiry(services)
+  keepScheduleLog(services)
   return services
 }

@@ -20,6 +20,9 @@ export const optionalName = displayName.empty('').allow(null).default(null)
 
 export const id = Joi.string().guid()
 
+/** A filter or schedule profile. Null is none. */
+export const profileId = id.allow(null)
+
 export const mac = Joi.string()
   .max(64)
   .custom(

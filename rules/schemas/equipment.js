@@ -1,5 +1,5 @@
 import Joi from 'joi'
-import { mac, optionalName } from './common.js'
+import { mac, optionalName, profileId } from './common.js'
 
 export const deviceSchema = Joi.object({ name: optionalName })
 
@@ -8,9 +8,14 @@ export const adoptionSchema = Joi.object({
   name: optionalName
 })
 
+const filterProfileId = profileId.label('Filter profile')
+const scheduleProfileId = profileId.label('Schedule')
+
 export const clientSchema = Joi.object({
   name: optionalName,
-  blocked: Joi.boolean().default(false).label('Blocked')
+  blocked: Joi.boolean().default(false).label('Blocked'),
+  filterProfileId: filterProfileId.default(null),
+  scheduleProfileId: scheduleProfileId.default(null)
 })
 
 export const bulkClientsSchema = Joi.object({
@@ -20,5 +25,9 @@ export const bulkClientsSchema = Joi.object({
     .max(1000)
     .required()
     .label('Clients'),
-  blocked: Joi.boolean().required().label('Blocked')
+  blocked: Joi.boolean().label('Blocked'),
+  filterProfileId,
+  scheduleProfileId
 })
+  .or('blocked', 'filterProfileId', 'scheduleProfileId')
+  .messages({ 'object.missing': 'Send at least one of {#peers}' })

@@ -1,6 +1,6 @@
 import Joi from 'joi'
 import { BANDS, defaultSixGhzChannels, sixGhzChannels } from '../channels.js'
-import { exactText, maxUtf8Bytes } from './common.js'
+import { exactText, maxUtf8Bytes, profileId } from './common.js'
 
 export const SECURITY_MODES = ['wpa2', 'wpa3', 'wpa2wpa3']
 
@@ -74,6 +74,7 @@ export const ssidSchema = Joi.object({
       otherwise: Joi.valid(...SECURITY_MODES).default('wpa2wpa3')
     }),
   hidden: Joi.boolean().default(false).label('Hidden'),
+  scheduleProfileId: profileId.default(null).label('Schedule'),
   sixGhzAllowedChannels: Joi.array()
     .items(Joi.number().integer().label('Channel'))
     .max(100)

@@ -81,7 +81,11 @@ async function scopeOf({ db, user }, table, id, lock) {
 }
 
 /** A change that the site's controller would not apply is refused, not saved. */
-async function refuseLimited({ services, db, request }, site, permission) {
+export async function refuseLimited(
+  { services, db, request },
+  site,
+  permission
+) {
   if (!site || ['GET', 'HEAD'].includes(request.method)) return
   const standings = await services.controllers.ofSites(db, [site])
   const reason = standings.get(site.id).limits[permission]

@@ -1,10 +1,8 @@
 import Joi from 'joi'
 import { id } from '#rules/schemas/common.js'
 import { bulkClientsSchema, clientSchema } from '#rules/schemas/equipment.js'
-import { noteOnTimeline } from '#server/audit/timeline-notes.js'
 import { csvReply, formatParameter, zonedTime } from '#server/http/csv.js'
-import { planEdit } from '#server/http/edits.js'
-import { invalid } from '#server/http/errors.js'
+import { fieldsOf, pick, planEdit } from '#server/http/edits.js'
 import {
   ipSortKey,
   listQuery,
@@ -12,7 +10,8 @@ import {
   pageOf,
   sortBy
 } from '#server/http/lists.js'
-import { advanceConfiguration } from '#server/network/configuration.js'
+import { knownClients } from '#server/network/client-profiles.js'
+import { editClients } from './client-edits.js'
 import { clientLabel, clientsOf, findClient, presentClient } from './clients.js'
 
 const SORTS = {
@@ -94,56 +93,36 @@ async function readClient(call) {
   return presentClient(client)
 }
 
-async function announceBlocks(call, macs, blocked) {
-  await advanceConfiguration(call)
-  const kind = blocked ? 'blocked' : 'unblocked'
-  await noteOnTimeline(call, ...macs.map((mac) => ({ kind, mac })))
+function actionOf({ blocked }) {
+  if (blocked === undefined) return 'client.update'
+  return blocked ? 'client.block' : 'client.unblock'
 }
 
-const blockAction = (blocked) => (blocked ? 'client.block' : 'client.unblock')
-
 async function editClient(call) {
-  const { db, site, prepared } = call
   const row = await findClient(call)
-  const { mac, name, blocked, revision } = row
-  const current = { ...prepared, name, blocked: Boolean(blocked), revision }
-  const edit = planEdit(call, clientSchema, current)
-  const { value, changes } = edit
+  const { mac, revision } = row
+  const stored = { ...pick(row, fieldsOf(clientSchema)), revision }
+  const current = { ...call.prepared, ...stored, blocked: Boolean(row.blocked) }
+  const { value, changes } = planEdit(call, clientSchema, current)
+  const fields = pick(value, Object.keys(changes))
 
-  await db('clients')
-    .where({ siteId: site.id, mac })
-    .update({ ...value, revision: edit.revision })
-  if (changes.blocked) await announceBlocks(call, [mac], value.blocked)
+  await editClients(call, [row], fields)
   await call.audit({
-    action: changes.blocked ? blockAction(value.blocked) : 'client.update',
+    action: actionOf(fields),
     target: clientLabel({ ...row, ...value }),
     detail: { mac, changes }
   })
 }
 
 async function editMany(call) {
-  const { db, site, body } = call
-  const { blocked } = body
-  const inSite = () => db('clients').where({ siteId: site.id })
-  const rows = await inSite().whereIn('mac', body.macs)
-  const known = new Set(rows.map(({ mac }) => mac))
-  const unknown = body.macs.find((mac) => !known.has(mac))
-  if (unknown) throw invalid({ macs: `This site has not seen ${unknown}` })
-
-  const macs = rows
-    .filter((row) => Boolean(row.blocked) !== blocked)
-    .map(({ mac }) => mac)
-  if (macs.length) {
-    await inSite()
-      .whereIn('mac', macs)
-      .update({ blocked })
-      .increment('revision')
-    await announceBlocks(call, macs, blocked)
-  }
+  const { macs: asked, ...fields } = call.body
+  const rows = await knownClients(call, asked, 'macs')
+  const macs = await editClients(call, rows, fields)
+  const { blocked, ...profiles } = fields
   await call.audit({
-    action: blockAction(blocked),
+    action: actionOf(fields),
     target: rows.length === 1 ? clientLabel(rows[0]) : `${rows.length} clients`,
-    detail: { macs }
+    detail: { macs, ...profiles }
   })
   return { changed: macs.length }
 }
@@ -160,7 +139,7 @@ export const clientRoutes = [
   {
     method: 'POST',
     path: '/sites/:id/clients/bulk',
-    summary: 'Block or unblock many clients',
+    summary: 'Block, unblock or assign profiles to many clients',
     access: { can: 'clients.edit', on: 'sites' },
     body: bulkClientsSchema,
     write: editMany
@@ -175,7 +154,7 @@ export const clientRoutes = [
   {
     method: 'PUT',
     path: '/sites/:id/clients/:mac',
-    summary: 'Rename, block or unblock a client',
+    summary: 'Rename, block or unblock a client, or assign its profiles',
     access: { can: 'clients.edit', on: 'sites' },
     edits: clientSchema,
     // Usage is read in a transaction of the store's own, so outside the write.

@@ -2,6 +2,7 @@ import { isPrivateMac, normalizeMac } from '#rules/mac.js'
 import { RANGES } from '#rules/ranges.js'
 import { notFound } from '#server/http/errors.js'
 import { isoTime } from '#server/http/range.js'
+import { scheduleStates } from '#server/network/schedules/configuration.js'
 import { deviceName } from './devices.js'
 import { makerOf } from './makers.js'
 
@@ -25,6 +26,7 @@ export async function clientsOf({ db, site, services, now }, rows) {
   const flags = await services.timeline.flags(db, site.id)
   const devices = await db('devices').where({ siteId: site.id })
   const apNames = new Map(devices.map((row) => [row.id, deviceName(row)]))
+  const schedules = await scheduleStates({ db, site, now })
   const usage = await services.series.usage({
     siteId: site.id,
     from: now - RANGES['24h'],
@@ -54,6 +56,9 @@ export async function clientsOf({ db, site, services, now }, rows) {
       rxBytes: usage.get(mac)?.rxBytes ?? null,
       txBytes: usage.get(mac)?.txBytes ?? null,
       blocked: Boolean(row.blocked),
+      filterProfileId: row.filterProfileId,
+      scheduleProfileId: row.scheduleProfileId,
+      schedule: schedules.get(row.scheduleProfileId) ?? null,
       flag: flags.get(mac) ?? null,
       since: state.since,
       firstSeenAt: row.firstSeenAt,

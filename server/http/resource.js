@@ -214,5 +214,13 @@ export function defineResource(resource) {
       write: remove
     }
   ]
-  return { ...resource, secrets, routes, present, fieldsOfRow, toColumns }
+  return {
+    ...resource,
+    secrets,
+    routes,
+    present,
+    presentAll,
+    fieldsOfRow,
+    toColumns
+  }
 }

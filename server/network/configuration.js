@@ -1,12 +1,16 @@
+import { clientPolicies } from './client-profiles.js'
+import { filtersInUse } from './filters/configuration.js'
+import { schedulesInUse } from './schedules/configuration.js'
+
 export { advanceConfiguration } from './version.js'
 
-/** The SSIDs of a site as last deployed, oldest first. */
+/** The SSIDs of a site as last deployed, with the schedule they have now, oldest first. */
 export async function deployedSsids({ vault }, db, siteId) {
   const rows = await db('ssids')
     .where({ siteId })
     .whereNotNull('deployed')
     .orderBy(['createdAt', 'id'])
-    .select('id', 'deployed', 'deployedVersion')
+    .select('id', 'deployed', 'deployedVersion', 'scheduleProfileId')
   return rows.map(({ deployed, ...row }) => ({
     ...row,
     ...JSON.parse(vault.open(deployed))
@@ -23,6 +27,9 @@ export async function siteConfiguration(services, db, siteId) {
     timezone: site.timezone,
     probeHost: site.probeHost,
     ssids: await deployedSsids(services, db, siteId),
+    schedules: await schedulesInUse(db, siteId),
+    filters: await filtersInUse(db, siteId),
+    clientPolicies: await clientPolicies(db, siteId),
     blockedMacs: await db('clients')
       .where({ siteId, blocked: true })
       .orderBy('mac')

@@ -7,11 +7,16 @@ import { invalid } from '#server/http/errors.js'
 import { checked } from '#server/http/input.js'
 import { STORED_AS, defineResource } from '#server/http/resource.js'
 import { noteOnTimeline } from '#server/audit/timeline-notes.js'
+import { noteScheduled } from './assignments.js'
 import { advanceConfiguration, deployedSsids } from './configuration.js'
 import { deployStateOf, deploymentOf } from './deployment.js'
+import { scheduleStates } from './schedules/configuration.js'
 
 const deployedFields = ({ vault }, row) =>
   row.deployed && JSON.parse(vault.open(row.deployed))
+
+// A schedule applies on save, so it is no part of what is deployed.
+const deployable = ({ scheduleProfileId, ...fields }) => fields
 
 const canCarry = (device, { bands }) =>
   device.adoption === 'adopted' &&
@@ -19,6 +24,7 @@ const canCarry = (device, { bands }) =>
 
 async function decorate(call, entries) {
   const devices = await devicesOf(call, [call.site.id])
+  const schedules = await scheduleStates(call)
   return entries.map(({ row, fields }) => {
     const deployed = deployedFields(call.services, row)
     const carriers = devices.filter((device) =>
@@ -27,12 +33,19 @@ async function decorate(call, entries) {
     const deployment = deployed
       ? deploymentOf(carriers, row.deployedVersion)
       : { applied: 0, total: carriers.length, devices: [] }
-    const isDraft = !isDeepStrictEqual(deployed, fields)
+    const isDraft = !isDeepStrictEqual(deployed, deployable(fields))
     return {
       deployState: isDraft ? 'draft' : deployStateOf(deployment),
-      deployment
+      deployment,
+      schedule: schedules.get(fields.scheduleProfileId) ?? null
     }
   })
+}
+
+async function applySchedule(call, { value, changes }) {
+  if (!changes.scheduleProfileId) return
+  await advanceConfiguration(call)
+  await noteScheduled(call, value.scheduleProfileId)
 }
 
 async function takeOffTheAir(call) {
@@ -62,7 +75,9 @@ export const ssidResource = defineResource({
   sealedColumns: ['deployed'],
   editedWith: 'wifi.edit',
   secretsReadWith: 'wifi.readPasswords',
+  references: { scheduleProfileId: 'schedule_profiles' },
   decorate,
+  afterSave: applySchedule,
   beforeDelete: takeOffTheAir
 })
 
@@ -80,7 +95,7 @@ export function sixGhzClash(ssids, country) {
 
 async function deploy(call) {
   const { db, item, site, services } = call
-  const fields = ssidResource.fieldsOfRow(item, services.vault)
+  const fields = deployable(ssidResource.fieldsOfRow(item, services.vault))
   // The site's country may have changed since the draft was saved.
   checked(ssidSchema, fields, site)
 

@@ -36,6 +36,7 @@ export const up = (db) =>
       table.text('bands').notNullable()
       table.boolean('hidden').notNullable()
       table.text('sixGhzAllowedChannels').notNullable()
+      table.string('scheduleProfileId', 36)
       // The fields as last deployed, sealed, and the site version that first held them.
       table.text('deployed')
       table.integer('deployedVersion')

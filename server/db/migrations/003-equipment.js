@@ -47,6 +47,8 @@ export const up = (db) =>
       table.text('hostname')
       table.text('ip')
       table.boolean('blocked').notNullable().defaultTo(false)
+      table.string('filterProfileId', 36)
+      table.string('scheduleProfileId', 36)
       revisionColumn(table)
       table.bigint('firstSeenAt').notNullable()
       table.primary(['siteId', 'mac'])

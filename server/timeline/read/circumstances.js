@@ -82,7 +82,8 @@ function lookups(switches, happenings) {
       switchedOn(switchesOf.get(event.mac) ?? [], event, BLOCKS),
     schedule: (event) =>
       [
-        switchesOf.get(event.mac) ?? [],
+        // A client's note that names a network only repeats that network's own.
+        (switchesOf.get(event.mac) ?? []).filter((n) => !n.data.ssidId),
         (switchesOf.get(null) ?? []).filter((n) => concernsNetwork(n, event))
       ]
         .map((notes) => switchedOn(notes, event, SCHEDULES))

@@ -1,6 +1,8 @@
 import { batchLines, RenderError } from './batch.js'
+import { filterEntries } from './filters.js'
 import { networkChanges } from './network.js'
 import { downtimeLines, fileLine, filesOf, keyLines } from './parts.js'
+import { scheduleEntries } from './schedules.js'
 import { wirelessChanges } from './wireless.js'
 
 /**
@@ -10,7 +12,12 @@ import { wirelessChanges } from './wireless.js'
  * - `{ offAt, ssidId }` or `{ offAt, mac }`, downtime as `[from, to]` minutes of the site's week
  * - `{ authorizedKey }`, a line for root's authorized_keys
  */
-const RENDERERS = [networkChanges, wirelessChanges]
+const RENDERERS = [
+  networkChanges,
+  wirelessChanges,
+  scheduleEntries,
+  filterEntries
+]
 
 /**
  * All that Sitewave wants on one device, or `{ failure }`: `lines` for `uci batch`, the other

@@ -1,0 +1,29 @@
+import { readFileSync } from 'node:fs'
+import { readDomains } from '#rules/domains.js'
+import { CATEGORIES } from '#rules/filters.js'
+
+const readList = (category) =>
+  readDomains(
+    readFileSync(new URL(`lists/${category}.txt`, import.meta.url), 'utf8')
+  )
+
+/** Category to the domains that come with Sitewave. */
+export const BUILT_IN = Object.fromEntries(
+  CATEGORIES.map((category) => [category, readList(category).domains])
+)
+
+/** Category to its domains in one site, with the lists added there. */
+export async function categoryDomains(db, siteId, categories) {
+  const added = await db('category_lists')
+    .where({ siteId })
+    .whereIn('category', categories)
+    .orderBy(['createdAt', 'id'])
+    .select('category', 'domains')
+  const domainsOf = (category) => [
+    ...BUILT_IN[category],
+    ...added
+      .filter((list) => list.category === category)
+      .flatMap((list) => list.domains.split('\n'))
+  ]
+  return new Map(categories.map((category) => [category, domainsOf(category)]))
+}

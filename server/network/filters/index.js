@@ -1,0 +1,98 @@
+import { filterSchema } from '#rules/schemas/filter.js'
+import { visibleSites } from '#server/accounts/access.js'
+import { devicesOf } from '#server/equipment/devices.js'
+import { listQuery, matcherFor, pageOf, sortBy } from '#server/http/lists.js'
+import { STORED_AS, defineResource } from '#server/http/resource.js'
+import { groupBy } from '#server/timeline/collections.js'
+import { noteFilterMembers } from '../assignments.js'
+import {
+  clientsByProfile,
+  clientsUsing,
+  knownClients,
+  updateClients
+} from '../client-profiles.js'
+import { deploymentOf } from '../deployment.js'
+import { categoryRoutes } from './lists.js'
+
+export { categoryListResource } from './lists.js'
+
+const TABLE = 'filter_profiles'
+const SORTS = { name: (row) => row.name }
+
+const isRouter = ({ adoption, abilities }) =>
+  adoption === 'adopted' && abilities?.routing
+
+async function decorate(call, entries) {
+  const siteIds = [...new Set(entries.map(({ row }) => row.siteId))]
+  const clients = await clientsByProfile(call.db, siteIds, 'filterProfileId')
+  const devices = await devicesOf(call, siteIds)
+  const routers = groupBy(devices.filter(isRouter), ({ siteId }) => siteId)
+  return entries.map(({ row }) => ({
+    clientMacs: (clients.get(row.id) ?? []).map(({ mac }) => mac),
+    deployment: deploymentOf(routers.get(row.siteId) ?? [], row.savedVersion)
+  }))
+}
+
+/** A client has one filter profile, so joining this one takes it out of another. */
+async function assignClients(call, { id, value, before, changes }) {
+  if (!changes.clientMacs) return
+  const wanted = new Set(value.clientMacs)
+  const leaving = (before?.clientMacs ?? []).filter((mac) => !wanted.has(mac))
+  const rows = await knownClients(call, value.clientMacs, 'clientMacs')
+  const joining = rows.filter((row) => row.filterProfileId !== id)
+  await updateClients(call, joining, { filterProfileId: id })
+  await updateClients(
+    call,
+    leaving.map((mac) => ({ mac })),
+    { filterProfileId: null }
+  )
+  await noteFilterMembers(
+    call,
+    joining.map((row) => row.filterProfileId)
+  )
+}
+
+export const filterResource = defineResource({
+  name: 'filter',
+  noun: 'filter profile',
+  table: TABLE,
+  path: 'filters',
+  schema: filterSchema,
+  columns: {
+    categories: STORED_AS.json,
+    blockedDomains: STORED_AS.json,
+    allowedDomains: STORED_AS.json,
+    clientMacs: STORED_AS.elsewhere
+  },
+  editedWith: 'filters.edit',
+  appliesOnSave: true,
+  decorate,
+  afterSave: assignClients,
+  usedBy: (call) => clientsUsing(call, 'filterProfileId')
+})
+
+async function listOfAllSites(call) {
+  const { db, user, query } = call
+  const matches = query.q && matcherFor(query.q)
+  const sites = await visibleSites(db, user.id)
+  const rows = await db(TABLE).whereIn(
+    'siteId',
+    sites.map(({ id }) => id)
+  )
+  const found = rows.filter((row) => !matches || matches([row.name]))
+  const page = pageOf(sortBy(found, SORTS, query.sort ?? 'name'), query)
+  return { ...page, items: await filterResource.presentAll(call, page.items) }
+}
+
+export const filterRoutes = [
+  ...filterResource.routes,
+  ...categoryRoutes,
+  {
+    method: 'GET',
+    path: '/filters',
+    summary: 'List the filter profiles of all your sites',
+    access: 'signedIn',
+    query: listQuery(SORTS),
+    read: listOfAllSites
+  }
+]

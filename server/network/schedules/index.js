@@ -1,0 +1,53 @@
+import { scheduleSchema } from '#rules/schemas/schedule.js'
+import { devicesOf } from '#server/equipment/devices.js'
+import { STORED_AS, defineResource } from '#server/http/resource.js'
+import { groupBy } from '#server/timeline/collections.js'
+import { clientsByProfile, clientsUsing } from '../client-profiles.js'
+import { deploymentOf } from '../deployment.js'
+import { logSwitches } from './log.js'
+
+const scheduledSsids = ({ db, site }) =>
+  db('ssids')
+    .where({ siteId: site.id })
+    .whereNotNull('scheduleProfileId')
+    .orderBy('name')
+    .select('name', 'scheduleProfileId')
+
+const isAccessPoint = ({ adoption, abilities }) =>
+  adoption === 'adopted' && abilities?.bands.length > 0
+
+async function decorate(call, entries) {
+  const { db, site } = call
+  const ssids = groupBy(await scheduledSsids(call), (s) => s.scheduleProfileId)
+  const clients = await clientsByProfile(db, [site.id], 'scheduleProfileId')
+  const accessPoints = (await devicesOf(call, [site.id])).filter(isAccessPoint)
+  return entries.map(({ row }) => ({
+    ssidNames: (ssids.get(row.id) ?? []).map(({ name }) => name),
+    clientCount: clients.get(row.id)?.length ?? 0,
+    deployment: deploymentOf(accessPoints, row.savedVersion)
+  }))
+}
+
+async function usedBy(call) {
+  const ssids = await scheduledSsids(call).where({
+    scheduleProfileId: call.item.id
+  })
+  return [
+    ...ssids.map(({ name }) => `the Wi-Fi network "${name}"`),
+    ...(await clientsUsing(call, 'scheduleProfileId'))
+  ]
+}
+
+export const scheduleResource = defineResource({
+  name: 'schedule',
+  noun: 'schedule',
+  table: 'schedule_profiles',
+  path: 'schedules',
+  schema: scheduleSchema,
+  columns: { blocks: STORED_AS.json },
+  editedWith: 'schedules.edit',
+  appliesOnSave: true,
+  decorate,
+  afterSave: logSwitches,
+  usedBy
+})
