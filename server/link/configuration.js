@@ -78,14 +78,16 @@ export async function readConfiguration(services, db, siteId) {
   }
 }
 
+/** A table that is left out stays as it is. */
 async function writeResources({ services: { vault }, db }, siteId, tables) {
-  for (const { table } of resources.toReversed()) {
+  const given = resources.filter(({ table }) => tables[table])
+  for (const { table } of given.toReversed()) {
     await db(table).where({ siteId }).delete()
   }
   const deviceIds = new Set(await db('devices').where({ siteId }).pluck('id'))
-  for (const resource of resources) {
+  for (const resource of given) {
     const { take } = await rowCodec(db, resource.table)
-    const rows = (tables[resource.table] ?? [])
+    const rows = tables[resource.table]
       .map((row) => withSealed(resource, take(row), vault.seal))
       .filter(({ deviceId }) => !deviceId || deviceIds.has(deviceId))
       .map((row) => ({ ...row, siteId }))

@@ -15,7 +15,7 @@ import {
   updateLinked
 } from './linked-sites.js'
 import { carryOutOrders, orderSchema } from './orders.js'
-import { PAGE } from './protocol.js'
+import { PAGE, editMarkSchema } from './protocol.js'
 import { writeShared } from './shared-settings.js'
 
 export const exchangeSchema = Joi.object({
@@ -23,7 +23,8 @@ export const exchangeSchema = Joi.object({
   cursor: cursorSchema.allow(null).required(),
   orders: Joi.array().items(orderSchema).max(PAGE.orders).default([]),
   edits: Joi.object({
-    mark: Joi.string().max(64).required(),
+    after: editMarkSchema.allow(null).required(),
+    mark: editMarkSchema.required(),
     configuration: Joi.object().required(),
     shared: Joi.object().required()
   })
@@ -56,7 +57,9 @@ export async function exchange(call) {
   let configuration
   if (linked.term && linked.term === body.term) {
     await carryOutOrders(call, site, linked, body.orders)
-    if (body.edits) await takeEdits(call, site, body.edits)
+    // Edits leave out what the backend takes us to have. If it is wrong, it sends them again.
+    if (body.edits?.after === linked.editMark)
+      await takeEdits(call, site, body.edits)
   } else {
     configuration = await handOver(call, site)
   }

@@ -1,6 +1,7 @@
 // What both ends of a link agree on. docs/on-site.md describes the exchange.
 import { createHash } from 'node:crypto'
 import { readdirSync } from 'node:fs'
+import Joi from 'joi'
 
 const PROTOCOL = 1
 const MIGRATIONS = new URL('../db/migrations', import.meta.url)
@@ -12,6 +13,9 @@ export const digestOf = (value) =>
 export const FORMAT = `${PROTOCOL}-${digestOf(readdirSync(MIGRATIONS).sort())}`
 export const FORMAT_HEADER = 'x-sitewave-link'
 export const OTHER_FORMAT_STATUS = 426
+
+/** The backend's name for a state of its edits. The controller only keeps it. */
+export const editMarkSchema = Joi.string().max(1024)
 
 export const MESSAGE_BYTES = 16 * 2 ** 20
 

@@ -2,7 +2,7 @@
 import Joi from 'joi'
 import { mac } from '#rules/schemas/common.js'
 import { SHOWN_PARTS, cursorSchema } from '#server/link/changes.js'
-import { PAGE } from '#server/link/protocol.js'
+import { PAGE, editMarkSchema } from '#server/link/protocol.js'
 import { seriesChangesSchema } from '#server/telemetry/copy/receive.js'
 
 const MOST_DEVICES = 2000
@@ -87,7 +87,7 @@ export const answerSchema = Joi.alternatives().conditional('.startAgain', {
   otherwise: Joi.object({
     now: time.required(),
     term: Joi.string().guid().max(36).required(),
-    editMark: word.allow(null).required(),
+    editMark: editMarkSchema.allow(null).required(),
     configVersion: whole.max(2e9).required(),
     configuration: Joi.object(),
     changes: changesSchema.required(),

@@ -88,6 +88,11 @@ async function send(connection, path, options) {
   if (status === 401) throw credentialsRefused(...refusal)
   if (status === OTHER_FORMAT_STATUS) throw otherVersion(reply.json?.version)
   if (status === 404 && mayLack) return null
+  if (status === 413) {
+    throw unreachable(
+      `A site's configuration is larger than the ${MESSAGE_BYTES / 2 ** 20} MB that a link carries. Remove some category lists.`
+    )
+  }
   if (status >= 300) {
     throw unreachable(`It answered with error ${status}. Its log may say why.`)
   }

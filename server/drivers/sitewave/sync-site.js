@@ -1,13 +1,12 @@
 // One exchange for one site: our edits go down, and a page of its changes comes up.
 import { unreachable } from '#server/controllers/failures.js'
-import { readConfiguration } from '#server/link/configuration.js'
-import { readShared } from '#server/link/shared-settings.js'
 import { DAY } from '#server/timeline/time.js'
 import { answerSchema } from './answer.js'
 import { idTranslators, newIdKey } from './ids.js'
 import { discardHistory } from './mirror/history.js'
 import { storeAnswer } from './mirror/index.js'
-import { presentOrder, waitingOrders } from './orders.js'
+import { presentOrder } from './orders.js'
+import { lockSite, readPending } from './pending.js'
 
 const EXCHANGE_LIMIT_MS = 30_000
 // Far more than a large site's import, but it stops a flood from filling the disk at once.
@@ -32,38 +31,6 @@ async function loadMirror({ db, clock }, site) {
     )
   }
   return { ...row, day, bytesToday, ids: idTranslators(row.idKey) }
-}
-
-/** Null if the site has been removed, or has left this controller. */
-const lockSite = (db, { id, controllerId }) =>
-  db('sites').where({ id, controllerId }).forNoKeyUpdate().first()
-
-/** Changes with every edit of the site, since every edit is audited. */
-async function editMarkOf(db, site) {
-  const latest = await db('audit_events')
-    .where({ siteId: site.id })
-    .max({ id: 'id' })
-    .first()
-  return `${site.configVersion}.${latest.id}`
-}
-
-/** The orders and edits that the controller has not confirmed, as of one moment. */
-async function readPending({ services, controller }, given, mirror) {
-  if (!mirror.term) return { orders: [] }
-  return services.db.transaction(async (db) => {
-    const site = await lockSite(db, given)
-    if (!site) return { orders: [] }
-    const orders = await waitingOrders(db, site.id)
-    const mark = await editMarkOf(db, site)
-    if (mark === mirror.editMark && orders.length === 0) return { orders }
-    const configuration = await readConfiguration(services, db, site.id)
-    const edits = {
-      mark,
-      configuration: mirror.ids.outward.all(configuration),
-      shared: await readShared(services, db, controller)
-    }
-    return { orders, edits }
-  })
 }
 
 function askForChanges({ services, ask, signal }, site, mirror, pending) {
@@ -141,7 +108,7 @@ export async function syncSite(context, site) {
     answer,
     size,
     receivedAt,
-    sentOrders: pending.orders,
+    pending,
     series: await series.prepareCopy(
       site.id,
       answer.changes.series,

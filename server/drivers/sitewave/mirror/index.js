@@ -34,14 +34,11 @@ async function settleOrders({ db, site }, answer, sentOrders) {
  * `copy` is `{ services, db, now, site, controller, ids, skewMs }`, in a transaction
  * with the site's lock. Returns the `cursor` to store, and whether it is `behind`.
  */
-export async function storeAnswer(
-  copy,
-  answer,
-  { series, sentOrders, cursor }
-) {
+export async function storeAnswer(copy, answer, { series, pending, cursor }) {
   const { db, site } = copy
   const { changes, configuration, configVersion } = answer
-  const hasOrders = await settleOrders(copy, answer, sentOrders)
+  const hasOrders = await settleOrders(copy, answer, pending.orders)
+  const isUntaken = pending.edits && pending.edits.mark !== answer.editMark
   // The controller's list would undo, for a moment, what an order is yet to do.
   if (!hasOrders) await storeState(copy, changes.state)
   await storeClients(copy, changes)
@@ -60,6 +57,6 @@ export async function storeAnswer(
       ...answer.cursor,
       ...(hasOrders && { digests: cursor?.digests ?? {} })
     },
-    behind: hasOrders || wasRestored
+    behind: Boolean(hasOrders || wasRestored || isUntaken)
   }
 }
