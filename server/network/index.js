@@ -3,19 +3,29 @@ import {
   filterResource,
   filterRoutes
 } from './filters/index.js'
+import { portLabelResource } from './ports/labels.js'
+import { portSettingResource } from './ports/settings.js'
 import { scheduleResource } from './schedules/index.js'
+import { passwordRoutes } from './ssid-passwords.js'
+import { routerRoutes } from './routers.js'
 import { ssidResource, ssidRoutes } from './ssids.js'
 
 /** Everything that a site's people edit. What is referred to comes before what refers to it. */
 export const resources = [
   scheduleResource,
   ssidResource,
+  portLabelResource,
+  portSettingResource,
   filterResource,
   categoryListResource
 ]
 
 export const routes = [
+  ...routerRoutes,
   ...ssidRoutes,
+  ...passwordRoutes,
+  ...portLabelResource.routes,
+  ...portSettingResource.routes,
   ...scheduleResource.routes,
   ...filterRoutes
 ]

@@ -175,6 +175,8 @@ export function fakeResources(data) {
       update: update('sites'),
       remove: remove('sites'),
       dashboard: (id) => dashboardOf(find('sites', id), data.devices),
+      routerDeployment: () =>
+        data.routerDeployment ?? { applied: 0, total: 0, devices: [] },
       topClients: () => listOf([])
     },
     ssids: {

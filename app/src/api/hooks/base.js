@@ -7,7 +7,11 @@ import {
 } from '@tanstack/react-query'
 
 export const POLL_MS = 10_000
+export const DEPLOY_POLL_MS = 2000
 const PAGE_SIZE = 100
+
+export const isBeingApplied = (deployment) =>
+  deployment?.devices.some(({ state }) => state === 'deploying')
 
 /** False around a screen that is mounted but covered, which stops its polling. */
 export const ScreenVisible = createContext(true)
@@ -77,7 +81,7 @@ export function useWrite(write, changes, { removes = false } = {}) {
     gcTime: 0,
     onSuccess: (_, input) => {
       const removedId = removes && input
-      refresh(['audit', 'search', 'history'], removedId)
+      refresh(['audit', 'search', 'history', 'deployment'], removedId)
       return refresh(changes, removedId)
     },
     onError: (error) => {

@@ -1,5 +1,12 @@
 import { api } from '../resources'
-import { KEPT_OFFLINE, useRead, useWrite } from './base'
+import {
+  DEPLOY_POLL_MS,
+  isBeingApplied,
+  KEPT_OFFLINE,
+  POLL_MS,
+  useRead,
+  useWrite
+} from './base'
 
 const LIVE = { live: true, meta: KEPT_OFFLINE }
 
@@ -31,3 +38,9 @@ export const useSaveSite = () =>
 
 export const useRemoveSite = () =>
   useWrite(api.sites.remove, ['sites', 'members'], { removes: true })
+
+export const useRouterDeployment = (id) =>
+  useRead(['deployment', id], () => api.sites.routerDeployment(id), {
+    refetchInterval: ({ state }) =>
+      isBeingApplied(state.data) ? DEPLOY_POLL_MS : POLL_MS
+  })

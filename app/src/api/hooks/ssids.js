@@ -1,17 +1,21 @@
 import { api } from '../resources'
-import { POLL_MS, useRead, useWrite } from './base'
+import {
+  DEPLOY_POLL_MS,
+  isBeingApplied,
+  POLL_MS,
+  useRead,
+  useWrite
+} from './base'
 
 const CHANGES = ['ssids', 'sites']
-const DEPLOY_POLL_MS = 2000
-
-const isBeingApplied = ({ deployment }) =>
-  deployment.devices.some(({ state }) => state === 'deploying')
 
 /** Holds passwords, so it is never kept offline. */
 export const useSsids = (siteId) =>
   useRead(['ssids', siteId], () => api.ssids.list(siteId), {
     refetchInterval: ({ state }) =>
-      state.data?.items.some(isBeingApplied) ? DEPLOY_POLL_MS : POLL_MS
+      state.data?.items.some(({ deployment }) => isBeingApplied(deployment))
+        ? DEPLOY_POLL_MS
+        : POLL_MS
   })
 
 /** Creates an SSID, or updates its draft when given its `id`. */

@@ -6,5 +6,6 @@ export const sites = {
   update: (id, values) => http.put(route`/sites/${id}`, values),
   remove: (id) => http.delete(route`/sites/${id}`),
   dashboard: (id) => http.get(route`/sites/${id}/dashboard`),
+  routerDeployment: (id) => http.get(route`/sites/${id}/router-deployment`),
   topClients: (id, query) => http.get(route`/sites/${id}/top-clients`, query)
 }

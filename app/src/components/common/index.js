@@ -1,3 +1,4 @@
+export { Applied, DevicesBehind, RouterStatus } from './Applied'
 export { Identity, joined, NOTHING, TwoLines } from './cells'
 export { CopyBlock, CopyButton } from './CopyBlock'
 export { Disclosure } from './Disclosure'
