@@ -2,10 +2,9 @@ import { randomBytes } from 'node:crypto'
 import { startServer } from '#server/start.js'
 import { httpClient } from '#server/testing/http-client.js'
 import { adoptSimulatedSite } from '../simulator/adopt.js'
+import { createTransport } from '../simulator/index.js'
 import { DAY, HOUR, MINUTE, SECOND } from '../simulator/world/time.js'
 import { createShortcut } from './shortcut.js'
-import { SITES } from './sites.js'
-import { storyOf } from './story.js'
 import { FINEST_MS, floorTo, stretchesOf } from './timetable.js'
 
 // The demo can be opened to a network with HOST, so its password is not fixed.
@@ -15,7 +14,6 @@ export const OWNER = {
   password: process.env.DEMO_PASSWORD ?? randomBytes(6).toString('hex')
 }
 
-const HISTORY_MS = 30 * DAY
 // Long enough for a deploy to be confirmed, or a device to restart.
 const ON_THE_WIRE_MS = 2 * MINUTE
 
@@ -74,12 +72,13 @@ async function replay({ site, from, to, everyMs, byOwner }, services) {
 }
 
 /**
- * Fills the data folder by running a server whose clock starts 30 days ago.
+ * Fills the data folder by running a server whose clock starts `days` ago, with
+ * the sites of `plans` and the incidents that `storyOf` gives them.
  * Returns the sites, ready to go on reporting, and the clock that they use.
  */
-export async function liveThroughHistory(settings) {
+async function liveThroughHistory(settings, { plans, days, storyOf }) {
   const now = floorTo(Date.now(), FINEST_MS)
-  const start = floorTo(now - HISTORY_MS, HOUR)
+  const start = floorTo(now - days * DAY, HOUR)
   const clock = createPastClock(start)
   const server = await startServer(
     { ...settings, host: '127.0.0.1', port: 0, tlsPort: 0, commitWindowMs: 1 },
@@ -92,7 +91,7 @@ export async function liveThroughHistory(settings) {
   const { token } = await httpClient(server.url).post('/auth/signup', OWNER)
   const api = httpClient(server.url, { token })
   const sites = {}
-  for (const [name, plan] of Object.entries(SITES)) {
+  for (const [name, plan] of Object.entries(plans)) {
     sites[name] = await setUpSite(api, clock, plan)
   }
 
@@ -112,4 +111,21 @@ export async function liveThroughHistory(settings) {
 
   const hints = story.map(({ hint }) => hint).filter(Boolean)
   return { sites: Object.values(sites), hints, clock }
+}
+
+/** Starts a server on that history. Its sites go on reporting while `running` is pending. */
+export async function runWithHistory(settings, script) {
+  const { sites, hints, clock } = await liveThroughHistory(settings, script)
+  const server = await startServer(settings)
+  clock.release()
+  const transport = createTransport({
+    url: server.deviceUrl,
+    authority: server.services.authority.certificate
+  })
+  for (const site of sites) site.use(transport)
+  await Promise.all(sites.map((site) => site.catchUp()))
+
+  const onError = (err) => server.services.log.warn({ err }, 'Report failed')
+  const running = Promise.all(sites.map((site) => site.run({ onError })))
+  return { server, hints, running }
 }

@@ -5,8 +5,10 @@ import path from 'node:path'
 import { readSettings } from '#server/settings.js'
 import { SetupError } from '#server/setup-error.js'
 import { startServer } from '#server/start.js'
-import { createTransport } from '../simulator/index.js'
-import { OWNER, liveThroughHistory } from './history.js'
+import { OWNER, runWithHistory } from './history.js'
+import { runLinkedController } from './on-site.js'
+import { SITES } from './sites.js'
+import { storyOf } from './story.js'
 
 // Nothing else is read from the environment, so no real database is touched.
 function demoSettings(dataDir) {
@@ -23,23 +25,17 @@ async function runDemo(dataDir) {
   // A port that is taken is reported now, not after the history has loaded.
   await (await startServer(settings)).close()
 
-  console.log('Simulating 30 days at three sites…')
-  const { sites, hints, clock } = await liveThroughHistory(settings)
-  const server = await startServer(settings)
-  clock.release()
-  const transport = createTransport({
-    url: server.deviceUrl,
-    authority: server.services.authority.certificate
+  console.log('Simulating 30 days at three sites, and a linked controller…')
+  const { server, hints, running } = await runWithHistory(settings, {
+    plans: SITES,
+    days: 30,
+    storyOf
   })
-  for (const site of sites) site.use(transport)
-  await Promise.all(sites.map((site) => site.catchUp()))
-
-  const onError = (err) => server.services.log.warn({ err }, 'Report failed')
-  const running = sites.map((site) => site.run({ onError }))
-  console.log(['', 'To look into:', ...hints].join('\n  '))
+  const onSite = await runLinkedController(server)
+  console.log(['', 'To look into:', ...hints, onSite.hint].join('\n  '))
   console.log(`\nThe demo is at ${server.url}`)
   console.log(`Sign in: ${OWNER.email} ${OWNER.password}`)
-  await Promise.all(running)
+  await Promise.all([running, onSite.running])
 }
 
 const dataDir = mkdtempSync(path.join(os.tmpdir(), 'sitewave-demo-'))

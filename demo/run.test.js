@@ -21,7 +21,7 @@ const demo = spawn(
     stdio: ['ignore', 'pipe', 'inherit']
   }
 )
-let api, sites
+let api, sites, linked
 
 async function signIn() {
   let url
@@ -44,7 +44,9 @@ const pathOf = (word) =>
 
 before(async () => {
   api = await signIn()
-  sites = await list('/sites')
+  const all = await list('/sites')
+  sites = all.filter(({ controller }) => !controller)
+  linked = all.find(({ controller }) => controller)
 })
 
 after(() => {
@@ -65,6 +67,16 @@ test('has three simulated sites, each with a month of history and deployed Wi-Fi
       ['deployed', 'deployed']
     )
   }
+})
+
+test('has a site on a linked controller, with its week of history', async () => {
+  const { id, controller, deviceCounts } = linked
+  assert.deepEqual(
+    [controller.product, controller.status, deviceCounts.online],
+    ['sitewave', 'online', 2]
+  )
+  const { totals } = await api.get(`/sites/${id}/telemetry?range=7d`)
+  assert.ok(totals.coveredS > 6.9 * DAY_S, `${totals.coveredS} s`)
 })
 
 test('has one device offline and a switch near its budget', async () => {
