@@ -166,6 +166,16 @@ export function fakeResources(data) {
         fingerprint: 'AB:CD',
         authorityUrl: `${address}/authority.crt`
       }),
+      link: () => ({ backend: data.backend ?? null }),
+      createPairingCode: () => ({
+        code: 'ABCD-EFGH-JKLM',
+        fingerprint: 'AB:CD',
+        address: 'sitewave.test:7443',
+        expiresAt: NOW
+      }),
+      unlink() {
+        data.backend = null
+      },
       settings: () => data.settings,
       updateSettings: (values) => Object.assign(data.settings, values)
     },

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useServer } from 'api'
 import { optionsOf, useAction } from 'components/common'
+import { LinkCard } from 'components/settings/LinkCard'
 import { PrivateReachCard } from 'components/settings/PrivateReachCard'
 import { ProfileCard } from 'components/settings/ProfileCard'
 import { SessionsCard } from 'components/settings/SessionsCard'
@@ -97,6 +98,7 @@ export default function Settings() {
         </Stack>
         <Stack>
           <SessionsCard />
+          {isOperator && <LinkCard />}
           <AboutCard />
         </Stack>
       </Grid>

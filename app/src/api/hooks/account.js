@@ -13,6 +13,14 @@ export const useServerSettings = () =>
 export const useUpdateServerSettings = () =>
   useWrite(api.server.updateSettings, ['server'])
 
+export const useServerLink = () =>
+  useRead(['server', 'link'], () => api.server.link(), { live: true })
+
+export const useCreatePairingCode = () =>
+  useWrite(api.server.createPairingCode, [])
+
+export const useUnlink = () => useWrite(api.server.unlink, ['server', 'sites'])
+
 export const useMe = (options) =>
   useRead(['me'], () => api.me.get(), { meta: KEPT_OFFLINE, ...options })
 
