@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { Option, program } from 'commander'
+import { growWithTheFleet, startSmall } from './memory.js'
 import { SETTINGS, VERSION, readSettings } from './settings.js'
 import { SetupError } from './setup-error.js'
 
@@ -16,12 +17,15 @@ function settingFlags(command) {
 }
 
 async function serve(flags) {
+  startSmall()
   const { startServer } = await import('./start.js')
   const { pendingSetupCode } = await import('./accounts/sign-up-policy.js')
   const { url, deviceUrl, services, close } = await startServer(
     readSettings(flags)
   )
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, close)
+
+  growWithTheFleet(services)
 
   const setupCode = await pendingSetupCode(services)
   console.log(`Devices call ${deviceUrl}`)
