@@ -1,6 +1,8 @@
 import Building from 'lucide-react-native/icons/building-2'
+import Funnel from 'lucide-react-native/icons/funnel'
 import Gauge from 'lucide-react-native/icons/gauge'
 import Laptop from 'lucide-react-native/icons/laptop'
+import Moon from 'lucide-react-native/icons/moon'
 import Router from 'lucide-react-native/icons/router'
 import ScrollText from 'lucide-react-native/icons/scroll-text'
 import Server from 'lucide-react-native/icons/server'
@@ -93,6 +95,22 @@ export const routes = [
     icon: Wifi,
     edits: 'wifi.edit',
     load: () => import('views/Wifi')
+  },
+  {
+    name: 'Filters',
+    path: 'sites/:siteId/filters',
+    group: 'site',
+    icon: Funnel,
+    edits: 'filters.edit',
+    load: () => import('views/Filters')
+  },
+  {
+    name: 'Schedules',
+    path: 'sites/:siteId/schedules',
+    group: 'site',
+    icon: Moon,
+    edits: 'schedules.edit',
+    load: () => import('views/Schedules')
   },
   {
     name: 'SiteAudit',

@@ -1,4 +1,5 @@
 import { fakeControllers } from './fakeControllers'
+import { fakeProfiles, withSchedule } from './fakeProfiles'
 import {
   aDevice,
   anAuditEvent,
@@ -71,8 +72,8 @@ export function fakeResources(data) {
       get: (_, mac) => find('clients', mac),
       update: (_, mac, { name }) =>
         update('clients')(mac, { name, label: name ?? mac }),
-      updateMany(_, { macs, blocked }) {
-        macs.forEach((mac) => update('clients')(mac, { blocked }))
+      updateMany(_, { macs, ...values }) {
+        macs.forEach((mac) => update('clients')(mac, values))
         return { changed: macs.length }
       }
     },
@@ -151,6 +152,7 @@ export function fakeResources(data) {
         }),
       remove: (_, id) => remove('members')(id)
     },
+    ...fakeProfiles(data, { add, update, remove }),
     search: { find: () => listOf([]) },
     server: {
       describe: () => ({
@@ -190,7 +192,7 @@ export function fakeResources(data) {
       topClients: () => listOf([])
     },
     ssids: {
-      list: () => listOf(data.ssids),
+      list: () => listOf(data.ssids.map((ssid) => withSchedule(data, ssid))),
       create: (siteId, values) => add('ssids', anSsid({ ...values, siteId })),
       update: editSsid,
       remove: remove('ssids'),

@@ -1,7 +1,7 @@
 import { api } from '../resources'
 import { KEPT_OFFLINE, usePages, useRead, useWrite } from './base'
 
-const CHANGES = ['clients']
+const CHANGES = ['clients', 'filters', 'schedules']
 
 export const useClients = (siteId, query) =>
   usePages(

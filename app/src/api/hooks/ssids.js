@@ -7,7 +7,7 @@ import {
   useWrite
 } from './base'
 
-const CHANGES = ['ssids', 'sites']
+const CHANGES = ['ssids', 'sites', 'schedules']
 
 /** Holds passwords, so it is never kept offline. */
 export const useSsids = (siteId) =>

@@ -7,6 +7,7 @@ import { history } from './history'
 import { invites } from './invites'
 import { me } from './me'
 import { members } from './members'
+import { filters, schedules } from './profiles'
 import { search } from './search'
 import { server } from './server'
 import { sites } from './sites'
@@ -18,10 +19,12 @@ export const api = {
   clients,
   controllers,
   devices,
+  filters,
   history,
   invites,
   me,
   members,
+  schedules,
   search,
   server,
   sites,

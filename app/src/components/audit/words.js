@@ -1,3 +1,5 @@
+import { blocksInWords } from 'components/schedules/words'
+
 /** An action that this version of the app does not know keeps its code. */
 export const actionWords = (t, action) =>
   t(`actions.${action}`, { defaultValue: action })
@@ -7,6 +9,8 @@ export const fieldWords = (t, field) =>
 
 export function valueWords(t, field, value) {
   if (typeof value === 'boolean') return t(value ? 'yes' : 'no')
+  if (field === 'blocks')
+    return blocksInWords(value ?? []).join('; ') || t('none')
   const known = t(`values.${field}`, { returnObjects: true, defaultValue: {} })
   const parts = [value ?? []]
     .flat()

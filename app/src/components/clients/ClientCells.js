@@ -7,10 +7,18 @@ import { Identity, joined, NOTHING, TwoLines } from 'components/common'
 import { Badge, formatAgo, formatBytes, Row, Stack, Text } from 'components/ui'
 import { Signal } from './Signal'
 
-const TONES = { blocked: 'error', online: 'success', offline: 'neutral' }
+const TONES = {
+  blocked: 'error',
+  scheduledOff: 'info',
+  online: 'success',
+  offline: 'neutral'
+}
 
-const standingOf = ({ blocked, online }) =>
-  blocked ? 'blocked' : online ? 'online' : 'offline'
+function standingOf({ blocked, online, schedule }) {
+  if (blocked) return 'blocked'
+  if (online) return 'online'
+  return schedule?.off ? 'scheduledOff' : 'offline'
+}
 
 export const makerOf = (t, client) =>
   client.privateMac ? t('privateMac') : client.maker

@@ -1,20 +1,25 @@
 import Ban from 'lucide-react-native/icons/ban'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Pencil from 'lucide-react-native/icons/pencil'
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useUpdateClient, useUpdateClients } from 'api'
 import { question, RenameDialog, useAction, useCan } from 'components/common'
+import { ProfilesDialog } from './ProfilesDialog'
 
 /** What this person may do to one client or to many, and the dialog that it may open. */
 export function useClientActions(siteId) {
   const { t } = useTranslation('clients')
   const mayEdit = useCan('clients.edit')
+  const mayFilter = useCan('filters.edit')
+  const maySchedule = useCan('schedules.edit')
   const act = useAction()
   const update = useUpdateClient(siteId)
   const updateMany = useUpdateClients(siteId)
   const [renamed, rename] = useState(null)
+  const [assigned, assign] = useState(null)
 
   function setBlocked(clients, blocked) {
     const key = blocked ? 'block' : 'unblock'
@@ -40,6 +45,18 @@ export function useClientActions(siteId) {
     onPress: (clients) => setBlocked(clients, false)
   }
 
+  const profiles =
+    mayFilter || maySchedule
+      ? [
+          {
+            label: t('profiles.action'),
+            icon: SlidersHorizontal,
+            edits: true,
+            onPress: (clients) => assign(clients)
+          }
+        ]
+      : []
+
   function actionsOf(client) {
     if (!mayEdit) return []
     const toggle = client.blocked ? unblock : block
@@ -50,11 +67,14 @@ export function useClientActions(siteId) {
         edits: true,
         onPress: () => rename(client)
       },
-      { ...toggle, onPress: () => toggle.onPress([client]) }
+      ...[...profiles, toggle].map((action) => ({
+        ...action,
+        onPress: () => action.onPress([client])
+      }))
     ]
   }
 
-  const dialog = renamed && (
+  const renameDialog = renamed && (
     <RenameDialog
       title={t('renameTitle')}
       name={renamed.name}
@@ -64,9 +84,16 @@ export function useClientActions(siteId) {
       onClose={() => rename(null)}
     />
   )
+  const profilesDialog = assigned && (
+    <ProfilesDialog
+      siteId={siteId}
+      clients={assigned}
+      onClose={() => assign(null)}
+    />
+  )
   return {
     actionsOf,
-    bulkActions: mayEdit ? [block, unblock] : undefined,
-    dialog
+    bulkActions: mayEdit ? [block, unblock, ...profiles] : undefined,
+    dialog: renameDialog ?? profilesDialog
   }
 }

@@ -14,7 +14,9 @@ export const EditorContext = createContext(null)
 function Clash({ changes }) {
   const { t } = useTranslation()
   function describe({ name, label, value }) {
-    if (/password|psk/i.test(name)) return t('form.theirSecret', { label })
+    const isBeyondWords = [value].flat().some((part) => part instanceof Object)
+    if (isBeyondWords || /password|psk/i.test(name))
+      return t('form.theirSecret', { label })
     const words =
       typeof value === 'boolean'
         ? t(value ? 'on' : 'off')

@@ -23,6 +23,8 @@ const KINDS = {
   newPassword: { ...VERBATIM, autoComplete: 'new-password', isSecret: true },
   secret: { ...VERBATIM, isSecret: true },
   code: VERBATIM,
+  // Enter starts a new line here, and does not submit.
+  lines: { ...VERBATIM, multiline: true, onSubmitEditing: undefined },
   url: { ...VERBATIM, inputMode: 'url' },
   number: { ...VERBATIM, inputMode: 'numeric' }
 }

@@ -47,7 +47,7 @@ export const SwitchField = (field) => (
   </Field>
 )
 
-function Chips({ label, options, value: chosen = [], onChange, ref }) {
+export function Chips({ label, options, value: chosen = [], onChange, ref }) {
   const styles = useStyles()
   const { controlSize } = useLayout()
   const toggle = (value) =>

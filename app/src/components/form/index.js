@@ -1,4 +1,10 @@
-export { ChipsField, ChoiceField, SelectField, SwitchField } from './choices'
+export {
+  Chips,
+  ChipsField,
+  ChoiceField,
+  SelectField,
+  SwitchField
+} from './choices'
 export { Field } from './Field'
 export { Form, FormDialog } from './Form'
 export { TextField } from './TextField'

@@ -11,7 +11,10 @@ export function Input({ label, icon, after, invalid, style, ...props }) {
   // Below 16 px a phone's browser zooms in on the field.
   const size = { minHeight: controlSize - 2, fontSize: isPhone ? 16 : 14 }
   return (
-    <GluestackInput isInvalid={invalid} style={style}>
+    <GluestackInput
+      isInvalid={invalid}
+      style={[props.multiline && styles.tallFrame, style]}
+    >
       {icon && (
         <View style={styles.icon}>
           <Icon as={icon} size={16} />
@@ -20,7 +23,7 @@ export function Input({ label, icon, after, invalid, style, ...props }) {
       <InputField
         aria-label={label}
         placeholderTextColor={colors.muted}
-        style={[styles.field, size]}
+        style={[styles.field, size, props.multiline && styles.tall]}
         {...props}
       />
       {after}
@@ -29,6 +32,8 @@ export function Input({ label, icon, after, invalid, style, ...props }) {
 }
 
 const styles = StyleSheet.create({
+  tallFrame: { height: 'auto' },
+  tall: { minHeight: 88, paddingVertical: 8, textAlignVertical: 'top' },
   icon: { paddingLeft: 10 },
   field: { paddingHorizontal: 10, paddingVertical: 0 }
 })

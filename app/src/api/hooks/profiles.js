@@ -1,0 +1,48 @@
+import { api } from '../resources'
+import { KEPT_OFFLINE, usePages, useRead, useWrite } from './base'
+
+const LIVE = { live: true, meta: KEPT_OFFLINE }
+const SCHEDULE_CHANGES = ['schedules', 'ssids', 'clients']
+const FILTER_CHANGES = ['filters', 'clients']
+
+const saving =
+  (resource, siteId) =>
+  ({ id, ...values }) =>
+    id ? resource.update(id, values) : resource.create(siteId, values)
+
+export const useSchedules = (siteId) =>
+  useRead(['schedules', siteId], () => api.schedules.list(siteId), LIVE)
+
+export const useSaveSchedule = (siteId) =>
+  useWrite(saving(api.schedules, siteId), SCHEDULE_CHANGES)
+
+export const useRemoveSchedule = () =>
+  useWrite(api.schedules.remove, SCHEDULE_CHANGES)
+
+/** With no `siteId`, the profiles of all the person's sites. */
+export const useFilters = (siteId, query) =>
+  usePages(
+    ['filters', 'list', siteId ?? 'all'],
+    (...page) =>
+      siteId ? api.filters.list(siteId, ...page) : api.filters.listAll(...page),
+    { query, ...LIVE }
+  )
+
+export const useSaveFilter = (siteId) =>
+  useWrite(saving(api.filters, siteId), FILTER_CHANGES)
+
+export const useRemoveFilter = () =>
+  useWrite(api.filters.remove, FILTER_CHANGES)
+
+export const useFilterCategories = (siteId) =>
+  useRead(
+    ['filters', 'categories', siteId],
+    () => api.filters.categories(siteId),
+    { meta: KEPT_OFFLINE }
+  )
+
+export const useAddCategoryList = (siteId) =>
+  useWrite((values) => api.filters.addList(siteId, values), ['filters'])
+
+export const useRemoveCategoryList = () =>
+  useWrite(api.filters.removeList, ['filters'])

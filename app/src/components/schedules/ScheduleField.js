@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next'
+
+import { useSchedules } from 'api'
+import { ProfileField } from 'components/common/ProfileField'
+
+/** Chooses a form's `scheduleProfileId`. */
+export function ScheduleField({ siteId, hint, mixed }) {
+  const { t } = useTranslation('schedules')
+  const profiles = useSchedules(siteId).data?.items
+  return (
+    <ProfileField
+      name="scheduleProfileId"
+      label={t('field.label')}
+      none={t('field.none')}
+      hint={profiles?.length === 0 ? t('field.noneYet') : hint}
+      {...{ profiles, mixed }}
+    />
+  )
+}

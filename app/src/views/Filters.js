@@ -1,0 +1,148 @@
+import Funnel from 'lucide-react-native/icons/funnel'
+import List from 'lucide-react-native/icons/list'
+import Pencil from 'lucide-react-native/icons/pencil'
+import Plus from 'lucide-react-native/icons/plus'
+import Trash from 'lucide-react-native/icons/trash'
+import { useTranslation } from 'react-i18next'
+
+import { useFilters, useRemoveFilter, useSites } from 'api'
+import { question, RouterStatus, useAction } from 'components/common'
+import { canOn } from 'components/common/useCan'
+import { CategoriesDialog } from 'components/filters/CategoriesDialog'
+import {
+  FilterCard,
+  FilterClients,
+  FilterName,
+  FilterRules,
+  FilterStatus
+} from 'components/filters/FilterCells'
+import { FilterDetails } from 'components/filters/FilterDetails'
+import { FilterDialog } from 'components/filters/FilterDialog'
+import { Table, useTableState } from 'components/table'
+import { Button, Empty, Page, Row, Switch } from 'components/ui'
+import { useParams, useSetParams, useSite } from 'navigation'
+
+const NEW = 'new'
+const CATEGORIES = 'categories'
+
+const columnsOf = (t) =>
+  [
+    { key: 'name', sort: 'name', width: 180, grow: 2, Cell: FilterName },
+    { key: 'status', width: 120, Cell: FilterStatus },
+    { key: 'rules', width: 200, grow: 3, Cell: FilterRules },
+    { key: 'clients', width: 160, grow: 2, Cell: FilterClients }
+  ].map(({ Cell, ...column }) => ({
+    ...column,
+    title: t(`columns.${column.key}`),
+    render: (filter) => <Cell filter={filter} />
+  }))
+
+export default function Filters() {
+  const { t } = useTranslation('filters')
+  const site = useSite()
+  const sites = useSites().data ?? [site]
+  const { open: openId, only } = useParams()
+  const setParams = useSetParams()
+  const state = useTableState({ sort: 'name' })
+  const query = useFilters(only ? site.id : null, state.params)
+  const act = useAction()
+  const remove = useRemoveFilter()
+
+  const open = (id) => setParams({ open: id })
+  const close = () => open(undefined)
+  const opened = query.items.find(({ id }) => id === openId)
+  const mayEdit = ({ siteId }) =>
+    sites.some((one) => one.id === siteId && canOn(one, 'filters.edit'))
+  const mayAdd = canOn(site, 'filters.edit')
+  const addButton = (label) =>
+    mayAdd && (
+      <Button edits icon={Plus} label={label} onPress={() => open(NEW)} />
+    )
+
+  const actionsOf = ({ id, name }) => [
+    {
+      label: t('common:edit'),
+      icon: Pencil,
+      edits: true,
+      onPress: () => open(id)
+    },
+    {
+      label: t('remove.confirm'),
+      icon: Trash,
+      danger: true,
+      edits: true,
+      onPress: () =>
+        act(() => remove.mutateAsync(id), {
+          ask: question(t, 'remove', { name }),
+          done: t('remove.done', { name })
+        })
+    }
+  ]
+
+  function dialog() {
+    if (openId === CATEGORIES)
+      return <CategoriesDialog site={site} onClose={close} />
+    if (openId === NEW && mayAdd)
+      return <FilterDialog siteId={site.id} onClose={close} />
+    if (!opened) return null
+    const Dialog = mayEdit(opened) ? FilterDialog : FilterDetails
+    return (
+      <Dialog
+        key={openId}
+        siteId={opened.siteId}
+        filter={opened}
+        onClose={close}
+      />
+    )
+  }
+
+  return (
+    <Page
+      scroll={false}
+      title={t('title')}
+      actions={
+        <>
+          <Button
+            variant="outline"
+            icon={List}
+            label={t('lists.open')}
+            onPress={() => open(CATEGORIES)}
+          />
+          {addButton(t('add'))}
+        </>
+      }
+    >
+      <RouterStatus
+        isEmpty={!query.items.some(({ siteId }) => siteId === site.id)}
+      />
+      <Row>
+        <Switch
+          label={t('onlyCurrentSite')}
+          value={Boolean(only)}
+          onChange={(isOn) => setParams({ only: isOn ? 'site' : undefined })}
+        />
+      </Row>
+      <Table
+        label={t('title')}
+        searchLabel={t('search')}
+        state={state}
+        query={query}
+        columns={columnsOf(t)}
+        card={(filter) => <FilterCard filter={filter} />}
+        rowKey={({ id }) => id}
+        rowName={({ name }) => name}
+        onOpen={({ id }) => open(id)}
+        menu={(filter) => (mayEdit(filter) ? actionsOf(filter) : [])}
+        empty={
+          <Empty
+            icon={Funnel}
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={addButton(t('empty.action'))}
+          />
+        }
+      />
+      {dialog()}
+    </Page>
+  )
+}
