@@ -23,6 +23,24 @@ export const id = Joi.string().guid()
 /** A filter or schedule profile. Null is none. */
 export const profileId = id.allow(null)
 
+const VLAN_RANGE = 'VLAN must be a whole number from 1 to 4094'
+
+export const vlanId = Joi.number()
+  .integer()
+  .min(1)
+  .max(4094)
+  .empty(Joi.string().trim().valid(''))
+  .allow(null)
+  .default(null)
+  .messages(
+    Object.fromEntries(
+      ['base', 'integer', 'min', 'max', 'unsafe'].map((rule) => [
+        `number.${rule}`,
+        VLAN_RANGE
+      ])
+    )
+  )
+
 export const mac = Joi.string()
   .max(64)
   .custom(

@@ -1,6 +1,6 @@
 import Joi from 'joi'
 import { BANDS, defaultSixGhzChannels, sixGhzChannels } from '../channels.js'
-import { exactText, maxUtf8Bytes, profileId } from './common.js'
+import { exactText, maxUtf8Bytes, profileId, vlanId } from './common.js'
 
 export const SECURITY_MODES = ['wpa2', 'wpa3', 'wpa2wpa3']
 
@@ -73,6 +73,7 @@ export const ssidSchema = Joi.object({
         .messages({ 'any.only': 'The 6 GHz band requires WPA3' }),
       otherwise: Joi.valid(...SECURITY_MODES).default('wpa2wpa3')
     }),
+  vlanId,
   hidden: Joi.boolean().default(false).label('Hidden'),
   scheduleProfileId: profileId.default(null).label('Schedule'),
   sixGhzAllowedChannels: Joi.array()

@@ -3,6 +3,7 @@ import Joi from 'joi'
 import { adoptionSchema, deviceSchema } from '#rules/schemas/equipment.js'
 import { noteOnTimeline } from '#server/audit/timeline-notes.js'
 import { controllersInstallLine } from '#server/controllers/install-line.js'
+import { passOn } from '#server/controllers/pass-on.js'
 import { installLine } from '#server/drivers/openwrt/index.js'
 import { orderDevice } from '#server/drivers/sitewave/orders.js'
 import { csvReply, formatParameter } from '#server/http/csv.js'
@@ -16,6 +17,7 @@ import {
   sortBy
 } from '#server/http/lists.js'
 import { isoTime } from '#server/http/range.js'
+import { withSettings } from '#server/network/ports/read.js'
 import { deviceName, devicesOf, presentDevice, withState } from './devices.js'
 import {
   adoptionChanges,
@@ -82,7 +84,7 @@ async function readDevice({ db, services }, id) {
   return {
     ...presentDevice(withState(row, state)),
     radios: state?.radios ?? [],
-    ports: state?.ports ?? []
+    ports: await withSettings(db, id, state?.ports ?? [])
   }
 }
 
@@ -175,6 +177,17 @@ async function forget(call) {
   })
 }
 
+const passOnFor = (action) => (call) =>
+  passOn(call, action, { mac: call.item.serial })
+
+async function passOnName(call) {
+  const { item } = call
+  const current = await readDevice(call, item.id)
+  const { value, changes } = planEdit(call, deviceSchema, current)
+  if (!changes.name) return
+  await passOn(call, 'renameDevice', { mac: item.serial, name: value.name })
+}
+
 async function createInstallLine(call) {
   await call.audit({ action: 'installLine.create', target: call.site.name })
   if (call.prepared) return call.prepared
@@ -202,6 +215,8 @@ export const deviceRoutes = [
     access: { can: 'devices.manage', on: 'sites' },
     body: adoptionSchema,
     status: 201,
+    prepare: ({ body, ...call }) =>
+      passOn(call, 'adoptDevice', { mac: body.serial, name: body.name }),
     write: adoptBySerial
   },
   {
@@ -226,6 +241,7 @@ export const deviceRoutes = [
     summary: 'Rename a device',
     access: { can: 'devices.operate', on: 'devices' },
     edits: deviceSchema,
+    prepare: passOnName,
     write: rename
   },
   {
@@ -233,6 +249,7 @@ export const deviceRoutes = [
     path: '/devices/:id',
     summary: 'Forget a device',
     access: { can: 'devices.manage', on: 'devices' },
+    prepare: passOnFor('forgetDevice'),
     write: forget
   },
   {
@@ -240,6 +257,7 @@ export const deviceRoutes = [
     path: '/devices/:id/adopt',
     summary: 'Adopt a pending device, or approve one that was reset',
     access: { can: 'devices.manage', on: 'devices' },
+    prepare: passOnFor('adoptDevice'),
     write: (call) => adopt(call, call.item)
   },
   {
@@ -248,6 +266,7 @@ export const deviceRoutes = [
     summary: 'Restart a device',
     access: { can: 'devices.operate', on: 'devices' },
     status: 202,
+    prepare: passOnFor('restartDevice'),
     write: restart
   }
 ]

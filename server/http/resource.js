@@ -220,6 +220,8 @@ export function defineResource(resource) {
     routes,
     present,
     presentAll,
+    create,
+    update,
     fieldsOfRow,
     toColumns
   }

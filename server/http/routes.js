@@ -24,6 +24,7 @@ import { checked } from './input.js'
  *                 `call.audit({ action, target, detail })`. Writes to one site take
  *                 turns. Slow work goes first, in `prepare(call)`, whose result is
  *                 `call.prepared`. `respond(call, result)` runs after the commit.
+ *                 With `?preview=true`, a route's `preview(call)` runs instead, as a read.
  *   handle(call)  for devices: `call.body` is the raw bytes, up to `bodyLimit`.
  *                 For a backend: `call.link`. It opens its own transaction, if any.
  *
@@ -83,6 +84,10 @@ async function run(route, call) {
   if (route.access === 'link') {
     Object.assign(call, await authenticateLink(call))
     return route.handle({ ...call, ...checkInput(route, call) })
+  }
+  if (route.preview) {
+    await admit(route, call)
+    if (call.query.preview) return route.preview(call)
   }
   if (route.write) return runWrite(route, call)
   await admit(route, call)

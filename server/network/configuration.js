@@ -1,5 +1,6 @@
 import { clientPolicies } from './client-profiles.js'
 import { filtersInUse } from './filters/configuration.js'
+import { dedicatedPorts } from './ports/read.js'
 import { schedulesInUse } from './schedules/configuration.js'
 
 export { advanceConfiguration } from './version.js'
@@ -30,6 +31,7 @@ export async function siteConfiguration(services, db, siteId) {
     schedules: await schedulesInUse(db, siteId),
     filters: await filtersInUse(db, siteId),
     clientPolicies: await clientPolicies(db, siteId),
+    ports: await dedicatedPorts(db, siteId),
     blockedMacs: await db('clients')
       .where({ siteId, blocked: true })
       .orderBy('mac')

@@ -3,7 +3,7 @@ import { sharedSixGhzChannels } from '#rules/channels.js'
 import { ssidSchema } from '#rules/schemas/ssid.js'
 import { devicesOf } from '#server/equipment/devices.js'
 import { changesBetween } from '#server/http/edits.js'
-import { invalid } from '#server/http/errors.js'
+import { conflict, invalid } from '#server/http/errors.js'
 import { checked } from '#server/http/input.js'
 import { STORED_AS, defineResource } from '#server/http/resource.js'
 import { noteOnTimeline } from '#server/audit/timeline-notes.js'
@@ -11,6 +11,7 @@ import { noteScheduled } from './assignments.js'
 import { advanceConfiguration, deployedSsids } from './configuration.js'
 import { deployStateOf, deploymentOf } from './deployment.js'
 import { scheduleStates } from './schedules/configuration.js'
+import { vlanSubnets } from './vlans.js'
 
 const deployedFields = ({ vault }, row) =>
   row.deployed && JSON.parse(vault.open(row.deployed))
@@ -18,28 +19,46 @@ const deployedFields = ({ vault }, row) =>
 // A schedule applies on save, so it is no part of what is deployed.
 const deployable = ({ scheduleProfileId, ...fields }) => fields
 
-const canCarry = (device, { bands }) =>
-  device.adoption === 'adopted' &&
-  bands.some((band) => device.abilities?.bands.includes(band))
+/** A VLAN also passes through the switches and the router, once something broadcasts it. */
+function carriersOf(devices, { bands, vlanId }) {
+  const broadcasts = ({ abilities }) =>
+    bands.some((band) => abilities?.bands.includes(band))
+  const accessPoints = devices.filter(broadcasts)
+  if (!vlanId || accessPoints.length === 0) return accessPoints
+  return devices.filter(
+    (device) => broadcasts(device) || ['switch', 'router'].includes(device.type)
+  )
+}
 
 async function decorate(call, entries) {
-  const devices = await devicesOf(call, [call.site.id])
+  const devices = (await devicesOf(call, [call.site.id])).filter(
+    ({ adoption }) => adoption === 'adopted'
+  )
+  const hasVlans = entries.some(({ fields }) => fields.vlanId)
+  const subnets = await vlanSubnets(call, hasVlans ? devices : [])
   const schedules = await scheduleStates(call)
   return entries.map(({ row, fields }) => {
     const deployed = deployedFields(call.services, row)
-    const carriers = devices.filter((device) =>
-      canCarry(device, deployed ?? fields)
-    )
+    const carriers = carriersOf(devices, deployed ?? fields)
     const deployment = deployed
       ? deploymentOf(carriers, row.deployedVersion)
       : { applied: 0, total: carriers.length, devices: [] }
     const isDraft = !isDeepStrictEqual(deployed, deployable(fields))
+    const sentState = row.failure ? 'failed' : deployStateOf(deployment)
     return {
-      deployState: isDraft ? 'draft' : deployStateOf(deployment),
+      deployState: isDraft ? 'draft' : sentState,
+      failure: row.failure,
+      readOnly: row.readOnly,
       deployment,
+      vlanSubnet: subnets.get(fields.vlanId) ?? null,
       schedule: schedules.get(fields.scheduleProfileId) ?? null
     }
   })
+}
+
+function refuseReadOnly({ item }) {
+  if (!item.readOnly) return
+  throw conflict(`${item.name} is managed in its controller. ${item.readOnly}`)
 }
 
 async function applySchedule(call, { value, changes }) {
@@ -49,6 +68,7 @@ async function applySchedule(call, { value, changes }) {
 }
 
 async function takeOffTheAir(call) {
+  refuseReadOnly(call)
   const deployed = deployedFields(call.services, call.item)
   if (!deployed) return
   await advanceConfiguration(call)
@@ -77,6 +97,7 @@ export const ssidResource = defineResource({
   secretsReadWith: 'wifi.readPasswords',
   references: { scheduleProfileId: 'schedule_profiles' },
   decorate,
+  beforeSave: refuseReadOnly,
   afterSave: applySchedule,
   beforeDelete: takeOffTheAir
 })
@@ -95,6 +116,7 @@ export function sixGhzClash(ssids, country) {
 
 async function deploy(call) {
   const { db, item, site, services } = call
+  refuseReadOnly(call)
   const fields = deployable(ssidResource.fieldsOfRow(item, services.vault))
   // The site's country may have changed since the draft was saved.
   checked(ssidSchema, fields, site)
@@ -113,6 +135,7 @@ async function deploy(call) {
     .where({ id: item.id })
     .update({
       deployed: services.vault.seal(JSON.stringify(fields)),
+      failure: null,
       deployedVersion: await advanceConfiguration(call)
     })
   const before = deployedFields(services, item) ?? {}

@@ -34,12 +34,17 @@ export const up = (db) =>
       table.text('security').notNullable()
       table.text('password').notNullable()
       table.text('bands').notNullable()
+      table.integer('vlanId')
       table.boolean('hidden').notNullable()
       table.text('sixGhzAllowedChannels').notNullable()
       table.string('scheduleProfileId', 36)
       // The fields as last deployed, sealed, and the site version that first held them.
       table.text('deployed')
       table.integer('deployedVersion')
+      // From a controller that keeps its own settings: why it did not take the
+      // last change, and why the network can only be changed there.
+      table.text('failure')
+      table.text('readOnly')
       revisionColumn(table)
       table.bigint('createdAt').notNullable()
       table.unique(['siteId', 'name'])

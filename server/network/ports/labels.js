@@ -1,0 +1,23 @@
+import { portLabelSchema } from '#rules/schemas/ports.js'
+import { deviceName } from '#server/equipment/devices.js'
+import { defineResource } from '#server/http/resource.js'
+
+async function labelledPorts({ db, item }) {
+  const rows = await db('port_settings')
+    .join('devices', 'devices.id', 'port_settings.deviceId')
+    .where({ 'port_settings.siteId': item.siteId, colorLabelId: item.id })
+    .orderBy(['devices.createdAt', 'port'])
+    .select('port', 'devices.*')
+  return rows.map((row) => `port ${row.port} of "${deviceName(row)}"`)
+}
+
+export const portLabelResource = defineResource({
+  name: 'portLabel',
+  noun: 'port label',
+  table: 'port_labels',
+  path: 'port-labels',
+  schema: portLabelSchema,
+  columns: {},
+  editedWith: 'ports.edit',
+  usedBy: labelledPorts
+})

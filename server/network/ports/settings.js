@@ -1,0 +1,32 @@
+import { portSettingSchema } from '#rules/schemas/ports.js'
+import { conflict, invalid } from '#server/http/errors.js'
+import { defineResource } from '#server/http/resource.js'
+
+async function refuseUnfit({ db, services }, { id, value }) {
+  const { deviceId, port: name, vlanId } = value
+  const state = await services.live.device(db, deviceId)
+  const port = state?.ports.find((found) => found.name === name)
+  if (!port) throw invalid({ port: `This device reports no port ${name}` })
+  if (vlanId && port.role === 'wan') {
+    throw invalid({ vlanId: 'A WAN port cannot carry a LAN VLAN' })
+  }
+  const other = await db('port_settings')
+    .where({ deviceId, port: name })
+    .whereNot({ id })
+    .first('id')
+  if (other) throw conflict(`Port ${name} has settings already. Edit those.`)
+}
+
+export const portSettingResource = defineResource({
+  name: 'port',
+  noun: 'port setting',
+  table: 'port_settings',
+  path: 'port-settings',
+  schema: portSettingSchema,
+  columns: {},
+  editedWith: 'ports.edit',
+  labelOf: ({ port }) => port,
+  references: { deviceId: 'devices', colorLabelId: 'port_labels' },
+  appliesOnSave: true,
+  beforeSave: refuseUnfit
+})
