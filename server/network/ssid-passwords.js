@@ -33,7 +33,12 @@ async function exportPasswords(call) {
 }
 
 function faultOf({ name, password }, existing, site) {
-  const { fields } = validate(ssidSchema, { ...existing, name, password }, site)
+  if (existing?.row.readOnly) return existing.row.readOnly
+  const { fields } = validate(
+    ssidSchema,
+    { ...existing?.fields, name, password },
+    site
+  )
   if (fields) return Object.values(fields)[0]
   return (name + password).includes(LOST_LETTER)
     ? 'A letter could not be read. Save the file as UTF-8.'
@@ -67,7 +72,7 @@ async function planImport(call) {
     if (!isAmbiguous && existing && existing.fields.password === password)
       return
     const reason =
-      faultOf(entry, existing?.fields, call.site) ??
+      faultOf(entry, existing, call.site) ??
       (isAmbiguous && 'The file gives this network more than one password')
     if (reason) {
       const shownName = typeof name === 'string' ? name.slice(0, 64) : null

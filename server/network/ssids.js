@@ -57,7 +57,7 @@ async function decorate(call, entries) {
 }
 
 function refuseReadOnly({ item }) {
-  if (!item.readOnly) return
+  if (!item?.readOnly) return
   throw conflict(`${item.name} is managed in its controller. ${item.readOnly}`)
 }
 
