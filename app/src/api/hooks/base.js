@@ -89,3 +89,11 @@ export function useWrite(write, changes, { removes = false } = {}) {
     }
   })
 }
+
+/** Creates an item of a `siteResource`, or updates it when given its `id`. */
+export const useSave = (resource, siteId, changes) =>
+  useWrite(
+    ({ id, ...values }) =>
+      id ? resource.update(id, values) : resource.create(siteId, values),
+    changes
+  )

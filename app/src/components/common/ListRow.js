@@ -3,10 +3,10 @@ import { View } from 'react-native'
 import { makeStyles } from 'theme'
 
 /** One row of a short list inside a flush Card. `after` keeps to its end. */
-export function ListRow({ after, children }) {
+export function ListRow({ after, children, ...props }) {
   const styles = useStyles()
   return (
-    <View style={styles.row}>
+    <View style={styles.row} {...props}>
       <View style={styles.content}>{children}</View>
       {after}
     </View>
