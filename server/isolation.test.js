@@ -55,6 +55,18 @@ before(async () => {
       category: 'ads',
       text: 'ads.example'
     }),
+    firewall_groups: await idOf(`/sites/${site.id}/firewall-groups`, {
+      name: 'Cameras',
+      members: ['192.168.1.20']
+    }),
+    firewall_rules: await idOf(`/sites/${site.id}/firewall-rules`, {
+      action: 'block'
+    }),
+    vpn_tunnels: await idOf(`/sites/${site.id}/vpn-tunnels`, {
+      peer: '203.0.113.9',
+      psk: '12345678',
+      remoteSubnets: ['10.20.0.0/24']
+    }),
     invites: await idOf(`/accounts/${owner.accountId}/invites`, {
       role: 'owner'
     })

@@ -3,12 +3,17 @@ import {
   filterResource,
   filterRoutes
 } from './filters/index.js'
+import {
+  firewallGroupResource,
+  firewallRuleResource
+} from './firewall/index.js'
 import { portLabelResource } from './ports/labels.js'
 import { portSettingResource } from './ports/settings.js'
 import { scheduleResource } from './schedules/index.js'
 import { passwordRoutes } from './ssid-passwords.js'
 import { routerRoutes } from './routers.js'
 import { ssidResource, ssidRoutes } from './ssids.js'
+import { vpnTunnelResource } from './vpn/index.js'
 
 /** Everything that a site's people edit. What is referred to comes before what refers to it. */
 export const resources = [
@@ -17,7 +22,10 @@ export const resources = [
   portLabelResource,
   portSettingResource,
   filterResource,
-  categoryListResource
+  categoryListResource,
+  firewallGroupResource,
+  firewallRuleResource,
+  vpnTunnelResource
 ]
 
 export const routes = [
@@ -27,5 +35,8 @@ export const routes = [
   ...portLabelResource.routes,
   ...portSettingResource.routes,
   ...scheduleResource.routes,
+  ...firewallGroupResource.routes,
+  ...firewallRuleResource.routes,
+  ...vpnTunnelResource.routes,
   ...filterRoutes
 ]

@@ -1,0 +1,3 @@
+export { firewallGroupResource } from './groups.js'
+export { firewallRuleResource } from './rules.js'
+export { firewallOf } from './stored.js'

@@ -1,0 +1,88 @@
+import { describeRule, GROUP_FIELDS } from '#rules/firewall.js'
+import { firewallRuleSchema } from '#rules/schemas/firewall.js'
+import { invalid } from '#server/http/errors.js'
+import { STORED_AS, defineResource } from '#server/http/resource.js'
+import { canNeverMatch, groupIdsOf, groupsOf } from './stored.js'
+
+const KIND_WORDS = { address: 'an address group', port: 'a port group' }
+
+async function refuseUnfitGroups({ db, site }, rule) {
+  const groups = await groupsOf(db, site.id, groupIdsOf(rule))
+  for (const [field, kind] of Object.entries(GROUP_FIELDS)) {
+    if (rule[field] && groups.get(rule[field]).kind !== kind) {
+      throw invalid({ [field]: `Choose ${KIND_WORDS[kind]}` })
+    }
+  }
+  if (canNeverMatch(rule, groups)) {
+    throw invalid({
+      dstGroupId:
+        'One side has only IPv4 addresses and the other only IPv6, so this rule could never match'
+    })
+  }
+}
+
+/** Returns the rule's order. If another has it, the rules in between move up or down by one. */
+async function takePlace({ db, site }, { id, value, before }) {
+  const others = () =>
+    db('firewall_rules').where({ siteId: site.id }).whereNot({ id })
+  const { order, mode } = value
+  if (order === null || (!before && mode === 'simple')) {
+    const { last } = await others().max({ last: 'order' }).first()
+    return (last ?? 0) + 1
+  }
+  if (!(await others().where({ order }).first('id'))) return order
+  if (!before) {
+    await others().where('order', '>=', order).increment('order')
+  } else if (order < before.order) {
+    await others()
+      .whereBetween('order', [order, before.order])
+      .increment('order')
+  } else {
+    await others()
+      .whereBetween('order', [before.order, order])
+      .decrement('order')
+  }
+  return order
+}
+
+async function beforeSave(call, save) {
+  await refuseUnfitGroups(call, save.value)
+  return { order: await takePlace(call, save) }
+}
+
+/** The trail keeps the groups' names, which outlive their ids. */
+async function forAudit({ db, site }, rule, changes) {
+  const groups = await groupsOf(db, site.id)
+  const nameOf = (id) => groups.get(id)?.name ?? null
+  const named = { ...changes }
+  for (const field of Object.keys(GROUP_FIELDS)) {
+    const change = changes[field]
+    if (change)
+      named[field] = { from: nameOf(change.from), to: nameOf(change.to) }
+  }
+  return { target: describeRule(rule, groups), changes: named }
+}
+
+export const firewallRuleResource = defineResource({
+  name: 'firewallRule',
+  noun: 'firewall rule',
+  table: 'firewall_rules',
+  path: 'firewall-rules',
+  schema: firewallRuleSchema,
+  columns: { enabled: STORED_AS.boolean },
+  editedWith: 'firewall.edit',
+  secretsReadWith: 'site.read',
+  labelOf: (rule) => describeRule(rule, new Map()),
+  sorts: { order: (rule) => rule.order },
+  mostPerSite: 1000,
+  references: Object.fromEntries(
+    Object.keys(GROUP_FIELDS).map((field) => [field, 'firewall_groups'])
+  ),
+  appliesOnSave: true,
+  beforeSave,
+  forAudit,
+  async decorate({ db, site }, entries) {
+    const groups = await groupsOf(db, site.id)
+    return entries.map(({ row }) => ({ label: describeRule(row, groups) }))
+  }
+})
