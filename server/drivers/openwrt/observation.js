@@ -7,6 +7,7 @@ import { describePorts, parseLinks, parsePoe } from './parse/ports.js'
 import { parseStations } from './parse/stations.js'
 import { cleanText } from './parse/values.js'
 import { readProbe } from './probe.js'
+import { describeVpn } from './strongswan.js'
 import { timeLogLines } from './time.js'
 
 const UNKNOWN_NETWORK = { band: null, ssid: null, ssidId: null }
@@ -167,7 +168,7 @@ export function observe(report, context) {
       poe: poe && { budgetW: poe.budgetW, usedW: poe.usedW },
       wan: describeWan(wan, { links, probe, seenAddress }),
       vlans: facts.layout?.vlans ?? null,
-      tunnels: facts.tunnels,
+      vpn: describeVpn(facts),
       events,
       lostEvents: lost
     },

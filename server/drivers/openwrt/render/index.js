@@ -1,8 +1,10 @@
 import { batchLines, RenderError } from './batch.js'
 import { filterEntries } from './filters.js'
+import { firewallChanges } from './firewall.js'
 import { networkChanges } from './network.js'
 import { downtimeLines, fileLine, filesOf, keyLines } from './parts.js'
 import { scheduleEntries } from './schedules.js'
+import { vpnChanges } from './vpn.js'
 import { wirelessChanges } from './wireless.js'
 
 /**
@@ -16,6 +18,9 @@ const RENDERERS = [
   networkChanges,
   wirelessChanges,
   scheduleEntries,
+  firewallChanges,
+  // After the firewall, so that its rules also govern tunnels.
+  vpnChanges,
   filterEntries
 ]
 

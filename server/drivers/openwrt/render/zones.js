@@ -8,6 +8,8 @@ export const vlanZone = (vlanId) => `swv${vlanId}`
 const zoneOf = ({ ownConfig }, network) =>
   ownConfig.zones.find(({ networks }) => networks.includes(network))
 
+export const lanZone = ({ facts }) => zoneOf(facts, facts.layout.lanName)
+
 export const wanZone = ({ facts }) =>
   facts.layout.wan.names.map((name) => zoneOf(facts, name)).find(Boolean)
 
@@ -18,6 +20,5 @@ export function insideZones(configuration, device) {
     ({ vlanId, network, isOurs }) =>
       isOurs ? vlanZone(vlanId) : zoneOf(facts, network)?.name
   )
-  const lanZone = zoneOf(facts, facts.layout.lanName)?.name
-  return unique([lanZone, ...vlanZones].filter(Boolean))
+  return unique([lanZone(device)?.name, ...vlanZones].filter(Boolean))
 }

@@ -1,0 +1,153 @@
+// Site-to-site tunnels for OpenWrt's swanctl script, and the openings that they need.
+import { isIP } from 'node:net'
+import { contains, familyOf, subnetWithout } from '#rules/subnets.js'
+import { unique } from '../parse/values.js'
+import { DH_NAMES, tunnelSection, vpnAbilities } from '../strongswan.js'
+import { RenderError } from './batch.js'
+import { lanZone, wanZone } from './zones.js'
+
+const IKE_PORTS = [500, 4500]
+// The LAN's IPv6 prefix comes from the provider, so the other end's list narrows this.
+const ANY_IPV6 = '::/0'
+
+const proposalSection = (group) => `sitewave_dh${group}`
+
+const proposal = (group) => ({
+  config: 'ipsec',
+  section: proposalSection(group),
+  type: 'crypto_proposal',
+  options: {
+    encryption_algorithm: 'aes256',
+    hash_algorithm: 'sha256',
+    dh_group: DH_NAMES[group]
+  }
+})
+
+/** A wide remote subnet must not swallow the router's own networks. */
+function subnetsOf({ peer, remoteSubnets }, { layout }) {
+  const own = [...layout.subnets, ...layout.vlans.map(({ subnet }) => subnet)]
+  const remote = remoteSubnets.flatMap((subnet) => {
+    const rest = subnetWithout(subnet, own)
+    if (rest.length > 0) return rest
+    throw new RenderError(
+      `The tunnel to ${peer} leads to ${subnet}, which is one of its own networks. The two sites need different subnets.`
+    )
+  })
+  const lan = layout.subnets.find((subnet) =>
+    contains(subnet, `${layout.ip}/32`)
+  )
+  if (!lan)
+    throw new RenderError('Its LAN has no IPv4 subnet to put in a tunnel')
+  const local = remote.map((subnet) =>
+    familyOf(subnet) === 4 ? lan : ANY_IPV6
+  )
+  return { local: unique(local), remote }
+}
+
+function ipsecChanges(tunnel, { local, remote }) {
+  const proposals = tunnel.dhGroups.map(proposalSection)
+  const child = tunnelSection(tunnel.id, 'esp')
+  return [
+    {
+      config: 'ipsec',
+      section: tunnelSection(tunnel.id, 'ike'),
+      type: 'remote',
+      options: {
+        enabled: 1,
+        gateway: tunnel.peer,
+        keyexchange: 'ikev2',
+        keyingtries: '%forever',
+        authentication_method: 'psk',
+        // The script writes the key unquoted, so it goes in strongSwan's base64 notation.
+        pre_shared_key: `0s${Buffer.from(tunnel.psk).toString('base64')}`,
+        // Without a local one, the script ties the key to no peer.
+        local_identifier: tunnel.ownAddress ?? '%any',
+        remote_identifier: tunnel.peer,
+        crypto_proposal: proposals,
+        tunnel: [child]
+      }
+    },
+    {
+      config: 'ipsec',
+      section: child,
+      type: 'tunnel',
+      options: {
+        local_subnet: local,
+        remote_subnet: remote,
+        crypto_proposal: proposals,
+        // A trap also has the kernel drop this traffic when it is not encrypted.
+        startaction: 'trap',
+        dpdaction: 'restart'
+      }
+    }
+  ]
+}
+
+function openings({ id, peer }, { local, remote }, { lan, wan }) {
+  const section = (part, type, options) => ({
+    config: 'firewall',
+    section: tunnelSection(id, part),
+    type,
+    options: { name: `Sitewave tunnel ${part}`, target: 'ACCEPT', ...options }
+  })
+  const fromPeer = { src: wan, src_ip: isIP(peer) ? peer : undefined }
+  const between = (src, src_ip, dest, dest_ip) => ({
+    src,
+    src_ip,
+    dest,
+    dest_ip,
+    proto: 'all'
+  })
+  return [
+    section('ike', 'rule', { ...fromPeer, proto: 'udp', dest_port: IKE_PORTS }),
+    section('esp', 'rule', { ...fromPeer, proto: 'esp' }),
+    section('in', 'rule', between(wan, remote, lan, local)),
+    section('out', 'rule', between(lan, local, wan, remote)),
+    // Masqueraded packets would no longer match the tunnel.
+    ...remote
+      .filter((subnet) => familyOf(subnet) === 4)
+      .map((subnet, index) =>
+        section(`nat${index}`, 'nat', {
+          src: wan,
+          src_ip: local.find((own) => own !== ANY_IPV6),
+          dest_ip: subnet
+        })
+      )
+  ]
+}
+
+/** Tunnels that the router lacks the packages for are left out. Their state says what to install. */
+export function vpnChanges(configuration, device) {
+  const { vpnTunnels = [] } = configuration
+  const { facts } = device
+  if (!facts.layout?.wan) return []
+  const usable = vpnAbilities(facts).dhGroups
+  const tunnels = vpnTunnels.filter(({ dhGroups }) =>
+    dhGroups.every((group) => usable.includes(group))
+  )
+  if (tunnels.length === 0) return []
+
+  const zones = { lan: lanZone(device)?.name, wan: wanZone(device)?.name }
+  if (!zones.lan || !zones.wan) {
+    throw new RenderError(
+      'A tunnel needs a firewall zone for its LAN and one for its WAN'
+    )
+  }
+  const general = {
+    config: 'ipsec',
+    section: 'sitewave_ipsec',
+    type: 'ipsec',
+    options: {}
+  }
+  return [
+    ...(facts.ownConfig.hasIpsecSection ? [] : [general]),
+    ...unique(tunnels.flatMap(({ dhGroups }) => dhGroups)).map(proposal),
+    ...tunnels.flatMap((tunnel) => {
+      const subnets = subnetsOf(tunnel, facts)
+      return [
+        ...ipsecChanges(tunnel, subnets),
+        ...openings(tunnel, subnets, zones)
+      ]
+    })
+  ]
+}
