@@ -1,7 +1,9 @@
 import { clientPolicies } from './client-profiles.js'
 import { filtersInUse } from './filters/configuration.js'
+import { firewallOf } from './firewall/index.js'
 import { dedicatedPorts } from './ports/read.js'
 import { schedulesInUse } from './schedules/configuration.js'
+import { vpnTunnelsOf } from './vpn/index.js'
 
 export { advanceConfiguration } from './version.js'
 
@@ -32,6 +34,8 @@ export async function siteConfiguration(services, db, siteId) {
     filters: await filtersInUse(db, siteId),
     clientPolicies: await clientPolicies(db, siteId),
     ports: await dedicatedPorts(db, siteId),
+    firewall: await firewallOf(db, siteId),
+    vpnTunnels: await vpnTunnelsOf(services, db, siteId),
     blockedMacs: await db('clients')
       .where({ siteId, blocked: true })
       .orderBy('mac')
