@@ -56,6 +56,7 @@ function codecFor({ schema, columns }) {
  *   decorate(call, entries)  more to show, for each `{ row, fields }`
  *   beforeSave(call, save)   may refuse, or return more columns to write
  *   afterSave(call, save)    `save` is `{ id, value, before, changes }`; `before` is null if new
+ *   forAudit(call, fields, changes)  `{ target, changes }` in words, where ids would say nothing
  *   usedBy(call)             phrases naming what uses `call.item`, which then cannot be deleted
  *   beforeDelete(call)       may refuse, or clean up
  */
@@ -98,8 +99,14 @@ export function defineResource(resource) {
     }
   }
 
-  const audit = (call, verb, target, changes) =>
-    call.audit({ action: `${name}.${verb}`, target, detail: { changes } })
+  async function audit(call, verb, fields, changes) {
+    const worded = await resource.forAudit?.(call, fields, changes)
+    await call.audit({
+      action: `${name}.${verb}`,
+      target: worded?.target ?? labelOf(fields),
+      detail: { changes: worded?.changes ?? changes }
+    })
+  }
 
   async function list(call) {
     const { q, sort = Object.keys(sorts)[0] } = call.query
@@ -134,7 +141,7 @@ export function defineResource(resource) {
     }
     await store(row)
     await resource.afterSave?.(call, save)
-    await audit(call, before ? 'update' : 'create', labelOf(value), changes)
+    await audit(call, before ? 'update' : 'create', value, changes)
     return present(call, id)
   }
 
@@ -168,7 +175,7 @@ export function defineResource(resource) {
     await resource.beforeDelete?.(call)
     await db(table).where({ id: item.id }).delete()
     if (resource.appliesOnSave) await advanceConfiguration(call)
-    await audit(call, 'delete', label, changesBetween(fields, {}, secrets))
+    await audit(call, 'delete', fields, changesBetween(fields, {}, secrets))
   }
 
   const inSite = `/sites/:id/${path}`
