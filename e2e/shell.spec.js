@@ -25,6 +25,8 @@ test('every screen in the menu is a link that opens it, with one h1 and nothing 
     Devices: `${site.url}/devices`,
     Clients: `${site.url}/clients`,
     'Wi-Fi': `${site.url}/wifi`,
+    Firewall: `${site.url}/firewall`,
+    VPN: `${site.url}/vpn`,
     Audit: `${site.url}/audit`,
     'Audit trail': '/app/audit',
     Members: '/app/settings/members',
@@ -79,6 +81,8 @@ test("a phone shows a site's screens as tabs", async ({
     'Devices',
     'Clients',
     'Wi-Fi',
+    'Firewall',
+    'VPN',
     'Audit'
   ])
   await tabs.nth(2).tap()

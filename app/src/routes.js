@@ -3,10 +3,12 @@ import Funnel from 'lucide-react-native/icons/funnel'
 import Gauge from 'lucide-react-native/icons/gauge'
 import Laptop from 'lucide-react-native/icons/laptop'
 import Moon from 'lucide-react-native/icons/moon'
+import Lock from 'lucide-react-native/icons/lock'
 import Router from 'lucide-react-native/icons/router'
 import ScrollText from 'lucide-react-native/icons/scroll-text'
 import Server from 'lucide-react-native/icons/server'
 import Settings from 'lucide-react-native/icons/settings'
+import Shield from 'lucide-react-native/icons/shield'
 import Smartphone from 'lucide-react-native/icons/smartphone'
 import Users from 'lucide-react-native/icons/users'
 import Wifi from 'lucide-react-native/icons/wifi'
@@ -111,6 +113,22 @@ export const routes = [
     icon: Moon,
     edits: 'schedules.edit',
     load: () => import('views/Schedules')
+  },
+  {
+    name: 'Firewall',
+    path: 'sites/:siteId/firewall',
+    group: 'site',
+    icon: Shield,
+    edits: 'firewall.edit',
+    load: () => import('views/Firewall')
+  },
+  {
+    name: 'Vpn',
+    path: 'sites/:siteId/vpn',
+    group: 'site',
+    icon: Lock,
+    edits: 'vpn.edit',
+    load: () => import('views/Vpn')
   },
   {
     name: 'SiteAudit',

@@ -1,5 +1,6 @@
 import { fakeControllers } from './fakeControllers'
 import { fakeProfiles, withSchedule } from './fakeProfiles'
+import { fakeFirewall } from './fakeFirewall'
 import {
   aDevice,
   anAuditEvent,
@@ -99,6 +100,7 @@ export function fakeResources(data) {
       restart: (id) => find('devices', id),
       forget: remove('devices')
     },
+    ...fakeFirewall(data, { add, update, remove }),
     history: {
       telemetry: () => noTelemetry,
       timeline: () => noTimeline,

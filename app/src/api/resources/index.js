@@ -10,6 +10,7 @@ import { members } from './members'
 import { filters, schedules } from './profiles'
 import { search } from './search'
 import { server } from './server'
+import { siteResource } from './siteResource'
 import { sites } from './sites'
 import { ssids } from './ssids'
 
@@ -20,6 +21,8 @@ export const api = {
   controllers,
   devices,
   filters,
+  firewallGroups: siteResource('firewall-groups'),
+  firewallRules: siteResource('firewall-rules'),
   history,
   invites,
   me,
@@ -28,5 +31,6 @@ export const api = {
   search,
   server,
   sites,
-  ssids
+  ssids,
+  vpnTunnels: siteResource('vpn-tunnels')
 }

@@ -1,0 +1,67 @@
+import Lock from 'lucide-react-native/icons/lock'
+import Plus from 'lucide-react-native/icons/plus'
+import { useTranslation } from 'react-i18next'
+
+import { useVpnTunnels } from 'api'
+import { RouterStatus, useCan, useOpenItem } from 'components/common'
+import { Button, Card, Empty, Page, QueryState } from 'components/ui'
+import { TunnelDialog } from 'components/vpn/TunnelDialog'
+import { TunnelRow } from 'components/vpn/TunnelRow'
+import { useSite } from 'navigation'
+
+export default function Vpn() {
+  const { t } = useTranslation('vpn')
+  const { id } = useSite()
+  const mayEdit = useCan('vpn.edit')
+  const query = useVpnTunnels(id)
+  const editor = useOpenItem('tunnel', query.data?.items)
+  return (
+    <Page title={t('title')} description={t('description')}>
+      <QueryState query={query}>
+        {({ items }) => (
+          <>
+            {/* Each tunnel shows its own state, which "Applied" could contradict. */}
+            <RouterStatus isEmpty />
+            <Card
+              flush
+              title={t('tunnels')}
+              actions={
+                mayEdit && (
+                  <Button
+                    edits
+                    icon={Plus}
+                    label={t('add')}
+                    onPress={editor.add}
+                  />
+                )
+              }
+            >
+              {items.length === 0 && (
+                <Empty
+                  icon={Lock}
+                  title={t('empty.title')}
+                  message={t(mayEdit ? 'empty.message' : 'empty.readOnly')}
+                />
+              )}
+              {items.map((tunnel) => (
+                <TunnelRow
+                  key={tunnel.id}
+                  tunnel={tunnel}
+                  onEdit={mayEdit && (() => editor.edit(tunnel))}
+                />
+              ))}
+            </Card>
+          </>
+        )}
+      </QueryState>
+      {mayEdit && editor.item && (
+        <TunnelDialog
+          key={editor.item.id}
+          siteId={id}
+          tunnel={editor.item}
+          onClose={editor.close}
+        />
+      )}
+    </Page>
+  )
+}
