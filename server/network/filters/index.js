@@ -1,9 +1,10 @@
 import { filterSchema } from '#rules/schemas/filter.js'
 import { visibleSites } from '#server/accounts/access.js'
+import { clientLabel } from '#server/equipment/clients.js'
 import { devicesOf } from '#server/equipment/devices.js'
 import { listQuery, matcherFor, pageOf, sortBy } from '#server/http/lists.js'
 import { STORED_AS, defineResource } from '#server/http/resource.js'
-import { groupBy } from '#server/timeline/collections.js'
+import { groupBy, indexBy } from '#server/timeline/collections.js'
 import { noteFilterMembers } from '../assignments.js'
 import {
   clientsByProfile,
@@ -27,10 +28,23 @@ async function decorate(call, entries) {
   const clients = await clientsByProfile(call.db, siteIds, 'filterProfileId')
   const devices = await devicesOf(call, siteIds)
   const routers = groupBy(devices.filter(isRouter), ({ siteId }) => siteId)
-  return entries.map(({ row }) => ({
-    clientMacs: (clients.get(row.id) ?? []).map(({ mac }) => mac),
-    deployment: deploymentOf(routers.get(row.siteId) ?? [], row.savedVersion)
-  }))
+  const sites = await call
+    .db('sites')
+    .whereIn('id', siteIds)
+    .select('id', 'name')
+  const sitesById = indexBy(sites, ({ id }) => id)
+  return entries.map(({ row: { id, siteId, savedVersion } }) => {
+    const assigned = clients.get(id) ?? []
+    return {
+      siteName: sitesById.get(siteId).name,
+      clientMacs: assigned.map(({ mac }) => mac),
+      clients: assigned.map((one) => ({
+        mac: one.mac,
+        label: clientLabel(one)
+      })),
+      deployment: deploymentOf(routers.get(siteId) ?? [], savedVersion)
+    }
+  })
 }
 
 /** A client has one filter profile, so joining this one takes it out of another. */

@@ -1,16 +1,19 @@
 import Eye from 'lucide-react-native/icons/eye'
 import EyeOff from 'lucide-react-native/icons/eye-off'
 import Lock from 'lucide-react-native/icons/lock'
+import Moon from 'lucide-react-native/icons/moon'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Send from 'lucide-react-native/icons/send'
 import Trash from 'lucide-react-native/icons/trash'
 import Wifi from 'lucide-react-native/icons/wifi'
+import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { useDeploySsid, useRemoveSsid } from 'api'
 import { CopyButton, question, useAction } from 'components/common'
+import { standingInWords } from 'components/schedules/standing'
 import {
   Badge,
   Button,
@@ -25,6 +28,7 @@ import {
   Stack,
   Text
 } from 'components/ui'
+import { useSite } from 'navigation'
 import { Deployment } from './Deployment'
 
 const TONES = {
@@ -115,12 +119,19 @@ function Actions({ ssid, onEdit }) {
 /** With no `onEdit` it is for reading only. */
 export function SsidCard({ ssid, onEdit }) {
   const { t } = useTranslation('wifi')
+  const { timezone } = useSite()
+  const { schedule } = ssid
   const tone = TONES[ssid.deployState]
   return (
     <Card role="group" aria-label={ssid.name} style={styles.card}>
       <Row gap={12}>
-        <RingIcon icon={Wifi} tone={tone} size={40} />
+        <RingIcon
+          icon={schedule?.off ? WifiOff : Wifi}
+          tone={schedule?.off ? 'neutral' : tone}
+          size={40}
+        />
         <Heading style={styles.fill}>{ssid.name}</Heading>
+        {schedule?.off && <Badge tone="warning" label={t('schedules:off')} />}
         <View aria-live="polite">
           <Badge tone={tone} label={t(`states.${ssid.deployState}`)} />
         </View>
@@ -131,6 +142,9 @@ export function SsidCard({ ssid, onEdit }) {
           <Chip key={band} label={t('parts:band', { band })} />
         ))}
         {ssid.hidden && <Chip icon={EyeOff} label={t('hidden')} />}
+        {schedule && (
+          <Chip icon={Moon} label={standingInWords(schedule, timezone)} />
+        )}
       </Row>
       {ssid.password ? <Password ssid={ssid} /> : null}
       <View style={styles.card}>

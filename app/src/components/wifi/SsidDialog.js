@@ -17,6 +17,7 @@ import {
   SwitchField,
   TextField
 } from 'components/form'
+import { ScheduleField } from 'components/schedules/ScheduleField'
 import { useToast } from 'components/ui'
 import { ChannelGrid } from './ChannelGrid'
 
@@ -74,6 +75,7 @@ export function SsidDialog({ site, ssid = {}, onClose }) {
     security = 'wpa2wpa3',
     bands = ['2.4', '5'],
     hidden = false,
+    scheduleProfileId = null,
     sixGhzAllowedChannels = defaultSixGhzChannels(country)
   } = ssid
 
@@ -94,6 +96,7 @@ export function SsidDialog({ site, ssid = {}, onClose }) {
         security,
         bands,
         hidden,
+        scheduleProfileId,
         sixGhzAllowedChannels
       }}
       revision={ssid.revision}
@@ -122,6 +125,7 @@ export function SsidDialog({ site, ssid = {}, onClose }) {
         label={t('form.hidden')}
         hint={t('form.hiddenHint')}
       />
+      <ScheduleField siteId={site.id} hint={t('schedules:field.ssidHint')} />
     </FormDialog>
   )
 }
