@@ -96,6 +96,7 @@ function wifiAbilities({ hardware, radios, ownConfig }) {
 export function describeIdentity(facts, { hasPoeService }) {
   const { bands, wifi } = wifiAbilities(facts)
   const routing = Boolean(facts.layout?.wan)
+  const ssh = facts.installed.includes('dropbear')
   const poe = hasPoeService || Boolean(facts.hardware?.poe)
   return {
     model: facts.board?.model ?? null,
@@ -103,6 +104,6 @@ export function describeIdentity(facts, { hasPoeService }) {
     firmware: facts.board?.firmware ?? null,
     type: routing ? 'router' : bands.length > 0 ? 'ap' : 'switch',
     ip: facts.layout?.ip ?? null,
-    abilities: { bands, wifi, poe, routing }
+    abilities: { bands, wifi, poe, routing, ssh }
   }
 }

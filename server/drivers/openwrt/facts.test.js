@@ -28,7 +28,8 @@ test('an access point that kept its stock WAN does not route', () => {
       bands: ['2.4', '5', '6'],
       wifi: '6E',
       poe: false,
-      routing: false
+      routing: false,
+      ssh: false
     }
   })
   assert.deepEqual([wan, hosts], [null, null])
@@ -70,7 +71,8 @@ test('a device with neither radios nor a WAN is a switch', () => {
     bands: [],
     wifi: null,
     poe: true,
-    routing: false
+    routing: false,
+    ssh: false
   })
 })
 

@@ -61,7 +61,8 @@ function identityTests() {
       bands: ['5'],
       wifi: '6',
       poe: false,
-      routing: false
+      routing: false,
+      ssh: false
     })
     assert.deepEqual(pick(ports, 'name').flat(), ['lan1', 'lan2'])
   })
