@@ -16,6 +16,8 @@ const NO_LISTS = {
   devices: [],
   clients: [],
   ssids: [],
+  portLabels: [],
+  portSettings: [],
   firewallGroups: [],
   firewallRules: [],
   vpnTunnels: [],

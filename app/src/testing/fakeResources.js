@@ -1,4 +1,5 @@
 import { fakeControllers } from './fakeControllers'
+import { fakePorts } from './fakePorts'
 import { fakeProfiles, withSchedule } from './fakeProfiles'
 import { fakeFirewall } from './fakeFirewall'
 import {
@@ -52,6 +53,22 @@ export function fakeResources(data) {
       revision: revision + 1,
       deployState: 'draft'
     })
+  }
+
+  const ssidNamed = (wanted) => data.ssids.find(({ name }) => name === wanted)
+  const previewImport = (_, { ssids }) => ({
+    changed: ssids.filter(
+      ({ name, password }) =>
+        ssidNamed(name) && ssidNamed(name).password !== password
+    ),
+    added: ssids.filter(({ name }) => !ssidNamed(name)),
+    rejected: []
+  })
+  function importPasswords(siteId, file) {
+    const plan = previewImport(siteId, file)
+    for (const row of plan.changed) Object.assign(ssidNamed(row.name), row)
+    for (const row of plan.added) add('ssids', anSsid(row))
+    return plan
   }
 
   const enter = () => ({ token: 'fake-token', user: data.user })
@@ -154,6 +171,7 @@ export function fakeResources(data) {
         }),
       remove: (_, id) => remove('members')(id)
     },
+    ...fakePorts(data, { add, update, remove }),
     ...fakeProfiles(data, { add, update, remove }),
     search: { find: () => listOf([]) },
     server: {
@@ -198,6 +216,12 @@ export function fakeResources(data) {
       create: (siteId, values) => add('ssids', anSsid({ ...values, siteId })),
       update: editSsid,
       remove: remove('ssids'),
+      exportPasswords: () => ({
+        version: 1,
+        ssids: data.ssids.map(({ name, password }) => ({ name, password }))
+      }),
+      previewImport,
+      importPasswords,
       deploy: (id) => update('ssids')(id, { deployState: 'deploying' })
     }
   }

@@ -135,6 +135,8 @@ export const anSsid = (fields) => ({
   bands: ['2.4', '5'],
   security: 'wpa2wpa3',
   hidden: false,
+  vlanId: null,
+  vlanSubnet: null,
   scheduleProfileId: null,
   schedule: null,
   sixGhzAllowedChannels: [5, 21],

@@ -19,7 +19,16 @@ jest.mock('react-native-share', () => ({ open: jest.fn() }))
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/caches',
   mkdir: jest.fn(),
+  readFile: jest.fn(),
+  unlink: jest.fn(),
   writeFile: jest.fn()
+}))
+jest.mock('@react-native-documents/picker', () => ({
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  pick: async () => [{ name: 'chosen', size: 100, uri: 'content://chosen' }],
+  keepLocalCopy: async () => [
+    { status: 'success', localUri: 'file:///caches/picked' }
+  ]
 }))
 jest.mock('react-native-keychain', () => {
   const entries = new Map()

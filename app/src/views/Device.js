@@ -48,7 +48,8 @@ function Notices({ device }) {
   )
 }
 
-function Hardware({ device: { radios, ports, poeUsedW, poeBudgetW } }) {
+function Hardware({ device }) {
+  const { radios, ports, poeUsedW, poeBudgetW } = device
   if (radios.length + ports.length === 0 && poeUsedW == null) return null
   return (
     <Row wrap gap={12} style={styles.cards}>
@@ -58,7 +59,7 @@ function Hardware({ device: { radios, ports, poeUsedW, poeBudgetW } }) {
       )}
       {ports.length > 0 && (
         <PortsCard
-          ports={ports}
+          device={device}
           style={ports.length > 5 ? styles.wideCard : styles.card}
         />
       )}

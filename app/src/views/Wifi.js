@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import { useSsids } from 'api'
 import { useCan } from 'components/common'
 import { Button, Card, Empty, Grid, Page, QueryState } from 'components/ui'
+import { PasswordFiles } from 'components/wifi/PasswordFiles'
 import { SsidCard } from 'components/wifi/SsidCard'
 import { SsidDialog } from 'components/wifi/SsidDialog'
 import { useParams, useSetParams, useSite } from 'navigation'
@@ -19,6 +20,7 @@ export default function Wifi() {
   const { ssid: openId } = useParams()
   const setParams = useSetParams()
   const mayEdit = useCan('wifi.edit')
+  const mayReadPasswords = useCan('wifi.readPasswords')
   const query = useSsids(site.id)
 
   const open = (ssid) => setParams({ ssid })
@@ -32,7 +34,14 @@ export default function Wifi() {
     <Page
       title={t('title')}
       description={mayEdit && t('description')}
-      actions={addButton(t('add'))}
+      actions={
+        mayReadPasswords && (
+          <>
+            {addButton(t('add'))}
+            <PasswordFiles site={site} />
+          </>
+        )
+      }
     >
       <QueryState query={query}>
         {({ items }) =>

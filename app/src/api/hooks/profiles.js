@@ -1,20 +1,15 @@
 import { api } from '../resources'
-import { KEPT_OFFLINE, usePages, useRead, useWrite } from './base'
+import { KEPT_OFFLINE, usePages, useRead, useSave, useWrite } from './base'
 
 const LIVE = { live: true, meta: KEPT_OFFLINE }
 const SCHEDULE_CHANGES = ['schedules', 'ssids', 'clients']
 const FILTER_CHANGES = ['filters', 'clients']
 
-const saving =
-  (resource, siteId) =>
-  ({ id, ...values }) =>
-    id ? resource.update(id, values) : resource.create(siteId, values)
-
 export const useSchedules = (siteId) =>
   useRead(['schedules', siteId], () => api.schedules.list(siteId), LIVE)
 
 export const useSaveSchedule = (siteId) =>
-  useWrite(saving(api.schedules, siteId), SCHEDULE_CHANGES)
+  useSave(api.schedules, siteId, SCHEDULE_CHANGES)
 
 export const useRemoveSchedule = () =>
   useWrite(api.schedules.remove, SCHEDULE_CHANGES)
@@ -29,7 +24,7 @@ export const useFilters = (siteId, query) =>
   )
 
 export const useSaveFilter = (siteId) =>
-  useWrite(saving(api.filters, siteId), FILTER_CHANGES)
+  useSave(api.filters, siteId, FILTER_CHANGES)
 
 export const useRemoveFilter = () =>
   useWrite(api.filters.remove, FILTER_CHANGES)

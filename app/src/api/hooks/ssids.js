@@ -4,6 +4,7 @@ import {
   isBeingApplied,
   POLL_MS,
   useRead,
+  useSave,
   useWrite
 } from './base'
 
@@ -19,12 +20,10 @@ export const useSsids = (siteId) =>
   })
 
 /** Creates an SSID, or updates its draft when given its `id`. */
-export const useSaveSsid = (siteId) =>
-  useWrite(
-    ({ id, ...values }) =>
-      id ? api.ssids.update(id, values) : api.ssids.create(siteId, values),
-    CHANGES
-  )
+export const useSaveSsid = (siteId) => useSave(api.ssids, siteId, CHANGES)
 
 export const useDeploySsid = () => useWrite(api.ssids.deploy, CHANGES)
 export const useRemoveSsid = () => useWrite(api.ssids.remove, CHANGES)
+
+export const useImportPasswords = (siteId) =>
+  useWrite((file) => api.ssids.importPasswords(siteId, file), CHANGES)

@@ -7,6 +7,7 @@ import { history } from './history'
 import { invites } from './invites'
 import { me } from './me'
 import { members } from './members'
+import { portLabels, portSettings } from './ports'
 import { filters, schedules } from './profiles'
 import { search } from './search'
 import { server } from './server'
@@ -27,6 +28,8 @@ export const api = {
   invites,
   me,
   members,
+  portLabels,
+  portSettings,
   schedules,
   search,
   server,

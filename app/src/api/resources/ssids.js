@@ -1,9 +1,13 @@
 import { http, route } from '../http'
+import { siteResource } from './siteResource'
+
+const importPath = (siteId) => route`/sites/${siteId}/ssids/import`
 
 export const ssids = {
-  list: (siteId, query) => http.get(route`/sites/${siteId}/ssids`, query),
-  create: (siteId, values) => http.post(route`/sites/${siteId}/ssids`, values),
-  update: (id, values) => http.put(route`/ssids/${id}`, values),
-  remove: (id) => http.delete(route`/ssids/${id}`),
-  deploy: (id) => http.post(route`/ssids/${id}/deploy`)
+  ...siteResource('ssids'),
+  deploy: (id) => http.post(route`/ssids/${id}/deploy`),
+  exportPasswords: (siteId) => http.get(route`/sites/${siteId}/ssids/export`),
+  previewImport: (siteId, file) =>
+    http.post(importPath(siteId), file, { query: { preview: true } }),
+  importPasswords: (siteId, file) => http.post(importPath(siteId), file)
 }

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { useDeploySsid, useRemoveSsid } from 'api'
-import { CopyButton, question, useAction } from 'components/common'
+import { CopyButton, joined, question, useAction } from 'components/common'
 import { standingInWords } from 'components/schedules/standing'
 import {
   Badge,
@@ -116,6 +116,19 @@ function Actions({ ssid, onEdit }) {
   )
 }
 
+function UnroutedVlan({
+  ssid: { vlanId, vlanSubnet, deployState, deployment }
+}) {
+  const { t } = useTranslation('wifi')
+  const { controller } = useSite()
+  // UniFi refuses a VLAN that it has no network for.
+  if (controller?.product === 'unifi' || vlanSubnet || !(vlanId > 1))
+    return null
+  if (deployState !== 'deployed' || deployment.applied < deployment.total)
+    return null
+  return <Notice tone="warning">{t('vlanUnrouted', { vlanId })}</Notice>
+}
+
 /** With no `onEdit` it is for reading only. */
 export function SsidCard({ ssid, onEdit }) {
   const { t } = useTranslation('wifi')
@@ -141,6 +154,11 @@ export function SsidCard({ ssid, onEdit }) {
         {ssid.bands.map((band) => (
           <Chip key={band} label={t('parts:band', { band })} />
         ))}
+        {ssid.vlanId && (
+          <Chip
+            label={joined(t('vlan', { vlanId: ssid.vlanId }), ssid.vlanSubnet)}
+          />
+        )}
         {ssid.hidden && <Chip icon={EyeOff} label={t('hidden')} />}
         {schedule && (
           <Chip icon={Moon} label={standingInWords(schedule, timezone)} />
@@ -150,6 +168,7 @@ export function SsidCard({ ssid, onEdit }) {
       <View style={styles.card}>
         <Deployment ssid={ssid} />
       </View>
+      <UnroutedVlan ssid={ssid} />
       {onEdit && <Actions ssid={ssid} onEdit={onEdit} />}
     </Card>
   )

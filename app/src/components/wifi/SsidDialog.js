@@ -75,6 +75,7 @@ export function SsidDialog({ site, ssid = {}, onClose }) {
     security = 'wpa2wpa3',
     bands = ['2.4', '5'],
     hidden = false,
+    vlanId,
     scheduleProfileId = null,
     sixGhzAllowedChannels = defaultSixGhzChannels(country)
   } = ssid
@@ -96,6 +97,7 @@ export function SsidDialog({ site, ssid = {}, onClose }) {
         security,
         bands,
         hidden,
+        vlanId: vlanId ?? '',
         scheduleProfileId,
         sixGhzAllowedChannels
       }}
@@ -120,6 +122,12 @@ export function SsidDialog({ site, ssid = {}, onClose }) {
       />
       <Security />
       <SixGhzChannels country={country} />
+      <TextField
+        name="vlanId"
+        kind="number"
+        label={t('form.vlan')}
+        hint={t('form.vlanHint')}
+      />
       <SwitchField
         name="hidden"
         label={t('form.hidden')}
