@@ -16,6 +16,19 @@ export async function refuseForeign({ db, site }, references = {}, value) {
   }
 }
 
+/** An audit event's `changes`, with names for the ids in its reference fields. */
+export async function withNames({ db }, references = {}, changes) {
+  const named = { ...changes }
+  for (const [field, table] of Object.entries(references)) {
+    if (!changes[field]) continue
+    const nameOf = async (id) =>
+      id && (await db(table).where({ id }).first('name')).name
+    const { from, to } = changes[field]
+    named[field] = { from: await nameOf(from), to: await nameOf(to) }
+  }
+  return named
+}
+
 /** Refuses to delete what is in use. `users` are phrases such as 'the rule "Cameras"'. */
 export function refuseUsed(label, users) {
   if (!users.length) return

@@ -3,7 +3,7 @@ import { advanceConfiguration } from '#server/network/version.js'
 import { changesBetween, fieldsOf, pick, planEdit } from './edits.js'
 import { conflict, invalid } from './errors.js'
 import { listQuery, matcherFor, pageOf, sortBy } from './lists.js'
-import { refuseForeign, refuseUsed } from './references.js'
+import { refuseForeign, refuseUsed, withNames } from './references.js'
 
 /** How a field is kept in its column. Any other field is stored as it is. */
 export const STORED_AS = {
@@ -75,7 +75,7 @@ export function defineResource(resource) {
       fields: fieldsOfRow(row, call.services.vault)
     }))
     const extras = (await resource.decorate?.(call, entries)) ?? []
-    const hidden = call.can(resource.secretsReadWith) ? [] : secrets
+    const hidden = secrets.filter(() => !call.can(resource.secretsReadWith))
     return entries.map(({ row, fields }, index) => {
       const item = { id: row.id, siteId: row.siteId, ...fields }
       for (const field of hidden) delete item[field]
@@ -104,7 +104,11 @@ export function defineResource(resource) {
     await call.audit({
       action: `${name}.${verb}`,
       target: worded?.target ?? labelOf(fields),
-      detail: { changes: worded?.changes ?? changes }
+      detail: {
+        changes:
+          worded?.changes ??
+          (await withNames(call, resource.references, changes))
+      }
     })
   }
 
