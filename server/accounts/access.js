@@ -1,4 +1,5 @@
 import { can } from '#rules/roles.js'
+import { fixedQuery } from '#server/db/fixed.js'
 import { readValue } from '#server/db/values.js'
 import { conflict, forbidden, notFound } from '#server/http/errors.js'
 
@@ -46,10 +47,12 @@ export async function isOperator(db, userId) {
   return (await ownedAccountIds(db, userId)).includes(operatorAccountId)
 }
 
+const siteInAccountsOf = fixedQuery((db, userId, siteId) =>
+  sitesInAccountsOf(db, userId).where('sites.id', siteId)
+)
+
 async function siteScope(db, userId, siteId) {
-  const row = await sitesInAccountsOf(db, userId)
-    .where('sites.id', siteId)
-    .first()
+  const [row] = await siteInAccountsOf(db, userId, siteId)
   if (!row) return null
   const site = withRole(row)
   return { site, accountId: site.accountId, role: site.role }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { fixedQuery } from '#server/db/fixed.js'
 import { hashToken, newToken } from '#server/db/tokens.js'
 import { forbidden, unauthorized } from '#server/http/errors.js'
 
@@ -62,23 +63,20 @@ function tokenOf(call) {
   return token
 }
 
+const sessionWithHash = fixedQuery((db, tokenHash) =>
+  db('sessions')
+    .join('users', 'users.id', 'sessions.userId')
+    .where({ tokenHash })
+    .select('sessions.id', 'kind', 'lastUsedAt', 'expiresAt')
+    .select('userId', 'name', 'email')
+)
+
 /** The caller's `{ user, session }`, or null. */
 export async function findCaller(call) {
   const { db, now } = call
   const token = tokenOf(call)
   if (!token) return null
-  const row = await db('sessions')
-    .join('users', 'users.id', 'sessions.userId')
-    .where({ tokenHash: hashToken(token) })
-    .first(
-      'sessions.id',
-      'kind',
-      'lastUsedAt',
-      'expiresAt',
-      'userId',
-      'name',
-      'email'
-    )
+  const [row] = await sessionWithHash(db, hashToken(token))
   if (!row || row.expiresAt <= now) return null
 
   const { id, kind, userId, name, email } = row

@@ -13,7 +13,8 @@ function reuseStatements(connection) {
     maxSize: 500_000,
     maxEntrySize: 4000,
     sizeCalculation: (statement, sql) => sql.length,
-    memoMethod: (sql) => prepare(sql)
+    // SQLite plans a statement anew each time a bare LIMIT parameter is bound.
+    memoMethod: (sql) => prepare(sql.replaceAll(' limit ?', ' limit 0 + ?'))
   })
   connection.prepare = (sql) => statements.memo(sql)
 }

@@ -1,3 +1,4 @@
+import { fixedQuery } from '#server/db/fixed.js'
 import { hashToken } from '#server/db/tokens.js'
 import { enrol } from './enrolment.js'
 
@@ -5,6 +6,14 @@ const WAITING_REFRESH_MS = 60_000
 
 // A restart asked of an offline device must not strike days later.
 const COMMAND_LIFETIME_MS = 5 * 60_000
+
+const deviceWithKey = fixedQuery((db, keyHash) =>
+  db('devices')
+    .join('sites', 'sites.id', 'devices.siteId')
+    .where({ keyHash })
+    .orWhere({ claimKeyHash: keyHash })
+    .select('devices.*', 'configVersion', 'probeHost')
+)
 
 /** What drivers need of the inventory. */
 export function createEquipment({ db, clock, timeline }) {
@@ -16,11 +25,7 @@ export function createEquipment({ db, clock, timeline }) {
    */
   async function identify(key) {
     const keyHash = hashToken(key)
-    const row = await db('devices')
-      .join('sites', 'sites.id', 'devices.siteId')
-      .where({ keyHash })
-      .orWhere({ claimKeyHash: keyHash })
-      .first('devices.*', 'configVersion', 'probeHost')
+    const [row] = await deviceWithKey(db, keyHash)
     if (!row) {
       const forgotten = await db('forgotten_keys').where({ keyHash }).first()
       return forgotten ? { forgotten: true } : null

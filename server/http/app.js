@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs'
 import compress from '@fastify/compress'
 import cookie from '@fastify/cookie'
-import helmet from '@fastify/helmet'
 import Fastify, { LogController } from 'fastify'
+import helmet from 'helmet'
 import { SetupError } from '#server/setup-error.js'
 import { notFound, sendError } from './errors.js'
 import { openApiRoute } from './openapi.js'
@@ -40,7 +40,11 @@ function ownCertificate({ tlsCert, tlsKey }) {
 }
 
 async function forPeople(app, { services, routes }) {
-  await app.register(helmet, SECURITY_HEADERS)
+  // Fastify's own plugin for helmet works the headers out anew for each request.
+  const secure = helmet(SECURITY_HEADERS)
+  app.addHook('onRequest', (request, reply, done) =>
+    secure(request.raw, reply.raw, done)
+  )
   await app.register(cookie)
   await app.register(compress, {
     encodings: ['gzip'],

@@ -21,7 +21,8 @@ export function parseTime(field, text, timezone = 'UTC') {
   if (/^\d{12,14}$/.test(text)) return Number(text)
   // A space stands for the T as people type it, and for an unescaped + in a URL.
   const iso = text.replace(/^(\d{4}-\d\d-\d\d) /, '$1T').replace(' ', '+')
-  const time = DateTime.fromISO(iso, { zone: timezone })
+  // `setZone` spares a time that names its offset a slow look-up of the zone's.
+  const time = DateTime.fromISO(iso, { zone: timezone, setZone: true })
   if (time.isValid && /^\d{4}-/.test(iso)) return time.toMillis()
   throw invalid({
     [field]: `${field} must be an ISO 8601 time, such as 2027-01-05T14:10:00Z`

@@ -1,4 +1,5 @@
 // Fetches a range of one site: chunks up to the fold mark, inbox rows past it.
+import { selectRows } from '#server/db/fixed.js'
 import { partOf } from './format/inbox.js'
 import { groupBy } from './support.js'
 import { RAW, TIERS, ceilTo, floorTo, shardOf } from './tiers.js'
@@ -42,7 +43,7 @@ function statementFor(site, segments, { from, to }, kind, key) {
     bindings.push(site.key, tier.level, floorTo(from, tier.window), to)
     if (key !== EVERYONE) bindings.push(shardOf(tier, key))
   })
-  return [parts.join(' union all '), bindings]
+  return { sql: parts.join(' union all '), bindings }
 }
 
 /**
@@ -64,9 +65,7 @@ export async function scan(store, siteId, range, coarsest, subject) {
     const statement = statementFor(site, segments, range, kind, key)
     const inboxRows = []
     let version = 0
-    const result = await store.db.raw(...statement)
-    // PostgreSQL's driver wraps its rows.
-    for (const row of result.rows ?? result) {
+    for (const row of await selectRows(store.db, statement)) {
       if (row.part === VERSION) version = row.start
       else if (row.part === INBOX) inboxRows.push(row)
       else segments[row.part].chunks.push(row)
