@@ -1,6 +1,8 @@
 import Joi from 'joi'
 import { id } from '#rules/schemas/common.js'
 import { bulkClientsSchema, clientSchema } from '#rules/schemas/equipment.js'
+import { passOn } from '#server/controllers/pass-on.js'
+import { selectInChunks, selectMany } from '#server/db/bulk.js'
 import { csvReply, formatParameter, zonedTime } from '#server/http/csv.js'
 import { fieldsOf, pick, planEdit } from '#server/http/edits.js'
 import {
@@ -11,6 +13,7 @@ import {
   sortBy
 } from '#server/http/lists.js'
 import { knownClients } from '#server/network/client-profiles.js'
+import { indexBy } from '#server/timeline/collections.js'
 import { editClients } from './client-edits.js'
 import { clientLabel, clientsOf, findClient, presentClient } from './clients.js'
 
@@ -72,20 +75,47 @@ function filterFor({ q, status, kind, apId }) {
   }
 }
 
+// Choosing and ordering reads every client of a site, so it takes only these
+// columns, presence, and the one detail that a sort or a status may add.
+const FINDING_COLUMNS = ['mac', 'name', 'hostname', 'ip', 'blocked']
+const DETAIL_FOR = { rssiDbm: 'signal', usage: 'usage', flagged: 'flag' }
+
+const siteClients = ({ db, site }) => db('clients').where({ siteId: site.id })
+
+async function findClients(call) {
+  const { sort = 'name', status } = call.query
+  const rows = await selectMany(siteClients(call), FINDING_COLUMNS)
+  rows.sort((a, b) => (a.mac < b.mac ? -1 : 1))
+  const clients = await clientsOf(call, rows, [
+    'presence',
+    DETAIL_FOR[sort.replace(/^-/, '')],
+    DETAIL_FOR[status]
+  ])
+  return sortBy(clients.filter(filterFor(call.query)), SORTS, sort)
+}
+
+async function inFull(call, found) {
+  const macs = found.map(({ mac }) => mac)
+  const rows = await selectInChunks(macs, (some) =>
+    siteClients(call).whereIn('mac', some)
+  )
+  const byMac = indexBy(rows, (row) => row.mac)
+  // One may have expired since it was found.
+  return clientsOf(call, macs.map((mac) => byMac.get(mac)).filter(Boolean))
+}
+
 async function listClients(call) {
-  const { db, site, query, reply } = call
-  const rows = await db('clients').where({ siteId: site.id }).orderBy('mac')
-  const found = (await clientsOf(call, rows)).filter(filterFor(query))
-  const sorted = sortBy(found, SORTS, query.sort ?? 'name')
+  const { site, query, reply } = call
+  const found = await findClients(call)
   if (query.format === 'csv') {
-    const inSiteTime = (client) => ({
+    const clients = (await inFull(call, found)).map((client) => ({
       ...client,
       lastSeenAt: zonedTime(client.lastSeenAt, site.timezone)
-    })
-    return csvReply(reply, 'clients', CSV_COLUMNS, sorted.map(inSiteTime))
+    }))
+    return csvReply(reply, 'clients', CSV_COLUMNS, clients)
   }
-  const page = pageOf(sorted, query)
-  return { ...page, items: page.items.map(presentClient) }
+  const page = pageOf(found, query)
+  return { ...page, items: (await inFull(call, page.items)).map(presentClient) }
 }
 
 async function readClient(call) {
@@ -98,19 +128,46 @@ function actionOf({ blocked }) {
   return blocked ? 'client.block' : 'client.unblock'
 }
 
-async function editClient(call) {
+async function planClientEdit(call, presented) {
   const row = await findClient(call)
-  const { mac, revision } = row
-  const stored = { ...pick(row, fieldsOf(clientSchema)), revision }
-  const current = { ...call.prepared, ...stored, blocked: Boolean(row.blocked) }
+  const stored = {
+    ...pick(row, fieldsOf(clientSchema)),
+    revision: row.revision
+  }
+  const current = { ...presented, ...stored, blocked: Boolean(row.blocked) }
   const { value, changes } = planEdit(call, clientSchema, current)
-  const fields = pick(value, Object.keys(changes))
+  return { row, value, changes, fields: pick(value, Object.keys(changes)) }
+}
 
+// Usage is read in a transaction of the store's own, so outside the write.
+async function prepareClientEdit(call) {
+  const presented = await readClient(call)
+  const { mac } = presented
+  const { name, blocked } = (await planClientEdit(call, presented)).fields
+  if (name !== undefined) await passOn(call, 'renameClient', { mac, name })
+  if (blocked !== undefined) {
+    await passOn(call, 'blockClients', { macs: [mac], blocked })
+  }
+  return presented
+}
+
+async function prepareMany(call) {
+  const { macs, blocked } = call.body
+  if (blocked === undefined) return
+  await knownClients(call, macs, 'macs')
+  await passOn(call, 'blockClients', { macs, blocked })
+}
+
+async function editClient(call) {
+  const { row, value, changes, fields } = await planClientEdit(
+    call,
+    call.prepared
+  )
   await editClients(call, [row], fields)
   await call.audit({
     action: actionOf(fields),
     target: clientLabel({ ...row, ...value }),
-    detail: { mac, changes }
+    detail: { mac: row.mac, changes }
   })
 }
 
@@ -142,6 +199,7 @@ export const clientRoutes = [
     summary: 'Block, unblock or assign profiles to many clients',
     access: { can: 'clients.edit', on: 'sites' },
     body: bulkClientsSchema,
+    prepare: prepareMany,
     write: editMany
   },
   {
@@ -157,8 +215,7 @@ export const clientRoutes = [
     summary: 'Rename, block or unblock a client, or assign its profiles',
     access: { can: 'clients.edit', on: 'sites' },
     edits: clientSchema,
-    // Usage is read in a transaction of the store's own, so outside the write.
-    prepare: readClient,
+    prepare: prepareClientEdit,
     write: editClient,
     respond: readClient
   }

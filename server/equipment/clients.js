@@ -18,54 +18,92 @@ export async function findClient({ db, site, params }) {
   return row
 }
 
-/** Each row with where the client is now, and its last 24 hours. */
-export async function clientsOf({ db, site, services, now }, rows) {
-  const only = rows.length === 1 ? rows[0].mac : undefined
-  const states = await services.live.clients(db, site.id, only)
-  const stateByMac = new Map(states.map((state) => [state.mac, state]))
-  const flags = await services.timeline.flags(db, site.id)
-  const devices = await db('devices').where({ siteId: site.id })
-  const apNames = new Map(devices.map((row) => [row.id, deviceName(row)]))
-  const schedules = await scheduleStates({ db, site, now })
-  const usage = await services.series.usage({
-    siteId: site.id,
-    from: now - RANGES['24h'],
-    to: now
-  })
+// For more clients than this, a detail is read for the whole site at once.
+const FEW = 500
 
-  return rows.map((row) => {
-    const { mac } = row
-    const state = stateByMac.get(mac) ?? {}
-    return {
-      mac,
-      siteId: site.id,
-      name: row.name,
-      label: clientLabel(row),
-      hostname: row.hostname,
-      maker: makerOf(mac),
-      privateMac: isPrivateMac(mac),
-      ip: row.ip,
-      online: state.online ?? false,
-      wired: state.wired ?? false,
-      ssid: state.ssid ?? null,
-      ssidId: state.ssidId ?? null,
-      band: state.band ?? null,
-      apId: state.apId ?? null,
-      apName: apNames.get(state.apId) ?? null,
-      rssiDbm: state.rssiDbm ?? null,
-      rxBytes: usage.get(mac)?.rxBytes ?? null,
-      txBytes: usage.get(mac)?.txBytes ?? null,
-      blocked: Boolean(row.blocked),
-      filterProfileId: row.filterProfileId,
-      scheduleProfileId: row.scheduleProfileId,
-      schedule: schedules.get(row.scheduleProfileId) ?? null,
-      flag: flags.get(mac) ?? null,
-      since: state.since,
-      firstSeenAt: row.firstSeenAt,
-      lastSeenAt: state.lastSeenAt,
-      revision: row.revision
+const macsIfFew = (clients) =>
+  clients.length <= FEW ? clients.map(({ mac }) => mac) : undefined
+
+const NEVER_SEEN = {
+  online: false,
+  wired: false,
+  apId: null,
+  ssid: null,
+  ssidId: null,
+  band: null,
+  since: null,
+  lastSeenAt: null
+}
+
+/** What is known of a client beyond its row. Each fills in its fields of `clients`. */
+const DETAILS = {
+  async presence({ db, site, services }, clients) {
+    const places = await services.live.presence(db, site.id, macsIfFew(clients))
+    const devices = await db('devices').where({ siteId: site.id })
+    const apNames = new Map(devices.map((row) => [row.id, deviceName(row)]))
+    for (const client of clients) {
+      Object.assign(client, places.get(client.mac) ?? NEVER_SEEN)
+      client.apName = apNames.get(client.apId) ?? null
     }
-  })
+  },
+
+  // Needs `presence`.
+  async signal({ db, services }, clients) {
+    const signals = await services.live.signals(db, clients)
+    for (const client of clients) {
+      client.rssiDbm = signals.get(client.mac) ?? null
+    }
+  },
+
+  async usage({ site, services, now }, clients) {
+    const usage = await services.series.usage({
+      siteId: site.id,
+      macs: macsIfFew(clients),
+      from: now - RANGES['24h'],
+      to: now
+    })
+    for (const client of clients) {
+      client.rxBytes = usage.get(client.mac)?.rxBytes ?? null
+      client.txBytes = usage.get(client.mac)?.txBytes ?? null
+    }
+  },
+
+  async flag({ db, site, services }, clients) {
+    const flags = await services.timeline.flags(db, site.id)
+    for (const client of clients) client.flag = flags.get(client.mac) ?? null
+  },
+
+  async schedule(call, clients) {
+    const schedules = await scheduleStates(call)
+    for (const client of clients) {
+      client.schedule = schedules.get(client.scheduleProfileId) ?? null
+    }
+  }
+}
+
+const clientOf = (row) => ({
+  mac: row.mac,
+  siteId: row.siteId,
+  name: row.name,
+  label: clientLabel(row),
+  hostname: row.hostname,
+  maker: makerOf(row.mac),
+  privateMac: isPrivateMac(row.mac),
+  ip: row.ip,
+  blocked: Boolean(row.blocked),
+  filterProfileId: row.filterProfileId,
+  scheduleProfileId: row.scheduleProfileId,
+  firstSeenAt: row.firstSeenAt,
+  revision: row.revision
+})
+
+/** Each row with the named details: by default where the client is now, and its last 24 hours. */
+export async function clientsOf(call, rows, details = Object.keys(DETAILS)) {
+  const clients = rows.map(clientOf)
+  for (const [name, fillIn] of Object.entries(DETAILS)) {
+    if (details.includes(name)) await fillIn(call, clients)
+  }
+  return clients
 }
 
 // Apart from clientsOf, so that a list formats times for one page only.

@@ -1,6 +1,12 @@
 import { commitReports } from './commit.js'
 import { createGroupCommit } from './group-commit.js'
-import { readClients, readDevice, readDevices, readSites } from './views.js'
+import {
+  readDevice,
+  readDevices,
+  readPresence,
+  readSignals,
+  readSites
+} from './views.js'
 
 // Long enough for a site's devices, which report together, to share one commit.
 const COMMIT_WINDOW_MS = 2000
@@ -23,7 +29,8 @@ export function createLive(services) {
     devices: (db, siteIds) => readDevices(db, siteIds, clock.now()),
     device: (db, deviceId) => readDevice(db, deviceId, clock.now()),
     sites: (db, siteIds) => readSites(db, siteIds, clock.now()),
-    clients: (db, siteId, mac) => readClients(db, siteId, mac, clock.now()),
+    presence: (db, siteId, macs) => readPresence(db, siteId, macs, clock.now()),
+    signals: readSignals,
     close: commits.flush
   }
 }

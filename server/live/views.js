@@ -1,5 +1,5 @@
 import { selectInChunks, selectMany } from '#server/db/bulk.js'
-import { distinct, groupBy } from '#server/timeline/collections.js'
+import { groupBy, indexBy } from '#server/timeline/collections.js'
 import { WIRED } from '#server/timeline/store/rows.js'
 import { poeOf, unpackState } from './device/state.js'
 import { listingKey } from './device/stations.js'
@@ -48,10 +48,11 @@ export async function readDevice(db, deviceId, now) {
     deviceId
   )
   if (!stored.status?.lastAt) return null
-  const { radios = [], ports = [], wan } = unpackState(stored)
+  const { radios = [], ports = [], vlans = [], wan } = unpackState(stored)
   return {
     ...deviceSummary(stored.status, now),
     radios,
+    vlans,
     ports: ports.map(withoutCounters),
     wan: wan ? withoutCounters(wan) : null
   }
@@ -97,51 +98,59 @@ export async function readSites(db, siteIds, now) {
   )
 }
 
-function clientSummary(row, accessPoint, now) {
-  const { mac, deviceId, band, ssid, ssidId, leftAt } = row
+function presenceOf(row, statuses, now) {
+  const { deviceId, band, ssid, ssidId, leftAt } = row
+  const status = statuses.get(deviceId)
   const wired = band === WIRED
-  const online = leftAt === null && isOnline(accessPoint?.status, now)
+  const online = leftAt === null && isOnline(status, now)
   // Without a goodbye, it was there when its access point last spoke.
-  const lastSeenAt = leftAt ?? accessPoint?.status?.lastAt ?? row.joinedAt
-  const listing = online ? accessPoint.listings.get(listingKey(row)) : null
+  const lastSeenAt = leftAt ?? status?.lastAt ?? row.joinedAt
   return {
-    mac,
     online,
     wired,
     apId: wired ? null : deviceId,
     ssid,
     ssidId,
     band: wired ? null : band,
-    rssiDbm: listing?.rssiDbm ?? null,
-    ip: row.ip,
-    hostname: row.hostname,
     since: online ? row.connectedAt : lastSeenAt,
-    firstSeenAt: row.firstSeenAt,
     lastSeenAt
   }
 }
 
-const CLIENT_COLUMNS = [
-  ...['mac', 'hostname', 'ip', 'firstSeenAt', 'deviceId', 'band', 'ssid'],
-  ...['ssidId', 'connectedAt', 'joinedAt', 'leftAt']
+const PRESENCE_COLUMNS = [
+  ...['mac', 'deviceId', 'band', 'ssid', 'ssidId'],
+  ...['connectedAt', 'joinedAt', 'leftAt']
 ]
 
-export async function readClients(db, siteId, mac, now) {
-  const clients = db('clients')
-    .leftJoin('client_presence', (join) => join.using(['siteId', 'mac']))
-    .where({ siteId, ...(mac && { mac }) })
-  const rows = await selectMany(clients, CLIENT_COLUMNS)
-  const deviceIds = distinct(
-    rows.filter((row) => row.leftAt === null).map((row) => row.deviceId)
+/** Where a site's clients are, by MAC: all of them, or those in `macs`. */
+export async function readPresence(db, siteId, macs, now) {
+  const query = db('client_presence').where({ siteId })
+  if (macs) query.whereIn('mac', macs)
+  const rows = await selectMany(query, PRESENCE_COLUMNS)
+  const statuses = indexBy(
+    await loadStatuses(db, [siteId]),
+    (status) => status.deviceId
   )
-  const accessPoints = await loadDevices(db, deviceIds, [
-    'equipment',
-    'stations'
-  ])
-  for (const stored of accessPoints.values()) {
-    stored.listings = unpackState(stored).listings
+  const presence = new Map()
+  for (const row of rows) presence.set(row.mac, presenceOf(row, statuses, now))
+  return presence
+}
+
+/** The signal in dBm, by MAC, of those `clients` that an access point lists now. */
+export async function readSignals(db, clients) {
+  const onWifi = clients.filter(({ online, apId }) => online && apId)
+  const byAccessPoint = groupBy(onWifi, (client) => client.apId)
+  const accessPoints = await loadDevices(
+    db,
+    [...byAccessPoint.keys()],
+    ['equipment', 'stations']
+  )
+  const signals = new Map()
+  for (const [apId, stored] of accessPoints) {
+    const { listings } = unpackState(stored)
+    for (const client of byAccessPoint.get(apId)) {
+      signals.set(client.mac, listings.get(listingKey(client))?.rssiDbm)
+    }
   }
-  return rows.map((row) =>
-    clientSummary(row, accessPoints.get(row.deviceId), now)
-  )
+  return signals
 }

@@ -1,7 +1,7 @@
 import { eachEntry } from './format/chunk.js'
 import { CLIENTS, firstCopies, readPart } from './format/inbox.js'
 import { decodeTable } from './format/table.js'
-import { KINDS, RX, TX, numberToMac } from './kinds.js'
+import { KINDS, RX, TX, macToNumber, numberToMac } from './kinds.js'
 import { layoutOf } from './layouts.js'
 import { FIELDS, SLOTS, START, bytesBetween } from './samples.js'
 import { scan } from './scan.js'
@@ -57,14 +57,14 @@ function addSample(tally, samples, row, { from, to }) {
   tally[TX] += bytesBetween(samples[row + FIELDS + TX] || 0, slots, first, last)
 }
 
-function addSegment(tallies, { macs }, segment) {
+function addSegment(tallies, { macs }, segment, wanted) {
   const { tier, from, to } = segment
   const width = (tier === RAW ? FIELDS : SUMS) + TX + 1
   const upToBytes = layoutOf(tier, KINDS.client).slice(0, width)
   for (const { start, data } of segment.chunks) {
     const grid = { start, step: tier.step }
     eachEntry(data, (key, offset) => {
-      if (!macs[key]) return
+      if (!macs[key] || (wanted && !wanted.has(macs[key]))) return
       const table = decodeTable(data, offset, upToBytes, grid)
       for (let row = 0; row < table.length; row += width) {
         if (tier === RAW) {
@@ -80,9 +80,10 @@ function addSegment(tallies, { macs }, segment) {
   }
 }
 
-function addInbox(tallies, members, windows, range) {
+function addInbox(tallies, members, windows, range, wanted) {
+  const numbers = wanted && new Set([...wanted].map(macToNumber))
   const visit = (kind, mac, sample) => {
-    if (!overlaps(sample, 0, range)) return
+    if (!overlaps(sample, 0, range) || (numbers && !numbers.has(mac))) return
     addSample(tallies.ofMac(members, mac), sample, 0, range)
   }
   for (const rows of windows.values()) {
@@ -91,8 +92,9 @@ function addInbox(tallies, members, windows, range) {
   }
 }
 
-/** The bytes of every client with samples in a range, by MAC. */
-export async function usage(store, { siteId, from, to }) {
+/** The bytes of every client with samples in a range, or only of `macs`, by MAC. */
+export async function usage(store, { siteId, from, to, macs }) {
+  const wanted = macs && new Set(macs)
   const range = toSlotRange(from, to, store.clock.now())
   let site = await store.catalog.guess(siteId)
   // A long range of a large site goes in slices. They share no slot, so the sum
@@ -111,9 +113,9 @@ export async function usage(store, { siteId, from, to }) {
     site = found.site
     for (const segment of found.segments) {
       await pause()
-      addSegment(tallies, site.members, segment)
+      addSegment(tallies, site.members, segment, wanted)
     }
-    addInbox(tallies, site.members, found.inbox, slice)
+    addInbox(tallies, site.members, found.inbox, slice, wanted)
     start = end
   }
   return tallies.byMac(site.members)
