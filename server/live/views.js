@@ -48,11 +48,18 @@ export async function readDevice(db, deviceId, now) {
     deviceId
   )
   if (!stored.status?.lastAt) return null
-  const { radios = [], ports = [], vlans = [], wan } = unpackState(stored)
+  const {
+    radios = [],
+    ports = [],
+    vlans = [],
+    vpn = null,
+    wan
+  } = unpackState(stored)
   return {
     ...deviceSummary(stored.status, now),
     radios,
     vlans,
+    vpn,
     ports: ports.map(withoutCounters),
     wan: wan ? withoutCounters(wan) : null
   }
