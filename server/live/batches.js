@@ -38,7 +38,7 @@ export function batchOf(sample, context) {
     if (wiredMacs.has(client.mac)) addClient(clients, client)
   }
   const speaksForWan = device.id === site.wanDeviceId
-  if (speaksForWan) {
+  if (speaksForWan || device.state.identity?.knowsWiring) {
     count += sample.hosts.filter(({ mac }) => wiredMacs.has(mac)).length
   }
   const isCounted = sample.stations || sample.hosts.length > 0

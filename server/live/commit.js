@@ -44,9 +44,10 @@ function takeReport({ device, read }, earlier, { loaded, stale, now }) {
 async function recordEvents({ timeline }, trx, devices) {
   await ignoreOwnEquipment(trx, devices)
   const all = (part) =>
-    devices.flatMap(({ id: deviceId, siteId, [part]: items }) =>
-      items.map((item) => ({ siteId, deviceId, ...item }))
-    )
+    devices.flatMap(({ id: deviceId, siteId, state, [part]: items }) => {
+      const { knowsWiring } = state.identity ?? {}
+      return items.map((item) => ({ siteId, deviceId, knowsWiring, ...item }))
+    })
   const facts = all('facts')
   const aboutClients = facts.filter((fact) => fact.mac)
   await noteClients(trx, [...aboutClients, ...all('sightings')])

@@ -68,8 +68,13 @@ export function rebaseInterfaces({ ports = [], wan }, { counted, restarted }) {
   }
 }
 
+/** A driver that follows counters itself gives a reading its `traffic` since the last report. */
+export const statedTraffic = ({ traffic }, step) =>
+  step.counted ? traffic : NO_TRAFFIC_KNOWN
+
 /** The traffic of a port or an uplink during a step. */
 export function interfaceTraffic(before, after, step) {
+  if (after.traffic) return statedTraffic(after, step)
   const { rxBytes, txBytes } = trafficBetween(before, after, step)
   return { rxBytes, txBytes }
 }

@@ -2,7 +2,8 @@ import {
   addTraffic,
   hasCounters,
   NO_TRAFFIC_KNOWN,
-  rebaseInterfaces
+  rebaseInterfaces,
+  statedTraffic
 } from './counters.js'
 import { noteContact, trackPorts, trackRadios } from './equipment.js'
 import { trackHosts } from './hosts.js'
@@ -25,21 +26,35 @@ function presentHosts({ hosts }) {
   return [...hosts.values()].filter((host) => host.present)
 }
 
+/** A controller counts for each wired client, even where several share a port. */
+const hostTraffic = (hosts, step) =>
+  (hosts ?? []).map((host) => ({ mac: host.mac, ...statedTraffic(host, step) }))
+
 function digestOne(state, observation, context) {
   const { step } = context
   noteContact(state, context)
   rebaseInterfaces(state, step)
   state.identity = observation.identity ?? state.identity
   state.poe = observation.poe ?? state.poe
+  state.vlans = observation.vlans ?? state.vlans
   trackRadios(state, observation.radios, context)
   trackHosts(state, observation.hosts, context)
   const stations = trackStations(state, observation, context)
-  const { uplink, portClients } = trackPorts(state, observation.ports, context)
+  const { uplink, ...byPort } = trackPorts(state, observation.ports, context)
+  const portClients = state.identity?.knowsWiring
+    ? hostTraffic(observation.hosts, step)
+    : byPort.portClients
   const wan = trackWan(state, observation.wan, context)
   state.at = step.at
   state.intervalS = step.intervalS
   state.bootId = observation.bootId
   state.uptimeS = observation.uptimeS
+
+  // Replayed from a log: its series come from elsewhere, so counting starts afresh.
+  if (observation.replayed) {
+    state.slot = undefined
+    return null
+  }
 
   // A thinned report has events only. The next sample accounts for its time.
   const hasSample =

@@ -10,7 +10,7 @@ const slotBefore = (at) => Math.floor(at / SLOT_MS) * SLOT_MS
  * give one report no slot and the next one two.
  */
 function endOf(slot, step) {
-  if (step.isFirst) return slotBefore(step.at)
+  if (!slot) return slotBefore(step.at)
   const elapsed = step.at - slot.filledAt
   const end = slot.end + Math.round(elapsed / SLOT_MS) * SLOT_MS
   const lag = step.at - end

@@ -74,6 +74,7 @@ function applyLeave(round, event) {
   const { at, evidence } = event
   if (listing && sameNetwork(listing, event)) {
     const reason = event.reason ?? reasonFromRadios(round.radios, listing)
+    listing.rssiDbm = event.rssiDbm ?? listing.rssiDbm
     close(round, listing, at, { reason, evidence })
     round.logged.set(listingKey(listing), { leftAt: at })
   } else if (!listing && round.step.isFirst) {
@@ -155,7 +156,9 @@ function readStations(round, stations) {
     listing.rxCounter = station.rxCounter
     listing.txCounter = station.txCounter
     listing.rssiDbm = station.rssiDbm
-    const { rxBytes, txBytes } = step.counted ? traffic : NO_TRAFFIC_KNOWN
+    const { rxBytes, txBytes } = step.counted
+      ? (station.traffic ?? traffic)
+      : NO_TRAFFIC_KNOWN
     const { mac, joinedAt, rssiDbm } = listing
     samples.push({ mac, joinedAt, rssiDbm, rxBytes, txBytes })
   }

@@ -46,7 +46,7 @@ export function stepBetween(state, observation) {
     step.downAt = Math.max(likelyDownAt, state.at + 1)
   }
   // Counters were last read with the last sample, which a thinned report lacks.
-  const readAt = step.restarted ? step.from : state.slot.filledAt
+  const readAt = step.restarted ? step.from : (state.slot?.filledAt ?? 0)
   step.counted = at - step.from <= patience && at - readAt <= LONGEST_SAMPLE_MS
   step.seconds = Math.max(1, (at - readAt) / SECOND)
   return step

@@ -6,7 +6,9 @@ const DEGRADED_LATENCY_MS = 250
 const HOLD_S = { down: 20, degraded: 30, up: 30 }
 
 /** "Up" means that the internet answers, so a link without a probe is unknown. */
-function conditionOf({ linkUp, lossPct, latencyMs }) {
+function conditionOf({ condition, linkUp, lossPct, latencyMs }) {
+  // A controller that probes by itself gives its verdict.
+  if (condition) return condition
   if (linkUp === false || lossPct >= 100) return 'down'
   if (lossPct == null && latencyMs == null) return 'unknown'
   return lossPct >= DEGRADED_LOSS_PCT || latencyMs >= DEGRADED_LATENCY_MS
@@ -34,9 +36,8 @@ function dampen({ wanHealth: health, wan: before }, wan, step) {
   const condition = conditionOf(wan)
   const startsAfresh = !step.watched || !health || health.state === 'unknown'
   // A report without a probe changes nothing, unless only the link had been down.
-  if (condition === 'unknown' && !startsAfresh && before.linkUp !== false) {
-    return health
-  }
+  const saysNothing = condition === 'unknown' && !wan.condition
+  if (saysNothing && !startsAfresh && before.linkUp !== false) return health
   const isCertain =
     startsAfresh || wan.linkUp === false || condition === 'unknown'
   if (condition === health?.state) return { ...health, doubts: [] }
@@ -72,6 +73,7 @@ export function trackWan(state, wan, { step, facts }) {
   const traffic = interfaceTraffic(state.wan, wan, step)
   const { rxCounter, txCounter } = (!hasCounters(wan) && state.wan) || wan
   const publicIp = wan.publicIp ?? state.wan?.publicIp ?? null
-  state.wan = { ...wan, rxCounter, txCounter, publicIp }
+  const { traffic: _, condition: __, ...lasting } = wan
+  state.wan = { ...lasting, rxCounter, txCounter, publicIp }
   return { ...traffic, latencyMs, lossPct }
 }

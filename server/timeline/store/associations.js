@@ -58,9 +58,11 @@ function presenceOf({ arrival, departure }) {
 
 /**
  * The router sees Wi-Fi clients too. Once any access point has seen a client,
- * the router's word on it is dropped, also in hindsight.
+ * the router's word on it is dropped, also in hindsight. Equipment that
+ * `knowsWiring` does not guess, so its clients may move between cable and Wi-Fi.
  */
 async function preferWifi(trx, facts, presence) {
+  if (facts.some((fact) => fact.knowsWiring)) return { facts, presence }
   const wifiFacts = facts.filter((fact) => fact.band !== WIRED)
   const wasWired = presence?.band === WIRED
   if (wifiFacts.length === 0 && (wasWired || !presence)) {

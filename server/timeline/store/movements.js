@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from '../time.js'
+import { WIRED } from './rows.js'
 
 // Turns what each access point says about one client (joined, left) into what
 // the client did (connect, roam, disconnect). The result depends only on the
@@ -15,7 +16,9 @@ export const hadWeakSignal = ({ data }) =>
 
 const sameRadio = (a, b) => a.deviceId === b.deviceId && a.band === b.band
 
-const sameNetwork = (a, b) => !a.ssid || !b.ssid || a.ssid === b.ssid
+const sameNetwork = (a, b) =>
+  (a.band === WIRED) === (b.band === WIRED) &&
+  (!a.ssid || !b.ssid || a.ssid === b.ssid)
 
 /** A stable sort with this keeps each device's facts in the order it gave them. */
 export const byTime = (a, b) =>

@@ -5,7 +5,8 @@ export const WIRED = 'wired'
 
 /** A fact as a row. Whatever has no column of its own goes in `data`. */
 export function rowOf(fact, kind = fact.kind, type = null) {
-  const { siteId, at, mac, deviceId, band, ssid, kind: _, ...data } = fact
+  const { siteId, at, mac, deviceId, band, ssid, ...rest } = fact
+  const { kind: _, knowsWiring: __, ...data } = rest
   return {
     siteId,
     at: Math.round(at),
