@@ -1,4 +1,5 @@
 import { driver as sitewave } from '#server/drivers/sitewave/index.js'
+import { driver as unifi } from '#server/drivers/unifi/index.js'
 
 /*
  * A driver is all that Sitewave knows about one product of local controller:
@@ -9,6 +10,7 @@ import { driver as sitewave } from '#server/drivers/sitewave/index.js'
  *   syncEveryMs   from the start of one sync to the start of the next
  *   syncLimitMs   when a sync's `signal` aborts
  *   startsReadOnly  true if the owner must turn on `controller.allowChanges`
+ *   actsAtOnce    true if its sessions have `act`
  *   unserved      permissions whose screens have nothing to show for its sites
  *
  *   limits(controller, site)  -> { [permission]: why its sites cannot do that }
@@ -32,8 +34,9 @@ import { driver as sitewave } from '#server/drivers/sitewave/index.js'
  *       that is gone let go. `upTo` is the time up to which data is complete, and
  *       `more` asks for another sync at once. Syncs never overlap.
  *   installLine({ controller, site })  -> optional: { installLine, expiresAt }
+ *   act({ site, action, ...details })  -> optional: does what pass-on.js is given
  *   release({ controller, sites })     -> optional: the controller is being removed
  *
  * All of them throw the failures of failures.js.
  */
-export const DRIVERS = [sitewave]
+export const DRIVERS = [sitewave, unifi]

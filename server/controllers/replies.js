@@ -4,7 +4,8 @@ const STATUS_OF_KIND = {
   credentials: 422,
   certificate: 428,
   identity: 409,
-  duplicate: 409
+  duplicate: 409,
+  refused: 409
 }
 
 const NEEDS = { certificate: 'fingerprint', identity: 'confirmation' }

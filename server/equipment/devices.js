@@ -7,7 +7,7 @@ export function deviceName({ name, hostname, model, serial }) {
 
 function statusOf(row, state) {
   if (row.adoption !== 'adopted') return 'pending'
-  if (!state) return 'adopting'
+  if (!state) return row.silentSince ? 'offline' : 'adopting'
   return state.online ? 'online' : 'offline'
 }
 
@@ -41,8 +41,12 @@ export const presentDevice = ({ state, ...device }) => ({
   firmware: device.firmware,
   ip: device.ip,
   abilities: device.abilities,
-  since: isoTime(state?.since ?? device.adoptedAt ?? device.createdAt),
-  lastContactAt: isoTime(state?.lastContactAt ?? device.waitingSeenAt),
+  since: isoTime(
+    state?.since ?? device.silentSince ?? device.adoptedAt ?? device.createdAt
+  ),
+  lastContactAt: isoTime(
+    state?.lastContactAt ?? device.silentSince ?? device.waitingSeenAt
+  ),
   clientCount: state?.clientCount ?? null,
   uptimeS: state?.uptimeS ?? null,
   poeBudgetW: state?.poe?.budgetW ?? null,

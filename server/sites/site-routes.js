@@ -4,6 +4,7 @@ import { id as idSchema } from '#rules/schemas/common.js'
 import { siteSchema } from '#rules/schemas/site.js'
 import { ownedAccountIds, visibleSites } from '#server/accounts/access.js'
 import { noteOnTimeline } from '#server/audit/timeline-notes.js'
+import { passOn } from '#server/controllers/pass-on.js'
 import { presentDevice } from '#server/equipment/devices.js'
 import { forgetDevices } from '#server/equipment/enrolment.js'
 import { changesBetween, planEdit } from '#server/http/edits.js'
@@ -65,6 +66,12 @@ async function changeCountry(call, country) {
     action: 'site.update',
     target: site.name
   })
+}
+
+async function passOnProbeHost(call) {
+  if (call.body.probeHost && call.body.probeHost !== call.site.probeHost) {
+    await passOn(call, 'changeProbe')
+  }
 }
 
 async function editSite(call) {
@@ -153,6 +160,7 @@ export const siteRoutes = [
     summary: 'Edit a site',
     access: { can: 'site.manage', on: 'sites' },
     edits: siteSchema,
+    prepare: passOnProbeHost,
     write: editSite
   },
   {

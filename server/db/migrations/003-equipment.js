@@ -25,6 +25,8 @@ export const up = (db) =>
       // A new key under a known serial, waiting for an owner's approval.
       table.text('claimKeyHash').unique()
       table.bigint('waitingSeenAt')
+      // For one that its controller listed as offline before it ever reported to us.
+      table.bigint('silentSince')
       table.integer('appliedVersion').notNullable().defaultTo(0)
       table.integer('failedVersion').notNullable().defaultTo(0)
       table.text('failure')

@@ -1,0 +1,138 @@
+import { addTraffic } from '#server/live/device/counters.js'
+import { ceilTo, floorTo } from '#server/telemetry/tiers.js'
+import { groupBy } from '#server/timeline/collections.js'
+import { DAY, HOUR, MINUTE } from '#server/timeline/time.js'
+import { unlessRefused, unlessUnreachable } from './errors.js'
+import { inSite } from './inventory.js'
+import { attributesOf, parseReport } from './parse/reports.js'
+import { uniqueBy } from './parse/values.js'
+
+// UniFi's reports fill the charts for the time before an import, and for any gap
+// since. They are read a slice at a time, newest first.
+
+const FINE = { name: '5minutes', stepMs: 5 * MINUTE, sliceMs: 4 * HOUR }
+const HOURLY = { name: 'hourly', stepMs: HOUR, sliceMs: DAY }
+const KEPT_MS = 30 * DAY
+// UniFi writes a bucket some minutes after it ends.
+const SETTLED_AFTER_MS = 5 * MINUTE
+// Devices' first reports after a gap may be this old, and count from then on.
+const OLDEST_REPORT_MS = 2 * MINUTE
+const GRID_MS = 10_000
+
+function slicesOf({ name, stepMs, sliceMs }, from, to) {
+  const slices = []
+  for (let end = to; end > from; end -= sliceMs) {
+    slices.push({ name, stepMs, from: Math.max(from, end - sliceMs), to: end })
+  }
+  return slices
+}
+
+/** Whole buckets only, so that nothing that was polled is counted again. */
+export function planHistory({ polledAt, now, fineHours }) {
+  const from = Math.max(polledAt ?? 0, now - KEPT_MS)
+  const start = ceilTo(from, FINE.stepMs)
+  const end = floorTo(now - OLDEST_REPORT_MS, FINE.stepMs)
+  const settled = Math.max(start, end - FINE.stepMs)
+  const fineFrom = Math.max(start, ceilTo(now - fineHours * HOUR, HOUR))
+  return [
+    ...slicesOf(FINE, settled, end),
+    ...slicesOf(FINE, fineFrom, settled),
+    ...slicesOf(HOURLY, ceilTo(from, HOUR), floorTo(fineFrom, HOUR))
+  ]
+}
+
+async function readReport({ api }, slice, subject) {
+  const { name, stepMs, from, to } = slice
+  const rows = await unlessRefused(
+    api.post(`stat/report/${name}.${subject}`, {
+      attrs: attributesOf(subject),
+      start: api.toTheirTime(from) - stepMs,
+      end: api.toTheirTime(to)
+    })
+  )
+  const records = parseReport(subject, rows)
+    .map((row) => ({ ...row, at: floorTo(api.toOurTime(row.at), GRID_MS) }))
+    .filter(({ at }) => at >= from && at < to)
+  return groupBy(records, (record) => record.at)
+}
+
+const measured = ({ rxBytes = null, txBytes = null, clients = null } = {}) => ({
+  rxBytes,
+  txBytes,
+  clients
+})
+
+/** Without a gateway, a site's traffic is that of its access points. */
+function bucketBatches(siteId, devices, { site, accessPoints, clients }) {
+  const gateway = [...devices.values()].find(({ type }) => type === 'router')
+  const traffic = gateway ? site : accessPoints.reduce(addTraffic, null)
+  const ofDevice = (row, record) => ({
+    sourceId: row.id,
+    device: measured(record)
+  })
+  return [
+    {
+      sourceId: siteId,
+      site: measured({ ...traffic, clients: site?.clients }),
+      clients: clients.map(({ mac, rxBytes, txBytes, rssiDbm }) => {
+        return { mac, rxBytes, txBytes, rssiDbm }
+      })
+    },
+    ...(gateway && site ? [ofDevice(gateway, { ...site, clients: null })] : []),
+    ...accessPoints
+      .filter(({ mac }) => devices.get(mac)?.type === 'ap')
+      .map((record) => ofDevice(devices.get(record.mac), record))
+  ]
+}
+
+async function readSlice(job, slice, devices) {
+  const siteId = job.site.id
+  const sites = await readReport(job, slice, 'site')
+  const accessPoints = await readReport(job, slice, 'ap')
+  const users = await readReport(job, slice, 'user')
+  const starts = new Set(
+    [sites, accessPoints, users].flatMap((m) => [...m.keys()])
+  )
+  return [...starts].flatMap((from) =>
+    bucketBatches(siteId, devices, {
+      site: sites.get(from)?.[0],
+      accessPoints: uniqueBy(accessPoints.get(from) ?? [], 'mac'),
+      clients: uniqueBy(users.get(from) ?? [], 'mac')
+    }).map((batch) => ({
+      siteId,
+      from,
+      to: from + slice.stepMs,
+      clients: [],
+      device: measured(),
+      site: measured(),
+      ...batch
+    }))
+  )
+}
+
+/** A slice that is too slow or too large is tried in halves, down to one bucket. */
+function halvesOf(slice) {
+  const { from, to, stepMs } = slice
+  const sliceMs = ceilTo((to - from) / 2, stepMs)
+  return to - from > stepMs ? slicesOf({ ...slice, sliceMs }, from, to) : []
+}
+
+/** Reads slices of `backlog` until `deadline`. The rest wait for the next sync. */
+export async function readHistory(job, backlog, devices, deadline) {
+  const { services, site } = job
+  let left = backlog
+  const isDue = ({ to }) => to <= services.clock.now() - SETTLED_AFTER_MS
+  for (const slice of backlog.filter(isDue)) {
+    if (performance.now() > deadline) return
+    const batches = await unlessUnreachable(readSlice(job, slice, devices))
+    left = left.filter((other) => other !== slice)
+    if (!batches) left.push(...halvesOf(slice))
+    await inSite(job, async (trx) => {
+      await services.series.append(trx, batches ?? [])
+      await trx('unifi_sites')
+        .where({ siteId: site.id })
+        .update({ backlog: JSON.stringify(left) })
+    })
+    if (!batches) return
+  }
+}

@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto'
+import { indexBy } from '#server/timeline/collections.js'
+
+// A controller that is starting may list only some of its devices.
+const FORGET_AFTER_MS = 3_600_000
+// UniFi goes on calling a device pending for a moment after it was told to adopt it.
+const ADOPTION_DELAY_MS = 60_000
+
+/** A write of ours to a site, which takes its turn with people's edits. Skipped if the site is gone. */
+export const inSite = ({ services, site }, write) =>
+  services.db.transaction(async (trx) => {
+    const isThere = await trx('sites')
+      .where({ id: site.id, controllerId: site.controllerId })
+      .forNoKeyUpdate()
+      .first('id')
+    return isThere && write(trx)
+  })
+
+/** Those of `columns` that `row` does not hold already, or null. */
+export function differences(row, columns) {
+  const changed = Object.entries(columns).filter(
+    ([name, value]) => value !== undefined && value !== row[name]
+  )
+  return changed.length > 0 ? Object.fromEntries(changed) : null
+}
+
+function columnsOf(device, row, now) {
+  const { abilities, ...identity } = device.identity
+  const isBeingAdopted =
+    row?.adoptedAt && now - row.adoptedAt < ADOPTION_DELAY_MS
+  const isPending = device.state === 'pending' && !isBeingAdopted
+  const columns = {
+    name: device.name,
+    adoption: isPending ? 'pending' : 'adopted',
+    silentSince:
+      device.state === 'offline'
+        ? (row?.silentSince ?? device.seenAt ?? now)
+        : null
+  }
+  // Once it reports, live keeps these current.
+  if (row && device.state === 'online') return columns
+  return row?.adoption === 'adopted'
+    ? columns
+    : { ...columns, ...identity, abilities: JSON.stringify(abilities) }
+}
+
+async function forgetUnlisted({ services, site }, trx, unlisted) {
+  if (unlisted.length === 0) return
+  const states = await services.live.devices(trx, [site.id])
+  const longAgo = services.clock.now() - FORGET_AFTER_MS
+  const gone = unlisted.filter(
+    ({ id }) => (states.get(id)?.lastContactAt ?? 0) < longAgo
+  )
+  for (const { id } of gone) await trx('devices').where({ id }).delete()
+}
+
+/** Makes the site's devices those that UniFi lists. Returns their rows by MAC. */
+export function storeDevices(job, devices) {
+  const { services, site } = job
+  const now = services.clock.now()
+  return inSite(job, async (trx) => {
+    const load = async () =>
+      indexBy(await trx('devices').where({ siteId: site.id }), (r) => r.serial)
+    const rows = await load()
+    for (const device of devices) {
+      const row = rows.get(device.mac)
+      const columns = columnsOf(device, row, now)
+      rows.delete(device.mac)
+      if (!row) {
+        await trx('devices').insert({
+          ...columns,
+          id: randomUUID(),
+          siteId: site.id,
+          serial: device.mac,
+          createdAt: now
+        })
+      } else if (differences(row, columns)) {
+        await trx('devices').where({ id: row.id }).update(columns)
+      }
+    }
+    if (devices.length > 0) await forgetUnlisted(job, trx, [...rows.values()])
+    return load()
+  })
+}
