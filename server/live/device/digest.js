@@ -36,6 +36,7 @@ function digestOne(state, observation, context) {
   rebaseInterfaces(state, step)
   state.identity = observation.identity ?? state.identity
   state.poe = observation.poe ?? state.poe
+  state.vpn = observation.vpn ?? state.vpn
   state.vlans = observation.vlans ?? state.vlans
   trackRadios(state, observation.radios, context)
   trackHosts(state, observation.hosts, context)
