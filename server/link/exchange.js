@@ -68,6 +68,11 @@ export async function exchange(call) {
     .where({ siteId: site.id })
     .first('term', 'editMark', 'configVersion')
   const cursor = body.cursor ?? (await firstCursor(db, linked))
-  const page = await readChanges(db, site.id, cursor)
+  // An order changes the backend's copy at once, and may not come true here.
+  const isInDoubt = configuration || body.orders.length > 0
+  const page = await readChanges(db, site.id, {
+    ...cursor,
+    ...(isInDoubt && { digests: {} })
+  })
   return { ...standing, ...page, configuration, now }
 }

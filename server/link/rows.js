@@ -32,8 +32,10 @@ const typesByTable = new Map()
 async function typesOf(db, table) {
   if (!typesByTable.has(table)) {
     const info = await db(table).columnInfo()
-    const typeOf = (name) =>
-      TYPES.find(({ named }) => named.test(info[name].type.toLowerCase()))
+    const typeOf = (name) => ({
+      ...TYPES.find(({ named }) => named.test(info[name].type.toLowerCase())),
+      longest: Number(info[name].maxLength ?? Infinity)
+    })
     const names = Object.keys(info).sort()
     typesByTable.set(table, new Map(names.map((name) => [name, typeOf(name)])))
   }
@@ -57,8 +59,10 @@ export async function rowCodec(db, table, omit = []) {
     return converted
   }
   function checked(value, type, name) {
-    if (type.accepts(value)) return type.take(value)
-    throw invalid({ [name]: `${table}.${name} has a value of another type` })
+    // PostgreSQL would cut off spaces, and so make an id of what we took for none.
+    const fits = !(value.length > type.longest)
+    if (fits && type.accepts(value)) return type.take(value)
+    throw invalid({ [name]: `${table}.${name} has a value that does not fit` })
   }
   return {
     names: columns.map(([name]) => name),

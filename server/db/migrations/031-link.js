@@ -74,6 +74,9 @@ export async function up(db) {
       table.string('term', 36)
       table.text('editMark')
       table.text('cursor')
+      // The site that is to get the history so far, when a copy starts again.
+      table.string('archiveId', 36).references('sites.id').onDelete('SET NULL')
+      table.bigint('archivedAt')
       table.integer('day').notNullable().defaultTo(0)
       table.bigint('bytesToday').notNullable().defaultTo(0)
     })

@@ -4,7 +4,7 @@ import fc from 'fast-check'
 import { restartLinkedHistory } from '#server/link/linked-sites.js'
 import { PAGE } from '#server/link/protocol.js'
 import { DAY, HOUR } from '#server/timeline/time.js'
-import { assertSame, startLinked } from './testing/linked.js'
+import { assertSame, endOf, startLinked } from './testing/linked.js'
 
 const clients = [{ kind: 'till', count: 2 }, { kind: 'printer' }]
 
@@ -107,19 +107,38 @@ test('an event that a late report changes is changed here too, under the same id
   )
 })
 
-test('a controller that was restored from a backup is copied afresh', async (t) => {
-  const linked = await startLinked(t, { clients })
-  const { db } = linked.onSite.services
-  await liveThrough(linked, 3)
-  await linked.sync()
-  await restartLinkedHistory(db)
-  await db('events').where({ type: 'deploy' }).delete()
-  await db('link_journal').delete()
+const WAYS_BACK = {
+  'by the restore command': restartLinkedHistory,
+  'by copying its files': (db) => db('series_sites').update({ version: 1 })
+}
 
-  await linked.sync()
-  const { siteSeries } = await assertSame(linked)
-  assert.ok(siteSeries.totals.rxBytes >= 3 * 1_000_001)
-})
+for (const [way, putBack] of Object.entries(WAYS_BACK)) {
+  test(`a controller put back ${way} is copied afresh, and the old copy kept`, async (t) => {
+    const linked = await startLinked(t, { clients })
+    const { owner, here, onSite } = linked
+    await liveThrough(linked, 3)
+    await linked.sync()
+    const usage = await here.list('/top-clients')
+    await onSite.services.db.transaction(async (db) => {
+      await db('events').where({ type: 'deploy' }).delete()
+      await db('series_chunks').delete()
+      await db('link_journal').delete()
+      await putBack(db)
+    })
+
+    await linked.sync()
+    await assertSame(linked)
+    const { items } = await owner.get('/sites?q=until')
+    assert.deepEqual(
+      items.map(({ name }) => name),
+      ['Warehouse (until 2027-01-05)']
+    )
+    const archive = endOf(owner, items[0].id)
+    assert.deepEqual(await archive.list('/top-clients'), usage)
+    assert.equal((await archive.events('range=24h&type=deploy')).length, 3)
+    assert.equal((await archive.list('/clients')).length, 3)
+  })
+}
 
 test('a site that is idle costs its controller no write', async (t) => {
   const linked = await startLinked(t, { clients })

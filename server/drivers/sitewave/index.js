@@ -1,18 +1,24 @@
 // Sitewave on site, as a backend sees it. Its own end is server/link.
 import { SITE_EDITS } from '#rules/roles.js'
+import { storedProblem } from '#server/controllers/status.js'
 import { isRecognised, pairWith } from './client.js'
 import { openSession } from './session.js'
 
 const IMPORTING =
   'This site is still being imported from its controller. Try again once that is online.'
+const UNLINKED =
+  "This site's controller has been unlinked. Change the site there, or pair the controller again."
 
-// The import would overwrite an earlier edit. The site can still be removed.
-const LIMITS_WHILE_IMPORTING = Object.fromEntries(
-  SITE_EDITS.filter((edit) => edit !== 'site.manage').map((edit) => [
-    edit,
-    IMPORTING
-  ])
-)
+// The site itself can still be removed.
+const LIMITED = SITE_EDITS.filter((edit) => edit !== 'site.manage')
+
+/** An edit may wait for an outage to end, but not for an import that would overwrite it. */
+function limits(controller, site) {
+  const isUnlinked = storedProblem(controller)?.kind === 'credentials'
+  if (site.mirroredAt && !isUnlinked) return {}
+  const reason = isUnlinked ? UNLINKED : IMPORTING
+  return Object.fromEntries(LIMITED.map((edit) => [edit, reason]))
+}
 
 export const driver = {
   product: 'sitewave',
@@ -20,7 +26,7 @@ export const driver = {
   pins: 'authority',
   syncEveryMs: 5000,
   syncLimitMs: 120_000,
-  limits: (controller, site) => (site.mirroredAt ? {} : LIMITS_WHILE_IMPORTING),
+  limits,
 
   async recognise(connection) {
     const { json } = await connection.request('/link/identity')

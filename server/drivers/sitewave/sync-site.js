@@ -2,9 +2,10 @@
 import { unreachable } from '#server/controllers/failures.js'
 import { DAY } from '#server/timeline/time.js'
 import { answerSchema } from './answer.js'
+import { unusable } from './client.js'
 import { idTranslators, newIdKey } from './ids.js'
-import { discardHistory } from './mirror/history.js'
 import { storeAnswer } from './mirror/index.js'
+import { setHistoryAside, startAgain } from './mirror/start-again.js'
 import { presentOrder } from './orders.js'
 import { lockSite, readPending } from './pending.js'
 
@@ -55,38 +56,33 @@ function askForChanges({ services, ask, signal }, site, mirror, pending) {
   })
 }
 
-async function commit({ services, controller }, given, mirror, page) {
-  const { answer, size, receivedAt, ...rest } = page
-  return services.db.transaction(async (db) => {
+/** Runs `work` under the site's lock, unless another process has moved the copy on. */
+const commit = ({ services, controller }, given, mirror, work) =>
+  services.db.transaction(async (db) => {
     const site = await lockSite(db, given)
-    // Another process may have taken over and stored this page already.
     const stored = await mirrorOf(db, given).first('cursor')
     if (!site || stored.cursor !== mirror.cursor) return false
-
-    const { ids, day, bytesToday } = mirror
-    const skewMs = receivedAt - answer.now
-    const copy = {
-      services,
-      db,
-      now: receivedAt,
-      site,
-      controller,
-      ids,
-      skewMs
-    }
-    const { cursor, behind } = await storeAnswer(copy, answer, {
-      ...rest,
-      cursor: JSON.parse(mirror.cursor)
-    })
-    await mirrorOf(db, site).update({
-      term: answer.term,
-      editMark: answer.editMark,
-      cursor: JSON.stringify(cursor),
-      day,
-      bytesToday: bytesToday + size
-    })
-    return answer.more || behind
+    return work({ services, db, now: services.clock.now(), site, controller })
   })
+
+async function storePage(call, mirror, { answer, size, skewMs, ...page }) {
+  const { ids, day, bytesToday } = mirror
+  const { cursor, behind } = await storeAnswer(
+    { ...call, ids, skewMs },
+    answer,
+    {
+      ...page,
+      cursor: JSON.parse(mirror.cursor)
+    }
+  )
+  await mirrorOf(call.db, call.site).update({
+    term: answer.term,
+    editMark: answer.editMark,
+    cursor: JSON.stringify(cursor),
+    day,
+    bytesToday: bytesToday + size
+  })
+  return answer.more || behind
 }
 
 /** Resolves with whether another exchange is due at once. */
@@ -98,21 +94,22 @@ export async function syncSite(context, site) {
   if (!reply) return false
 
   const { body: answer, size } = reply
-  const receivedAt = clock.now()
   if (answer.startAgain) {
-    await mirrorOf(db, site).update({ cursor: null })
-    return mirror.cursor !== null
+    if (!mirror.cursor) throw unusable('it will not start its history.')
+    return commit(context, site, mirror, async (call) => {
+      await mirrorOf(call.db, site).update(await startAgain(call, mirror))
+      return true
+    })
   }
-  if (!mirror.cursor) await discardHistory(db, site.id)
-  return commit(context, site, mirror, {
+  const skewMs = clock.now() - answer.now
+  if (!mirror.cursor) await setHistoryAside(db, mirror)
+  const rename = mirror.ids.inward.id
+  const page = {
     answer,
     size,
-    receivedAt,
+    skewMs,
     pending,
-    series: await series.prepareCopy(
-      site.id,
-      answer.changes.series,
-      mirror.ids.inward.id
-    )
-  })
+    series: await series.prepareCopy(site.id, answer.changes.series, rename)
+  }
+  return commit(context, site, mirror, (call) => storePage(call, mirror, page))
 }

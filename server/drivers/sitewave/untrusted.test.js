@@ -84,6 +84,9 @@ test("ids of another account's things reach only the controller's own site", asy
   })
   assert.equal(problem, null)
   assert.deepEqual(await picture(), before)
+  const padded = ({ body }) =>
+    (body.changes.state.wan[0].wanDeviceId = `${device.id} `)
+  assert.notEqual(await importAltered(padded), null)
   const [copy] = await here.list('/ssids')
   assert.equal(copy.name, 'Theirs')
   assert.ok(![ssid.id, id].includes(copy.id))

@@ -1,5 +1,4 @@
 // Keeps a copy of another server's rows for a site. That server folds them; we never do.
-import { randomUUID } from 'node:crypto'
 import Joi from 'joi'
 import { mac } from '#rules/schemas/common.js'
 import { insertRows, upsertRows } from '#server/db/bulk.js'
@@ -107,14 +106,13 @@ export async function storeCopy(trx, page) {
   insist(size <= MOST_INBOX_BYTES, 'too much of it is unfolded')
 }
 
-/** Empties a site's series at once. Retention clears the rows that this orphans. */
-export async function discardCopy(trx, siteId) {
-  await trx('series_inbox').where({ siteId }).delete()
-  const [old] = await trx('series_sites')
-    .where({ siteId })
-    .update({ siteId: randomUUID() })
-    .returning('version')
+/** Gives all of a site's series to `otherId`, which has none yet. */
+export async function moveCopy(trx, siteId, otherId) {
+  const moved = (table) =>
+    trx(table).where({ siteId }).update({ siteId: otherId })
+  await moved('series_inbox')
+  const [old] = await moved('series_sites').returning('version')
+  if (!old) return
   // A higher version tells every process that its catalog entry is stale.
-  if (old)
-    await trx('series_sites').insert({ siteId, version: old.version + 1 })
+  await trx('series_sites').insert({ siteId, version: old.version + 1 })
 }

@@ -1,14 +1,11 @@
 // The copy of a site's clients and events.
-import { setImmediate as nextTurn } from 'node:timers/promises'
 import { insertRows, upsertRows } from '#server/db/bulk.js'
 import { SEEN_OF_CLIENT } from '#server/link/configuration.js'
 import { rowCodec } from '#server/link/rows.js'
-import { discardCopy } from '#server/telemetry/copy/receive.js'
 import { unusable } from '../client.js'
 import { inSite, takeRows } from './rows.js'
 
 const MOST_CLIENTS = 150_000
-const DELETED_AT_ONCE = 500
 const CLIENT_KEY = ['siteId', 'mac']
 
 export async function storeClients(copy, { clients, presence }) {
@@ -57,17 +54,4 @@ export async function storeEvents(copy, { events, removedEventIds }) {
     `on conflict ("siteId", "remoteId") where "remoteId" is not null
      do update set ${assignments}`
   )
-}
-
-/** Clears the way for a copy from the start, with a turn for requests between steps. */
-export async function discardHistory(db, siteId) {
-  const some = db('events')
-    .where({ siteId })
-    .limit(DELETED_AT_ONCE)
-    .select('id')
-  while (await db('events').whereIn('id', some).delete()) await nextTurn()
-  await db.transaction(async (trx) => {
-    await trx('client_presence').where({ siteId }).delete()
-    await discardCopy(trx, siteId)
-  })
 }
