@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs'
 import os from 'node:os'
 import path from 'node:path'
 import { openRelay } from '#server/controllers/testing/relay.js'
+import { startUnifi } from '#server/drivers/unifi/testing/stand-in.js'
 import { pairingCredentials } from '#server/link/testing/backend.js'
 import { httpClient } from '#server/testing/http-client.js'
 import { freePort } from '#server/testing/ports.js'
@@ -65,6 +66,13 @@ const test = base.extend({
     await use({ api, siteId, link, restartOn })
     await stop()
     rmSync(DATA_DIR, { recursive: true, force: true })
+  },
+
+  // eslint-disable-next-line no-empty-pattern
+  async unifi({}, use) {
+    const unifi = await startUnifi()
+    await use(unifi)
+    await unifi.close()
   }
 })
 
@@ -87,6 +95,7 @@ test('Sitewave on site and UniFi share one board, through an outage and a move',
   page,
   owner,
   onSite,
+  unifi,
   onPhone,
   consoleErrors
 }) => {
@@ -166,5 +175,18 @@ test('Sitewave on site and UniFi share one board, through an outage and a move',
     expect((await owner.get('/controllers')).items).toMatchObject([
       { status: 'online', sites: [{ id: site.id }] }
     ])
+  })
+
+  await test.step('import a UniFi site onto the same board', async () => {
+    const [imported, left] = unifi.sites.map(({ desc }) => desc)
+    await openScreen(page, 'Sites')
+    await testAddress(page, { port: unifi.port, name: 'UniFi console' })
+    await approveCertificate(page)
+    await signIn(page, { 'API key': unifi.apiKey })
+    await page.getByRole('checkbox', { name: left }).click()
+    await button(page, 'Import').click()
+    await expect(rowOf(page, 'UniFi console')).toContainText(imported)
+    await expect(rowOf(page, 'UniFi console')).toContainText(/[1-9] online/)
+    await expect(rowOf(page, 'Bakery')).toContainText('Back room')
   })
 })

@@ -28,10 +28,16 @@ export async function openRelay(targetPort) {
     for (const socket of sockets) socket.destroy()
     await closed
   }
+  /** Another `newTarget` puts a different server behind the same address. */
+  function restore(newTarget = targetPort) {
+    targetPort = newTarget
+    return listen(port)
+  }
+
   return {
     port,
     cut,
-    restore: () => listen(port),
+    restore,
     hang: () => (isHanging = true)
   }
 }
