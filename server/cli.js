@@ -12,7 +12,7 @@ function settingFlags(command) {
   }
   return command.addHelpText(
     'after',
-    '\nDATABASE_URL and SECRET_KEY are read from the environment only.'
+    '\nDATABASE_URL, SECRET_KEY and GOOGLE_CLIENT_SECRET are read from the environment only.'
   )
 }
 
@@ -48,6 +48,14 @@ settingFlags(program.command('pair'))
   .action(async (flags) => {
     const { pair } = await import('./link/pair-command.js')
     await pair(readSettings(flags))
+  })
+
+settingFlags(program.command('reset-password'))
+  .description('give someone a new password, and end their sign-ins')
+  .argument('<email>', 'the address that they sign in with')
+  .action(async (email, flags) => {
+    const { resetPassword } = await import('./accounts/reset-command.js')
+    await resetPassword(readSettings(flags), email)
   })
 
 // The data folder holds keys: no other user may read what we write.

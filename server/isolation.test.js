@@ -10,6 +10,7 @@ import {
 } from './controllers/testing/plain-controller.js'
 import { asBackend, linkToken } from './link/testing/backend.js'
 import { routes } from './routes.js'
+import { storeSshKey } from './ssh/testing/keys.js'
 import { onlineDevice, station } from './testing/equipment.js'
 import { httpClient } from './testing/http-client.js'
 import { manualClock, startTestServer } from './testing/server.js'
@@ -40,6 +41,7 @@ before(async () => {
   ids = {
     accounts: owner.accountId,
     controllers: controller.id,
+    ssh_keys: await storeSshKey(server, controller),
     sites: site.id,
     devices: device.id,
     ssids: await idOf(`/sites/${site.id}/ssids`, {
@@ -107,7 +109,12 @@ function refusalsOf({ access }) {
 test('only these routes are open to everyone', () => {
   const open = routes.filter(({ access }) => access === 'public')
   assert.deepEqual(open.map(({ path }) => path).sort(), [
+    '/auth/google',
+    '/auth/google/finish',
+    '/auth/google/start',
     '/auth/login',
+    '/auth/reset-password',
+    '/auth/reset-password/preview',
     '/auth/signup',
     '/authority.crt',
     '/invites/preview',

@@ -6,6 +6,7 @@ import { routes as equipment } from './equipment/index.js'
 import { routes as link } from './link/index.js'
 import { routes as network } from './network/index.js'
 import { routes as sites } from './sites/index.js'
+import { routes as ssh } from './ssh/index.js'
 import { routes as telemetry } from './telemetry/index.js'
 import { routes as timeline } from './timeline/index.js'
 
@@ -18,6 +19,7 @@ export const routes = [
   ...telemetry,
   ...timeline,
   ...controllers,
+  ...ssh,
   ...link,
   ...audit,
   ...openwrt

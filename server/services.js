@@ -1,5 +1,6 @@
 import { mkdirSync } from 'node:fs'
 import pino from 'pino'
+import { createGoogle } from './accounts/google/provider.js'
 import { createControllers } from './controllers/index.js'
 import { scheduleExpiry } from './db/expiry.js'
 import { createJobs } from './db/jobs.js'
@@ -8,6 +9,7 @@ import { openVault } from './db/vault.js'
 import { createEquipment } from './equipment/index.js'
 import { createLive } from './live/index.js'
 import { keepScheduleLog } from './network/schedules/log.js'
+import { createSshConsole } from './ssh/console/service.js'
 import { createSeries } from './telemetry/index.js'
 import { createTimeline } from './timeline/index.js'
 import { openAuthority } from './tls/authority.js'
@@ -21,6 +23,8 @@ const FACTORIES = {
   timeline: createTimeline,
   live: createLive,
   equipment: createEquipment,
+  google: createGoogle,
+  sshConsole: createSshConsole,
   controllers: createControllers
 }
 

@@ -64,6 +64,11 @@ export const SETTINGS = {
     help: 'the controller port, which devices call',
     rule: port.default(7443)
   },
+  sshPort: {
+    env: 'SSH_PORT',
+    help: "port of a linked controller's SSH console",
+    rule: port.default(7022)
+  },
   publicUrl: {
     env: 'PUBLIC_URL',
     help: 'address that invite links and phones use',
@@ -94,6 +99,42 @@ export const SETTINGS = {
       fileURLToPath(new URL('../app/dist', import.meta.url))
     )
   },
+  googleClientId: {
+    env: 'GOOGLE_CLIENT_ID',
+    help: 'OAuth client for Google sign-in in browsers',
+    rule: Joi.string()
+  },
+  googleClientSecret: { env: 'GOOGLE_CLIENT_SECRET', rule: Joi.string() },
+  googleIosClientId: {
+    env: 'GOOGLE_IOS_CLIENT_ID',
+    help: 'OAuth client for Google sign-in in the iOS app',
+    rule: Joi.string()
+  },
+  googleAndroidClientId: {
+    env: 'GOOGLE_ANDROID_CLIENT_ID',
+    help: 'OAuth client for Google sign-in in the Android app',
+    rule: Joi.string()
+  },
+  googleIssuer: {
+    env: 'GOOGLE_ISSUER',
+    help: 'OpenID Connect provider that stands in for Google',
+    rule: Joi.string()
+      .uri()
+      .pattern(/^(https:|http:\/\/(localhost|127\.0\.0\.1)(:\d+)?(\/|$))/)
+      .default('https://accounts.google.com')
+      .messages({ 'string.pattern.base': '{#label} must start with https://' })
+  },
+  sentryDsn: {
+    env: 'SENTRY_DSN',
+    help: 'where the apps send crash reports',
+    rule: Joi.string()
+      .uri()
+      .pattern(/^https?:\/\/\w+@[\w.-]+(:\d+)?(\/.+)?\/\d+$/)
+      .messages({
+        'string.pattern.base':
+          '{#label} must look like https://KEY@HOST/PROJECT_NUMBER'
+      })
+  },
   databaseUrl: {
     env: 'DATABASE_URL',
     rule: Joi.string()
@@ -114,7 +155,11 @@ const schema = Joi.object(
   )
 )
   .and('tlsCert', 'tlsKey')
-  .messages({ 'object.and': 'TLS_CERT and TLS_KEY must be set together' })
+  .and('googleClientId', 'googleClientSecret')
+  .messages({
+    'object.and':
+      '{#presentWithLabels} and {#missingWithLabels} must be set together'
+  })
 
 /** Flags win over the environment, and that over the defaults. */
 export function readSettings(flags = {}, environment = process.env) {

@@ -65,6 +65,7 @@ export async function startServer(settings, options) {
     }
     ports.people = await listen(app.server, host, port, 'PORT')
     services.controllers.start()
+    await services.sshConsole.start()
     return {
       url: urlOf(tlsCert ? 'https' : 'http', host, ports.people),
       deviceUrl: services.urls.device,

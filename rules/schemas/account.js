@@ -36,6 +36,14 @@ export const passwordChangeSchema = Joi.object({
   password: newPassword.label('New password').required()
 })
 
+export const resetLinkSchema = Joi.object({
+  token: code.required().label('Reset link')
+})
+
+export const passwordResetSchema = resetLinkSchema.keys({
+  password: newPassword.label('New password').required()
+})
+
 export const apiTokenSchema = Joi.object({
   label: displayName.label('Label').required()
 })

@@ -44,6 +44,7 @@ async function changePassword({ db, user, session, prepared, audit }) {
     .where({ userId: user.id, kind: 'signIn' })
     .whereNot({ id: session.id })
     .delete()
+  await db('password_resets').where({ userId: user.id }).delete()
   await audit({ action: 'user.changePassword', target: user.email })
 }
 

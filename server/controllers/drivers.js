@@ -11,6 +11,7 @@ import { driver as unifi } from '#server/drivers/unifi/index.js'
  *   syncLimitMs   when a sync's `signal` aborts
  *   startsReadOnly  true if the owner must turn on `controller.allowChanges`
  *   actsAtOnce    true if its sessions have `act`
+ *   takesSshKeys  true if it has an SSH console; its session then has `sshConsole()`
  *   unserved      permissions whose screens have nothing to show for its sites
  *
  *   limits(controller, site)  -> { [permission]: why its sites cannot do that }

@@ -1,6 +1,7 @@
 const EXPIRING_TABLES = [
   'sessions',
   'invites',
+  'password_resets',
   'enrolment_codes',
   'attempts',
   'link_journal',

@@ -151,7 +151,7 @@ async function rename(call) {
   return readDevice(call, item.id)
 }
 
-async function restart(call) {
+export async function restartDevice(call) {
   const device = await readDevice(call, call.item.id)
   if (device.status !== 'online') {
     throw conflict(
@@ -267,6 +267,6 @@ export const deviceRoutes = [
     access: { can: 'devices.operate', on: 'devices' },
     status: 202,
     prepare: passOnFor('restartDevice'),
-    write: restart
+    write: restartDevice
   }
 ]

@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto'
 import { recordAudit } from '#server/audit/record.js'
 import { readValue } from '#server/db/values.js'
 import { notFound } from '#server/http/errors.js'
+import { advanceConfiguration } from '#server/network/version.js'
+import { hasConsoleKeys } from '#server/ssh/shared-keys.js'
 import { readConfiguration } from './configuration.js'
 import { digestOf } from './protocol.js'
 
@@ -55,6 +57,11 @@ export async function claimSite(call, site) {
     await updateLinked(db, site, { term: null })
   }
   await db('sites').where({ id: site.id }).update({ managedFrom: link.name })
+  // Its devices gain the SSH keys. And a version that was used up at the unlink
+  // may since have been given to other content at the backend.
+  if ((await hasConsoleKeys(db)) || (before && site.configVersion > 0)) {
+    site.configVersion = await advanceConfiguration({ db, site })
+  }
   await auditLink(call, { site, action: 'site.link', target: site.name })
   return linked()
 }
@@ -63,6 +70,8 @@ export async function claimSite(call, site) {
 export async function releaseSite(call, site) {
   const { db } = call
   await db('sites').where({ id: site.id }).update({ managedFrom: null })
+  // Its devices lose the SSH keys.
+  if (await hasConsoleKeys(db)) await advanceConfiguration({ db, site })
   await updateLinked(db, site, {
     digestAtUnlink: await configurationDigest(call, site)
   })

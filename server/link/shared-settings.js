@@ -1,3 +1,5 @@
+import { sharedSshKeys } from '#server/ssh/shared-keys.js'
+
 /*
  * Settings that the backend keeps for a whole controller, not for one site:
  *
@@ -6,7 +8,7 @@
  *   write({ services, db, now }, value)  on site, in a transaction. It may be
  *       given the same value again, and gets null when the link ends.
  */
-const SHARED_SETTINGS = []
+const SHARED_SETTINGS = [sharedSshKeys]
 
 export async function readShared(services, db, controller) {
   const values = {}

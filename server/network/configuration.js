@@ -1,3 +1,4 @@
+import { authorizedKeys } from '#server/ssh/shared-keys.js'
 import { clientPolicies } from './client-profiles.js'
 import { filtersInUse } from './filters/configuration.js'
 import { firewallOf } from './firewall/index.js'
@@ -36,6 +37,7 @@ export async function siteConfiguration(services, db, siteId) {
     ports: await dedicatedPorts(db, siteId),
     firewall: await firewallOf(db, siteId),
     vpnTunnels: await vpnTunnelsOf(services, db, siteId),
+    sshKeys: await authorizedKeys(db, site),
     blockedMacs: await db('clients')
       .where({ siteId, blocked: true })
       .orderBy('mac')

@@ -5,7 +5,12 @@ import { fileURLToPath } from 'node:url'
 export const CLI = fileURLToPath(new URL('../cli.js', import.meta.url))
 
 /** Settings that keep a server on loopback, on ports of its own. */
-export const ON_LOOPBACK = { PORT: '0', TLS_HOST: '127.0.0.1', TLS_PORT: '0' }
+export const ON_LOOPBACK = {
+  PORT: '0',
+  TLS_HOST: '127.0.0.1',
+  TLS_PORT: '0',
+  SSH_PORT: '0'
+}
 
 /**
  * Starts `sitewave serve` as a process of its own and waits until it is ready.

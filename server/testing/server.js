@@ -77,6 +77,7 @@ export async function startTestServer({
       port: 0,
       tlsHost: '127.0.0.1',
       tlsPort: 0,
+      sshPort: 0,
       logLevel: 'error',
       ...flags
     },

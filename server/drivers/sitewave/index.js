@@ -24,6 +24,7 @@ export const driver = {
   product: 'sitewave',
   label: 'Sitewave',
   pins: 'authority',
+  takesSshKeys: true,
   syncEveryMs: 5000,
   syncLimitMs: 120_000,
   limits,

@@ -1,4 +1,5 @@
 import Joi from 'joi'
+import { MOST_SSH_KEYS } from '#rules/schemas/ssh-key.js'
 import { isoTime } from '#server/http/range.js'
 import { digestOf } from '#server/link/protocol.js'
 import { readShared } from '#server/link/shared-settings.js'
@@ -20,6 +21,22 @@ const installLineSchema = Joi.object({
     .required(),
   expiresAt: Joi.date().timestamp().required()
 })
+
+const fingerprint = Joi.string().pattern(/^SHA256:[A-Za-z\d+/]{43}$/)
+
+const sshConsoleSchema = Joi.object({
+  port: Joi.number().port(),
+  hostFingerprint: fingerprint.allow(null),
+  fault: Joi.valid('inUse', 'notAllowed', 'failed', null),
+  keys: Joi.array()
+    .max(MOST_SSH_KEYS)
+    .items(
+      Joi.object({
+        fingerprint,
+        lastUsedAt: Joi.number().min(0).max(8e15).allow(null)
+      }).optional()
+    )
+}).prefs({ presence: 'required' })
 
 export function openSession({ services, connection, credentials }) {
   const ask = clientFor(connection, credentials)
@@ -81,6 +98,8 @@ export function openSession({ services, connection, credentials }) {
       (await ask('/link/sites', { answer: sitesSchema })).body.sites,
     sync,
     installLine,
+    sshConsole: async () =>
+      (await ask('/link/ssh-console', { answer: sshConsoleSchema })).body,
     release: () => ask('/link', { method: 'DELETE' })
   }
 }

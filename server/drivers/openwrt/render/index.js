@@ -5,6 +5,7 @@ import { networkChanges } from './network.js'
 import { downtimeLines, fileLine, filesOf, keyLines } from './parts.js'
 import { scheduleEntries } from './schedules.js'
 import { vpnChanges } from './vpn.js'
+import { sshKeyEntries } from './ssh-keys.js'
 import { wirelessChanges } from './wireless.js'
 
 /**
@@ -21,7 +22,8 @@ const RENDERERS = [
   firewallChanges,
   // After the firewall, so that its rules also govern tunnels.
   vpnChanges,
-  filterEntries
+  filterEntries,
+  sshKeyEntries
 ]
 
 /**

@@ -1,0 +1,45 @@
+import { recordAudit } from '#server/audit/record.js'
+import { newToken } from '#server/db/tokens.js'
+import { createServices } from '#server/services.js'
+import { SetupError } from '#server/setup-error.js'
+import { accountsOf } from './access.js'
+import { replacePassword } from './password-resets.js'
+import { hashPassword } from './passwords.js'
+
+async function reset({ clock, settings }, db, email, passwordHash) {
+  const user = await db('users').where({ email }).first()
+  if (!user) {
+    throw new SetupError(
+      `Nobody has the email ${email} on the server with its data in ${settings.dataDir}.`
+    )
+  }
+  await replacePassword(db, user.id, passwordHash)
+  const event = {
+    actor: { name: 'Command line' },
+    action: 'user.resetPassword',
+    target: email
+  }
+  const accounts = await accountsOf(db, user.id)
+  for (const account of accounts.length > 0 ? accounts : [{}]) {
+    await recordAudit({ db, now: clock.now(), accountId: account.id }, event)
+  }
+}
+
+/** `sitewave reset-password EMAIL` */
+export async function resetPassword(settings, typedEmail) {
+  const email = typedEmail.trim().toLowerCase()
+  const password = newToken(10).match(/.{4}/g).join('-')
+  const passwordHash = await hashPassword(password)
+  const services = await createServices(settings)
+  try {
+    await services.db.transaction((db) =>
+      reset(services, db, email, passwordHash)
+    )
+  } finally {
+    await services.close()
+  }
+  console.log(`New password for ${email}: ${password}`)
+  console.log(
+    'Their sign-ins and API tokens have ended. They can change the password in Settings.'
+  )
+}

@@ -1,0 +1,26 @@
+import { idColumn, parentColumn } from '../columns.js'
+
+export const up = (db) =>
+  db.schema
+    // At the backend: the administrators of each controller.
+    .createTable('ssh_keys', (table) => {
+      idColumn(table)
+      parentColumn(table, 'accountId', 'accounts')
+      parentColumn(table, 'controllerId', 'controllers')
+      table.text('label').notNullable()
+      table.text('publicKey').notNullable()
+      table.text('fingerprint').notNullable()
+      // For each site's id, the version of its configuration that first held the key.
+      table.text('siteVersions').notNullable()
+      table.bigint('createdAt').notNullable()
+      table.unique(['controllerId', 'fingerprint'])
+    })
+    // On site: the keys that the backend sent.
+    .createTable('console_keys', (table) => {
+      table.text('fingerprint').primary()
+      table.text('label').notNullable()
+      table.text('publicKey').notNullable()
+      table.bigint('lastUsedAt')
+    })
+
+export { irreversible as down } from '../columns.js'
