@@ -126,19 +126,22 @@ export async function answerReport(services, request, arrival) {
   return { fields: { status: 'pending', ack, refresh: true } }
 }
 
+/** What rendering needs to know of a device, as it last reported it. */
+export async function storedFacts({ live }, device) {
+  const keep = (cursor) => ({ observations: [], cursor })
+  const cursor = await live.record(device, keep, { urgent: true })
+  return cursor && renderingFacts(cursor.stable.facts)
+}
+
 /** The text of a file in the caller's own configuration. */
 export async function findFile(services, request) {
   const known = await services.equipment.identify(request.key)
   if (!known?.device || !isAdopted(known)) throw notFound()
-  const cursor = await services.live.record(
-    known.device,
-    (stored) => ({ observations: [], cursor: stored }),
-    { urgent: true }
-  )
-  if (!cursor) throw notFound()
+  const facts = await storedFacts(services, known.device)
+  if (!facts) throw notFound()
   const { files } = renderUci(await configurationOf(services, known.site), {
     deviceId: known.device.id,
-    facts: renderingFacts(cursor.stable.facts)
+    facts
   })
   const file = files?.find(({ sha256 }) => sha256 === request.file)
   if (!file) throw notFound()
