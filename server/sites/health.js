@@ -50,7 +50,11 @@ function problemsOf(state, devices, controller) {
     away || state.silent ? [] : devices.filter(hasStatus('offline'))
   return [
     away ?? wanProblem(state),
-    deviceProblem('devicesOffline', offline, (device) => device.state.since),
+    deviceProblem(
+      'devicesOffline',
+      offline,
+      (device) => device.state?.since ?? device.silentSince
+    ),
     deviceProblem(
       'deployFailed',
       devices.filter(failedItsDeploy),

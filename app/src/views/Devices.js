@@ -77,6 +77,9 @@ export default function Devices() {
   const devices = useDevices(site.id, state.params)
   const { menuOf, dialog } = useDeviceActions()
 
+  const context = site.controller?.product
+  // UniFi discovers its devices, so there is nothing to install.
+  const mayInstall = mayManage && context !== 'unifi'
   const adding = mayManage && add
   const close = () => setParams({ add: undefined })
   const addButton = (label) => (
@@ -103,7 +106,7 @@ export default function Devices() {
               label={t('serial.title')}
               onPress={() => setParams({ add: 'serial' })}
             />
-            {addButton(t('add'))}
+            {mayInstall && addButton(t('add'))}
           </>
         )
       }
@@ -140,8 +143,10 @@ export default function Devices() {
           <Empty
             icon={Router}
             title={t('empty.title')}
-            message={t(mayManage ? 'empty.message' : 'empty.askOwner')}
-            action={mayManage && addButton(t('empty.action'))}
+            message={t(mayManage ? 'empty.message' : 'empty.askOwner', {
+              context
+            })}
+            action={mayInstall && addButton(t('empty.action'))}
           />
         }
       />

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next'
 import { useAddDeviceBySerial } from 'api'
 import { FormDialog, TextField } from 'components/form'
 import { Text, useToast } from 'components/ui'
+import { useSite } from 'navigation'
 
 const schema = () =>
   import('#rules/schemas/equipment.js').then((rules) => rules.adoptionSchema)
 
 export function SerialDialog({ siteId, onClose }) {
   const { t } = useTranslation('devices')
+  const { controller } = useSite()
   const toast = useToast()
   const add = useAddDeviceBySerial(siteId)
 
@@ -34,7 +36,9 @@ export function SerialDialog({ siteId, onClose }) {
         autoFocus
       />
       <TextField name="name" label={t('serial.name')} />
-      <Text color="muted">{t('serial.help')}</Text>
+      <Text color="muted">
+        {t('serial.help', { context: controller?.product })}
+      </Text>
     </FormDialog>
   )
 }

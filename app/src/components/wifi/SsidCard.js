@@ -1,6 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye'
 import EyeOff from 'lucide-react-native/icons/eye-off'
 import Lock from 'lucide-react-native/icons/lock'
+import LockOpen from 'lucide-react-native/icons/lock-open'
 import Moon from 'lucide-react-native/icons/moon'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Send from 'lucide-react-native/icons/send'
@@ -33,6 +34,7 @@ import { Deployment } from './Deployment'
 
 const TONES = {
   draft: 'neutral',
+  readOnly: 'neutral',
   deploying: 'info',
   deployed: 'success',
   failed: 'error'
@@ -129,12 +131,23 @@ function UnroutedVlan({
   return <Notice tone="warning">{t('vlanUnrouted', { vlanId })}</Notice>
 }
 
+/** A controller that keeps its own settings may refuse a network, or keep it to itself. */
+function Standing({ ssid }) {
+  const { t } = useTranslation('wifi')
+  const { readOnly, failure } = ssid
+  if (readOnly)
+    return <Text color="muted">{t('managedThere', { reason: readOnly })}</Text>
+  if (failure) return <Notice tone="error">{failure}</Notice>
+  return <Deployment ssid={ssid} />
+}
+
 /** With no `onEdit` it is for reading only. */
 export function SsidCard({ ssid, onEdit }) {
   const { t } = useTranslation('wifi')
   const { timezone } = useSite()
   const { schedule } = ssid
-  const tone = TONES[ssid.deployState]
+  const state = ssid.readOnly ? 'readOnly' : ssid.deployState
+  const tone = TONES[state]
   return (
     <Card role="group" aria-label={ssid.name} style={styles.card}>
       <Row gap={12}>
@@ -146,11 +159,14 @@ export function SsidCard({ ssid, onEdit }) {
         <Heading style={styles.fill}>{ssid.name}</Heading>
         {schedule?.off && <Badge tone="warning" label={t('schedules:off')} />}
         <View aria-live="polite">
-          <Badge tone={tone} label={t(`states.${ssid.deployState}`)} />
+          <Badge tone={tone} label={t(`states.${state}`)} />
         </View>
       </Row>
       <Row wrap gap={6}>
-        <Chip icon={Lock} label={t(`security.${ssid.security}`)} />
+        <Chip
+          icon={ssid.security === 'open' ? LockOpen : Lock}
+          label={t(`security.${ssid.security}`)}
+        />
         {ssid.bands.map((band) => (
           <Chip key={band} label={t('parts:band', { band })} />
         ))}
@@ -166,10 +182,10 @@ export function SsidCard({ ssid, onEdit }) {
       </Row>
       {ssid.password ? <Password ssid={ssid} /> : null}
       <View style={styles.card}>
-        <Deployment ssid={ssid} />
+        <Standing ssid={ssid} />
       </View>
       <UnroutedVlan ssid={ssid} />
-      {onEdit && <Actions ssid={ssid} onEdit={onEdit} />}
+      {onEdit && !ssid.readOnly && <Actions ssid={ssid} onEdit={onEdit} />}
     </Card>
   )
 }

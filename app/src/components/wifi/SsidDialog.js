@@ -18,7 +18,7 @@ import {
   TextField
 } from 'components/form'
 import { ScheduleField } from 'components/schedules/ScheduleField'
-import { useToast } from 'components/ui'
+import { Text, useToast } from 'components/ui'
 import { ChannelGrid } from './ChannelGrid'
 
 const schema = () =>
@@ -45,11 +45,13 @@ function Security() {
   )
 }
 
-function SixGhzChannels({ country }) {
+function SixGhzChannels({ country, product }) {
   const { t } = useTranslation('wifi')
   const legal = sixGhzChannels(country)
   if (!useWatch({ name: 'bands' }).includes('6') || legal.length === 0)
     return null
+  if (product === 'unifi')
+    return <Text color="muted">{t('channels.inUnifi')}</Text>
   const label = t('channels.label')
   return (
     <Field
@@ -68,6 +70,7 @@ export function SsidDialog({ site, ssid = {}, onClose }) {
   const toast = useToast()
   const save = useSaveSsid(site.id)
   const { country } = site
+  const product = site.controller?.product
   const {
     id,
     name = '',
@@ -121,12 +124,12 @@ export function SsidDialog({ site, ssid = {}, onClose }) {
         }))}
       />
       <Security />
-      <SixGhzChannels country={country} />
+      <SixGhzChannels country={country} product={product} />
       <TextField
         name="vlanId"
         kind="number"
         label={t('form.vlan')}
-        hint={t('form.vlanHint')}
+        hint={t('form.vlanHint', { context: product })}
       />
       <SwitchField
         name="hidden"

@@ -29,8 +29,10 @@ function vlanIdsOf(row, networks) {
 
 function parsePort(row, position, { uplinks, networks }) {
   const index = wholeOf(row.port_idx, 0, 1000) ?? position + 1
+  // A USG goes on naming a second WAN whose port is used for the LAN.
   const isWan =
-    uplinks.some(({ name }) => name === row.ifname) ||
+    (uplinks.some(({ name }) => name === row.ifname) &&
+      !/^lan\d?$/.test(textOf(row.name))) ||
     /^wan\d?$/i.test(textOf(row.network_name) ?? '')
   const up = isTrue(row.up)
   return {

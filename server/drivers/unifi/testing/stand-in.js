@@ -109,10 +109,9 @@ export async function startUnifi(options = {}) {
   return Object.assign(unifi, {
     port: server.address().port,
     credentials: isConsole ? { apiKey: API_KEY } : ACCOUNT,
-    async close() {
+    close() {
       server.close()
       server.closeAllConnections()
-      await once(server, 'close')
     }
   })
 }
