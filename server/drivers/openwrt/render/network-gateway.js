@@ -18,7 +18,9 @@ function candidateAddresses(vlanId) {
 }
 
 const parseSubnets = (subnets) =>
-  subnets.filter(ipaddr.IPv4.isValidCIDR).map(ipaddr.IPv4.parseCIDR)
+  subnets
+    .map((subnet) => ipaddr.parseCIDR(subnet))
+    .filter(([address]) => address.kind() === 'ipv4')
 
 const isClearOf = (subnets) => (address) =>
   !subnets.some(([other, length]) =>

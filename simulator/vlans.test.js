@@ -1,0 +1,73 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { startSimulation } from './testing/site.js'
+
+async function wiredSite(t) {
+  const simulation = await startSimulation(t)
+  const { owner, site, read } = simulation
+  const portOf = async (device, name) =>
+    (await read(site.device(device))).ports.find((port) => port.name === name)
+  const setPort = (device, port, fields) =>
+    owner.request('POST', `/sites/${site.id}/port-settings`, {
+      deviceId: site.device(device).id,
+      port,
+      ...fields
+    })
+  return { ...simulation, portOf, setPort }
+}
+
+test("an SSID's VLAN runs from access point to router, and not out of the WAN port", async (t) => {
+  const { owner, site, deploy, portOf } = await wiredSite(t)
+  const { id } = await deploy({ name: 'Guests', vlanId: ' 20 ' })
+  await site.step(40)
+
+  const { deployment, vlanSubnet } = await owner.get(`/ssids/${id}`)
+  assert.deepEqual([deployment.applied, deployment.total], [4, 4])
+  assert.equal(vlanSubnet, '10.100.20.0/24')
+  for (const [device, port] of [
+    ['Front', 'eth0'],
+    ['Switch', 'lan2'],
+    ['Router', 'lan1']
+  ]) {
+    assert.deepEqual((await portOf(device, port)).vlanIds, [1, 20])
+  }
+  assert.deepEqual((await portOf('Router', 'wan')).vlanIds, [])
+
+  await owner.delete(`/ssids/${id}`)
+  await site.step(40)
+  assert.deepEqual((await portOf('Switch', 'lan2')).vlanIds, [1])
+})
+
+test('a LAN port can be given to one VLAN, and a WAN port cannot', async (t) => {
+  const { site, portOf, setPort } = await wiredSite(t)
+  await setPort('Switch', 'lan9', { vlanId: 30 })
+  await site.step(40)
+
+  assert.deepEqual((await portOf('Switch', 'lan9')).vlanIds, [30])
+  assert.deepEqual((await portOf('Router', 'lan1')).vlanIds, [1, 30])
+  const refusal = async (...args) => (await setPort(...args)).body.message
+  assert.match(await refusal('Router', 'wan', { vlanId: 30 }), /WAN port/)
+  assert.match(await refusal('Router', 'lan9', {}), /no port lan9/)
+  assert.match(await refusal('Switch', 'lan9', {}), /has settings already/)
+  assert.match(await refusal('Switch', 'lan8', { vlanId: 4095 }), /1 to 4094/)
+})
+
+test('a port shows its label, which cannot be deleted meanwhile', async (t) => {
+  const { owner, site, portOf, setPort } = await wiredSite(t)
+  const labels = `/sites/${site.id}/port-labels`
+  const { id } = await owner.post(labels, { name: 'Cams', color: 'F00' })
+  await setPort('Switch', 'lan9', { colorLabelId: id })
+  await owner.put(`/port-labels/${id}`, { name: 'Cameras' })
+
+  assert.deepEqual((await portOf('Switch', 'lan9')).colorLabel, {
+    name: 'Cameras',
+    color: '#ff0000'
+  })
+  const removal = await owner.request('DELETE', `/port-labels/${id}`)
+  assert.match(removal.body.message, /used by port lan9 of "Switch"/)
+  const { body } = await owner.request('POST', labels, {
+    name: 'x'.repeat(25),
+    color: 'url(x)'
+  })
+  assert.deepEqual(Object.keys(body.fields), ['name', 'color'])
+})
