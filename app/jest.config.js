@@ -5,6 +5,7 @@ const UNCOMPILED = [
   'standard-navigation',
   '@gluestack',
   '@expo',
+  '@sentry',
   '@legendapp',
   'lucide-react-native',
   '@reduxjs',

@@ -8,6 +8,7 @@ import {
 } from 'react-native-safe-area-context'
 
 import { ConfirmProvider, ToastProvider } from 'components/ui'
+import { CrashReports } from 'crashReports/CrashReports'
 import { i18n } from 'i18n'
 import { CrashBoundary } from 'layouts/CrashBoundary'
 import { frame, Scene } from 'layouts/Frame'
@@ -59,6 +60,7 @@ export default function App() {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <I18nextProvider i18n={i18n}>
         <StoreProvider>
+          <CrashReports />
           <Themed>
             <Screens />
           </Themed>

@@ -184,6 +184,18 @@ export const routes = [
     access: 'anyone',
     load: () => import('views/auth/Invite')
   },
+  {
+    name: 'ResetPassword',
+    path: 'reset-password',
+    access: 'anyone',
+    load: () => import('views/auth/ResetPassword')
+  },
+  {
+    name: 'GoogleReturn',
+    path: 'google',
+    access: 'anyone',
+    load: () => import('views/auth/GoogleReturn')
+  },
   { name: 'NotFound', path: '*', load: () => import('views/NotFound') }
 ]
 

@@ -4,6 +4,7 @@ import { Component, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Button, Empty, ErrorState, Row } from 'components/ui'
+import { reportCrash } from 'platform/crashReports'
 import { useOnline } from 'store'
 import { isMissingCode, reloadApp, reloadOnce } from './reload'
 
@@ -50,6 +51,10 @@ export class CrashBoundary extends Component {
 
   static getDerivedStateFromError(error) {
     return { error }
+  }
+
+  componentDidCatch(error) {
+    if (!isMissingCode(error)) reportCrash(error)
   }
 
   render() {

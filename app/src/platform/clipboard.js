@@ -1,3 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard'
 
 export const copyText = async (text) => Clipboard.setString(text)
+
+export const pasteText = () => Clipboard.getString()

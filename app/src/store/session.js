@@ -61,7 +61,9 @@ export const chooseServer =
 /** Takes what sign-in or sign-up answered. */
 export const startSession =
   ({ token = null, user }) =>
-  async (dispatch) => {
+  async (dispatch, getState, { offlineCache }) => {
+    // A reset link may be opened while someone else is signed in.
+    if (getState().session.user) offlineCache.close()
     http.configure({ token })
     await tokenStore.write(token)
     await dispatch(enter(user))

@@ -27,6 +27,7 @@ const NO_LISTS = {
   audit: [],
   members: [],
   invites: [],
+  sshKeys: [],
   sessions: []
 }
 

@@ -1,4 +1,5 @@
 import { fakeControllers } from './fakeControllers'
+import { fakeSshKeys } from './fakeSshKeys'
 import { fakePorts } from './fakePorts'
 import { fakeProfiles, withSchedule } from './fakeProfiles'
 import { fakeFirewall } from './fakeFirewall'
@@ -83,7 +84,16 @@ export function fakeResources(data) {
         actions: [...new Set(data.audit.map(({ action }) => action))]
       })
     },
-    auth: { signUp: enter, signIn: enter, signOut: () => {} },
+    auth: {
+      signUp: enter,
+      signIn: enter,
+      google: enter,
+      startGoogle: () => ({ url: data.google.issuer }),
+      finishGoogle: enter,
+      previewReset: () => ({ email: data.user.email }),
+      resetPassword: enter,
+      signOut: () => {}
+    },
     clients: {
       list: () => listOf(data.clients),
       csv: () => csvOf(data.clients, 'mac'),
@@ -169,10 +179,15 @@ export function fakeResources(data) {
             siteName: find('sites', siteId).name
           }))
         }),
+      createResetLink: () => ({
+        url: `${address}/app/reset-password#token`,
+        expiresAt: NOW
+      }),
       remove: (_, id) => remove('members')(id)
     },
     ...fakePorts(data, { add, update, remove }),
     ...fakeProfiles(data, { add, update, remove }),
+    sshKeys: fakeSshKeys(data),
     search: { find: () => listOf([]) },
     server: {
       describe: () => ({
@@ -180,6 +195,8 @@ export function fakeResources(data) {
         version: '0.1.0',
         build: null,
         signUp: 'open',
+        google: data.google ?? null,
+        sentryDsn: data.sentryDsn ?? null,
         signedIn: false
       }),
       connection: () => ({

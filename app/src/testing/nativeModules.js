@@ -15,6 +15,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default
 )
+jest.mock('react-native-app-auth', () => ({ authorize: jest.fn() }))
 jest.mock('react-native-share', () => ({ open: jest.fn() }))
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/caches',

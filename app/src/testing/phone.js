@@ -31,8 +31,8 @@ function installFakes(fixtures) {
 
 export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms))
 
-export async function launchSignedOut() {
-  const fake = installFakes()
+export async function launchSignedOut(fixtures) {
+  const fake = installFakes(fixtures)
   await launch({ serverUrl: SERVER })
   return fake
 }

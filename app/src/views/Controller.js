@@ -11,6 +11,7 @@ import { ControllerBadge } from 'components/controllers/ControllerCells'
 import { ProblemNotice } from 'components/controllers/ProblemNotice'
 import { useControllerActions } from 'components/controllers/useControllerActions'
 import { whereWords } from 'components/controllers/words'
+import { AdminsCard } from 'components/ssh/AdminsCard'
 import { Button, Grid, Page, QueryState, Row, Stack, Text } from 'components/ui'
 import { useNavigate, useParams } from 'navigation'
 
@@ -73,6 +74,7 @@ export default function Controller() {
                 {controller.allowChanges !== null && (
                   <ChangesCard controller={controller} />
                 )}
+                <AdminsCard controller={controller} />
                 <OutagesCard controller={controller} />
               </Stack>
             </Grid>

@@ -50,6 +50,9 @@ export const useUpdateMember = (accountId) =>
 export const useRemoveMember = (accountId) =>
   useWrite((id) => api.members.remove(accountId, id), ACCESS)
 
+export const useCreateResetLink = (accountId) =>
+  useWrite((id) => api.members.createResetLink(accountId, id), [])
+
 export const useInvites = (accountId) =>
   useRead(['invites', accountId], () => api.invites.list(accountId))
 

@@ -13,6 +13,7 @@ import { search } from './search'
 import { server } from './server'
 import { siteResource } from './siteResource'
 import { sites } from './sites'
+import { sshKeys } from './sshKeys'
 import { ssids } from './ssids'
 
 export const api = {
@@ -34,6 +35,7 @@ export const api = {
   search,
   server,
   sites,
+  sshKeys,
   ssids,
   vpnTunnels: siteResource('vpn-tunnels')
 }

@@ -1,3 +1,4 @@
+import KeyRound from 'lucide-react-native/icons/key-round'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Trash from 'lucide-react-native/icons/trash'
 import User from 'lucide-react-native/icons/user'
@@ -5,10 +6,21 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { useMembers, useRemoveMember, useUpdateMember } from 'api'
-import { Identity, ListRow, question, useAction } from 'components/common'
+import {
+  useCreateResetLink,
+  useMembers,
+  useRemoveMember,
+  useUpdateMember
+} from 'api'
+import {
+  Identity,
+  ListRow,
+  question,
+  SecretDialog,
+  useAction
+} from 'components/common'
 import { FormDialog } from 'components/form'
-import { Badge, Card, Chip, Menu, QueryState, Row } from 'components/ui'
+import { Badge, Card, Chip, Menu, QueryState, Row, Text } from 'components/ui'
 import { useUser } from 'store'
 import { GrantFields, grantOf, grantSchema } from './GrantFields'
 
@@ -54,12 +66,32 @@ function Member({ member, menu }) {
   )
 }
 
+function ResetDialog({ accountId, member, onClose }) {
+  const { t } = useTranslation('members')
+  const create = useCreateResetLink(accountId)
+  return (
+    <SecretDialog
+      title={t('reset.title', member)}
+      submitLabel={t('reset.create')}
+      secretName={t('reset.link')}
+      advice={t('reset.advice', member)}
+      defaults={{}}
+      onCreate={async () => (await create.mutateAsync(member.id)).url}
+      onClose={onClose}
+    >
+      <Text>{t('reset.explain', member)}</Text>
+    </SecretDialog>
+  )
+}
+
 export function MembersCard({ accountId, sites }) {
   const { t } = useTranslation('members')
   const act = useAction()
   const update = useUpdateMember(accountId)
   const remove = useRemoveMember(accountId)
   const [edited, edit] = useState(null)
+  const [forgetful, setForgetful] = useState(null)
+  const ownId = useUser().id
 
   const menuOf = (member) => [
     {
@@ -68,6 +100,16 @@ export function MembersCard({ accountId, sites }) {
       edits: true,
       onPress: () => edit(member)
     },
+    ...(member.id === ownId
+      ? []
+      : [
+          {
+            label: t('reset.action'),
+            icon: KeyRound,
+            edits: true,
+            onPress: () => setForgetful(member)
+          }
+        ]),
     {
       label: t('remove.confirm'),
       icon: Trash,
@@ -90,6 +132,13 @@ export function MembersCard({ accountId, sites }) {
           ))
         }
       </QueryState>
+      {forgetful && (
+        <ResetDialog
+          accountId={accountId}
+          member={forgetful}
+          onClose={() => setForgetful(null)}
+        />
+      )}
       {edited && (
         <FormDialog
           title={t('accessOf', { name: edited.name })}

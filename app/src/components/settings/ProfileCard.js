@@ -47,6 +47,7 @@ export function ProfileCard() {
   const { t } = useTranslation('settings')
   const toast = useToast()
   const user = useUser()
+  const hasPassword = user.authProvider === 'password'
   const update = useUpdateMe()
   const [isChangingPassword, setChangingPassword] = useState(false)
 
@@ -59,17 +60,24 @@ export function ProfileCard() {
     <Card
       title={t('profile.title')}
       actions={
-        <Button
-          edits
-          small
-          variant="outline"
-          icon={KeyRound}
-          label={t('password.change')}
-          onPress={() => setChangingPassword(true)}
-        />
+        hasPassword && (
+          <Button
+            edits
+            small
+            variant="outline"
+            icon={KeyRound}
+            label={t('password.change')}
+            onPress={() => setChangingPassword(true)}
+          />
+        )
       }
     >
-      <Facts items={[{ label: t('profile.email'), value: user.email }]} />
+      <Facts
+        items={[
+          { label: t('profile.email'), value: user.email },
+          !hasPassword && { label: t('profile.signsInWith'), value: 'Google' }
+        ]}
+      />
       <Form
         schema={async () => (await schemas()).profileSchema}
         defaults={{ name: user.name }}

@@ -1,17 +1,16 @@
-import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
 import { api, useAcceptInvite } from 'api'
-import { Form, TextField } from 'components/form'
-import { Facts, Loading, Notice, Text } from 'components/ui'
+import { Form } from 'components/form'
+import { Facts, Text } from 'components/ui'
 import { AuthPage } from 'layouts/AuthPage'
 import { startOver } from 'navigation'
 import { userChanged, useUser } from 'store'
 import { Alternative } from './Alternative'
 import { SignInForm, SignUpForm } from './credentialForms'
-import { useLinkedInvite } from './linkedInvite'
+import { LinkForm, useLink } from './links'
 
 const openSites = () => startOver('Sites')
 
@@ -80,51 +79,20 @@ function Offer({ token, offer }) {
 export default function Invite() {
   const { t } = useTranslation('auth')
   const user = useUser()
-  const linked = useLinkedInvite()
-  const [pasted, setPasted] = useState('')
-  const token = pasted || linked
-  const preview = useQuery({
-    queryKey: ['invitePreview', token],
-    queryFn: () => api.invites.preview(token),
-    enabled: token !== '',
-    staleTime: Infinity
-  })
-  if (preview.data) return <Offer token={token} offer={preview.data} />
-
-  function read({ link }) {
-    const typed = link.trim().split('#').at(-1)
-    if (typed && typed === token) preview.refetch()
-    setPasted(typed)
-  }
+  const link = useLink('invitePreview', api.invites.preview)
+  const offer = link.preview.data
+  if (offer) return <Offer token={link.token} offer={offer} />
 
   const wayOut = user
     ? { label: t('shell:backToSites'), to: 'Sites' }
     : { label: t('signIn'), to: 'SignIn' }
   return (
     <AuthPage title={t('invite.title')} footer={<Alternative {...wayOut} />}>
-      {preview.error && (
-        <Notice tone="error">
-          {preview.error.fields?.invite ?? preview.error.message}
-        </Notice>
-      )}
-      {preview.isLoading ? (
-        <Loading />
-      ) : (
-        <Form
-          wideButton
-          guarded={false}
-          defaults={{ link: '' }}
-          onSubmit={read}
-          submitLabel={t('invite.open')}
-        >
-          <TextField
-            name="link"
-            kind="url"
-            label={t('invite.link')}
-            hint={t('invite.linkHint')}
-          />
-        </Form>
-      )}
+      <LinkForm
+        link={link}
+        label={t('invite.link')}
+        submitLabel={t('invite.open')}
+      />
     </AuthPage>
   )
 }

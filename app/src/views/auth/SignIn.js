@@ -28,6 +28,7 @@ export default function SignIn() {
         to="SignUp"
         params={{ next }}
       />
+      <Alternative label={t('reset.forgot')} to="ResetPassword" />
       {choosesServer && (
         <>
           <Alternative label={t('invite.have')} to="Invite" />

@@ -5,16 +5,22 @@ import { api } from 'api'
 import { Form, TextField } from 'components/form'
 import { startSession } from 'store'
 import { useLayout } from 'theme'
+import { GoogleButton } from './GoogleButton'
 
 const accountRules = () => import('#rules/schemas/account.js')
 
-function EntryForm({ enter, onEntered, ...form }) {
+function EntryForm({ enter, invite, onEntered, ...form }) {
   const dispatch = useDispatch()
   async function submit(values) {
     await dispatch(startSession(await enter(values)))
     onEntered?.()
   }
-  return <Form wideButton guarded={false} onSubmit={submit} {...form} />
+  return (
+    <>
+      <Form wideButton guarded={false} onSubmit={submit} {...form} />
+      <GoogleButton invite={invite} onEntered={onEntered} />
+    </>
+  )
 }
 
 export function SignInForm() {
@@ -46,6 +52,7 @@ export function SignUpForm({ invite, needsSetupCode, onEntered }) {
       schema={async () => (await accountRules()).signUpSchema}
       defaults={{ name: '', email: '', password: '', setupCode: '' }}
       enter={(values) => api.auth.signUp({ ...values, invite })}
+      invite={invite}
       onEntered={onEntered}
       submitLabel={t('signUp')}
     >

@@ -1,0 +1,108 @@
+import Plus from 'lucide-react-native/icons/plus'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { useRemoveSshKey, useSshConsole, useSshKeys } from 'api'
+import { CopyBlock, ListRow, question, useAction } from 'components/common'
+import { Button, Card, Notice, QueryState, Stack, Text } from 'components/ui'
+import { AddKeyDialog } from './AddKeyDialog'
+import { KeyRow } from './KeyRow'
+
+const Note = ({ children }) => (
+  <ListRow>
+    <Text color="muted">{children}</Text>
+  </ListRow>
+)
+
+function HowToConnect({ host, sshConsole: { port, hostFingerprint, fault } }) {
+  const { t } = useTranslation('ssh')
+  if (fault)
+    return <Notice tone="error">{t(`faults.${fault}`, { port })}</Notice>
+  return (
+    <Stack gap={8}>
+      <CopyBlock text={`ssh -p ${port} ${host}`} name={t('command')} />
+      <Text variant="small" selectable>
+        {t('hostKey', { hostFingerprint })}
+      </Text>
+    </Stack>
+  )
+}
+
+function Keys({ controller, keys }) {
+  const { t } = useTranslation('ssh')
+  const act = useAction()
+  const remove = useRemoveSshKey()
+  const { data, isError } = useSshConsole(controller, keys)
+  const isReachable = controller.status === 'online'
+  const sshConsole = isReachable && !isError ? data : null
+  if (keys.length === 0) return <Note>{t('none')}</Note>
+
+  const removeKey = ({ id, label }) =>
+    act(() => remove.mutateAsync(id), {
+      ask: question(t, 'remove', {
+        label,
+        context: isReachable ? undefined : 'offline'
+      }),
+      done: t('remove.done', { label })
+    })
+
+  return (
+    <>
+      {keys.map((key) => (
+        <KeyRow
+          key={key.id}
+          sshKey={key}
+          sshConsole={sshConsole}
+          onRemove={() => removeKey(key)}
+        />
+      ))}
+      {(sshConsole?.hostFingerprint || sshConsole?.fault) && (
+        <ListRow>
+          <HowToConnect host={controller.host} sshConsole={sshConsole} />
+        </ListRow>
+      )}
+    </>
+  )
+}
+
+function SitewaveAdmins({ controller }) {
+  const { t } = useTranslation('ssh')
+  const [isAdding, setAdding] = useState(false)
+  return (
+    <Card
+      flush
+      title={t('title')}
+      actions={
+        <Button
+          edits
+          small
+          variant="outline"
+          icon={Plus}
+          label={t('add.title')}
+          onPress={() => setAdding(true)}
+        />
+      }
+    >
+      <QueryState query={useSshKeys(controller.id)}>
+        {({ items }) => <Keys controller={controller} keys={items} />}
+      </QueryState>
+      {isAdding && (
+        <AddKeyDialog
+          controller={controller}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </Card>
+  )
+}
+
+export function AdminsCard({ controller }) {
+  const { t } = useTranslation('ssh')
+  if (controller.product === 'sitewave')
+    return <SitewaveAdmins controller={controller} />
+  return (
+    <Card flush title={t('title')}>
+      <Note>{t('otherProduct', { context: controller.product })}</Note>
+    </Card>
+  )
+}
