@@ -1,2 +1,0 @@
-/** A phone has no address bar, so its owner pastes the link. */
-export const useLinkedInvite = () => ''
