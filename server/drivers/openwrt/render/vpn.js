@@ -55,6 +55,8 @@ function ipsecChanges(tunnel, { local, remote }) {
       options: {
         enabled: 1,
         gateway: tunnel.peer,
+        // What `gateway` is called after 25.12.
+        remote_addrs: [tunnel.peer],
         keyexchange: 'ikev2',
         keyingtries: '%forever',
         authentication_method: 'psk',

@@ -1,0 +1,172 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { describeVpn, tunnelSection } from '../strongswan.js'
+import { accessPoint, router, SHOP_ID, uciShow } from '../testing/output.js'
+import { factsOf } from '../testing/requests.js'
+import { firewallChanges } from './firewall.js'
+import { vpnChanges } from './vpn.js'
+
+const ZONES = uciShow({
+  'firewall.a=zone': { name: 'lan', network: ['lan'] },
+  'firewall.b=zone': { name: 'wan', network: ['wan', 'wan6'] },
+  'firewall.c=zone': { name: 'guest', network: ['guest'] }
+})
+const routerWith = (installed = 'fw4 swanctl strongswan-openssl', more) => ({
+  facts: factsOf(
+    router({ uci: ZONES, installed: installed.replaceAll(' ', '\n'), ...more })
+  )
+})
+
+const RULE = {
+  action: 'block',
+  protocol: 'any',
+  direction: 'any',
+  sources: null,
+  destinations: null,
+  ports: null
+}
+const TUNNEL = {
+  id: SHOP_ID,
+  peer: '203.0.113.9',
+  psk: 'a "key" #}',
+  dhGroups: [19],
+  remoteSubnets: ['10.20.0.0/24'],
+  ownAddress: null
+}
+
+const rules = (list, device = routerWith()) =>
+  firewallChanges(
+    { ssids: [], firewall: list.map((rule) => ({ ...RULE, ...rule })) },
+    device
+  ).map(({ options }) => options)
+
+function tunnel(fields, device = routerWith()) {
+  const changes = vpnChanges({ vpnTunnels: [{ ...TUNNEL, ...fields }] }, device)
+  return (type) =>
+    changes
+      .filter((change) => change.type === type)
+      .map(({ options }) => options)
+}
+
+test('every zone has the rules in their order', () => {
+  const written = rules([
+    { action: 'allow', sources: ['10.0.0.1'] },
+    { direction: 'in' },
+    { direction: 'out' }
+  ])
+  const targetsFrom = (zone) =>
+    written
+      .filter(({ src }) => src === zone)
+      .map(({ name, target }) => `${name.at(-1)} ${target}`)
+  assert.deepEqual(targetsFrom('lan'), ['1 ACCEPT', '3 REJECT'])
+  assert.deepEqual(targetsFrom('guest'), ['1 ACCEPT', '3 REJECT'])
+  assert.deepEqual(targetsFrom('wan'), ['1 ACCEPT', '2 REJECT'])
+  assert.ok(written.every(({ dest }) => dest === '*'))
+})
+
+test('allowing anyone lets the internet in only when the direction says so', () => {
+  const zonesOf = (rule) =>
+    rules([{ action: 'allow', ...rule }]).map(({ src }) => src)
+  assert.deepEqual(zonesOf({}), ['lan', 'guest'])
+  assert.deepEqual(zonesOf({ direction: 'in' }), ['wan'])
+})
+
+test('a port with any protocol means TCP and UDP', () => {
+  const protoOf = (rule) => rules([rule])[0].proto
+  assert.deepEqual(
+    [{}, { ports: ['554'] }, { protocol: 'udp', ports: ['554'] }].map(protoOf),
+    ['all', 'tcp udp', 'udp']
+  )
+})
+
+test('only routers take rules and tunnels, and rules need fw4', () => {
+  const device = { facts: factsOf(accessPoint()) }
+  assert.deepEqual(
+    [rules([{}], device), tunnel({}, device)('remote')],
+    [[], []]
+  )
+  assert.throws(() => rules([{}], routerWith('dnsmasq')), /firewall4/)
+})
+
+test('a tunnel offers its DH groups in order, with a key that needs no quoting', () => {
+  const sections = tunnel({ dhGroups: [21, 20, 19, 14, 5] })
+  assert.deepEqual(
+    sections('crypto_proposal').map((options) => options.dh_group),
+    ['ecp521', 'ecp384', 'ecp256', 'modp2048', 'modp1536']
+  )
+  const [remote] = sections('remote')
+  assert.equal(remote.crypto_proposal[0], 'sitewave_dh21')
+  assert.equal(remote.pre_shared_key, '0sYSAia2V5IiAjfQ==')
+})
+
+test('a tunnel opens the firewall to its peer and its subnets alone, without NAT', () => {
+  const sections = tunnel({})
+  const [lan, far] = ['192.168.1.0/24', '10.20.0.0/24']
+  const summary = ({
+    src,
+    src_ip,
+    dest = 'router',
+    dest_ip,
+    dest_port,
+    proto
+  }) =>
+    [src, src_ip, '>', dest, dest_ip, proto, dest_port]
+      .filter(Boolean)
+      .join(' ')
+  assert.deepEqual(sections('rule').map(summary), [
+    'wan 203.0.113.9 > router udp 500,4500',
+    'wan 203.0.113.9 > router esp',
+    `wan ${far} > lan ${lan} all`,
+    `lan ${lan} > wan ${far} all`
+  ])
+  assert.deepEqual(
+    sections('nat').map(({ dest_ip, target }) => [dest_ip, target]),
+    [[far, 'ACCEPT']]
+  )
+})
+
+test("a remote subnet never swallows the router's own", () => {
+  const [child] = tunnel({ remoteSubnets: ['192.168.0.0/22', '0.0.0.0/8'] })(
+    'tunnel'
+  )
+  assert.deepEqual(child.remote_subnet, [
+    '192.168.0.0/24',
+    '192.168.2.0/23',
+    '0.0.0.0/8'
+  ])
+  assert.throws(
+    () => tunnel({ remoteSubnets: ['192.168.1.0/24'] }),
+    /one of its own networks/
+  )
+})
+
+test('a tunnel that the router lacks a package for is left out, and the package is named', () => {
+  const [bare, partial] = [routerWith('fw4'), routerWith('fw4 swanctl')]
+  const written = (dhGroups, device) =>
+    tunnel({ dhGroups }, device)('remote').length
+  assert.deepEqual(
+    [written([5], bare), written([19], partial), written([5, 14], partial)],
+    [0, 0, 1]
+  )
+  assert.match(describeVpn(bare.facts).advice, /strongswan-default/)
+  assert.match(describeVpn(partial.facts).advice, /strongswan-mod-openssl/)
+})
+
+test('a tunnel is up only once its child is installed', () => {
+  const [ike, esp] = ['ike', 'esp'].map((part) => tunnelSection(SHOP_ID, part))
+  const seen = (...lines) =>
+    describeVpn(routerWith(undefined, { tunnels: lines.join('\n') }).facts)
+      .tunnels
+  assert.deepEqual(seen('own ESTABLISHED', `${ike} ESTABLISHED`), [
+    { tunnelId: SHOP_ID, state: 'connecting' }
+  ])
+  assert.deepEqual(
+    seen(
+      `${ike} ESTABLISHED`,
+      `${esp} INSTALLED`,
+      `${esp} DELETED`,
+      `${ike} CONNECTING`
+    ),
+    [{ tunnelId: SHOP_ID, state: 'up' }]
+  )
+})
