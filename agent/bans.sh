@@ -8,8 +8,13 @@ BAN_MS=1800000
 BAN_RENEWAL_S=600
 BANS_RENEWED=-$BAN_RENEWAL_S
 
-banned_macs() {
+blocked_macs() {
   [ ! -f "$FLASH/bans" ] || tail -n +2 "$FLASH/bans"
+}
+
+banned_macs() {
+  blocked_macs
+  resting_macs
 }
 
 # ban OBJECT MAC MILLISECONDS: zero lifts the ban.
@@ -48,7 +53,7 @@ replace_bans() {
   local macs
   # Single stations only: hostapd takes the broadcast address to mean everyone.
   macs=$(reply_section bans | grep -E '^[0-9a-f][02468ace](:[0-9a-f]{2}){5}$')
-  lift_bans "$macs"
+  lift_bans "$macs $(resting_macs)"
   printf '%s\n%s\n' "$1" "$macs" | save bans
   enforce_bans
 }

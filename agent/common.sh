@@ -23,6 +23,10 @@ is_running() {
   [ -n "$1" ] && kill -0 "$1" 2>/dev/null
 }
 
+has_program() {
+  [ -x "$ROOT/sbin/$1" ] || [ -x "$ROOT/usr/sbin/$1" ]
+}
+
 # call OBJECT METHOD [MESSAGE]: prints nothing if the service is absent or stuck.
 call() {
   ubus -t 5 call "$@" 2>/dev/null
@@ -37,6 +41,10 @@ field_from() {
   local value=
   [ -f "$2" ] && read -r value <"$2"
   [ -z "$value" ] || printf '%s %s\n' "$1" "$value"
+}
+
+section_named() {
+  awk -v name="@$1" '/^@/ { inside = $1 == name; next } inside && NF'
 }
 
 # replace_file FROM TO: after a power cut, TO is either all old or all new.

@@ -10,6 +10,8 @@ TRIAL_S=180
 # A weather radar channel must be silent for ten minutes first.
 RADAR_TRIAL_S=780
 RADAR_WAIT_SEEN=0
+# The packages whose files were replaced since the last reload.
+REPLACED=
 
 describe_config() {
   field_from applied "$FLASH/applied"
@@ -35,12 +37,41 @@ fail_config() {
 
 note_applied() {
   rm -rf "$TRIAL" "$FLASH/failed" "$RAM/failed"
+  drop_unused_files
   SEND_WANTED=1
+}
+
+follow_parts() {
+  refresh_files
+  write_keys
+  config_part downtime >"$RAM/downtime"
+  enforce_downtime afresh
+}
+
+# Not every release reloads strongSwan and PoE by itself.
+reload_services() {
+  follow_parts
+  reload_config
+  case $REPLACED in *ipsec*) "$ROOT/etc/init.d/swanctl" restart ;; esac
+  case $REPLACED in *poe*) call poe reload ;; esac
+  REPLACED=
+}
+
+# fw4 skips a rule that it cannot use, and says so only in a warning.
+firewall_complaint() {
+  local output
+  case $REPLACED in *firewall*) ;; *) return 0 ;; esac
+  has_program fw4 || return 0
+  if output=$(fw4 check 2>&1); then
+    echo "$output" | sed -n 's/^\[!\] Section sitewave_[^ ]* //p' | head -n 1
+  else
+    echo "$output" | grep -v '^\[!\]' | head -n 1 | grep . || echo "no reason given"
+  fi
 }
 
 # stage_config TOKEN PACKAGE...: prepares the new files, or prints why not.
 stage_config() {
-  local token="$1" package open_before section
+  local token="$1" package part open_before section
   shift
   stage_originals "$@" 2>&1 || return
   open_before=$(staged_open_networks)
@@ -52,6 +83,9 @@ stage_config() {
     fi
     derive_undo "$RAM/batch" "$package" >>"$RAM/applied"
   done
+  for part in files downtime keys; do
+    echo "@$part" && reply_section "$part"
+  done >>"$RAM/applied"
   run_batch "$RAM/batch" || return
   for section in $(staged_open_networks); do
     if ! echo "$open_before" | grep -qxF "$section"; then
@@ -72,6 +106,7 @@ changed_packages() {
 install_staged() {
   local package
   for package in $(changed_packages); do
+    REPLACED="$REPLACED $package"
     replace_file "$RAM/stage/$COPY$package" "$CONFIG/$package" || return
   done
 }
@@ -91,9 +126,13 @@ open_trial() {
 # try_config TOKEN
 try_config() {
   local packages reason
-  # The server offers it again once this trial is over.
+  # The server offers it again once this trial is over, or a download has failed.
   ! on_trial || return 0
   reply_section uci >"$RAM/batch"
+  reply_section files >"$RAM/wanted"
+  [ ! -s "$RAM/wanted" ] || fetch_files "$RAM/wanted" || return 0
+  # strongSwan does not bring a file of its own.
+  ! grep -q '^set ipsec\.' "$RAM/batch" || : >>"$CONFIG/ipsec"
   packages=$({ undo_commands && cat "$RAM/batch"; } | packages_in)
   # shellcheck disable=SC2086 # A list of plain names.
   if [ -n "$REPLY_UNKNOWN_PART" ]; then
@@ -101,10 +140,13 @@ try_config() {
   elif ! reason=$(stage_config "$1" $packages); then
     fail_config "$1" "$reason"
   elif [ -z "$(changed_packages)" ] && save applied <"$RAM/applied"; then
+    follow_parts
     note_applied
   elif open_trial && install_staged; then
     log "Trying configuration $1"
-    reload_config
+    reason=$(firewall_complaint)
+    [ -z "$reason" ] || { roll_back "The firewall refused a rule: $reason" && REPLACED=; }
+    reload_services
   elif on_trial; then
     roll_back "The device's flash is full"
   else
@@ -160,7 +202,7 @@ watch_trial() {
   else
     roll_back "The device could not reach the server after the change"
   fi
-  reload_config
+  reload_services
 }
 
 # roll_back REASON: safe to repeat, should the power fail in the middle.
@@ -170,6 +212,7 @@ roll_back() {
   mkdir -p "$RAM"
   for file in "$TRIAL/config/"*; do
     [ -f "$file" ] || continue
+    REPLACED="$REPLACED ${file##*/}"
     # With no room for a second copy, overwriting is better than giving up.
     replace_file "$file" "$CONFIG/${file##*/}" || cp "$file" "$CONFIG/" || return
   done

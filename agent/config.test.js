@@ -169,8 +169,8 @@ describe('deploying', needsProgram('busybox'), () => {
       ["@uci\nset wireless.radio0.disabled='0'", /open network default_radio0/],
       ['@uci\ndelete network.lan', /Not allowed: delete network.lan$/],
       ["@uci\nset wireless.gone.key='hush'", /set wireless.gone.key \(Inv/],
-      ['@uci\nset ipsec.sitewave_1=remote', /no ipsec configuration/],
-      ['@uci\n@files', /cannot apply @files/]
+      ['@uci\nset absent.sitewave_1=remote', /no absent configuration/],
+      ['@uci\n@later', /cannot apply @later/]
     ]
 
     for (const [token, [parts, reason]] of refusals.entries()) {

@@ -11,6 +11,8 @@ REQUEST_STARTED=0
 SEND_WANTED=
 PAUSED_UNTIL=0
 CONTACT=
+MOVE_RETRY_S=600
+NEXT_MOVE_AT=0
 
 # start_download PATH FILE [OPTION]: sets DOWNLOAD_PID.
 start_download() {
@@ -18,6 +20,12 @@ start_download() {
   uclient-fetch -T "$SILENCE_S" --ca-certificate="$AUTHORITY" -O "$2" ${3:+"$3"} \
     "$SERVER$1" 2>"$RAM/download-errors" &
   DOWNLOAD_PID=$!
+}
+
+# download PATH FILE [OPTION]
+download() {
+  start_download "$@"
+  wait_for "$DOWNLOAD_PID" "$REQUEST_LIMIT_S"
 }
 
 download_error() {
@@ -30,9 +38,16 @@ print_identity() {
     "$KEY" "$AGENT_CHECKSUM" "$BOOT_ID" "$UPTIME"
 }
 
+print_envelope() {
+  print_identity
+  echo "server $SERVER"
+  describe_config
+  field_from bans "$FLASH/bans"
+}
+
 start_request() {
   {
-    { print_identity && describe_config && field_from bans "$FLASH/bans"; } | gzip
+    print_envelope | gzip
     print_oldest_reports
     echo @end | gzip
   } >"$RAM/request"
@@ -46,14 +61,14 @@ start_request() {
 read_reply() {
   local name value within=fields
   REPLY_STATUS='' REPLY_MESSAGE='' REPLY_ACK='' REPLY_NEXT='' REPLY_PROBE=''
-  REPLY_UPDATE='' REPLY_COMMAND='' REPLY_REFRESH=''
+  REPLY_UPDATE='' REPLY_COMMAND='' REPLY_REFRESH='' REPLY_TIME='' REPLY_SERVER=''
   REPLY_BANS='' REPLY_CONFIG='' REPLY_UNKNOWN_PART=''
   while read -r name value || [ -n "$name" ]; do
     case $within:$name in
       *:@end) return 0 ;;
       *:@bans) within=bans REPLY_BANS=$value ;;
       *:@config) within=config REPLY_CONFIG=$value ;;
-      config:@uci) ;;
+      config:@uci | config:@files | config:@downtime | config:@keys) ;;
       config:@*) REPLY_UNKNOWN_PART=$name ;;
       *:@*) within=other ;;
       fields:status) REPLY_STATUS=$value ;;
@@ -61,6 +76,8 @@ read_reply() {
       fields:ack) REPLY_ACK=$value ;;
       fields:next) REPLY_NEXT=$value ;;
       fields:probe) REPLY_PROBE=$value ;;
+      fields:time) REPLY_TIME=$value ;;
+      fields:server) REPLY_SERVER=$value ;;
       fields:update) REPLY_UPDATE=$value ;;
       fields:refresh) REPLY_REFRESH=1 ;;
       fields:restart | fields:uninstall) REPLY_COMMAND=$name ;;
@@ -70,7 +87,7 @@ read_reply() {
 }
 
 reply_section() {
-  awk -v name="@$1" '/^@/ { inside = $1 == name; next } inside && NF' "$RAM/reply"
+  section_named "$1" <"$RAM/reply"
 }
 
 # Logs changes only: the log is a small ring that holds clients' events too.
@@ -90,6 +107,24 @@ follow_acknowledgement() {
   fi
 }
 
+# move_to URL. The key goes there only once a download without it has passed:
+# see install.sh.
+move_to() {
+  local old="$SERVER"
+  [ "$NOW" -ge "$NEXT_MOVE_AT" ] || return 0
+  NEXT_MOVE_AT=$((NOW + MOVE_RETRY_S))
+  SERVER=$1
+  { print_envelope && echo @end; } | gzip >"$RAM/request"
+  if download /agent/install "$RAM/reply" && wait "$DOWNLOAD_PID" &&
+    download /agent/report "$RAM/reply" --post-file="$RAM/request" &&
+    read_reply && [ "$REPLY_STATUS" = adopted ] && echo "$SERVER $KEY" | save server; then
+    log "Moved to $SERVER"
+    follow_orders
+  else
+    SERVER=$old
+  fi
+}
+
 follow_orders() {
   # Commands come first: the server sends them only once.
   case $REPLY_COMMAND in
@@ -97,13 +132,20 @@ follow_orders() {
     uninstall) uninstall_agent ;;
   esac
   end_probation
+  note_server_time "$REPLY_TIME"
   [ "$(field_from host "$FLASH/probe")" = "${REPLY_PROBE:+host $REPLY_PROBE}" ] ||
     printf '%s\n' "$REPLY_PROBE" | save probe
   [ -z "$REPLY_BANS" ] || replace_bans "$REPLY_BANS"
   confirm_trial "$REQUEST_STARTED"
   # A newer agent may be needed to understand the configuration.
   [ -z "$REPLY_UPDATE" ] || try_update "$REPLY_UPDATE"
-  [ -z "$REPLY_CONFIG" ] || try_config "$REPLY_CONFIG"
+  if [ -n "$REPLY_CONFIG" ]; then
+    try_config "$REPLY_CONFIG"
+  else
+    fetch_lacking_files
+  fi
+  # Last, because it takes the place of this reply.
+  [ -z "$REPLY_SERVER" ] || move_to "$REPLY_SERVER"
 }
 
 finish_request() {

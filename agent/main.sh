@@ -20,6 +20,8 @@ INTERVAL_S=10
 . ./exchange.sh
 . ./bans.sh
 . ./uci.sh
+. ./files.sh
+. ./downtime.sh
 . ./config.sh
 . ./update.sh
 . ./setup.sh
@@ -30,11 +32,13 @@ run() {
   read -r SERVER KEY <"$FLASH/server" || die "Not enrolled: paste an install line."
   prepare_ram
   read_uptime
+  follow_parts
   REPORT_DUE=$NOW
   while :; do
     if [ "$NOW" -ge "$REPORT_DUE" ]; then
       REPORT_DUE=$((NOW + INTERVAL_S))
       watch_trial
+      enforce_downtime
       enforce_bans
       queue_report
       start_probe
@@ -52,16 +56,24 @@ run() {
 }
 
 show_status() {
+  read_uptime
   read -r SERVER KEY <"$FLASH/server" || die "Not enrolled: paste an install line."
   echo "Server: $SERVER"
   echo "Last contact: $(cat "$RAM/contact" 2>/dev/null || echo none)"
   describe_config
+  ! lacks_clock || echo "The time is unknown, so scheduled downtime is not enforced."
+}
+
+recover() {
+  mkdir -p "$RAM"
+  roll_back "The device restarted before the change was confirmed"
+  place_files >/dev/null
 }
 
 case ${1:-} in
   run) run ;;
   try) ON_PROBATION=1 && run ;;
-  recover) roll_back "The device restarted before the change was confirmed" ;;
+  recover) recover ;;
   install) install_agent "$2" "$3" "$4" ;;
   uninstall) uninstall_agent ;;
   status) show_status ;;

@@ -37,6 +37,20 @@ print_sole_macs() {
   done | sort
 }
 
+print_installed() {
+  local name
+  for name in fw4 dnsmasq swanctl dropbear; do
+    ! has_program "$name" || echo "$name"
+  done
+  [ ! -f "$ROOT/usr/lib/ipsec/plugins/libstrongswan-openssl.so" ] || echo strongswan-openssl
+}
+
+# From "NAME: #1, ESTABLISHED, IKEv2, …" and its "  CHILD: #1, reqid 1, INSTALLED, …".
+print_tunnels() {
+  ! has_program swanctl || swanctl --list-sas 2>/dev/null |
+    awk -F '[:, ]+' '{ sub(/^ +/, "") } $2 ~ /^#[0-9]+$/ { print $1, ($3 == "reqid" ? $5 : $3) }'
+}
+
 print_facts() {
   local object
   section board system board
@@ -57,6 +71,10 @@ print_facts() {
   ip -4 neigh show | awk '$4 == "lladdr" { print $1, $2, $3, $4, $5, $NF }'
   echo @macs
   print_sole_macs
+  echo @installed
+  print_installed
+  echo @tunnels
+  print_tunnels
   echo @uci
   print_original_settings
 }
@@ -69,6 +87,7 @@ print_samples() {
   section devices network.device status
   [ ! -f "$ROOT/etc/config/poe" ] || section poe poe info
   [ ! -f "$RAM/probe" ] || cat "$RAM/probe"
+  ! lacks_clock || echo @no-clock
 }
 
 read_log() {
@@ -124,7 +143,7 @@ condense() {
       }
     }
     function isNews(    file, line, known) {
-      if (kind !~ /^(board|board-json|wireless|interfaces|leases|neighbours|macs|uci)$/) return 1
+      if (kind !~ /^(board|board-json|wireless|interfaces|leases|neighbours|macs|installed|tunnels|uci)$/) return 1
       file = memory "/" kind
       while ((getline line <file) > 0) known = known line "\n"
       close(file)
@@ -139,7 +158,7 @@ condense() {
       if (isNews()) printf "%s", text
       text = ""
       kind = nextName
-      isText = kind ~ /^(leases|neighbours|macs|uci|probe|log)$/
+      isText = kind ~ /^(leases|neighbours|macs|installed|tunnels|uci|probe|log)$/
     }
     /^@/ { endSection(substr($1, 2)); text = text $0 "\n"; next }
     isText { text = text $0 "\n"; next }

@@ -3,6 +3,7 @@
 
 SERVICE=$ROOT/etc/init.d/sitewave
 KEEP_LIST=$ROOT/lib/upgrade/keep.d/sitewave
+NTP_HOOK=$ROOT/etc/hotplug.d/ntp/50-sitewave
 
 # OpenWrt has no serial number. The MAC on the label stands in for it, and on
 # boards that do not say which one that is, the first wired port's.
@@ -26,8 +27,7 @@ enrol() {
     cat "$RAM/report"
     echo @end
   } | gzip >"$RAM/request"
-  start_download /agent/enrol "$RAM/reply" --post-file="$RAM/request"
-  wait_for "$DOWNLOAD_PID" "$REQUEST_LIMIT_S"
+  download /agent/enrol "$RAM/reply" --post-file="$RAM/request"
   read_reply || die "No answer from $SERVER. $(download_error)"
   [ "$REPLY_STATUS" != error ] || die "$REPLY_MESSAGE"
 }
@@ -55,16 +55,21 @@ start_service() {
 END
 }
 
+write_ntp_hook() {
+  mkdir -p "${NTP_HOOK%/*}" &&
+    echo "[ \"\$ACTION\" != stratum ] || : >$NTP_MARK" >"$NTP_HOOK"
+}
+
 # The list names itself, so that it is there for the upgrade after the next too.
 write_keep_list() {
   printf '%s\n' /etc/sitewave/ /etc/init.d/sitewave /etc/rc.d/S15sitewave \
-    /usr/sbin/sitewave /lib/upgrade/keep.d/sitewave >"$KEEP_LIST"
+    /etc/hotplug.d/ntp/50-sitewave /usr/sbin/sitewave /lib/upgrade/keep.d/sitewave >"$KEEP_LIST"
 }
 
 # What a server told an earlier enrolment, apart from the way back to the originals.
 forget_orders() {
   lift_bans
-  ! on_trial || { roll_back "The agent was set up again" && reload_config; }
+  ! on_trial || { roll_back "The agent was set up again" && reload_services; }
   rm -f "$FLASH/bans" "$FLASH/failed" "$FLASH/probe"
   [ ! -f "$FLASH/applied" ] || { echo && undo_commands; } | save applied
 }
@@ -89,7 +94,7 @@ install_agent() {
       echo "$SERIAL" | save serial &&
       echo "$SERVER $KEY" | save server &&
       save authority.crt <"$AUTHORITY" &&
-      replace_file "$0" "$PROGRAM" && write_service && write_keep_list &&
+      replace_file "$0" "$PROGRAM" && write_service && write_ntp_hook && write_keep_list &&
       "$SERVICE" enable && sync
   }; then
     die "Could not write the agent to flash. Make some room and paste the line again."
@@ -105,16 +110,18 @@ uninstall_agent() {
   trap '' TERM
   [ -n "${SERVER:-}" ] || "$SERVICE" stop 2>/dev/null
   mkdir -p "$RAM"
+  read_uptime
   roll_back "The agent was removed"
   lift_bans
   # shellcheck disable=SC2046 # A list of plain names.
   if ! stage_originals $(undo_commands | packages_in) || ! install_staged; then
     die "Could not restore the original settings, so the agent is still installed."
   fi
-  reload_config
+  rm -f "$FLASH/applied"
+  reload_services
 
   "$SERVICE" disable
-  rm -rf "$FLASH" "$RAM" "$PROGRAM" "$KEEP_LIST" "$SERVICE"
+  rm -rf "$FLASH" "$RAM" "$FILES" "$PROGRAM" "$NTP_HOOK" "$KEEP_LIST" "$SERVICE"
   sync
   echo "Sitewave is removed, and the original settings are back."
   [ -z "${SERVER:-}" ] || call service delete '{"name":"sitewave"}'

@@ -1,6 +1,7 @@
 # shellcheck shell=dash
 # Working on copies of the device's configuration.
-# $FLASH/applied holds the token in force, then the commands that take it back.
+# $FLASH/applied holds the token in force, then the commands that take it back,
+# then the configuration's other parts.
 
 CONFIG=$ROOT/etc/config
 # uci mixes anyone's uncommitted changes into a package of the same name,
@@ -26,10 +27,18 @@ commit_copies() {
 }
 
 # For the files as they are now, which during a trial are the new ones.
-undo_commands() {
+print_applied() {
   local file="$FLASH/applied"
   ! on_trial || file=$TRIAL/applied
-  [ ! -f "$file" ] || tail -n +2 "$file"
+  [ ! -f "$file" ] || cat "$file"
+}
+
+undo_commands() {
+  print_applied | awk '/^@/ { exit } NR > 1'
+}
+
+config_part() {
+  print_applied | section_named "$1"
 }
 
 # The packages that the commands on standard input name.
@@ -50,16 +59,18 @@ stage_originals() {
   commit_copies
 }
 
+# shellcheck disable=SC2086 # A list of plain names.
 print_original_settings() {
-  local files
-  files=$(md5sum "$CONFIG/wireless" "$CONFIG/network" "$CONFIG/system" 2>/dev/null)
+  local files package packages='wireless network dhcp firewall ipsec'
+  files=$(cd "$CONFIG" && md5sum $packages system 2>/dev/null)
   if [ "$files" != "$ORIGINALS_READ_FROM" ]; then
-    stage_originals wireless network system || return
-    { show_copy wireless && show_copy network && show_copy system.ntp; } |
+    stage_originals $packages system || return
+    for package in $packages system.ntp; do show_copy "$package"; done |
       awk -F '[.=]' -v secrets="$SECRETS" '
-        /^(wireless|network|system)\.[A-Za-z0-9_]+=/ { print }
-        /^(wireless|network|system)\.[A-Za-z0-9_]+\.[A-Za-z0-9_]+=.*\047$/ && $3 !~ secrets { print }
-      ' >"$RAM/originals"
+        /^(wireless|network|dhcp|firewall|ipsec|system)\./ {
+          if (/^[a-z]+\.[A-Za-z0-9_]+=/) print
+          else if (/^[a-z]+\.[A-Za-z0-9_]+\.[A-Za-z0-9_]+=.*\047$/ && $3 !~ secrets) print
+        }' >"$RAM/originals"
     ORIGINALS_READ_FROM=$files
   fi
   cat "$RAM/originals"
@@ -87,23 +98,32 @@ derive_undo() {
     }'
 }
 
-# Runs the batch on the copies. On failure prints why, without the value, which
-# may be a password. "uci batch" exits 0 whatever happens, hence line by line.
-run_batch() {
-  local command rest path errors
+# Finds the line that uci refuses. Its value may be a password, and is left out.
+explain_refusal() {
+  local command rest errors
   while read -r command rest; do
-    path=${rest%%=*}
-    case $command:$path in
-      set:*.*.* | add_list:*.*.* | delete:*.*.* | set:*.sitewave_*) ;;
-      *) echo "Not allowed: $command $path" && return 1 ;;
-    esac
     errors=$(printf '%s %s\n' "$command" "$COPY$rest" | on_copy batch 2>&1)
     if [ -n "$errors" ] && [ "$command" != delete ]; then
-      echo "Could not set $path (${errors##*: })"
-      return 1
+      echo "Could not set ${rest%%=*} (${errors##*: })"
+      return
     fi
   done <"$1"
-  commit_copies 2>&1
+}
+
+# Runs the batch on the copies, or prints why not. "uci batch" exits 0 whatever
+# happens, and complains of deleting what is not there.
+run_batch() {
+  local refused
+  refused=$(grep -vE '^((set|add_list|delete) [^.=]+\.[^.=]+\.|set [^.=]+\.sitewave_)' "$1" | head -n 1)
+  if [ -n "$refused" ]; then
+    echo "Not allowed: ${refused%%=*}"
+  elif [ -n "$(sed "s/ / $COPY/" "$1" | on_copy batch 2>&1 | sed '/Entry not found/d')" ]; then
+    explain_refusal "$1"
+  else
+    commit_copies 2>&1
+    return
+  fi
+  return 1
 }
 
 # From "uci show wireless", one line per access point that is switched on:

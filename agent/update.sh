@@ -29,8 +29,7 @@ try_update() {
   [ ! -f "$RAM/refused-update" ] || read -r refused refused_at <"$RAM/refused-update"
   [ "$1" != "$refused" ] || [ $((NOW - refused_at)) -ge "$UPDATE_RETRY_S" ] || return 0
 
-  start_download /agent/program "$candidate"
-  wait_for "$DOWNLOAD_PID" "$REQUEST_LIMIT_S"
+  download /agent/program "$candidate"
   # A damaged download says nothing about the program: try at the next offer.
   [ "$(checksum "$candidate")" = "$1" ] || return 0
 

@@ -57,6 +57,16 @@ function stockRadio(index, settings, inUse) {
   }
 }
 
+const zone = (name) => ({ '.type': 'zone', name, network: [name] })
+
+const ROUTER_CONFIG = {
+  dhcp: {
+    main: { '.type': 'dnsmasq', domain: 'lan' },
+    lan: { '.type': 'dhcp', interface: 'lan', start: '100', limit: '150' }
+  },
+  firewall: { inside: zone('lan'), outside: { ...zone('wan'), masq: '1' } }
+}
+
 export const stockConfig = ({ router, ownNetwork }) => ({
   wireless: {
     ...stockRadio(0, { band: '2g', channel: '1', htmode: 'HE20' }, ownNetwork),
@@ -78,5 +88,6 @@ export const stockConfig = ({ router, ownNetwork }) => ({
       wan: { '.type': 'interface', device: 'wan', proto: 'dhcp' }
     })
   },
+  ...(router && ROUTER_CONFIG),
   system: { ntp: { '.type': 'timeserver', server: ['0.ntp.example'] } }
 })

@@ -5,6 +5,7 @@ import path from 'node:path'
 import { systemBoard } from './board.js'
 import {
   deviceFiles,
+  installProgram,
   upgradeFirmware,
   writeFirmware,
   writePrograms
@@ -15,8 +16,7 @@ import { createProcesses } from './processes.js'
 import { serveStandIns } from './stand-ins.js'
 import { realTime, steppedTime } from './time.js'
 import { ubus } from './ubus.js'
-import { parsePackage } from './uci-files.js'
-import { uci } from './uci.js'
+import { liveSections, uci } from './uci.js'
 import { uplinkPrograms } from './uplink.js'
 import { createWifi } from './wifi.js'
 import { createWired } from './wired.js'
@@ -47,10 +47,13 @@ export async function createDevice({
   const processes = createProcesses(files, env)
   const requests = []
   const errors = []
+  const serviceCalls = []
   const faults = {
     uplink: 'up', // or 'down', or 'stalled': connections hang
     cutOffBySsid: null, // the uplink is down while this network is on the air
     deadRadio: null,
+    firewallWarning: '', // what `fw4 check` prints
+    tunnelStatus: '', // what `swanctl --list-sas` prints
     radarS: 0, // how long 5 GHz networks listen before they start
     rewriteAnswer: null, // (path, text) => text
     powerCutAtSync: null // restart at this many more `sync` calls
@@ -67,7 +70,7 @@ export async function createDevice({
   const wifi = createWifi({ faults, log: log.write, time })
   const wired = createWired({ files, router, time })
   const procd = createProcd({ start, time, errors })
-  const readUci = (name) => parsePackage(files.read(`/etc/config/${name}`))
+  const readUci = (name) => liveSections(files, name)
 
   function start(command) {
     writeUptime()
@@ -125,6 +128,10 @@ export async function createDevice({
     uci: (args, { input }) => uci(files, args, input),
     procd: procd.command,
     reload_config: () => wifi.reload(readUci('wireless')),
+    wifi: () => wifi.reload(readUci('wireless')),
+    fw4: () => ({ stderr: faults.firewallWarning }),
+    swanctl: () => ({ stdout: faults.tunnelStatus }),
+    service: (args) => void serviceCalls.push(args.join(' ')),
     date: () => ({ stdout: `${Math.floor(deviceClock() / 1000)}\n` }),
     logger: (args) => log.write(`sitewave: ${args.at(-1)}`),
     sleep: ([seconds], caller) => time.sleep(Number(seconds), caller),
@@ -149,6 +156,7 @@ export async function createDevice({
     faults,
     requests,
     errors,
+    serviceCalls,
     log,
     advance: time.advance,
 
@@ -156,6 +164,14 @@ export async function createDevice({
     run: (line) => time.during(start([files.at('/bin/sh'), '-c', line]).ended),
     reboot: () => reboot(),
     sysupgrade: () => reboot(() => upgradeFirmware(files, hardware)),
+    install: (name) => installProgram(files, name),
+    /** Runs the hooks, as ntpd does once it has set the clock. */
+    async syncClock() {
+      clockErrorMs = 0
+      for (const hook of files.list('/etc/hotplug.d/ntp')) {
+        await this.run(`ACTION=stratum; . ${files.at(hook)}`)
+      }
+    },
     agentIsRunning: procd.isRunning,
 
     uci: readUci,

@@ -53,11 +53,24 @@ const FLASH_FOLDERS = ['/etc', '/lib', '/usr']
 
 export const flashFiles = (files) => FLASH_FOLDERS.flatMap(files.list)
 
+/** As installing its package would. What its service is told goes to the `service` stand-in. */
+export function installProgram(files, name) {
+  const executable = { mode: 0o755 }
+  files.write(`/usr/sbin/${name}`, '', executable)
+  files.write(
+    `/etc/init.d/${name}`,
+    `#!${BUSYBOX} ash\n. "$SITEWAVE_ROOT/etc/profile"\nservice ${name} "$1"\n`,
+    executable
+  )
+}
+
 export function writeFirmware(files, hardware) {
   FLASH_FOLDERS.forEach(files.remove)
-  for (const folder of ['/etc/init.d', '/etc/rc.d', '/usr/sbin']) {
+  for (const folder of ['/etc/init.d', '/etc/rc.d', '/etc/dropbear']) {
     fs.mkdirSync(files.at(folder), { recursive: true })
   }
+  const programs = ['dropbear', ...(hardware.router ? ['fw4', 'dnsmasq'] : [])]
+  for (const name of programs) installProgram(files, name)
   files.write('/etc/profile', shellFile('profile'))
   files.write('/etc/rc.common', shellFile('rc.common'))
   files.write('/etc/board.json', formatJson(boardJson(hardware)))

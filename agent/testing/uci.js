@@ -64,19 +64,71 @@ const WRITES = {
   }
 }
 
-function runCommand(folder, [command, argument]) {
-  // Writes go straight to the file, so there is nothing left to commit.
-  if (command === 'commit') return ''
+function parseTarget(argument) {
   const match = /^([\w-]+)(?:\.(\w+)(?:\.(\w+))?)?(?:=(.*))?$/.exec(argument)
   if (!match) throw new UciError('Parse error')
   const [, config, section, option, value] = match
-  const file = path.join(folder, config)
+  return { config, section, option, value }
+}
+
+function readPackage(file) {
   if (!fs.existsSync(file)) throw notFound()
-  const sections = parsePackage(fs.readFileSync(file, 'utf8'))
-  const target = { config, section, option, value }
+  return parsePackage(fs.readFileSync(file, 'utf8'))
+}
+
+// Writes to copies go straight to the file, so there is nothing left to commit.
+function runOnCopy(folder, [command, argument]) {
+  if (command === 'commit') return ''
+  const target = parseTarget(argument)
+  const file = path.join(folder, target.config)
+  const sections = readPackage(file)
   if (READS[command]) return READS[command](sections, target)
   WRITES[command](sections, target)
   fs.writeFileSync(file, formatPackage(sections))
+  return ''
+}
+
+const CHANGES = '/tmp/.uci/changes.json'
+
+const pendingChanges = (files) =>
+  files.exists(CHANGES) ? JSON.parse(files.read(CHANGES)) : []
+
+/** A package as its readers see it: the file, and the changes that wait in RAM. */
+export function liveSections(files, config) {
+  const sections = readPackage(files.at(`/etc/config/${config}`))
+  for (const { command, ...target } of pendingChanges(files)) {
+    const applies = !target.option || sections[target.section]
+    if (target.config === config && applies) WRITES[command](sections, target)
+  }
+  return sections
+}
+
+function runOnDevice(files, [command, argument]) {
+  const pending = pendingChanges(files)
+  const keep = (changes) => files.write(CHANGES, JSON.stringify(changes))
+  if (command === 'commit') {
+    for (const { config } of pending) {
+      files.write(
+        `/etc/config/${config}`,
+        formatPackage(liveSections(files, config))
+      )
+    }
+    keep([])
+    return ''
+  }
+  const target = parseTarget(argument)
+  const sections = liveSections(files, target.config)
+  if (READS[command]) return READS[command](sections, target)
+  if (command === 'revert') {
+    const isTarget = (change) =>
+      ['config', 'section', 'option'].every(
+        (part) => change[part] === target[part]
+      )
+    keep(pending.filter((change) => !isTarget(change)))
+  } else {
+    WRITES[command](sections, target)
+    keep([...pending, { command, ...target }])
+  }
   return ''
 }
 
@@ -94,7 +146,9 @@ export function uci(files, args, input) {
   const result = { code: 0, stdout: '', stderr: '' }
   for (const words of commands) {
     try {
-      result.stdout += runCommand(values.c ?? files.at('/etc/config'), words)
+      result.stdout += values.c
+        ? runOnCopy(values.c, words)
+        : runOnDevice(files, words)
     } catch (error) {
       if (!(error instanceof UciError)) throw error
       if (!values.q) result.stderr += `uci: ${error.message}\n`

@@ -16,7 +16,7 @@ END
   kill -9 0
 }
 
-for name in brctl date ip logger ping procd reload_config sync ubus uci; do
+for name in brctl date fw4 ip logger ping procd reload_config service swanctl sync ubus uci wifi; do
   eval "$name() { stand_in $name \"\$@\"; }"
 done
 
