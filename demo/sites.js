@@ -104,7 +104,12 @@ export const SITES = {
       clients: [
         { kind: 'phone', count: 3, ssid: 'Home' },
         { kind: 'laptop', ssid: 'Home' },
-        { kind: 'tablet', near: 'Upstairs', ssid: 'Home' },
+        {
+          kind: 'tablet',
+          hostname: 'Homework-iPad',
+          near: 'Upstairs',
+          ssid: 'Home'
+        },
         { kind: 'tv', near: 'Hallway', ssid: 'Home' },
         { kind: 'speaker', ssid: 'Home' },
         { kind: 'sensor', count: 2, ssid: 'Home Things' },

@@ -1,6 +1,7 @@
 // The incidents that a visitor can find in the demo's history.
 import { DateTime } from 'luxon'
 import { DAY, HOUR, MINUTE, SECOND } from '../simulator/world/time.js'
+import { addCafeProfiles, addHomeProfiles } from './profiles.js'
 
 // The first fade-out ends in a drop this long after it starts.
 const FADE_MS = 68 * SECOND
@@ -61,6 +62,17 @@ export function storyOf({ cafe, warehouse, home }, api, now) {
       at: daysAgo(cafe, 5, 12, 30),
       byOwner: () =>
         deployed(api, cafe.ssids['Harbour Guest'], { password: 'flat-white-2' })
+    },
+    {
+      site: cafe,
+      at: daysAgo(cafe, 4, 10, 0),
+      byOwner: () => addCafeProfiles(api, cafe)
+    },
+    {
+      site: home,
+      at: daysAgo(home, 4, 18, 0),
+      hint: 'Why does Homework-iPad drop every evening?',
+      byOwner: () => addHomeProfiles(api, home)
     },
     {
       site: warehouse,

@@ -13,10 +13,16 @@ const DEVICES = [
 
 test('every way to drop off is told from every other', async (t) => {
   const simulation = await startSimulation(t, { devices: DEVICES })
-  const { site, owner, server, clock, pathOf, eventsOf, deploy } = simulation
+  const { site, owner, server, pathOf, eventsOf, deploy } = simulation
   const { stage } = site
   const changed = await deploy({ name: 'Changed' })
-  const evening = await deploy({ name: 'Evening' })
+  // Just after the incidents below: 13:12 in the site's zone, on a Tuesday.
+  const closesAt = '2027-01-05T12:12:00.000Z'
+  const closing = await owner.post(`/sites/${site.id}/schedules`, {
+    name: 'Closing time',
+    blocks: [{ day: 2, start: '13:12', end: '24:00' }]
+  })
+  await deploy({ name: 'Evening', scheduleProfileId: closing.id })
   await site.step(40)
 
   const till = (near, ssid = 'Office') =>
@@ -50,21 +56,10 @@ test('every way to drop off is told from every other', async (t) => {
   await owner.put(pathOf(byCause.blocked), { blocked: true })
   await owner.put(`/ssids/${changed.id}`, { password: 'a new password' })
   await owner.post(`/ssids/${changed.id}/deploy`)
-  stage.switchSsid('Evening', { on: false })
-  await server.services.db.transaction((trx) =>
-    server.services.timeline.record(trx, [
-      {
-        siteId: site.id,
-        at: clock.now(),
-        kind: 'scheduledOff',
-        ssidId: evening.id,
-        scheduleName: 'Closing time'
-      }
-    ])
-  )
   await site.step(420)
   stage.powerOn(site.device('Unplugged'))
   await site.step(60)
+  await server.services.jobs.run('schedules.log')
 
   const causes = {}
   for (const [code, client] of Object.entries(byCause)) {
@@ -85,6 +80,11 @@ test('every way to drop off is told from every other', async (t) => {
   assert.equal(new Set(sentences).size, sentences.length)
   assert.match(causes.networkChanged.text, /Site owner/)
   assert.match(causes.schedule.text, /Closing time/)
+  const switches = await eventsOf(byCause.schedule, 'scheduledOff')
+  assert.deepEqual(
+    switches.map(({ at }) => at),
+    [closesAt]
+  )
   assert.equal(causes.weakSignal.likely, true)
   assert.equal(causes.leftNormally.likely, false)
   assert.deepEqual(await eventsOf(bystander, 'disconnect'), [])

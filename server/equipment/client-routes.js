@@ -4,7 +4,7 @@ import { bulkClientsSchema, clientSchema } from '#rules/schemas/equipment.js'
 import { passOn } from '#server/controllers/pass-on.js'
 import { selectInChunks, selectMany } from '#server/db/bulk.js'
 import { csvReply, formatParameter, zonedTime } from '#server/http/csv.js'
-import { fieldsOf, pick, planEdit } from '#server/http/edits.js'
+import { changesBetween, fieldsOf, pick, planEdit } from '#server/http/edits.js'
 import {
   ipSortKey,
   listQuery,
@@ -12,7 +12,11 @@ import {
   pageOf,
   sortBy
 } from '#server/http/lists.js'
-import { knownClients } from '#server/network/client-profiles.js'
+import { withNames } from '#server/http/references.js'
+import {
+  knownClients,
+  PROFILE_TABLES
+} from '#server/network/client-profiles.js'
 import { indexBy } from '#server/timeline/collections.js'
 import { editClients } from './client-edits.js'
 import { clientLabel, clientsOf, findClient, presentClient } from './clients.js'
@@ -167,7 +171,10 @@ async function editClient(call) {
   await call.audit({
     action: actionOf(fields),
     target: clientLabel({ ...row, ...value }),
-    detail: { mac: row.mac, changes }
+    detail: {
+      mac: row.mac,
+      changes: await withNames(call, PROFILE_TABLES, changes)
+    }
   })
 }
 
@@ -175,11 +182,18 @@ async function editMany(call) {
   const { macs: asked, ...fields } = call.body
   const rows = await knownClients(call, asked, 'macs')
   const macs = await editClients(call, rows, fields)
-  const { blocked, ...profiles } = fields
+  const named = await withNames(
+    call,
+    PROFILE_TABLES,
+    changesBetween({}, fields)
+  )
+  const profiles = Object.keys(PROFILE_TABLES)
+    .filter((field) => field in fields)
+    .map((field) => [field, named[field]?.to ?? null])
   await call.audit({
     action: actionOf(fields),
     target: rows.length === 1 ? clientLabel(rows[0]) : `${rows.length} clients`,
-    detail: { macs, ...profiles }
+    detail: { macs, ...Object.fromEntries(profiles) }
   })
   return { changed: macs.length }
 }

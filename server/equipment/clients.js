@@ -3,6 +3,7 @@ import { RANGES } from '#rules/ranges.js'
 import { notFound } from '#server/http/errors.js'
 import { isoTime } from '#server/http/range.js'
 import { scheduleStates } from '#server/network/schedules/configuration.js'
+import { distinct } from '#server/timeline/collections.js'
 import { deviceName } from './devices.js'
 import { makerOf } from './makers.js'
 
@@ -71,6 +72,17 @@ const DETAILS = {
   async flag({ db, site, services }, clients) {
     const flags = await services.timeline.flags(db, site.id)
     for (const client of clients) client.flag = flags.get(client.mac) ?? null
+  },
+
+  async filter({ db, site }, clients) {
+    const rows = await db('filter_profiles')
+      .where({ siteId: site.id })
+      .whereIn('id', distinct(clients.map((client) => client.filterProfileId)))
+      .select('id', 'name')
+    const filters = new Map(rows.map(({ id, name }) => [id, { name }]))
+    for (const client of clients) {
+      client.filter = filters.get(client.filterProfileId) ?? null
+    }
   },
 
   async schedule(call, clients) {

@@ -1,6 +1,5 @@
 // What can be staged. Each starts now, and may go on as the world advances.
 import { arrive, vanish } from './clients.js'
-import { startNetwork, stopNetwork } from './networks.js'
 import { MINUTE, SECOND } from './time.js'
 import { logNetwork, removeStation } from './wifi.js'
 
@@ -73,15 +72,6 @@ export function tryWrongPassword(
     client.password = null
     client.powered = false
   })
-}
-
-/** What a device does by itself when a schedule's block starts or ends. */
-export function switchSsid(world, ssid, { on }) {
-  const networks = world.devices.flatMap((device) => device.networks)
-  const change = on ? startNetwork : stopNetwork
-  for (const network of networks) {
-    if (network.ssid === ssid) change(world, network)
-  }
 }
 
 /** Radar on a 5 GHz channel makes the radio move, with its clients. */

@@ -117,6 +117,7 @@ export const aClient = (fields) => ({
   txBytes: 500_000,
   blocked: false,
   filterProfileId: null,
+  filter: null,
   scheduleProfileId: null,
   schedule: null,
   flag: null,

@@ -1,21 +1,11 @@
 import { http, route } from '../http'
+import { siteResource } from './siteResource'
 
-export const schedules = {
-  list: (siteId) => http.get(route`/sites/${siteId}/schedules`),
-  create: (siteId, values) =>
-    http.post(route`/sites/${siteId}/schedules`, values),
-  update: (id, values) => http.put(route`/schedules/${id}`, values),
-  remove: (id) => http.delete(route`/schedules/${id}`)
-}
+export const schedules = siteResource('schedules')
 
 export const filters = {
-  list: (siteId, query, options) =>
-    http.get(route`/sites/${siteId}/filters`, query, options),
-  listAll: (query, options) => http.get('/filters', query, options),
-  create: (siteId, values) =>
-    http.post(route`/sites/${siteId}/filters`, values),
-  update: (id, values) => http.put(route`/filters/${id}`, values),
-  remove: (id) => http.delete(route`/filters/${id}`),
+  ...siteResource('filters'),
+  listAll: (query) => http.get('/filters', query),
   categories: (siteId) => http.get(route`/sites/${siteId}/filter-categories`),
   addList: (siteId, values) =>
     http.post(route`/sites/${siteId}/category-lists`, values),
