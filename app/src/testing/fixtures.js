@@ -143,6 +143,8 @@ export const anSsid = (fields) => ({
   sixGhzAllowedChannels: [5, 21],
   revision: 1,
   deployState: 'draft',
+  failure: null,
+  readOnly: null,
   deployment: { applied: 0, total: 0, devices: [] },
   ...fields
 })
