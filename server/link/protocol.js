@@ -20,4 +20,4 @@ export const editMarkSchema = Joi.string().max(1024)
 export const MESSAGE_BYTES = 16 * 2 ** 20
 
 /** The most that one exchange carries of each. Small, so that no request waits long. */
-export const PAGE = { events: 400, journal: 400, clients: 400, orders: 100 }
+export const PAGE = { events: 200, journal: 200, clients: 200, orders: 100 }

@@ -1,4 +1,5 @@
 // One exchange for one site: our edits go down, and a page of its changes comes up.
+import { setImmediate as nextTurn } from 'node:timers/promises'
 import { unreachable } from '#server/controllers/failures.js'
 import { DAY } from '#server/timeline/time.js'
 import { answerSchema } from './answer.js'
@@ -111,5 +112,7 @@ export async function syncSite(context, site) {
     pending,
     series: await series.prepareCopy(site.id, answer.changes.series, rename)
   }
+  // Checking and storing each take a while, so requests get a turn in between.
+  await nextTurn()
   return commit(context, site, mirror, (call) => storePage(call, mirror, page))
 }

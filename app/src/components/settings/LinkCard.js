@@ -52,18 +52,19 @@ function UnlinkButton({ backend: { name } }) {
   const { t } = useTranslation('link')
   const act = useAction()
   const unlink = useUnlink()
+  function askAndUnlink() {
+    act(unlink.mutateAsync, {
+      ask: question(t, 'unlink', { name }),
+      done: t('unlink.done')
+    })
+  }
   return (
     <Button
       edits
       small
       variant="outline"
       label={t('unlink.start')}
-      onPress={() =>
-        act(unlink.mutateAsync, {
-          ask: question(t, 'unlink', { name }),
-          done: t('unlink.done')
-        })
-      }
+      onPress={askAndUnlink}
     />
   )
 }
