@@ -26,7 +26,10 @@ before(async () => {
   const otherSite = await owner.addSite({ name: 'Shop' })
   const device = await onlineDevice(server, owner, site)
   clock.advance(10_000)
-  await device.report({ stations: [station(MAC)] })
+  await device.report({
+    stations: [station(MAC)],
+    ports: [{ name: 'lan1', role: 'lan', vlanIds: [] }]
+  })
 
   server.services.controllers.drivers.unshift(plainDriver)
   const { port } = await startPlainController({
@@ -68,6 +71,14 @@ before(async () => {
       peer: '203.0.113.9',
       psk: '12345678',
       remoteSubnets: ['10.20.0.0/24']
+    }),
+    port_labels: await idOf(`/sites/${site.id}/port-labels`, {
+      name: 'Cameras',
+      color: '#dc2626'
+    }),
+    port_settings: await idOf(`/sites/${site.id}/port-settings`, {
+      deviceId: device.id,
+      port: 'lan1'
     }),
     invites: await idOf(`/accounts/${owner.accountId}/invites`, {
       role: 'owner'

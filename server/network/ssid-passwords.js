@@ -45,6 +45,17 @@ function faultOf({ name, password }, existing, site) {
     : null
 }
 
+const looksOf = (name) => name.normalize('NFKC').trim()
+
+/** Names are never converted, but a twin that nobody can tell apart is surely an accident. */
+function lookalikeFault(name, namesByLooks) {
+  const twin = namesByLooks.get(looksOf(name))
+  return (
+    twin &&
+    `It differs from "${twin}" only in spaces or in how accents are stored`
+  )
+}
+
 function passwordsByName(entries) {
   const passwords = new Map()
   for (const { name, password } of entries) {
@@ -63,6 +74,9 @@ async function planImport(call) {
     password: entry?.password
   }))
   const passwords = passwordsByName(entries)
+  const namesByLooks = new Map(
+    [...known.keys()].map((name) => [looksOf(name), name])
+  )
   const plan = { changed: new Map(), added: new Map(), rejected: [] }
 
   entries.forEach((entry, index) => {
@@ -73,6 +87,7 @@ async function planImport(call) {
       return
     const reason =
       faultOf(entry, existing, call.site) ??
+      (existing ? null : lookalikeFault(name, namesByLooks)) ??
       (isAmbiguous && 'The file gives this network more than one password')
     if (reason) {
       const shownName = typeof name === 'string' ? name.slice(0, 64) : null

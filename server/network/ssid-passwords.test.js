@@ -51,7 +51,8 @@ test('a preview changes nothing, and an import does what it said', async () => {
     { name: 'Digits', password: 12345678 },
     { name: 'Twice', password: 'this password' },
     { name: 'Twice', password: 'that password' },
-    { name: 'Latin-1', password: 'caf\uFFFD au lait' }
+    { name: 'Latin-1', password: 'caf\uFFFD au lait' },
+    { ...STAFF, name: STAFF.name.normalize('NFD') }
   ]
   const preview = await site.preview(rows)
 
@@ -65,7 +66,8 @@ test('a preview changes nothing, and an import does what it said', async () => {
       '6 Password must be text',
       '7 The file gives this network more than one password',
       '8 The file gives this network more than one password',
-      '9 A letter could not be read. Save the file as UTF-8.'
+      '9 A letter could not be read. Save the file as UTF-8.',
+      `10 It differs from "${STAFF.name}" only in spaces or in how accents are stored`
     ]
   )
   assert.deepEqual((await owner.get(`${site.path}/export`)).ssids, [STAFF])
