@@ -11,7 +11,7 @@ import { serveWebApp, webBuildId } from './web-app.js'
 
 const BODY_LIMIT_BYTES = 1_048_576
 
-const SECURITY_HEADERS = {
+const securityHeaders = ({ sentryDsn }) => ({
   contentSecurityPolicy: {
     useDefaults: false,
     directives: {
@@ -19,7 +19,7 @@ const SECURITY_HEADERS = {
       scriptSrc: ["'self'"],
       styleSrc: ["'self'", "'unsafe-inline'"],
       imgSrc: ["'self'", 'data:'],
-      connectSrc: ["'self'"],
+      connectSrc: ["'self'", ...(sentryDsn ? [new URL(sentryDsn).origin] : [])],
       manifestSrc: ["'self'"],
       baseUri: ["'none'"],
       formAction: ["'self'"],
@@ -28,7 +28,7 @@ const SECURITY_HEADERS = {
   },
   // It would bind every port of the host, the controller port's own authority too.
   strictTransportSecurity: false
-}
+})
 
 function ownCertificate({ tlsCert, tlsKey }) {
   if (!tlsCert) return undefined
@@ -41,7 +41,7 @@ function ownCertificate({ tlsCert, tlsKey }) {
 
 async function forPeople(app, { services, routes }) {
   // Fastify's own plugin for helmet works the headers out anew for each request.
-  const secure = helmet(SECURITY_HEADERS)
+  const secure = helmet(securityHeaders(services.settings))
   app.addHook('onRequest', (request, reply, done) =>
     secure(request.raw, reply.raw, done)
   )
