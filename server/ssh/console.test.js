@@ -31,14 +31,15 @@ const auditOf = async (person, action) =>
 
 describe('the SSH console', needsProgram('ssh', 'ssh-keygen'), () => {
   test('shows and restarts what is linked, and nothing else', async (t) => {
-    const { ssh, onSite, operator, there, here, run, added } =
-      await startConsole(t)
+    const { ssh, onSite, operator, owner, there, here, run, added } =
+      await startConsole(t, { clients: 6 })
     const own = await operator.addSite({ name: 'Home' })
     await onlineDevice(onSite, operator, own, { hostname: 'home-ap' })
     const device = (await there.list('/devices')).find(
       ({ type }) => type === 'ap'
     )
-    const [client] = await there.list('/clients?status=online')
+    await run(120)
+    const client = (await there.list('/clients')).find(({ online }) => online)
 
     assert.match((await ssh('status')).output, /Sites +1, /)
     assert.match((await ssh('sites')).output, /^SITE.*\nWarehouse +up .*\n$/)
@@ -75,6 +76,15 @@ describe('the SSH console', needsProgram('ssh', 'ssh-keygen'), () => {
       [signIn.action, first.target],
       ['sshConsole.signIn', 'status']
     )
+
+    await run(0)
+    await run(0)
+    const told = async (person) =>
+      (await auditOf(person, 'sshConsole')).map(({ actorName, target }) => [
+        actorName,
+        target
+      ])
+    assert.deepEqual(await told(owner), await told(operator))
   })
 
   test('is no shell, and forwards nothing', async (t) => {

@@ -13,6 +13,7 @@ import { wholeList } from '#server/http/lists.js'
 import { isoTime } from '#server/http/range.js'
 import { deploymentOf } from '#server/network/deployment.js'
 import { advanceConfiguration } from '#server/network/version.js'
+import { startCopyingAudit } from './audit-copy.js'
 import { cryptoKeyOf, fingerprintOf } from './key-crypto.js'
 
 const LONGEST_LABEL = 64
@@ -129,6 +130,7 @@ async function addKey(call) {
     createdAt: call.now
   }
   await db('ssh_keys').insert(row)
+  await startCopyingAudit(db, controller.id)
   await auditKey(call, 'sshKey.create', row, controller)
   return presentKey(call, row)
 }

@@ -15,6 +15,11 @@ export const up = (db) =>
       table.bigint('createdAt').notNullable()
       table.unique(['controllerId', 'fingerprint'])
     })
+    // At the backend: the last of a controller's audit events that was looked at.
+    .createTable('ssh_audit_cursors', (table) => {
+      parentColumn(table, 'controllerId', 'controllers').primary()
+      table.bigint('last').notNullable().defaultTo(0)
+    })
     // On site: the keys that the backend sent.
     .createTable('console_keys', (table) => {
       table.text('fingerprint').primary()

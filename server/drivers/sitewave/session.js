@@ -3,6 +3,7 @@ import { MOST_SSH_KEYS } from '#rules/schemas/ssh-key.js'
 import { isoTime } from '#server/http/range.js'
 import { digestOf } from '#server/link/protocol.js'
 import { readShared } from '#server/link/shared-settings.js'
+import { copyConsoleAudit } from '#server/ssh/audit-copy.js'
 import { clientFor, identitySchema } from './client.js'
 import { sitePath, syncSite } from './sync-site.js'
 
@@ -82,6 +83,7 @@ export function openSession({ services, connection, credentials }) {
         failures.push(error)
       }
     }
+    await copyConsoleAudit(context).catch((error) => failures.push(error))
     if (failures.length > 0) throw failures[0]
     return more ? { more, upTo: controller.syncedUpTo } : {}
   }
