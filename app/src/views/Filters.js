@@ -3,10 +3,16 @@ import List from 'lucide-react-native/icons/list'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
 import Trash from 'lucide-react-native/icons/trash'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useFilters, useRemoveFilter, useSites } from 'api'
-import { question, RouterStatus, useAction } from 'components/common'
+import {
+  question,
+  RouterStatus,
+  useAction,
+  useOpenItem
+} from 'components/common'
 import { canOn } from 'components/common/useCan'
 import { CategoriesDialog } from 'components/filters/CategoriesDialog'
 import {
@@ -21,9 +27,6 @@ import { FilterDialog } from 'components/filters/FilterDialog'
 import { Table, useTableState } from 'components/table'
 import { Button, Empty, Page, Row, Switch } from 'components/ui'
 import { useParams, useSetParams, useSite } from 'navigation'
-
-const NEW = 'new'
-const CATEGORIES = 'categories'
 
 const columnsOf = (t) =>
   [
@@ -41,30 +44,26 @@ export default function Filters() {
   const { t } = useTranslation('filters')
   const site = useSite()
   const sites = useSites().data ?? [site]
-  const { open: openId, only } = useParams()
+  const { only } = useParams()
   const setParams = useSetParams()
   const state = useTableState({ sort: 'name' })
   const query = useFilters(only ? site.id : null, state.params)
   const act = useAction()
   const remove = useRemoveFilter()
+  const { item, add, edit, close } = useOpenItem('filter', query.items)
+  const [showsCategories, showCategories] = useState(false)
 
-  const open = (id) => setParams({ open: id })
-  const close = () => open(undefined)
-  const opened = query.items.find(({ id }) => id === openId)
-  const mayEdit = ({ siteId }) =>
+  const mayEdit = (siteId) =>
     sites.some((one) => one.id === siteId && canOn(one, 'filters.edit'))
-  const mayAdd = canOn(site, 'filters.edit')
   const addButton = (label) =>
-    mayAdd && (
-      <Button edits icon={Plus} label={label} onPress={() => open(NEW)} />
-    )
+    mayEdit(site.id) && <Button edits icon={Plus} label={label} onPress={add} />
 
   const actionsOf = ({ id, name }) => [
     {
       label: t('common:edit'),
       icon: Pencil,
       edits: true,
-      onPress: () => open(id)
+      onPress: () => edit({ id })
     },
     {
       label: t('remove.confirm'),
@@ -79,22 +78,8 @@ export default function Filters() {
     }
   ]
 
-  function dialog() {
-    if (openId === CATEGORIES)
-      return <CategoriesDialog site={site} onClose={close} />
-    if (openId === NEW && mayAdd)
-      return <FilterDialog siteId={site.id} onClose={close} />
-    if (!opened) return null
-    const Dialog = mayEdit(opened) ? FilterDialog : FilterDetails
-    return (
-      <Dialog
-        key={openId}
-        siteId={opened.siteId}
-        filter={opened}
-        onClose={close}
-      />
-    )
-  }
+  const siteId = item?.siteId ?? site.id
+  const ItemDialog = mayEdit(siteId) ? FilterDialog : item?.id && FilterDetails
 
   return (
     <Page
@@ -106,14 +91,14 @@ export default function Filters() {
             variant="outline"
             icon={List}
             label={t('lists.open')}
-            onPress={() => open(CATEGORIES)}
+            onPress={() => showCategories(true)}
           />
           {addButton(t('add'))}
         </>
       }
     >
       <RouterStatus
-        isEmpty={!query.items.some(({ siteId }) => siteId === site.id)}
+        isEmpty={!query.items.some((one) => one.siteId === site.id)}
       />
       <Row>
         <Switch
@@ -131,8 +116,8 @@ export default function Filters() {
         card={(filter) => <FilterCard filter={filter} />}
         rowKey={({ id }) => id}
         rowName={({ name }) => name}
-        onOpen={({ id }) => open(id)}
-        menu={(filter) => (mayEdit(filter) ? actionsOf(filter) : [])}
+        onOpen={edit}
+        menu={(filter) => (mayEdit(filter.siteId) ? actionsOf(filter) : [])}
         empty={
           <Empty
             icon={Funnel}
@@ -142,7 +127,17 @@ export default function Filters() {
           />
         }
       />
-      {dialog()}
+      {item && ItemDialog && (
+        <ItemDialog
+          key={item.id}
+          siteId={siteId}
+          filter={item}
+          onClose={close}
+        />
+      )}
+      {showsCategories && (
+        <CategoriesDialog site={site} onClose={() => showCategories(false)} />
+      )}
     </Page>
   )
 }

@@ -4,28 +4,21 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { useSchedules } from 'api'
-import { useCan } from 'components/common'
+import { useCan, useOpenItem } from 'components/common'
 import { ScheduleCard } from 'components/schedules/ScheduleCard'
 import { ScheduleDialog } from 'components/schedules/ScheduleDialog'
 import { Button, Card, Empty, Grid, Page, QueryState } from 'components/ui'
-import { useParams, useSetParams, useSite } from 'navigation'
-
-const NEW = 'new'
+import { useSite } from 'navigation'
 
 export default function Schedules() {
   const { t } = useTranslation('schedules')
   const site = useSite()
-  const { schedule: openId } = useParams()
-  const setParams = useSetParams()
   const mayEdit = useCan('schedules.edit')
   const query = useSchedules(site.id)
+  const { item, add, edit, close } = useOpenItem('schedule', query.data?.items)
 
-  const open = (schedule) => setParams({ schedule })
-  const edited = query.data?.items.find(({ id }) => id === openId)
   const addButton = (label) =>
-    mayEdit && (
-      <Button edits icon={Plus} label={label} onPress={() => open(NEW)} />
-    )
+    mayEdit && <Button edits icon={Plus} label={label} onPress={add} />
   const empty = (
     <Card>
       <Empty
@@ -42,7 +35,7 @@ export default function Schedules() {
         <ScheduleCard
           key={schedule.id}
           schedule={schedule}
-          onEdit={mayEdit && (() => open(schedule.id))}
+          onEdit={mayEdit && (() => edit(schedule))}
         />
       ))}
     </Grid>
@@ -57,12 +50,12 @@ export default function Schedules() {
       <QueryState query={query}>
         {({ items }) => (items.length ? cards(items) : empty)}
       </QueryState>
-      {mayEdit && (edited || openId === NEW) && (
+      {mayEdit && item && (
         <ScheduleDialog
-          key={openId}
+          key={item.id}
           site={site}
-          schedule={edited}
-          onClose={() => open(undefined)}
+          schedule={item}
+          onClose={close}
         />
       )}
     </Page>

@@ -18,8 +18,8 @@ export const useRemoveSchedule = () =>
 export const useFilters = (siteId, query) =>
   usePages(
     ['filters', 'list', siteId ?? 'all'],
-    (...page) =>
-      siteId ? api.filters.list(siteId, ...page) : api.filters.listAll(...page),
+    (page) =>
+      siteId ? api.filters.list(siteId, page) : api.filters.listAll(page),
     { query, ...LIVE }
   )
 

@@ -30,8 +30,8 @@ function Categories({ siteId }) {
   )
 }
 
-/** Adds a filter profile to the site `siteId`, or edits `filter`. */
-export function FilterDialog({ siteId, filter = {}, onClose }) {
+/** Edits `filter`, or adds one to the site `siteId` if it is empty. */
+export function FilterDialog({ siteId, filter, onClose }) {
   const { t } = useTranslation('filters')
   const save = useSaveFilter(siteId)
   const [assigned] = useState(filter.clients ?? [])

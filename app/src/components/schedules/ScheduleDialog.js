@@ -7,8 +7,8 @@ import { BlocksEditor } from './BlocksEditor'
 
 const schema = async () => scheduleSchema
 
-/** Adds a schedule to `site`, or edits `schedule`. */
-export function ScheduleDialog({ site, schedule = {}, onClose }) {
+/** Edits `schedule`, or adds one to `site` if it is empty. */
+export function ScheduleDialog({ site, schedule, onClose }) {
   const { t } = useTranslation('schedules')
   const save = useSaveSchedule(site.id)
   const { id, name = '', blocks = [], revision } = schedule
