@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import Svg, { Rect } from 'react-native-svg'
 import { View } from 'react-native'
@@ -8,7 +9,7 @@ import { useTheme } from 'theme'
 const WEAKEST_OF_BAR = [-Infinity, -80, -70, -60]
 const TONE_BY_BARS = { 1: 'error', 2: 'warning', 3: 'success', 4: 'success' }
 
-export function Signal({ rssiDbm }) {
+export const Signal = memo(function Signal({ rssiDbm }) {
   const { t } = useTranslation('clients')
   const { colors } = useTheme()
   const bars = WEAKEST_OF_BAR.filter((weakest) => rssiDbm >= weakest).length
@@ -33,4 +34,4 @@ export function Signal({ rssiDbm }) {
       <Text lines={1}>{t('dbm', { rssiDbm })}</Text>
     </Row>
   )
-}
+})

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { RingIcon, Row, Text } from 'components/ui'
@@ -8,7 +9,7 @@ export const NOTHING = '–'
 export const joined = (...parts) => parts.filter(Boolean).join(' · ')
 
 /** A value over a quieter second one. */
-export const TwoLines = ({ top, bottom, variant, color, align }) => (
+export const TwoLines = memo(({ top, bottom, variant, color, align }) => (
   <View style={[styles.shrink, align === 'right' && styles.right]}>
     <Text variant={variant} color={color} lines={1}>
       {top ?? NOTHING}
@@ -19,7 +20,7 @@ export const TwoLines = ({ top, bottom, variant, color, align }) => (
       </Text>
     ) : null}
   </View>
-)
+))
 
 /** What a row is about: its icon in a ring of its status, its name and one more line. */
 export const Identity = ({ icon, tone, name, detail, children }) => (

@@ -12,6 +12,7 @@ import { HeaderRow } from './HeaderRow'
 import { CardRow, TableRow } from './rows'
 import { useTableStyles } from './styles'
 import { BulkBar, Toolbar } from './Toolbar'
+import { useRowSlots } from './useRowSlots'
 import { useSelection } from './useSelection'
 
 const EDGES = 24
@@ -66,8 +67,9 @@ function useOpening({ link, onOpen }) {
 }
 
 /** Draws only the rows near the screen, and asks for the next page before they run out. */
-function Rows({ rows, query, scope, ...props }) {
+function Rows({ rows, rowKey, query, scope, ...props }) {
   const list = useRef(null)
+  const slotOf = useRowSlots(scope)
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false })
   }, [scope])
@@ -75,7 +77,7 @@ function Rows({ rows, query, scope, ...props }) {
     <FlatList
       ref={list}
       data={rows}
-
+      keyExtractor={(row) => slotOf(rowKey(row))}
       initialNumToRender={16}
       windowSize={2}
       onEndReached={query.loadMore}
@@ -142,6 +144,7 @@ export function Table({
   const renderItem = ({ item: row, index }) => (
     <Item
       {...{ row, index, card, menu, selection }}
+      id={rowKey(row)}
       name={rowName?.(row)}
       columns={shown}
       {...openingOf(row)}
@@ -151,8 +154,8 @@ export function Table({
     rows,
     query,
     scope,
-    renderItem,
-    keyExtractor: (row) => String(rowKey(row))
+    rowKey,
+    renderItem
   }
 
   function content() {

@@ -17,9 +17,11 @@ function Tick({ row, name, selection }) {
   )
 }
 
-function RowMenu({ name, items }) {
+function RowMenu({ id, name, items }) {
   const { t } = useTranslation()
-  return <Menu label={t('table.actionsFor', { name })} items={items} />
+  return (
+    <Menu label={t('table.actionsFor', { name })} items={items} subject={id} />
+  )
 }
 
 function Value({ column, row }) {
@@ -34,6 +36,7 @@ function Value({ column, row }) {
 /** The mouse opens a row anywhere. For the keyboard and new tabs, its first cell is the real link. */
 export function TableRow({
   row,
+  id,
   index,
   name,
   columns,
@@ -83,14 +86,23 @@ export function TableRow({
       ))}
       {menu && (
         <View role="cell" style={styles.control}>
-          <RowMenu name={name} items={menu(row)} />
+          <RowMenu id={id} name={name} items={menu(row)} />
         </View>
       )}
     </Line>
   )
 }
 
-export function CardRow({ row, index, name, card, opener, selection, menu }) {
+export function CardRow({
+  row,
+  id,
+  index,
+  name,
+  card,
+  opener,
+  selection,
+  menu
+}) {
   const styles = useTableStyles()
   const actions = menu?.(row)
   const Body = opener ? Touchable : View
@@ -103,7 +115,7 @@ export function CardRow({ row, index, name, card, opener, selection, menu }) {
       >
         {card(row)}
       </Body>
-      {actions && <RowMenu name={name} items={actions} />}
+      {actions && <RowMenu id={id} name={name} items={actions} />}
     </View>
   )
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { View } from 'react-native'
 
 import { makeStyles, radius, useTheme } from 'theme'
@@ -6,7 +7,7 @@ import { Text } from './Text'
 
 // These fill the rows of long lists, where gluestack's own would cost five times as much.
 
-export function Badge({ tone = 'neutral', label }) {
+export const Badge = memo(function Badge({ tone = 'neutral', label }) {
   const styles = useStyles()
   const { colors } = useTheme()
   const tint = {
@@ -22,7 +23,7 @@ export function Badge({ tone = 'neutral', label }) {
       </View>
     </View>
   )
-}
+})
 
 export function Chip({ label, icon }) {
   const styles = useStyles()

@@ -80,10 +80,15 @@ function OpenMenu({ label, items, button, onClose }) {
   )
 }
 
-/** Falsy items are skipped, and with none left there is no button. */
-export function Menu({ label, icon = Ellipsis, items }) {
+/**
+ * Falsy items are skipped, and with none left there is no button. It closes when
+ * `subject` changes, so that a choice never lands on something else.
+ */
+export function Menu({ label, icon = Ellipsis, items, subject }) {
   const button = useRef(null)
-  const [isOpen, setOpen] = useState(false)
+  const [opening, setOpening] = useState(null)
+  if (opening && opening.subject !== subject) setOpening(null)
+  const isOpen = opening !== null
   const offered = items.filter(Boolean)
   if (offered.length === 0) return null
   return (
@@ -94,14 +99,14 @@ export function Menu({ label, icon = Ellipsis, items }) {
         icon={icon}
         aria-haspopup="menu"
         aria-expanded={isOpen}
-        onPress={() => setOpen(true)}
+        onPress={() => setOpening({ subject })}
       />
       {isOpen && (
         <OpenMenu
           label={label}
           items={offered}
           button={button}
-          onClose={() => setOpen(false)}
+          onClose={() => setOpening(null)}
         />
       )}
     </>

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { Text as NativeText, StyleSheet } from 'react-native'
 
 import { bodyFont, monoFont, useTheme } from 'theme'
@@ -38,7 +39,13 @@ const usualColors = {
   figure: 'heading'
 }
 
-export function Text({ variant = 'body', color, lines, style, ...props }) {
+export const Text = memo(function Text({
+  variant = 'body',
+  color,
+  lines,
+  style,
+  ...props
+}) {
   const { colors } = useTheme()
   const tint = { color: colors[color ?? usualColors[variant] ?? 'text'] }
   return (
@@ -48,7 +55,7 @@ export function Text({ variant = 'body', color, lines, style, ...props }) {
       {...props}
     />
   )
-}
+})
 
 export const Heading = ({ level = 2, ...props }) => (
   <Text
