@@ -1,11 +1,14 @@
 // A second server, as on a box at a site, which the demo's server links to.
+import { writeFile } from 'node:fs/promises'
 import path from 'node:path'
+import ssh2 from 'ssh2'
 import {
   importSites,
   linkController
 } from '#server/controllers/testing/link.js'
 import { pairingCredentials } from '#server/link/testing/backend.js'
 import { httpClient } from '#server/testing/http-client.js'
+import { freePort } from '#server/testing/ports.js'
 import { OWNER, runWithHistory } from './history.js'
 
 const CLINIC = {
@@ -44,9 +47,22 @@ async function asOwner({ url }, work) {
   return result
 }
 
+/** Adds a throw-away SSH key, and returns the file of its private half. */
+async function addAdmin(api, controller, { dataDir }) {
+  const pair = ssh2.utils.generateKeyPairSync('ed25519')
+  const file = path.join(dataDir, 'demo-key')
+  await writeFile(file, pair.private, { mode: 0o600 })
+  await api.post(`/controllers/${controller.id}/ssh-keys`, {
+    publicKey: pair.public,
+    label: 'Demo laptop'
+  })
+  return file
+}
+
 export async function runLinkedController(backend) {
   const { settings } = backend.services
   const host = '127.0.0.1'
+  const sshPort = await freePort()
   const { server, running } = await runWithHistory(
     {
       ...settings,
@@ -54,21 +70,23 @@ export async function runLinkedController(backend) {
       host,
       port: 0,
       tlsHost: host,
-      tlsPort: 0
+      tlsPort: 0,
+      sshPort
     },
     { plans: { CLINIC }, days: 7, storyOf: () => [] }
   )
   const credentials = await asOwner(server, pairingCredentials)
-  await asOwner(backend, async (api) => {
+  const keyFile = await asOwner(backend, async (api) => {
     const { controller, sites } = await linkController(api, {
       name: 'Clinic controller',
       port: server.ports.controller,
       credentials
     })
     await importSites(api, controller, [sites[0].key])
+    return addAdmin(api, controller, settings)
   })
   // Cookies ignore ports, so under the same host name one sign-in would end the other.
   const address = `http://localhost:${server.ports.people}`
-  const hint = `Riverside Clinic runs on a linked controller. Its own pages, with the same sign-in: ${address}`
+  const hint = `Riverside Clinic runs on a linked controller. Its own pages, with the same sign-in: ${address}\nIts SSH console: ssh -i ${keyFile} -p ${sshPort} ${host}`
   return { hint, running }
 }

@@ -32,12 +32,17 @@ const auditOf = async (person, action) =>
 describe('the SSH console', needsProgram('ssh', 'ssh-keygen'), () => {
   test('shows and restarts what is linked, and nothing else', async (t) => {
     const { ssh, onSite, operator, owner, there, here, run, added } =
-      await startConsole(t, { clients: 6 })
+      await startConsole(t)
     const own = await operator.addSite({ name: 'Home' })
     await onlineDevice(onSite, operator, own, { hostname: 'home-ap' })
     const device = (await there.list('/devices')).find(
       ({ type }) => type === 'ap'
     )
+    const ssid = await owner.post(`${here.path}/ssids`, {
+      name: 'Staff',
+      password: 'open sesame'
+    })
+    await owner.post(`/ssids/${ssid.id}/deploy`)
     await run(120)
     const client = (await there.list('/clients')).find(({ online }) => online)
 
