@@ -8,7 +8,12 @@ export const SITES = {
     },
     ssids: [
       { name: 'Harbour Staff', security: 'wpa2', bands: ['2.4', '5'] },
-      { name: 'Harbour Guest', security: 'wpa2wpa3', bands: ['2.4', '5'] }
+      {
+        name: 'Harbour Guest',
+        security: 'wpa2wpa3',
+        bands: ['2.4', '5'],
+        vlanId: 20
+      }
     ],
     world: {
       seed: 11,

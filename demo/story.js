@@ -1,6 +1,7 @@
 // The incidents that a visitor can find in the demo's history.
 import { DateTime } from 'luxon'
 import { DAY, HOUR, MINUTE, SECOND } from '../simulator/world/time.js'
+import { labelPorts } from './ports.js'
 import { addCafeProfiles, addHomeProfiles } from './profiles.js'
 
 // The first fade-out ends in a drop this long after it starts.
@@ -73,6 +74,11 @@ export function storyOf({ cafe, warehouse, home }, api, now) {
       at: daysAgo(home, 4, 18, 0),
       hint: 'Why does Homework-iPad drop every evening?',
       byOwner: () => addHomeProfiles(api, home)
+    },
+    {
+      site: warehouse,
+      at: daysAgo(warehouse, 3, 9, 15),
+      byOwner: () => labelPorts(api, warehouse)
     },
     {
       site: warehouse,

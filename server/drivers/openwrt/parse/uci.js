@@ -67,10 +67,8 @@ const describeBridge = (section, vlanSections) => ({
 })
 
 const describeZone = (section) => ({
-  section: section.name,
   name: first(section, 'name'),
-  networks: wordsOf(section, 'network'),
-  masqDest: wordsOf(section, 'masq_dest')
+  networks: wordsOf(section, 'network')
 })
 
 /** What the owner has set up, as far as rendering and the probe need to know. */
