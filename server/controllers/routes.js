@@ -103,6 +103,11 @@ async function release({ services: { controllers }, db, item }) {
 
 async function removeController({ db, item, audit }) {
   const keptSites = await importedSites(db, item).pluck('name')
+  // Only their controller could have put these on the air.
+  await db('ssids')
+    .whereIn('siteId', importedSites(db, item).clearOrder().select('id'))
+    .whereNotNull('readOnly')
+    .delete()
   await db('sites')
     .where({ controllerId: item.id })
     .update({ controllerId: null, remoteKey: null })

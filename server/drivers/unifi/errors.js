@@ -42,6 +42,8 @@ export const unlessRefused = nullFor('refused')
 /** Null in place of an answer that was too slow or too large, where the rest must go on. */
 export const unlessUnreachable = nullFor('unreachable')
 
+export const ifPossible = (promise) => unlessUnreachable(unlessRefused(promise))
+
 /** Why `work` was refused, or null if it succeeded. */
 export const reasonAgainst = (work) =>
   work.then(

@@ -47,6 +47,19 @@ for (const isConsole of [true, false]) {
   })
 }
 
+test('an empty log does not make the time before the import an absence', async (t) => {
+  const { owner, path } = await startImported(t)
+  for (const mac of [phone, MACS.television]) {
+    const { spans } = await owner.get(
+      `${path}/clients/${mac}/timeline?range=24h`
+    )
+    assert.ok(
+      spans.every(({ state }) => state !== 'away'),
+      mac
+    )
+  }
+})
+
 test('events on several pages are stored once, although polls overlap', async (t) => {
   const { cafe, clock, poll, eventsOf } = await startImported(t)
   cafe.log = Array.from({ length: 150 }, (_, index) => ({

@@ -1,6 +1,6 @@
 import { groupBy, indexBy } from '#server/timeline/collections.js'
 import { loadClients, storeClients } from './clients.js'
-import { unlessRefused, unlessUnreachable } from './errors.js'
+import { ifPossible, unlessRefused, unlessUnreachable } from './errors.js'
 import { storeDevices } from './inventory.js'
 import { readLog } from './log.js'
 import { observe } from './observation.js'
@@ -56,11 +56,18 @@ async function readStations(job, devices) {
   }
 }
 
+/** From when the log can stand in for polls that were not made, if there were any. */
+function replayStart(log, polledAt, now) {
+  if (!log || now - polledAt <= GAP_MS) return Infinity
+  // Before its first entry, nothing shows that the log was kept at all.
+  return polledAt ? log.since : (log.events[0]?.at ?? Infinity)
+}
+
 async function readPoll(job, devices) {
   const { services, api, site, memory, progress } = job
   const now = services.clock.now()
   const stations = await readStations(job, devices)
-  const health = await unlessRefused(api.get('stat/health').then(parseHealth))
+  const health = await ifPossible(api.get('stat/health').then(parseHealth))
   const polledAt = progress.polledAt ?? 0
   const from = Math.max(polledAt - LOG_OVERLAP_MS, now - LOG_KEPT_MS)
   const log = await unlessUnreachable(readLog(api, memory, from, now))
@@ -72,7 +79,7 @@ async function readPoll(job, devices) {
     events,
     eventsOf: groupBy(events, (event) => event.deviceMac),
     hasLog: Boolean(log),
-    replaySince: log && now - polledAt > GAP_MS ? log.since : Infinity,
+    replaySince: replayStart(log, polledAt, now),
     ssidIds: new Map(ssids.map(({ name, id }) => [name, id])),
     meter: memory.meter
   }

@@ -47,6 +47,14 @@ function earlierJoins(listed, events) {
     .sort((a, b) => a.at - b.at)
 }
 
+function withWiredJoins(observation, { stationsByMac }) {
+  const withJoin = (host) => {
+    const { joinedAt } = stationsByMac.get(host.mac)
+    return { ...host, joinedAt: Math.min(joinedAt ?? Infinity, observation.at) }
+  }
+  return { ...observation, hosts: observation.hosts?.map(withJoin) }
+}
+
 /**
  * The `read` that live takes for one report. Its cursor holds the ids of the
  * latest events, so that each is stored once although polls overlap.
@@ -71,12 +79,13 @@ export const readerOf = (observation, device, poll) => (cursor) => {
     .filter((event) => event.at <= at)
     .map((event) => ({ ...event, ssidId: poll.ssidIds.get(event.ssid) }))
 
+  const latest = cursor ? observation : withWiredJoins(observation, poll)
   const wasMissed = !cursor || at - cursor.at > patienceMs(intervalS)
   const since = Math.max(poll.replaySince, (cursor?.at ?? 0) + 1)
   const recent = logged.filter((event) => event.at > at - LOG_OVERLAP_MS)
   return {
     observations: wasMissed
-      ? replay(observation, events, since)
+      ? replay(latest, events, since)
       : [{ ...observation, events }],
     cursor: {
       at,

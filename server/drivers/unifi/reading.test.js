@@ -170,6 +170,7 @@ test('odd records and missing endpoints stop nothing else', async (t) => {
   cafe.users.push({ mac: 12 })
   unifi.intercept = ({ endpoint }) => {
     if (endpoint === 'rest/wlanconf') return ok([null, 'text', { name: [] }])
+    if (endpoint === 'rest/user') return [504, 'Gateway Timeout']
     const works = !endpoint || ['stat/device', 'stat/sta'].includes(endpoint)
     return !works && error(404, 'NotFound')
   }

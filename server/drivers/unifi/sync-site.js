@@ -3,7 +3,7 @@ import { noteProvisioned, sendChanges } from './changes/deploy.js'
 import { followSchedules, loadSwitchedOff } from './changes/schedules.js'
 import { readNetworks, readWlans } from './changes/wlans.js'
 import { loadClients, storeClients } from './clients.js'
-import { unlessRefused } from './errors.js'
+import { ifPossible, reasonAgainst, unlessUnreachable } from './errors.js'
 import { planHistory, readHistory } from './history.js'
 import { inSite } from './inventory.js'
 import { GAP_MS, pollSite, readDevices } from './poll.js'
@@ -49,8 +49,17 @@ async function syncSettings(job) {
   const isFresh = Math.abs(now - memory.settingsAt) < SETTINGS_EVERY_MS
   if (isFresh && site.configVersion <= progress.sentVersion) return
   const switchedOff = await loadSwitchedOff(job)
-  await unlessRefused(syncWlans(job, switchedOff.wlan))
-  await unlessRefused(syncClients(job, switchedOff.client))
+  const failure = await unlessUnreachable(
+    reasonAgainst(syncWlans(job, switchedOff.wlan))
+  )
+  if (failure) {
+    await services
+      .db('ssids')
+      .where({ siteId: site.id })
+      .where('deployedVersion', '>', progress.sentVersion)
+      .update({ failure })
+  }
+  await ifPossible(syncClients(job, switchedOff.client))
   memory.settingsAt = now
 }
 
@@ -77,11 +86,14 @@ async function notePoll({ services, site, progress, fineHours }) {
 export async function syncSite(task) {
   const job = { ...task, progress: await loadProgress(task) }
   if (!job.progress) return () => {}
-  await syncSettings(job)
-  await followSchedules(job)
+  // A first poll needs the site's networks, to name SSIDs and VLANs.
+  const isFirst = !job.memory.settingsAt
+  if (isFirst) await syncSettings(job)
   const devices = await readDevices(job)
   const rows = await pollSite(job, devices)
   await noteProvisioned(job, devices, rows)
   const backlog = await notePoll(job)
+  if (!isFirst) await syncSettings(job)
+  await followSchedules(job)
   return (deadline) => readHistory(job, backlog, rows, deadline)
 }

@@ -9,8 +9,8 @@ const isOnCable = (host, before) =>
  */
 export function trackHosts(state, hosts, { step, facts, sightings }) {
   if (!hosts) return
-  const note = (kind, mac) =>
-    facts.push({ kind, at: step.at, mac, band: WIRED, inferred: true })
+  const note = (kind, mac, at) =>
+    facts.push({ kind, at: at ?? step.at, mac, band: WIRED, inferred: true })
   const previous = state.hosts
   state.hosts = new Map()
   for (const host of hosts) {
@@ -22,7 +22,7 @@ export function trackHosts(state, hosts, { step, facts, sightings }) {
     if (before?.ip !== ip || before.hostname !== hostname) {
       sightings.push({ mac, ip, hostname, at: step.at })
     }
-    if (present && !before?.present) note('joined', mac)
+    if (present && !before?.present) note('joined', mac, host.joinedAt)
   }
   for (const { mac, present } of previous.values()) {
     if (present && !state.hosts.get(mac)?.present) note('left', mac)

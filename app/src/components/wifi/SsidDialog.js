@@ -102,7 +102,10 @@ export function SsidDialog({ site, ssid = {}, onClose }) {
         hidden,
         vlanId: vlanId ?? '',
         scheduleProfileId,
-        sixGhzAllowedChannels
+        sixGhzAllowedChannels:
+          product === 'unifi'
+            ? defaultSixGhzChannels(country)
+            : sixGhzAllowedChannels
       }}
       revision={ssid.revision}
       onSubmit={submit}

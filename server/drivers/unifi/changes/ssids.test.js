@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { error } from '../testing/endpoints.js'
 import { aWlan } from '../testing/estate.js'
 import { startImported } from '../testing/imported.js'
 
@@ -166,5 +167,27 @@ test('a deleted SSID is deleted in UniFi, or comes back with the reason', async 
   assert.deepEqual(
     cafe.wlans.map(({ name }) => name),
     ['Visitors']
+  )
+})
+
+test('a deploy fails with the reason while UniFi will not list its networks', async (t) => {
+  const { unifi, deploy, poll, ssid } = await startEditing(t)
+  unifi.intercept = ({ endpoint }) =>
+    endpoint === 'rest/wlanconf' && error(403, 'NoPermission')
+  assert.match(
+    (await deploy('Staff', { hidden: true })).failure,
+    /may only view/
+  )
+  unifi.intercept = null
+  await poll(2)
+  assert.equal((await ssid('Staff')).deployState, 'deployed')
+})
+
+test('removing the controller keeps only the networks that Sitewave could run', async (t) => {
+  const { owner, controllerPath, list } = await startEditing(t)
+  await owner.delete(controllerPath)
+  assert.deepEqual(
+    (await list('ssids')).map(({ name }) => name),
+    ['Staff']
   )
 })
