@@ -92,7 +92,7 @@ function split(line) {
   )
   const argument = rest.join(' ').replace(/^(["'])(.*)\1$/, '$2')
   return [word.toLowerCase(), argument].map((part) =>
-    part.slice(0, LONGEST_ARGUMENT)
+    part.slice(0, LONGEST_ARGUMENT).toWellFormed()
   )
 }
 

@@ -1,6 +1,7 @@
 // What the console shows. Each takes a call, and the linked sites that it is about.
 import { RANGES } from '#rules/ranges.js'
 import { clientsOf } from '#server/equipment/clients.js'
+import { devicesOf } from '#server/equipment/devices.js'
 import { healthOf } from '#server/sites/health.js'
 import { VERSION } from '#server/settings.js'
 import { readEvents } from '#server/timeline/read/events.js'
@@ -58,7 +59,7 @@ export const showSites = async (call, sites) =>
   )
 
 export const devicesAt = (call, sites) =>
-  acrossSites(sites, async (site) => (await healthOf(call, [site]))[0].devices)
+  acrossSites(sites, (site) => devicesOf(call, [site.id]))
 
 export const showDevices = async (call, sites) =>
   table(

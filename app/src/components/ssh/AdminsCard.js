@@ -35,19 +35,21 @@ function Keys({ controller, keys }) {
   const { data, isError } = useSshConsole(controller, keys)
   const isReachable = controller.status === 'online'
   const sshConsole = isReachable && !isError ? data : null
-  if (keys.length === 0) return <Note>{t('none')}</Note>
+  const context = isReachable ? undefined : 'offline'
+  if (keys.length === 0) return <Note>{t('none', { context })}</Note>
 
   const removeKey = ({ id, label }) =>
     act(() => remove.mutateAsync(id), {
       ask: question(t, 'remove', {
         label,
-        context: isReachable ? undefined : 'offline'
+        context
       }),
       done: t('remove.done', { label })
     })
 
   return (
     <>
+      {!isReachable && <Note>{t('offline')}</Note>}
       {keys.map((key) => (
         <KeyRow
           key={key.id}
