@@ -1,12 +1,13 @@
 import { devicesOf } from '#server/equipment/devices.js'
 import { deploymentOf } from './deployment.js'
 
+export const isRouter = ({ adoption, type }) =>
+  adoption === 'adopted' && type === 'router'
+
 /** The devices that enforce a site's filters, firewall and tunnels. */
 export async function routersOf(call) {
   const devices = await devicesOf(call, [call.site.id])
-  return devices.filter(
-    ({ adoption, type }) => adoption === 'adopted' && type === 'router'
-  )
+  return devices.filter(isRouter)
 }
 
 export const routerRoutes = [

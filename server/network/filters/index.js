@@ -13,15 +13,13 @@ import {
   updateClients
 } from '../client-profiles.js'
 import { deploymentOf } from '../deployment.js'
+import { isRouter } from '../routers.js'
 import { categoryRoutes } from './lists.js'
 
 export { categoryListResource } from './lists.js'
 
 const TABLE = 'filter_profiles'
 const SORTS = { name: (row) => row.name }
-
-const isRouter = ({ adoption, abilities }) =>
-  adoption === 'adopted' && abilities?.routing
 
 async function decorate(call, entries) {
   const siteIds = [...new Set(entries.map(({ row }) => row.siteId))]

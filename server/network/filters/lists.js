@@ -40,7 +40,7 @@ async function listCategories(call) {
 }
 
 /** A few odd lines are usual in a list. A file with more odd than good is something else. */
-export function readListFile(text) {
+function readListFile(text) {
   if (text.includes('\0')) {
     throw invalid({ text: 'This is not a UTF-8 text file. Save it as one.' })
   }
