@@ -38,12 +38,13 @@ export function sidesOf({ action, direction, hasSource }) {
 /** A rule has no name, so it goes by what it does: "Block any to Cameras on port 554". */
 export function describeRule(rule, groups) {
   const nameOf = (id) => groups.get(id)?.name
-  const port = rule.dstPort ?? nameOf(rule.dstPortGroupId)
+  const portGroup = nameOf(rule.dstPortGroupId)
   return [
     rule.action === 'allow' ? 'Allow' : 'Block',
     rule.protocol !== 'any' && `${rule.protocol.toUpperCase()} from`,
     `${nameOf(rule.srcGroupId) ?? 'any'} to ${nameOf(rule.dstGroupId) ?? 'any'}`,
-    port && `on port ${port}`
+    rule.dstPort && `on port ${rule.dstPort}`,
+    portGroup && `on ${portGroup} ports`
   ]
     .filter(Boolean)
     .join(' ')

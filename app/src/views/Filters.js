@@ -98,7 +98,7 @@ export default function Filters() {
       }
     >
       <RouterStatus
-        isEmpty={!query.items.some((one) => one.siteId === site.id)}
+        hidesSuccess={!query.items.some((one) => one.siteId === site.id)}
       />
       <Row>
         <Switch

@@ -19,7 +19,7 @@ export default function Firewall() {
           <QueryState query={groupsQuery}>
             {({ items: groups }) => (
               <>
-                <RouterStatus isEmpty={rules.length === 0} />
+                <RouterStatus hidesSuccess={rules.length === 0} />
                 <RulesCard siteId={id} rules={rules} groups={groups} />
                 <GroupsCard siteId={id} groups={groups} />
               </>

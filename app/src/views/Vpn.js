@@ -20,8 +20,7 @@ export default function Vpn() {
       <QueryState query={query}>
         {({ items }) => (
           <>
-            {/* Each tunnel shows its own state, which "Applied" could contradict. */}
-            <RouterStatus isEmpty />
+            <RouterStatus hidesSuccess />
             <Card
               flush
               title={t('tunnels')}

@@ -68,13 +68,15 @@ export function Applied({ siteId, deployment, none }) {
   )
 }
 
-/** Whether the site's router has all that was saved, deletions included. */
-export function RouterStatus({ isEmpty }) {
+/**
+ * Whether the site's router has all that was saved, deletions included. `hidesSuccess` is
+ * for a page that is empty, or whose items show their own state.
+ */
+export function RouterStatus({ hidesSuccess }) {
   const { id } = useSite()
   const { data } = useRouterDeployment(id)
   if (!data) return null
-  // With nothing on the page, a success would be about nothing.
-  if (isEmpty && data.total > 0 && data.applied === data.total) return null
+  if (hidesSuccess && data.total > 0 && data.applied === data.total) return null
   return <Applied siteId={id} deployment={data} />
 }
 
