@@ -1,3 +1,4 @@
+import { selectMany } from '#server/db/bulk.js'
 import { isoTime } from '#server/http/range.js'
 
 /** Drivers report no host name while a device still has its factory one. */
@@ -26,6 +27,23 @@ export async function devicesOf({ db, services }, siteIds) {
     .orderBy(['createdAt', 'id'])
   const states = await services.live.devices(db, siteIds)
   return rows.map((row) => withState(row, states.get(row.id)))
+}
+
+const STANDING_COLUMNS = [
+  ...['id', 'siteId', 'adoption', 'claimKeyHash', 'createdAt', 'silentSince'],
+  ...['appliedVersion', 'failedVersion', 'failedAt']
+]
+
+/** Only what a site's health depends on, in no order: quick for thousands of devices. */
+export async function deviceStandings({ db, services }, siteIds) {
+  const ofSites = db('devices').whereIn('siteId', siteIds)
+  const devices = await selectMany(ofSites, STANDING_COLUMNS)
+  const states = await services.live.devices(db, siteIds)
+  for (const device of devices) {
+    device.state = states.get(device.id)
+    device.status = statusOf(device, device.state)
+  }
+  return devices
 }
 
 export const presentDevice = ({ state, ...device }) => ({

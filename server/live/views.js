@@ -16,10 +16,10 @@ const isOnline = (status, now) => now <= status?.overdueAt
 
 const loadStatuses = (db, siteIds) =>
   selectInChunks(siteIds, (some) =>
-    db('device_status')
-      .whereIn('siteId', some)
-      .whereNotNull('lastAt')
-      .select(STATUS_COLUMNS)
+    selectMany(
+      db('device_status').whereIn('siteId', some).whereNotNull('lastAt'),
+      STATUS_COLUMNS
+    )
   )
 
 function deviceSummary(status, now) {

@@ -1,4 +1,4 @@
-import { devicesOf } from '#server/equipment/devices.js'
+import { deviceStandings } from '#server/equipment/devices.js'
 import { pick } from '#server/http/edits.js'
 import { isoTime } from '#server/http/range.js'
 
@@ -112,19 +112,19 @@ const presentSite = (
   problems: problemsOf(state, devices, controller)
 })
 
-/** For each site: its `summary` as the API shows it, its live `state` and its `devices`. */
+/** For each site: its `summary` as the API shows it, and its live `state`. */
 export async function healthOf(call, sites) {
   const ids = sites.map(({ id }) => id)
   const states = await call.services.live.sites(call.db, ids)
   const standings = await call.services.controllers.ofSites(call.db, sites)
   const devicesBySite = new Map(ids.map((id) => [id, []]))
-  for (const device of await devicesOf(call, ids)) {
+  for (const device of await deviceStandings(call, ids)) {
     devicesBySite.get(device.siteId).push(device)
   }
   return sites.map((site) => {
     const state = states.get(site.id) ?? {}
     const devices = devicesBySite.get(site.id)
     const summary = presentSite(site, state, devices, standings.get(site.id))
-    return { summary, state, devices }
+    return { summary, state }
   })
 }

@@ -5,7 +5,7 @@ import { siteSchema } from '#rules/schemas/site.js'
 import { ownedAccountIds, visibleSites } from '#server/accounts/access.js'
 import { noteOnTimeline } from '#server/audit/timeline-notes.js'
 import { passOn } from '#server/controllers/pass-on.js'
-import { presentDevice } from '#server/equipment/devices.js'
+import { devicesOf, presentDevice } from '#server/equipment/devices.js'
 import { forgetDevices } from '#server/equipment/enrolment.js'
 import { changesBetween, planEdit } from '#server/http/edits.js'
 import { forbidden, invalid } from '#server/http/errors.js'
@@ -106,7 +106,8 @@ async function removeSite(call) {
 
 async function readDashboard(call) {
   const { db, site, services, now } = call
-  const [{ summary, state, devices }] = await healthOf(call, [site])
+  const [{ summary, state }] = await healthOf(call, [site])
+  const devices = await devicesOf(call, [site.id])
   return {
     site: summary,
     wan: {
