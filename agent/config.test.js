@@ -162,6 +162,19 @@ describe('deploying', needsProgram('busybox'), () => {
     assert.match((await progress()).reason, /restarted before the change/)
   })
 
+  it('starts the same change when it is deployed again after a power cut', async (t) => {
+    const { device, owner, deploy } = await adoptedDevice(t)
+    const { path, progress } = await deploy()
+    await advanceUntil(device, () => ssidsOnAir(device).includes('Shop'))
+    await device.reboot()
+    await advanceUntil(device, hasState(progress, 'failed'))
+
+    await owner.post(`${path}/deploy`, {})
+    await advanceUntil(device, hasState(progress, 'applied'))
+
+    assert.deepEqual(ssidsOnAir(device), ['Shop', 'Shop'])
+  })
+
   it('refuses what it must not or cannot do, and changes nothing', async (t) => {
     const { device } = await adoptedDevice(t)
     const before = settingsOf(device)

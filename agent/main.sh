@@ -66,7 +66,12 @@ show_status() {
 
 recover() {
   mkdir -p "$RAM"
-  roll_back "The device restarted before the change was confirmed"
+  if on_trial; then
+    roll_back "The device restarted before the change was confirmed"
+    # The boot has already noted the trial's files as the ones in force, and
+    # would see no change if the same were deployed again.
+    reload_config
+  fi
   place_files >/dev/null
 }
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { mkdtempSync } from 'node:fs'
 import os from 'node:os'
 import path from 'node:path'
+import { isDeepStrictEqual } from 'node:util'
 import { systemBoard } from './board.js'
 import {
   deviceFiles,
@@ -59,6 +60,7 @@ export async function createDevice({
     powerCutAtSync: null // restart at this many more `sync` calls
   }
   let bootedAt
+  let notedWireless
   let switching = 0
 
   const time = {
@@ -83,6 +85,13 @@ export async function createDevice({
     files.write('/proc/uptime', `${seconds} 0.00\n`, { flag: 'r+' })
   }
 
+  /** Like the real one, it acts only on what has changed since its last run. */
+  function reloadConfig() {
+    const wireless = readUci('wireless')
+    if (!isDeepStrictEqual(wireless, notedWireless)) wifi.reload(wireless)
+    notedWireless = wireless
+  }
+
   async function powerOff() {
     procd.forget()
     await processes.endAll()
@@ -98,6 +107,8 @@ export async function createDevice({
     log.restart()
     log.write('procd: - init -')
     wired.powerOn()
+    // OpenWrt runs reload_config early in the boot, ahead of our service.
+    notedWireless = readUci('wireless')
     for (const link of files.list('/etc/rc.d')) {
       await start([files.at(link), 'boot']).ended
     }
@@ -127,7 +138,7 @@ export async function createDevice({
     ubus: (args) => ubus(ubusObjects(), args),
     uci: (args, { input }) => uci(files, args, input),
     procd: procd.command,
-    reload_config: () => wifi.reload(readUci('wireless')),
+    reload_config: reloadConfig,
     wifi: () => wifi.reload(readUci('wireless')),
     fw4: () => ({ stderr: faults.firewallWarning }),
     swanctl: () => ({ stdout: faults.tunnelStatus }),
