@@ -75,12 +75,28 @@ test('a port shows its label, which cannot be deleted meanwhile', async (t) => {
 
 test('VLANs and ports are set from the backend of a linked site too', async (t) => {
   const { owner, site, run } = await startLinked(t)
-  const { id: deviceId } = (await owner.get(`/sites/${site.id}/devices?type=switch`)).items[0]
-  await owner.post(`/sites/${site.id}/port-settings`, { deviceId, port: 'lan9', vlanId: 20 })
-  const ssid = await owner.post(`/sites/${site.id}/ssids`, { name: 'Guests', password: 'welcome all', vlanId: 20 })
+  const { id: deviceId } = (
+    await owner.get(`/sites/${site.id}/devices?type=switch`)
+  ).items[0]
+  await owner.post(`/sites/${site.id}/port-settings`, {
+    deviceId,
+    port: 'lan9',
+    vlanId: 20
+  })
+  const ssid = await owner.post(`/sites/${site.id}/ssids`, {
+    name: 'Guests',
+    password: 'welcome all',
+    vlanId: 20
+  })
   await owner.post(`/ssids/${ssid.id}/deploy`)
   await run(40)
 
-  assert.equal((await owner.get(`/ssids/${ssid.id}`)).vlanSubnet, '10.100.20.0/24')
-  assert.deepEqual((await owner.get(`/devices/${deviceId}`)).ports[8].vlanIds, [20])
+  assert.equal(
+    (await owner.get(`/ssids/${ssid.id}`)).vlanSubnet,
+    '10.100.20.0/24'
+  )
+  assert.deepEqual(
+    (await owner.get(`/devices/${deviceId}`)).ports[8].vlanIds,
+    [20]
+  )
 })

@@ -1,6 +1,7 @@
 // Carries the site's VLANs through a device's LAN bridge.
 import { splitVlan } from '../parse/interfaces.js'
 import { unique } from '../parse/values.js'
+import { RenderError } from './batch.js'
 import { gatewayChanges } from './network-gateway.js'
 import { lanBridge, portsOn, vlanInterface, vlansOn } from './vlans.js'
 
@@ -34,10 +35,14 @@ function bridgeVlanChanges(bridge, existing, vlans, portSettings) {
   const lanPorts =
     existing.find(({ id }) => id === bridge.lanVlanId)?.members.map(portOf) ??
     []
+  const stray = portSettings.find(({ port }) => !lanPorts.includes(port))
+  if (stray) {
+    throw new RenderError(
+      `Port ${stray.port} is not on its LAN, so it cannot be given a VLAN`
+    )
+  }
   const dedicated = new Map(
-    portSettings
-      .filter(({ port }) => lanPorts.includes(port))
-      .map(({ port, vlanId }) => [port, vlanId])
+    portSettings.map(({ port, vlanId }) => [port, vlanId])
   )
   const added = vlans
     .filter(({ vlanId }) => !existing.some(({ id }) => id === vlanId))

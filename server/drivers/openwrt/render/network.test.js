@@ -169,6 +169,8 @@ test('a device that cannot carry a VLAN says why, if it has to carry it', () => 
     render({ 'network.lan=interface': { device: 'eth0' } }).failure,
     /not on a bridge/
   )
+  const ports = [{ deviceId: 'hall', port: 'sfp', vlanId: 20 }]
+  assert.match(render(REALTEK, { ports }).failure, /Port sfp is not on its LAN/)
   assert.match(render(PLAIN_BRIDGE, { subnets: [] }).failure, /has no dnsmasq/)
 })
 
