@@ -1,6 +1,7 @@
 // The incidents that a visitor can find in the demo's history.
 import { DateTime } from 'luxon'
 import { DAY, HOUR, MINUTE, SECOND } from '../simulator/world/time.js'
+import { secureWarehouse } from './firewall.js'
 import { labelPorts } from './ports.js'
 import { addCafeProfiles, addHomeProfiles } from './profiles.js'
 
@@ -79,6 +80,11 @@ export function storyOf({ cafe, warehouse, home }, api, now) {
       site: warehouse,
       at: daysAgo(warehouse, 3, 9, 15),
       byOwner: () => labelPorts(api, warehouse)
+    },
+    {
+      site: warehouse,
+      at: daysAgo(warehouse, 3, 9, 40),
+      byOwner: () => secureWarehouse(api, warehouse)
     },
     {
       site: warehouse,
