@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict'
 import { describe, it } from 'node:test'
+import { httpClient } from '#server/testing/http-client.js'
 import { needsProgram } from '#server/testing/programs.js'
 import {
   adoptedDevice,
   flashContents,
   LAPTOP,
   PHONE,
-  sentTexts,
   ssidsOnAir
 } from './testing/site.js'
 
@@ -57,20 +57,23 @@ describe('scheduled downtime', needsProgram('busybox'), () => {
   })
 
   it('needs no server, but stays on and says so while the time is unknown', async (t) => {
-    const { device, deploy, scheduleProfileId, at } = await shopWithNights(t)
+    const { device, owner, server, item, deploy, scheduleProfileId, at } =
+      await shopWithNights(t)
     await deploy({ bands: ['5'], scheduleProfileId })
     await device.advance(45)
+    // A sign-in would not last as long.
+    const { token } = await owner.post('/me/tokens', { label: 'Test' })
     const flash = flashContents(device)
     device.faults.uplink = 'down'
 
-    // Summer time, months after the last word from the server.
-    await at('2027-07-01T23:59+02:00')
+    // Summer time has begun since the last word from the server.
+    await at('2027-03-28T23:59+02:00')
     assert.deepEqual(ssidsOnAir(device), ['Shop'])
-    await at('2027-07-02T00:00+02:00')
+    await at('2027-03-29T00:00+02:00')
     assert.deepEqual(ssidsOnAir(device), [])
 
     await device.reboot()
-    await device.advance(22)
+    await at('2027-03-29T00:05+02:00')
     assert.deepEqual(ssidsOnAir(device), ['Shop'])
     assert.match(
       (await device.run('sitewave status')).stdout,
@@ -84,7 +87,10 @@ describe('scheduled downtime', needsProgram('busybox'), () => {
 
     device.faults.uplink = 'up'
     await device.advance(12)
-    assert.match(sentTexts(device).at(-1), /^@no-clock$/m)
+    const { items } = await httpClient(server.url, { token }).get(
+      `${item}/events?range=1h&type=deploy`
+    )
+    assert.match(items[0].detail, /did not know the time/)
   })
 
   it('drops one client, spares the others, and lets it back in', async (t) => {

@@ -10,6 +10,8 @@ import { readProbe } from './probe.js'
 import { describeVpn } from './strongswan.js'
 import { timeLogLines } from './time.js'
 
+// Every boot begins without the time.
+const CLOCK_GRACE_MS = 120_000
 const UNKNOWN_NETWORK = { band: null, ssid: null, ssidId: null }
 const UNKNOWN_HARDWARE = { lanPorts: [], wanPorts: [], switchLinks: [] }
 
@@ -96,6 +98,12 @@ function readHosts(report, facts, known) {
   return describeHosts(facts, { ...known, answering })
 }
 
+const lacksClock = (report) =>
+  report.thinned
+    ? undefined
+    : report.uptimeMs > CLOCK_GRACE_MS &&
+      Boolean(sectionNamed(report, 'no-clock'))
+
 function sumOf(links, counter) {
   const values = links
     .map((link) => link[counter])
@@ -167,6 +175,7 @@ export function observe(report, context) {
         links && describePorts(links, { hardware, wanDevices, poe, soleMacs }),
       poe: poe && { budgetW: poe.budgetW, usedW: poe.usedW },
       wan: describeWan(wan, { links, probe, seenAddress }),
+      lacksClock: lacksClock(report),
       vlans: facts.layout?.vlans ?? null,
       vpn: describeVpn(facts),
       events,

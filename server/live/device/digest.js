@@ -5,7 +5,12 @@ import {
   rebaseInterfaces,
   statedTraffic
 } from './counters.js'
-import { noteContact, trackPorts, trackRadios } from './equipment.js'
+import {
+  noteContact,
+  trackClock,
+  trackPorts,
+  trackRadios
+} from './equipment.js'
 import { trackHosts } from './hosts.js'
 import { placeSample } from './slots.js'
 import { trackStations } from './stations.js'
@@ -38,6 +43,7 @@ function digestOne(state, observation, context) {
   state.poe = observation.poe ?? state.poe
   state.vpn = observation.vpn ?? state.vpn
   state.vlans = observation.vlans ?? state.vlans
+  trackClock(state, observation.lacksClock, context)
   trackRadios(state, observation.radios, context)
   trackHosts(state, observation.hosts, context)
   const stations = trackStations(state, observation, context)

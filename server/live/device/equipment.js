@@ -17,6 +17,13 @@ export function noteContact(state, { step, facts }) {
   if (step.restarted) facts.push({ kind: 'restart', at: step.from })
 }
 
+export function trackClock(state, lacksClock, { step, facts }) {
+  if (lacksClock === undefined) return
+  if (lacksClock && !state.lacksClock)
+    facts.push({ kind: 'deploy', at: step.at, outcome: 'noClock' })
+  state.lacksClock = lacksClock
+}
+
 export function trackRadios(state, radios, { step, facts }) {
   if (!radios) return
   for (const { name, band, channel } of radios) {

@@ -13,7 +13,7 @@ const WAN_READINGS = ['rxCounter', 'txCounter', 'latencyMs', 'lossPct']
 const HOST_FIELDS = ['mac', 'ip', 'hostname', 'present']
 const EQUIPMENT_FIELDS = [
   ...['bootId', 'intervalS', 'knewStations', 'identity', 'radios', 'channels'],
-  ...['vlans', 'vpn', 'wanHealth', 'lastWanVerdict']
+  ...['lacksClock', 'vlans', 'vpn', 'wanHealth', 'lastWanVerdict']
 ]
 
 const toRows = (items, fields) =>

@@ -18,6 +18,8 @@ const personal = (event) => `${event.data.actorName} ${deedOf(event)}`
 function deployDetail(event) {
   const { outcome, reason } = event.data
   if (!outcome) return personal(event)
+  if (outcome === 'noClock')
+    return 'Stayed on whatever its schedules say, because it did not know the time'
   if (outcome === 'applied') return 'Applied the new configuration'
   return `Could not apply the new configuration${reason ? `: ${reason}` : ''}`
 }
