@@ -55,6 +55,23 @@ describe('deploying', needsProgram('busybox'), () => {
     assert.deepEqual([...device.everBroadcast], ['Shop'])
   })
 
+  it('lets stock radios choose a channel, until the owner sets one', async (t) => {
+    const { device, owner, deploy } = await adoptedDevice(t)
+    const channels = () =>
+      ['radio0', 'radio1'].map((name) => device.uci('wireless')[name].channel)
+    const { path, progress } = await deploy()
+    await advanceUntil(device, hasState(progress, 'applied'))
+    assert.deepEqual(channels(), ['auto', 'auto'])
+
+    await device.run('uci set wireless.radio0.channel=13 && uci commit && wifi')
+    await device.advance(12)
+    await owner.put(path, { name: 'Renamed' })
+    await owner.post(`${path}/deploy`, {})
+    await advanceUntil(device, hasState(progress, 'applied'), 90)
+
+    assert.deepEqual(channels(), ['13', 'auto'])
+  })
+
   it('has nothing to do on a device without Wi-Fi', async (t) => {
     const { device, deploy } = await adoptedDevice(t)
     device.files.remove('/etc/config/wireless')

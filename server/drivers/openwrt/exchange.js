@@ -13,12 +13,16 @@ import { isOvertaken, takeReports } from './reports.js'
 const isAdopted = ({ device, approved }) =>
   approved && device.adoption === 'adopted'
 
-const renderingFacts = ({ board, hardware, layout, ownConfig, installed }) => ({
-  board,
-  hardware,
-  layout,
-  ownConfig,
-  installed
+const renderingFacts = (facts) => ({
+  board: facts.board,
+  hardware: facts.hardware,
+  layout: facts.layout,
+  ownConfig: facts.ownConfig,
+  installed: facts.installed,
+  radios: facts.radios?.map(({ name, channelSetting }) => ({
+    name,
+    channelSetting
+  }))
 })
 
 /** Only an address that the operator set is worth moving to. */

@@ -38,6 +38,7 @@ const isDisabled = (section) => TRUE.includes(first(section, 'disabled'))
 const describeRadio = (section) => ({
   name: section.name,
   band: bandNamed(first(section, 'band') ?? first(section, 'hwmode')),
+  channel: first(section, 'channel'),
   ...parseHtmode(first(section, 'htmode')),
   disabled: isDisabled(section)
 })

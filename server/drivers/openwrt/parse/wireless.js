@@ -72,11 +72,14 @@ function parseRadio(name, radio, statuses) {
   const networks = networksOf(radio, statuses)
   const live = networks.find((network) => network.channel)
   const band = live?.band ?? bandNamed(config?.band ?? config?.hwmode)
+  const channelSetting =
+    integerIn(config?.channel, 1, 233)?.toString() ?? cleanText(config?.channel)
   const isWaiting = networks.length > 0 && !networks.some(({ onAir }) => onAir)
   return {
     name: cleanText(name),
     band,
-    channel: live?.channel ?? channelOf(cleanText(config?.channel)),
+    channel: live?.channel ?? channelOf(channelSetting),
+    channelSetting,
     ...parseHtmode(config?.htmode),
     up: radio?.up === true && !isWaiting,
     networks: networks.map(({ ifname, ssid, ssidId }) => ({

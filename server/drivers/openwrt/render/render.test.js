@@ -137,6 +137,47 @@ test("the owner's networks stay as they were, on or off", () => {
   )
 })
 
+describe('2.4 and 5 GHz channels', () => {
+  function channelsFor(radio, { network, deviceId } = {}) {
+    const wireless = {
+      'wireless.radio0=wifi-device': radio,
+      'wireless.first=wifi-iface': {
+        device: 'radio0',
+        ssid: 'OpenWrt',
+        ...network
+      }
+    }
+    const result = render([{ bands: ['2.4', '5'] }], { wireless, deviceId })
+    const { channel, channels } = optionsOf(result, 'radio0')
+    return [channel, channels]
+  }
+  const LOW = { band: '2g', channel: 1, htmode: 'HE20' }
+  const HIGH = { band: '5g', channel: 36, htmode: 'EHT80' }
+  const UNTOUCHED = [undefined, undefined]
+
+  test('a Wi-Fi 6 or 7 radio on its factory channel chooses by itself', () => {
+    assert.deepEqual(channelsFor(LOW), ['auto', '1 6 11'])
+    assert.deepEqual(channelsFor({ ...HIGH, disabled: 1 }), [
+      'auto',
+      '36 40 44 48 52 56 60 64 100 104 108 112'
+    ])
+  })
+
+  test('older radios are spread over 1, 6 and 11, and left alone on 5 GHz', () => {
+    const chosen = [...'abcdefghijkl'].map(
+      (deviceId) => channelsFor({ ...LOW, htmode: 'HT20' }, { deviceId })[0]
+    )
+    assert.deepEqual(new Set(chosen), new Set(['1', '6', '11']))
+    assert.deepEqual(channelsFor({ ...HIGH, htmode: 'VHT80' }), UNTOUCHED)
+  })
+
+  test('a channel that the owner chose, or runs a network on, stays', () => {
+    assert.deepEqual(channelsFor({ ...LOW, channel: 11 }), UNTOUCHED)
+    const network = { ssid: 'Backhaul', mode: 'mesh' }
+    assert.deepEqual(channelsFor(HIGH, { network }), UNTOUCHED)
+  })
+})
+
 describe('6 GHz', () => {
   const radioFor = (lists, options) => {
     const ssids = lists.map((sixGhzAllowedChannels, index) => ({

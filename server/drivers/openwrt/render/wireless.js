@@ -1,5 +1,6 @@
 import { ssidInterface, ssidSection } from '../names.js'
 import { RenderError } from './batch.js'
+import { channelOptions } from './channels.js'
 import { sixGhzOptions } from './six-ghz.js'
 import { vlansOn } from './vlans.js'
 
@@ -30,14 +31,17 @@ function ssidChange(ssid, radio, network) {
   return change(ssidSection(ssid.id, radio.name), options, 'wifi-iface')
 }
 
-// Channels on 2.4 and 5 GHz stay the owner's: not every driver can choose one by itself.
-function radioChange({ radio, ssids }, place) {
+function radioChange({ radio, ssids }, place, device) {
   const isUsed = ssids.length > 0
+  const tuning = () =>
+    radio.band === '6'
+      ? sixGhzOptions(radio, ssids, place)
+      : channelOptions(radio, device)
   return change(radio.name, {
     // Linux has one country for all radios.
     country: place.country,
     disabled: isUsed && radio.disabled ? 0 : undefined,
-    ...(isUsed && radio.band === '6' && sixGhzOptions(radio, ssids, place))
+    ...(isUsed && tuning())
   })
 }
 
@@ -76,7 +80,7 @@ export function wirelessChanges(configuration, device) {
     ...networksToKeepOff(ownConfig, plans).map(({ name }) =>
       change(name, { disabled: 1 })
     ),
-    ...plans.map((plan) => radioChange(plan, place)),
+    ...plans.map((plan) => radioChange(plan, place, device)),
     ...plans.flatMap((plan) =>
       plan.ssids.map((ssid) => ssidChange(ssid, plan.radio, networkOf(ssid)))
     )
