@@ -3,7 +3,7 @@
 import { parsePublicKey } from '#rules/ssh-key.js'
 import { fingerprintOf, isSignedBy } from '../key-crypto.js'
 import { auditConsole } from './audit.js'
-import { runOne, runPrompt, writerFor } from './terminal.js'
+import { cutOff, finish, runOne, runPrompt } from './terminal.js'
 
 const MOST_REFUSALS = 20
 const MOST_SESSIONS = 10
@@ -43,10 +43,8 @@ export function serveConnection(services, client, caller) {
 
   caller.end = (reason) => {
     for (const terminal of terminals) {
-      if (terminal.channel) writerFor(terminal).error(`\n${reason}`)
+      if (terminal.channel) cutOff(terminal, reason)
     }
-    terminals.clear()
-    client.end()
   }
 
   async function authenticate(attempt) {
@@ -78,10 +76,7 @@ export function serveConnection(services, client, caller) {
       // Null when this session already runs something.
       if (!terminal.channel) return client.end()
       run(terminal, request?.command)
-        .then((status) => {
-          terminal.channel.exit(status)
-          terminal.channel.end()
-        })
+        .then((status) => finish(terminal, status))
         .catch(fail)
     }
     accept()

@@ -18,6 +18,18 @@ export function writerFor({ channel, columns }) {
   }
 }
 
+export function finish({ channel }, status) {
+  if (!channel.writable) return
+  channel.exit(status)
+  channel.end()
+}
+
+/** Closes the channel, not the connection, or the caller's ssh may never show why. */
+export function cutOff(terminal, reason) {
+  writerFor(terminal).error(`\n${reason}`)
+  finish(terminal, 1)
+}
+
 /** Resolves with the command's exit status. */
 export async function runOne(terminal, line) {
   const { print, error } = writerFor(terminal)
@@ -31,12 +43,12 @@ function completer(typed) {
 }
 
 /** readline would keep a line of any length. */
-function limitLines({ channel, caller }) {
+function limitLines({ channel }, stop) {
   let length = 0
   channel.on('data', (bytes) => {
     const end = Math.max(bytes.lastIndexOf('\n'), bytes.lastIndexOf('\r'))
     length = end === -1 ? length + bytes.length : bytes.length - end
-    if (length > LONGEST_LINE_BYTES) caller.end('That line is too long.')
+    if (length > LONGEST_LINE_BYTES) stop('That line is too long.')
   })
 }
 
@@ -62,11 +74,15 @@ function openPrompt({ channel, columns }) {
 /** Takes commands until the caller leaves. Resolves with the last one's status. */
 export async function runPrompt(terminal) {
   const { print } = writerFor(terminal)
-  limitLines(terminal)
   const prompt = openPrompt(terminal)
+  function stop(reason) {
+    cutOff(terminal, reason)
+    prompt.close()
+  }
+  limitLines(terminal, stop)
   const lines = prompt[Symbol.asyncIterator]()
   const idle = setTimeout(
-    () => terminal.caller.end('Closed after 30 minutes without a command.'),
+    () => stop('Closed after 30 minutes without a command.'),
     IDLE_LIMIT_MS
   ).unref()
 
