@@ -89,6 +89,7 @@ export async function createApp(services, routes) {
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: 60_000,
+    frameworkErrors: sendError,
     trustProxy: services.settings.trustProxy,
     https: ownCertificate(services.settings)
   })

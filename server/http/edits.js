@@ -1,6 +1,11 @@
 import { isDeepStrictEqual } from 'node:util'
+import Joi from 'joi'
 import { conflict, invalid } from './errors.js'
 import { checked } from './input.js'
+
+const revisionSchema = Joi.object({
+  revision: Joi.number().integer().allow(null)
+})
 
 const fieldsBySchema = new WeakMap()
 
@@ -33,7 +38,8 @@ export function planEdit({ body, site }, schema, current, secrets) {
   if (typeof body !== 'object' || Array.isArray(body)) {
     throw invalid({ body: 'Send a JSON object' })
   }
-  if (body.revision != null && Number(body.revision) !== current.revision) {
+  const { revision } = checked(revisionSchema, { revision: body.revision })
+  if (revision != null && revision !== current.revision) {
     throw conflict('Someone else changed this while you were editing it', {
       current
     })

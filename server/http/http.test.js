@@ -77,6 +77,30 @@ test('a bad body is refused with its cause', async () => {
   )
 })
 
+test('a revision that is no number is a faulty field', async () => {
+  const path = `/sites/${(await owner.addSite({ name: 'Yard' })).id}`
+  for (const revision of ['latest', { toString: 1 }]) {
+    const { status, body } = await owner.request('PUT', path, { revision })
+    assert.deepEqual(
+      [status, body.fields],
+      [422, { revision: 'revision must be a number' }]
+    )
+  }
+})
+
+test('a path that cannot be read is refused in the usual form', async () => {
+  for (const [id, expected] of [
+    ['%ff', 400],
+    ['x'.repeat(200), 414]
+  ]) {
+    const { status, body } = await owner.request('GET', `/sites/${id}`)
+    assert.deepEqual(
+      [status, Object.keys(body)],
+      [expected, ['message', 'fields']]
+    )
+  }
+})
+
 test('a body that starts with a byte order mark is read', async () => {
   assert.equal(
     (await postSite('\ufeff{"name":"Shop",\r\n"country":"de"}')).status,
