@@ -4,6 +4,7 @@ import punycode from 'punycode.js'
 const LABEL = '(?!-)[a-z0-9_-]{1,63}'
 const DOMAIN = new RegExp(`^(?:${LABEL}\\.)+[a-z][a-z0-9-]{1,62}$`)
 const LONGEST_DOMAIN = 253
+const KEPT_UNREAD = 5
 const URL_HOST =
   /^(?:[a-z][a-z0-9+.-]*:\/\/(?:[^/@]*@)?)?([^/?:]+)(?::\d+)?(?:[/?].*)?$/
 const AD_BLOCK_RULE = /^\|\|([^/]+)\^$/
@@ -18,7 +19,7 @@ export function domainOf(text) {
   const bare = text
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/^["'<]+|["'>]+$/g, '')
+    .replace(/^["'<]|["'>]$/g, '')
   const host = (AD_BLOCK_RULE.exec(bare) ?? URL_HOST.exec(bare))?.[1]
   if (!host || host.length > LONGEST_DOMAIN) return null
   const domain = punycode.toASCII(host.replace(/^\*?\.|\.$/g, ''))
@@ -42,18 +43,21 @@ function entriesOfLine(line) {
   return NOWHERE.test(address) || others.length === 0 ? others : [address]
 }
 
-/** `domains` in their order, once each, and the `unread` entries as `{ line, text }`. */
+/** `domains` in their order, once each, and the first few `unread` entries as `{ line, text }`. */
 export function readDomains(text) {
   const domains = new Set()
   const unread = []
+  let unreadCount = 0
   text.split(/\r\n|\r|\n/).forEach((line, index) => {
     for (const entry of entriesOfLine(line)) {
       const domain = domainOf(entry)
       if (domain) domains.add(domain)
-      else unread.push({ line: index + 1, text: entry.slice(0, 60) })
+      else if (unreadCount++ < KEPT_UNREAD) {
+        unread.push({ line: index + 1, text: entry.slice(0, 60) })
+      }
     }
   })
-  return { domains: [...domains], unread }
+  return { domains: [...domains], unread, unreadCount }
 }
 
 /** Whether `domain` is one of the set `domains`, or a subdomain of one. */

@@ -17,7 +17,6 @@ import { advanceConfiguration } from '../version.js'
 import { BUILT_IN } from './categories.js'
 
 const TABLE = 'category_lists'
-const SHOWN_UNREAD = 5
 
 const inFigures = (number) => number.toLocaleString('en')
 
@@ -44,11 +43,9 @@ function readListFile(text) {
   if (text.includes('\0')) {
     throw invalid({ text: 'This is not a UTF-8 text file. Save it as one.' })
   }
-  const { domains, unread } = readDomains(text)
-  if (domains.length > 0 && domains.length >= unread.length) {
-    return { domains, unread }
-  }
-  const [odd] = unread
+  const read = readDomains(text)
+  if (read.domains.length >= Math.max(read.unreadCount, 1)) return read
+  const [odd] = read.unread
   throw invalid({
     text: odd
       ? `This is not a hosts file or a list of domains: line ${odd.line} has "${odd.text}"`
@@ -84,8 +81,8 @@ async function addList(call) {
   })
   return {
     ...list,
-    unreadCount: prepared.unread.length,
-    unread: prepared.unread.slice(0, SHOWN_UNREAD)
+    unreadCount: prepared.unreadCount,
+    unread: prepared.unread
   }
 }
 
