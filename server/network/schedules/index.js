@@ -21,10 +21,12 @@ async function decorate(call, entries) {
   const ssids = groupBy(await scheduledSsids(call), (s) => s.scheduleProfileId)
   const clients = await clientsByProfile(db, [site.id], 'scheduleProfileId')
   const accessPoints = (await devicesOf(call, [site.id])).filter(isAccessPoint)
+  const carriersOf = ({ id }) =>
+    ssids.has(id) || clients.has(id) ? accessPoints : []
   return entries.map(({ row }) => ({
     ssidNames: (ssids.get(row.id) ?? []).map(({ name }) => name),
     clientCount: clients.get(row.id)?.length ?? 0,
-    deployment: deploymentOf(accessPoints, row.savedVersion)
+    deployment: deploymentOf(carriersOf(row), row.savedVersion)
   }))
 }
 

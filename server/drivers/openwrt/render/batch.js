@@ -6,8 +6,8 @@ const UNSAFE = /\p{Cc}|\p{Cs}/u
 /** Why a configuration cannot be written for a device. The message is shown to people. */
 export class RenderError extends Error {}
 
-function pathOf(...names) {
-  if (names.every((name) => NAME.test(name))) return names.join('.')
+function checkedName(name) {
+  if (NAME.test(name)) return name
   throw new RenderError('A section of its configuration has an unusable name')
 }
 
@@ -19,14 +19,15 @@ function quoted(value, option) {
   return `'${text.replaceAll("'", "'\\''")}'`
 }
 
-function optionLines(config, section, [option, value]) {
-  const path = pathOf(config, section, option)
-  if (value === null) return [`delete ${path}`]
-  if (!Array.isArray(value)) return [`set ${path}=${quoted(value, option)}`]
-  return [
-    `delete ${path}`,
-    ...value.map((item) => `add_list ${path}=${quoted(item, option)}`)
-  ]
+function addOption(lines, sectionPath, option, value) {
+  const path = `${sectionPath}.${checkedName(option)}`
+  if (value !== null && !Array.isArray(value)) {
+    lines.push(`set ${path}=${quoted(value, option)}`)
+    return
+  }
+  lines.push(`delete ${path}`)
+  for (const item of value ?? [])
+    lines.push(`add_list ${path}=${quoted(item, option)}`)
 }
 
 /**
@@ -34,10 +35,13 @@ function optionLines(config, section, [option, value]) {
  * An option that is an array replaces a list, null deletes, and undefined is left alone.
  */
 export function batchLines(changes) {
-  return changes.flatMap(({ config, section, type, options }) => [
-    ...(type ? [`set ${pathOf(config, section)}=${type}`] : []),
-    ...Object.entries(options)
-      .filter(([, value]) => value !== undefined)
-      .flatMap((option) => optionLines(config, section, option))
-  ])
+  const lines = []
+  for (const { config, section, type, options } of changes) {
+    const path = `${checkedName(config)}.${checkedName(section)}`
+    if (type) lines.push(`set ${path}=${type}`)
+    for (const [option, value] of Object.entries(options)) {
+      if (value !== undefined) addOption(lines, path, option, value)
+    }
+  }
+  return lines
 }
