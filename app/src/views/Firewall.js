@@ -14,12 +14,12 @@ export default function Firewall() {
   const groupsQuery = useFirewallGroups(id)
   return (
     <Page title={t('title')} description={t('description')}>
+      <RouterStatus hidesSuccess={!rulesQuery.data?.items.length} />
       <QueryState query={rulesQuery}>
         {({ items: rules }) => (
           <QueryState query={groupsQuery}>
             {({ items: groups }) => (
               <>
-                <RouterStatus hidesSuccess={rules.length === 0} />
                 <RulesCard siteId={id} rules={rules} groups={groups} />
                 <GroupsCard siteId={id} groups={groups} />
               </>

@@ -17,40 +17,38 @@ export default function Vpn() {
   const editor = useOpenItem('tunnel', query.data?.items)
   return (
     <Page title={t('title')} description={t('description')}>
+      <RouterStatus hidesSuccess />
       <QueryState query={query}>
         {({ items }) => (
-          <>
-            <RouterStatus hidesSuccess />
-            <Card
-              flush
-              title={t('tunnels')}
-              actions={
-                mayEdit && (
-                  <Button
-                    edits
-                    icon={Plus}
-                    label={t('add')}
-                    onPress={editor.add}
-                  />
-                )
-              }
-            >
-              {items.length === 0 && (
-                <Empty
-                  icon={Lock}
-                  title={t('empty.title')}
-                  message={t(mayEdit ? 'empty.message' : 'empty.readOnly')}
+          <Card
+            flush
+            title={t('tunnels')}
+            actions={
+              mayEdit && (
+                <Button
+                  edits
+                  icon={Plus}
+                  label={t('add')}
+                  onPress={editor.add}
                 />
-              )}
-              {items.map((tunnel) => (
-                <TunnelRow
-                  key={tunnel.id}
-                  tunnel={tunnel}
-                  onEdit={mayEdit && (() => editor.edit(tunnel))}
-                />
-              ))}
-            </Card>
-          </>
+              )
+            }
+          >
+            {items.length === 0 && (
+              <Empty
+                icon={Lock}
+                title={t('empty.title')}
+                message={t(mayEdit ? 'empty.message' : 'empty.readOnly')}
+              />
+            )}
+            {items.map((tunnel) => (
+              <TunnelRow
+                key={tunnel.id}
+                tunnel={tunnel}
+                onEdit={mayEdit && (() => editor.edit(tunnel))}
+              />
+            ))}
+          </Card>
         )}
       </QueryState>
       {mayEdit && editor.item && (

@@ -16,6 +16,9 @@ function Controls({ name, onEdit, remove, removeWarning }) {
     confirmLabel: t('delete.confirm'),
     danger: true
   }
+  function askToDelete() {
+    act(remove, { ask, done: t('delete.done', { name }) })
+  }
   return (
     <Row gap={0}>
       <IconButton
@@ -30,7 +33,7 @@ function Controls({ name, onEdit, remove, removeWarning }) {
         icon={Trash}
         color="muted"
         label={t('delete.label', { name })}
-        onPress={() => act(remove, { ask, done: t('delete.done', { name }) })}
+        onPress={askToDelete}
       />
     </Row>
   )

@@ -1,0 +1,82 @@
+import { Picker } from '@react-native-picker/picker'
+import { fireEventAsync, screen } from '@testing-library/react-native'
+
+import { api } from 'api'
+import { aSite } from 'testing/fixtures'
+import { expectText, fill, goTo, launchAt, press } from 'testing/phone'
+
+const TUNNEL = { Peer: '203.0.113.9', 'Pre-shared key': 'a shared secret' }
+
+/** Turns the wheel of a picker to the option at `index`. */
+async function pick(label, index) {
+  await press(label)
+  const wheel = screen.UNSAFE_getByType(Picker)
+  await fireEventAsync(wheel, 'valueChange', null, index)
+  await press('Done')
+}
+
+test('port 70000 is refused, port 554 saves, and its group then cannot be deleted', async () => {
+  const fake = await launchAt('Firewall')
+  await press('Add group')
+  await fill({ Name: 'Cameras', Members: '192.168.1.20, 192.168.1.21' })
+  await press('Save')
+  await expectText('Addresses · 192.168.1.20, 192.168.1.21')
+
+  await press('Add rule')
+  await fill({ Port: '70000' })
+  await press('Save')
+  await expectText(/"70000" is not a port from 1 to 65535/)
+  expect(api.firewallRules.create).not.toHaveBeenCalled()
+
+  await pick('Destination', 1)
+  await fill({ Port: '554' })
+  await press('Save')
+  await expectText('Block any to Cameras on port 554')
+
+  await press('Delete Cameras')
+  await press('Delete')
+  await expectText(/used by the rule "Block any to Cameras on port 554"/)
+  expect(fake.data.firewallGroups).toHaveLength(1)
+})
+
+test('remote subnet 0.0.0.0/0 is rejected, and 0.0.0.0/8 saves', async () => {
+  const fake = await launchAt('Vpn')
+  await press('Add tunnel')
+  await fill({ ...TUNNEL, 'Remote subnets': '0.0.0.0/0' })
+  await press('Save')
+  await expectText(/would send all traffic into the tunnel/)
+  expect(api.vpnTunnels.create).not.toHaveBeenCalled()
+
+  await fill({ 'Remote subnets': '0.0.0.0/8' })
+  await pick('DH group choice 1', 0)
+  await press('Save')
+  await expectText('Weak DH group')
+  expect(fake.data.vpnTunnels).toMatchObject([
+    { remoteSubnets: ['0.0.0.0/8'], dhGroups: [5] }
+  ])
+})
+
+test('a manager reads, with no controls', async () => {
+  const { data } = await launchAt('Firewall', {
+    sites: [aSite({ role: 'manager' })],
+    firewallGroups: [
+      { id: '1', name: 'Cameras', kind: 'address', members: ['10.0.0.1'] }
+    ],
+    vpnTunnels: [
+      {
+        id: '2',
+        peer: '203.0.113.9',
+        dhGroups: [19],
+        remoteSubnets: ['10.20.0.0/24'],
+        state: 'up'
+      }
+    ]
+  })
+  const controls = () =>
+    screen.queryAllByRole('button', { name: /^(Add|Edit|Delete) / })
+  await expectText('Cameras')
+  expect(controls()).toEqual([])
+  await goTo('Vpn', { siteId: data.sites[0].id })
+  await expectText('Connected')
+  expect(controls()).toEqual([])
+})
