@@ -46,6 +46,21 @@ describe('reporting', needsProgram('busybox'), () => {
     assert.match(sentTexts(device).join(''), /^@macs\nlan2 02:.*:09\n@/m)
   })
 
+  it('sees no outage when only the host that it pings goes away', async (t) => {
+    const { device, owner, site } = await adoptedDevice(t, { router: true })
+    await device.run(
+      'uci delete system.ntp.server; for n in 1 2; do uci add_list system.ntp.server=192.0.2.$n; done; uci commit'
+    )
+    await device.advance(50)
+    assert.equal((await owner.get(site)).wanStatus, 'up')
+
+    device.faults.silentHost = '192.0.2.1'
+    await device.advance(60)
+
+    const { wan, availability } = await owner.get(`${site}/dashboard`)
+    assert.deepEqual([wan.status, availability.outages], ['up', []])
+  })
+
   it('keeps 25 clients within 8 kB, and repeats no facts', async (t) => {
     const { device } = await adoptedDevice(t, { ownNetwork: true })
     for (let n = 10; n < 35; n += 1) {

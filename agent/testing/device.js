@@ -52,6 +52,7 @@ export async function createDevice({
   const faults = {
     uplink: 'up', // or 'down', or 'stalled': connections hang
     cutOffBySsid: null, // the uplink is down while this network is on the air
+    silentHost: null, // it answers no pings
     deadRadio: null,
     firewallWarning: '', // what `fw4 check` prints
     tunnelStatus: '', // what `swanctl --list-sas` prints

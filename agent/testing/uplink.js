@@ -34,7 +34,7 @@ export function uplinkPrograms({ faults, requests, time, wifi }) {
     ping(args) {
       const host = args.at(-1)
       const summary =
-        isCutOff() || faults.uplink === 'stalled'
+        isCutOff() || faults.uplink === 'stalled' || host === faults.silentHost
           ? '0 packets received, 100% packet loss'
           : '3 packets received, 0% packet loss\nround-trip min/avg/max = 11.204/12.000/12.871 ms'
       return {

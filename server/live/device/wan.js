@@ -2,8 +2,9 @@ import { hasCounters, interfaceTraffic } from './counters.js'
 
 const DEGRADED_LOSS_PCT = 20
 const DEGRADED_LATENCY_MS = 250
-// How long a condition must last before the status follows it.
-const HOLD_S = { down: 20, degraded: 30, up: 30 }
+// How long a condition must last before the status follows it. A router pings a
+// host that has gone away twice before it turns to another.
+const HOLD_S = 30
 
 /** "Up" means that the internet answers, so a link without a probe is unknown. */
 function conditionOf({ condition, linkUp, lossPct, latencyMs }) {
@@ -25,10 +26,10 @@ function settle(doubts) {
   const run = doubts.slice(
     doubts.findLastIndex((sample) => sample.condition !== condition) + 1
   )
-  if (secondsOf(run) >= HOLD_S[condition]) {
+  if (secondsOf(run) >= HOLD_S) {
     return { state: condition, since: run[0].at }
   }
-  const keepsChanging = secondsOf(doubts) > HOLD_S.degraded
+  const keepsChanging = secondsOf(doubts) > HOLD_S
   return keepsChanging ? { state: 'degraded', since: doubts[0].at } : null
 }
 
