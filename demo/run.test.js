@@ -102,6 +102,14 @@ test('answers why the card reader dropped yesterday at 14:10', async () => {
   assert.equal(reader.flag, 'dropping')
 })
 
+test('answers why the homework tablet drops every evening', async () => {
+  const [tablet] = await list(`${pathOf('Home')}/clients?q=Homework-iPad`)
+  const drops = await list(
+    `${pathOf('Home')}/clients/${tablet.mac}/events?type=disconnect&range=7d`
+  )
+  assert.match(drops[0].cause.text, /^The schedule Bedtime/)
+})
+
 test('has the staged outage and wrong password, and no made-up outages', async () => {
   const eventsAt = (word, type) =>
     list(`${pathOf(word)}/events?range=30d&type=${type}`)
