@@ -25,6 +25,8 @@ function sqliteOptions(dataDir) {
     connection.pragma('page_size = 1024')
     connection.pragma('journal_mode = WAL')
     connection.pragma('synchronous = FULL')
+    // 4 MB, as with usual pages. Each checkpoint writes the busiest pages again.
+    connection.pragma('wal_autocheckpoint = 4000')
     connection.pragma('foreign_keys = ON')
     reuseStatements(connection)
     done()

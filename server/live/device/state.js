@@ -16,8 +16,16 @@ const EQUIPMENT_FIELDS = [
   ...['lacksClock', 'vlans', 'vpn', 'wanHealth', 'lastWanVerdict']
 ]
 
+// When a row keeps its length, SQLite writes only those of its pages that differ.
+const LENGTH_STEP = 256
+
+function toPart(value) {
+  const json = JSON.stringify(value)
+  return json.padEnd(Math.ceil(json.length / LENGTH_STEP) * LENGTH_STEP)
+}
+
 const toRows = (items, fields) =>
-  JSON.stringify(items.map((item) => fields.map((field) => item[field])))
+  toPart(items.map((item) => fields.map((field) => item[field])))
 
 const fromRows = (json = '[]', fields) =>
   JSON.parse(json).map((values) => {
@@ -39,6 +47,9 @@ const readingGroups = ({ wan, ports = [] }, listings, cursor, countNames) => [
   [listings, STATION_READINGS],
   [cursor ? [cursor] : [], countNames]
 ]
+
+// `true` is shorter than `false`, and would move all the text after it.
+const ofSteadyLength = (host) => ({ ...host, present: Number(host.present) })
 
 const isCount = (value) => Number.isSafeInteger(value) && value >= 0
 
@@ -67,11 +78,11 @@ export function packState(state) {
       readings: packReadings(readingGroups(state, listings, cursor, countNames))
     },
     parts: {
-      equipment: JSON.stringify(equipment),
+      equipment: toPart(equipment),
       stations: toRows(listings, STATION_NAMES),
-      hosts: toRows([...state.hosts.values()], HOST_FIELDS),
-      stable: JSON.stringify({ stable: cursor?.stable }),
-      progress: JSON.stringify({
+      hosts: toRows([...state.hosts.values()].map(ofSteadyLength), HOST_FIELDS),
+      stable: toPart({ stable: cursor?.stable }),
+      progress: toPart({
         cursor: cursor && without(cursor, ['stable', ...countNames]),
         countNames,
         owed: slot?.owed
