@@ -37,9 +37,16 @@ async function decorate(call, entries) {
   const hasVlans = entries.some(({ fields }) => fields.vlanId)
   const subnets = await vlanSubnets(call, hasVlans ? devices : [])
   const schedules = await scheduleStates(call)
+  const carriersByKind = new Map()
+  function carriersFor(ssid) {
+    const kind = `${ssid.bands} ${Boolean(ssid.vlanId)}`
+    if (!carriersByKind.has(kind))
+      carriersByKind.set(kind, carriersOf(devices, ssid))
+    return carriersByKind.get(kind)
+  }
   return entries.map(({ row, fields }) => {
     const deployed = deployedFields(call.services, row)
-    const carriers = carriersOf(devices, deployed ?? fields)
+    const carriers = carriersFor(deployed ?? fields)
     const deployment = deployed
       ? deploymentOf(carriers, row.deployedVersion)
       : { applied: 0, total: carriers.length, devices: [] }

@@ -1,4 +1,5 @@
 // Which VLANs a device carries, and on which of its interfaces.
+import { groupBy } from '#server/timeline/collections.js'
 import { splitVlan } from '../parse/interfaces.js'
 import { unique } from '../parse/values.js'
 import { RenderError } from './batch.js'
@@ -32,19 +33,32 @@ function neededVlans({ ssids }, { facts }, all, ownPorts) {
   return [...onAir, ...ownPorts].flatMap(({ vlanId }) => vlanId ?? [])
 }
 
-export const portsOn = ({ ports = [] }, device) =>
-  ports.filter(({ deviceId }) => deviceId === device.deviceId)
+// Every device of a site asks about the same configuration, which never changes.
+const summaries = new WeakMap()
+
+function summaryOf(configuration) {
+  if (!summaries.has(configuration)) {
+    const { ssids, ports = [] } = configuration
+    summaries.set(configuration, {
+      vlanIds: unique(
+        [...ssids, ...ports].flatMap(({ vlanId }) => vlanId ?? [])
+      ),
+      portsByDevice: groupBy(ports, ({ deviceId }) => deviceId)
+    })
+  }
+  return summaries.get(configuration)
+}
+
+export const portsOn = (configuration, { deviceId }) =>
+  summaryOf(configuration).portsByDevice.get(deviceId) ?? []
 
 /**
  * `[{ vlanId, network, isOurs }]` for the site's VLANs other than the LAN's. `network` is the
  * interface, which is the owner's if they have set that VLAN up by hand.
  */
 export function vlansOn(configuration, device) {
-  const { ssids, ports = [] } = configuration
   const { facts } = device
-  const wanted = unique(
-    [...ssids, ...ports].flatMap(({ vlanId }) => vlanId ?? [])
-  )
+  const wanted = summaryOf(configuration).vlanIds
   if (wanted.length === 0) return []
 
   const bridge = lanBridge(facts)
