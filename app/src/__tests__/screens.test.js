@@ -153,3 +153,13 @@ test('signing out empties the keychain', async () => {
   await screen.findByRole('heading', { name: 'Sign in' })
   expect(await tokenStore.read()).toBeNull()
 })
+
+test('blocking a wired client says that its cable keeps working', async () => {
+  const client = aClient({ wired: true })
+  await launchAt('Client', { clients: [client], params: { mac: client.mac } })
+  await press('Actions for till')
+  await press('Block', 'menuitem')
+
+  await expectText('Block till?')
+  expect(screen.getByText(/on a cable, and stays connected/)).toBeOnTheScreen()
+})

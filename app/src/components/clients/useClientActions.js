@@ -23,7 +23,11 @@ export function useClientActions(siteId) {
 
   function setBlocked(clients, blocked) {
     const key = blocked ? 'block' : 'unblock'
-    const words = { count: clients.length, name: clients[0].label }
+    const words = {
+      count: clients.length,
+      name: clients[0].label,
+      context: clients.some(({ wired }) => wired) ? 'wired' : undefined
+    }
     const macs = clients.map(({ mac }) => mac)
     return act(() => updateMany.mutateAsync({ macs, blocked }), {
       ask: blocked && question(t, key, words),
