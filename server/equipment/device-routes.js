@@ -6,7 +6,7 @@ import { controllersInstallLine } from '#server/controllers/install-line.js'
 import { passOn } from '#server/controllers/pass-on.js'
 import { installLine } from '#server/drivers/openwrt/index.js'
 import { orderDevice } from '#server/drivers/sitewave/orders.js'
-import { csvReply, formatParameter } from '#server/http/csv.js'
+import { csvReply, formatParameter, zonedTime } from '#server/http/csv.js'
 import { planEdit } from '#server/http/edits.js'
 import { conflict, invalid } from '#server/http/errors.js'
 import {
@@ -73,9 +73,12 @@ async function listDevices(call) {
         !matches || matches([name, model, ip, firmware], serial)
     )
   const sorted = sortBy(found, SORTS, sort)
-  return format === 'csv'
-    ? csvReply(call.reply, 'devices', CSV_COLUMNS, sorted)
-    : pageOf(sorted, call.query)
+  if (format !== 'csv') return pageOf(sorted, call.query)
+  const rows = sorted.map((device) => ({
+    ...device,
+    lastContactAt: zonedTime(device.lastContactAt, call.site.timezone)
+  }))
+  return csvReply(call.reply, 'devices', CSV_COLUMNS, rows)
 }
 
 async function readDevice({ db, services }, id) {

@@ -29,6 +29,12 @@ test('a device goes from pending to adopting, online and offline', async () => {
   assert.equal((await read(device)).status, 'offline')
 })
 
+test("in CSV the last contact is in the site's time", async () => {
+  await onlineDevice(server, owner, site)
+  const csv = await owner.get(`${devices}?format=csv`)
+  assert.match(csv, /,2027-01-05T13:00:00\+01:00\r\n$/)
+})
+
 test('a serial in any spelling adopts its pending device', async () => {
   const device = await callingDevice(server, owner, site)
   const adopted = await owner.post(devices, {
