@@ -2,7 +2,7 @@
 // and a WAN port if it is a router.
 
 export const LAN_PORTS = ['lan1', 'lan2']
-export const OWN_NETWORK = { ssid: 'Back office', key: 'the owner’s secret' }
+const OWN_NETWORK = { ssid: 'Back office', key: 'the owner’s secret' }
 
 export const systemBoard = () => ({
   kernel: '6.6.110',

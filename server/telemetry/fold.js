@@ -1,7 +1,8 @@
 // Moves closed windows from the inbox into chunks, a bounded step at a time.
 import { chunksOf, insertRows, upsertRows } from '#server/db/bulk.js'
+import { groupBy } from '#server/timeline/collections.js'
 import { computeFold } from './fold-work.js'
-import { createPacer, groupBy } from './support.js'
+import { createPacer } from './support.js'
 import { RAW, SLOT_MS, shardOf } from './tiers.js'
 
 /** How long a window stays open for reports that are merely on their way. */
@@ -75,7 +76,12 @@ async function foldStep({ db, catalog }, siteId, lastDue, pause) {
     .orderBy(['start', 'id'])
   if (inboxRows.length === 0) return true
 
-  const result = await computeFold(db, site, groupBy(inboxRows, 'start'), pause)
+  const result = await computeFold(
+    db,
+    site,
+    groupBy(inboxRows, (row) => row.start),
+    pause
+  )
   await pause()
   await db.transaction((trx) => commit(trx, site, inboxRows, result))
   return true

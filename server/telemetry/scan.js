@@ -1,7 +1,7 @@
 // Fetches a range of one site: chunks up to the fold mark, inbox rows past it.
 import { selectRows } from '#server/db/fixed.js'
+import { groupBy } from '#server/timeline/collections.js'
 import { partOf } from './format/inbox.js'
-import { groupBy } from './support.js'
 import { RAW, TIERS, ceilTo, floorTo, shardOf } from './tiers.js'
 
 const INBOX = -1
@@ -71,7 +71,12 @@ export async function scan(store, siteId, range, coarsest, subject) {
       else segments[row.part].chunks.push(row)
     }
     if (version === site.version) {
-      return { site, key, segments, inbox: groupBy(inboxRows, 'start') }
+      return {
+        site,
+        key,
+        segments,
+        inbox: groupBy(inboxRows, (row) => row.start)
+      }
     }
     site = await store.catalog.load(siteId)
   }

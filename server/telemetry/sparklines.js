@@ -1,7 +1,7 @@
+import { groupBy } from '#server/timeline/collections.js'
 import { Buckets } from './buckets.js'
 import { KINDS, RX, TX } from './kinds.js'
 import { SUMS } from './summaries.js'
-import { groupBy } from './support.js'
 import {
   RAW,
   SITE_KEY,
@@ -65,14 +65,17 @@ export async function sparklines({ db }, siteIds, fromMs, toMs) {
     )
     .whereBetween('start', [floorTo(to, RAW.window) - 2 * RAW.window, to - 1])
 
-  const chunksBySite = groupBy(chunks, 'siteId')
-  const unfoldedBySite = groupBy(unfolded, 'siteId')
+  const chunksBySite = groupBy(chunks, (row) => row.siteId)
+  const unfoldedBySite = groupBy(unfolded, (row) => row.siteId)
   return new Map(
     siteIds.map((siteId) => {
       const buckets = new Buckets(KINDS.site, edges)
       const chunks = chunksBySite.get(siteId) ?? []
       buckets.addSegment({ tier, from, to, chunks }, SITE_KEY)
-      buckets.addInbox(groupBy(unfoldedBySite.get(siteId) ?? [], 'start'), null)
+      buckets.addInbox(
+        groupBy(unfoldedBySite.get(siteId) ?? [], (row) => row.start),
+        null
+      )
       return [siteId, meanRates(buckets)]
     })
   )

@@ -18,7 +18,7 @@ import { floorTo } from './tiers.js'
 export const SUMS = 1
 
 /** Where each group of columns starts. */
-export function summaryColumns({ fields }) {
+function summaryColumns({ fields }) {
   const known = SUMS + fields.length
   const peaks = known + fields.length
   return { known, peaks, resolution: peaks + 2, width: peaks + 3 }

@@ -21,10 +21,3 @@ export function createPacer() {
     turnStart = performance.now()
   }
 }
-
-/** Rows as a map from each value of a column to the rows that have it. */
-export function groupBy(rows, column) {
-  const groups = new Map()
-  for (const row of rows) entryOf(groups, row[column], () => []).push(row)
-  return groups
-}

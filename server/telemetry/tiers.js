@@ -18,7 +18,7 @@ export const TIERS = [
   { level: 3, step: 2 * HOUR, window: DAY, shard: 32, kept: 400 * DAY }
 ]
 export const RAW = TIERS[0]
-export const FINEST_LONG_TERM = TIERS[2]
+const FINEST_LONG_TERM = TIERS[2]
 
 /** Which batches each source has delivered; stored like a tier, in one shard. */
 export const RECEIPTS = { ...RAW, level: -1, shard: Infinity }

@@ -27,7 +27,7 @@ const MEANINGS = [
 ]
 
 /** One line as `{ kind, reason, ifname, mac }`, or null if it says nothing about clients. */
-export function parseLogLine(text) {
+function parseLogLine(text) {
   const [, ifname = null, message] = LINE.exec(text) ?? []
   const meaning = message && MEANINGS.find(([words]) => words.test(message))
   if (!meaning) return null
