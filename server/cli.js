@@ -10,9 +10,10 @@ function settingFlags(command) {
     const flag = `--${env.toLowerCase().replaceAll('_', '-')} <value>`
     command.addOption(new Option(flag, `${help} (${env})`))
   }
+  const secrets = Object.values(SETTINGS).filter(({ help }) => !help)
   return command.addHelpText(
     'after',
-    '\nDATABASE_URL, SECRET_KEY and GOOGLE_CLIENT_SECRET are read from the environment only.'
+    `\nFrom the environment only: ${secrets.map(({ env }) => env).join(', ')}.`
   )
 }
 
@@ -38,6 +39,7 @@ program
   .name('sitewave')
   .description('Manages the Wi-Fi, switches and routers of many sites.')
   .version(VERSION)
+  .addHelpText('after', '\n`sitewave serve --help` lists the settings.')
 
 settingFlags(program.command('serve', { isDefault: true }))
   .description('run the server (the default)')
@@ -56,6 +58,38 @@ settingFlags(program.command('reset-password'))
   .action(async (email, flags) => {
     const { resetPassword } = await import('./accounts/reset-command.js')
     await resetPassword(readSettings(flags), email)
+  })
+
+const backupCommand = (name) =>
+  settingFlags(program.command(name))
+    .option('--passphrase-file <file>', 'file that holds the passphrase')
+    .addHelpText(
+      'after',
+      'The passphrase comes from that file, or BACKUP_PASSPHRASE, or is asked for.'
+    )
+
+backupCommand('backup')
+  .description('write everything to one encrypted file, even while serving')
+  .argument('[file]', 'a new file; by default named after the time')
+  .action(async (file, flags) => {
+    const { backup } = await import('./backup/commands.js')
+    await backup(readSettings(flags), file, flags)
+  })
+
+backupCommand('restore')
+  .description('load a backup into SQLite or PostgreSQL')
+  .argument('<file>', 'the backup')
+  .option('--replace', 'replace the data that is there')
+  .action(async (file, flags) => {
+    const { restore } = await import('./backup/commands.js')
+    await restore(readSettings(flags), file, flags)
+  })
+
+settingFlags(program.command('status'))
+  .description('show whether the server runs, and what it holds')
+  .action(async (flags) => {
+    const { status } = await import('./operations/status-command.js')
+    await status(readSettings(flags))
   })
 
 // The data folder holds keys: no other user may read what we write.

@@ -128,9 +128,11 @@ test('only these routes are open to everyone', () => {
     '/auth/reset-password/preview',
     '/auth/signup',
     '/authority.crt',
+    '/health',
     '/invites/preview',
     '/link',
     '/link/identity',
+    '/metrics',
     '/server'
   ])
 })

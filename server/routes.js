@@ -5,6 +5,7 @@ import { routes as openwrt } from './drivers/openwrt/index.js'
 import { routes as equipment } from './equipment/index.js'
 import { routes as link } from './link/index.js'
 import { routes as network } from './network/index.js'
+import { routes as operations } from './operations/routes.js'
 import { routes as sites } from './sites/index.js'
 import { routes as ssh } from './ssh/index.js'
 import { routes as telemetry } from './telemetry/index.js'
@@ -22,5 +23,6 @@ export const routes = [
   ...ssh,
   ...link,
   ...audit,
+  ...operations,
   ...openwrt
 ]

@@ -1,14 +1,16 @@
 import { mkdirSync } from 'node:fs'
-import pino from 'pino'
 import { createGoogle } from './accounts/google/provider.js'
 import { createControllers } from './controllers/index.js'
 import { scheduleExpiry } from './db/expiry.js'
 import { createJobs } from './db/jobs.js'
-import { openDatabase } from './db/open.js'
+import { openDatabase } from './db/upgrade.js'
 import { openVault } from './db/vault.js'
 import { createEquipment } from './equipment/index.js'
 import { createLive } from './live/index.js'
 import { keepScheduleLog } from './network/schedules/log.js'
+import { createClockWatch } from './operations/clock-watch.js'
+import { createLog } from './operations/log.js'
+import { createMetrics } from './operations/metrics.js'
 import { createSshConsole } from './ssh/console/service.js'
 import { createSeries } from './telemetry/index.js'
 import { createTimeline } from './timeline/index.js'
@@ -18,6 +20,8 @@ import { openAuthority } from './tls/authority.js'
 const FACTORIES = {
   vault: ({ db, settings }) => openVault(db, settings),
   authority: openAuthority,
+  metrics: createMetrics,
+  clockWatch: createClockWatch,
   jobs: createJobs,
   series: createSeries,
   timeline: createTimeline,
@@ -31,11 +35,12 @@ const FACTORIES = {
 /** Everything that routes and jobs share. `urls` is set once the ports are open. */
 export async function createServices(settings, { clock = Date, log } = {}) {
   mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 })
+  log ??= createLog(settings.logLevel)
   const services = {
     settings,
     clock,
-    log: log ?? pino({ level: settings.logLevel }),
-    db: await openDatabase(settings),
+    log,
+    db: await openDatabase(settings, log),
     urls: null,
     async close() {
       await services.jobs?.close()

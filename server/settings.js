@@ -92,6 +92,11 @@ export const SETTINGS = {
       .insensitive()
       .default('info')
   },
+  rateLimit: {
+    env: 'RATE_LIMIT',
+    help: 'requests that one address may make in 10 s',
+    rule: Joi.number().integer().min(1).default(5000)
+  },
   webDir: {
     env: 'WEB_DIR',
     help: 'folder of the built web app',
@@ -143,6 +148,7 @@ export const SETTINGS = {
         'string.pattern.base': '{#label} must start with postgres://'
       })
   },
+  metricsToken: { env: 'METRICS_TOKEN', rule: Joi.string().min(16) },
   secretKey: { env: 'SECRET_KEY', rule: Joi.string().min(32) }
 }
 

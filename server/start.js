@@ -1,4 +1,5 @@
 import { once } from 'node:events'
+import { lockDataFolder } from './db/lock.js'
 import { createApp } from './http/app.js'
 import { routes } from './routes.js'
 import { createServices } from './services.js'
@@ -38,7 +39,11 @@ async function drain(server) {
 
 /** Opens the database and both ports. `options` may hold a `clock` and a `log`. */
 export async function startServer(settings, options) {
-  const services = await createServices(settings, options)
+  const unlock = lockDataFolder(settings)
+  const services = await createServices(settings, options).catch((error) => {
+    unlock()
+    throw error
+  })
   let app, controller
 
   let closing
@@ -48,6 +53,7 @@ export async function startServer(settings, options) {
     await Promise.all([drain(app?.server), drain(controller)])
     await app?.close()
     await services.close()
+    unlock()
   }
 
   try {

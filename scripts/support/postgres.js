@@ -28,8 +28,8 @@ function serverUser() {
   return { uid: idOf('-u'), gid: idOf('-g') }
 }
 
-/** Calls `work(url)` with a throw-away PostgreSQL on loopback. */
-export async function withPostgres(work) {
+/** A throw-away PostgreSQL on loopback. `stop` is as sudden as a crash. */
+export async function startPostgres() {
   const folder = mkdtempSync(path.join(os.tmpdir(), 'sitewave-postgres-'))
   const user = serverUser()
   if (user.uid) chownSync(folder, user.uid, user.gid)
@@ -56,15 +56,26 @@ export async function withPostgres(work) {
     ],
     options
   )
-  run(
-    'pg_ctl',
-    ['start', '-D', 'data', '-l', 'log', '-o', serverFlags],
-    options
-  )
+  const control = (...args) => run('pg_ctl', [...args, '-D', 'data'], options)
+  const start = () => control('start', '-l', 'log', '-o', serverFlags)
+  const stop = () => control('stop', '-m', 'immediate')
+  start()
+  return {
+    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    start,
+    stop,
+    close() {
+      if (existsSync(path.join(folder, 'data', 'postmaster.pid'))) stop()
+      rmSync(folder, { recursive: true })
+    }
+  }
+}
+
+export async function withPostgres(work) {
+  const postgres = await startPostgres()
   try {
-    await work(`postgres://postgres@127.0.0.1:${port}/postgres`)
+    await work(postgres.url)
   } finally {
-    run('pg_ctl', ['stop', '-D', 'data', '-m', 'immediate'], options)
-    rmSync(folder, { recursive: true })
+    postgres.close()
   }
 }

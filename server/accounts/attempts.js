@@ -1,18 +1,9 @@
-import ipaddr from 'ipaddr.js'
 import { hashToken } from '#server/db/tokens.js'
 import { ApiError } from '#server/http/errors.js'
+import { networkOf } from '#server/tls/addresses.js'
 
 // Counted in the database, so that every process and restart sees the same tally.
 const WINDOW_MS = 15 * 60_000
-
-/** One IPv6 user holds a whole /64. */
-function networkOf(address) {
-  if (!ipaddr.isValid(address)) return address
-  const parsed = ipaddr.process(address)
-  return parsed.kind() === 'ipv6'
-    ? parsed.parts.slice(0, 4).join(':')
-    : parsed.toString()
-}
 
 /** The tallies that a password guess adds to. The tight one cannot lock others out. */
 export function passwordLimits(request, email) {

@@ -1,18 +1,15 @@
-const EXPIRING_TABLES = [
-  'sessions',
-  'invites',
-  'password_resets',
-  'enrolment_codes',
-  'attempts',
-  'link_journal',
-  'forgotten_keys'
-]
+import { dataTables } from './schema.js'
 
-/** Readers already ignore expired rows; this only frees their space. */
-export function scheduleExpiry({ jobs, db, clock }) {
-  jobs.every('expiry', 3_600_000, async () => {
-    for (const table of EXPIRING_TABLES) {
-      await db(table).where('expiresAt', '<=', clock.now()).delete()
-    }
+async function deleteExpired({ db, clock }) {
+  for (const table of await dataTables(db)) {
+    if (!(await db.schema.hasColumn(table, 'expiresAt'))) continue
+    await db(table).where('expiresAt', '<=', clock.now()).delete()
+  }
+}
+
+/** In any table with an `expiresAt`. Readers already ignore expired rows; this only frees their space. */
+export function scheduleExpiry(services) {
+  services.jobs.every('expiry', 3_600_000, () => deleteExpired(services), {
+    deletesByAge: true
   })
 }

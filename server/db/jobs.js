@@ -13,12 +13,25 @@ function exclusively(db, name, work) {
 }
 
 /** Repeated background work. A job never overlaps itself, in any process. */
-export function createJobs({ db, log }) {
+export function createJobs({ db, log, metrics, clockWatch }) {
   const jobs = new Map()
+
+  async function measured(name, work) {
+    const startedAt = performance.now()
+    let outcome = 'failed'
+    try {
+      await work()
+      outcome = 'done'
+    } finally {
+      metrics?.noteJob({ task: name, outcome }, performance.now() - startedAt)
+    }
+  }
 
   function run(name) {
     const job = jobs.get(name)
-    const result = job.idle.then(() => exclusively(db, name, job.work))
+    const result = job.idle.then(() =>
+      exclusively(db, name, () => measured(name, job.work))
+    )
     job.idle = result.catch((err) =>
       log.error({ err, job: name }, 'Job failed')
     )
@@ -29,15 +42,21 @@ export function createJobs({ db, log }) {
   function schedule(name) {
     const job = jobs.get(name)
     const tick = () => {
-      run(name)
+      if (!(clockWatch.isInDoubt() && job.deletesByAge)) run(name)
       job.idle.then(() => closed || schedule(name))
     }
     job.timer = setTimeout(tick, job.intervalMs).unref()
   }
 
   return {
-    every(name, intervalMs, work) {
-      jobs.set(name, { intervalMs, work, idle: Promise.resolve() })
+    /** A job that `deletesByAge` rests while the clock is in doubt. */
+    every(name, intervalMs, work, { deletesByAge } = {}) {
+      jobs.set(name, {
+        intervalMs,
+        work,
+        deletesByAge,
+        idle: Promise.resolve()
+      })
       schedule(name)
     },
     run,

@@ -1,9 +1,18 @@
-import { fileURLToPath } from 'node:url'
 import path from 'node:path'
 import knex from 'knex'
 import { LRUCache } from 'lru-cache'
+import { SetupError } from '#server/setup-error.js'
 
-const MIGRATIONS = fileURLToPath(new URL('migrations', import.meta.url))
+const CONNECT_TIMEOUT_MS = 5000
+
+// A machine that loses power closes no connection. This frees its locks in 20 s.
+const NOTICE_SILENCE = `set tcp_keepalives_idle = 5; set tcp_keepalives_interval = 5;
+  set tcp_keepalives_count = 3`
+
+/** How our connections show in PostgreSQL's list of them. */
+export const APPLICATION_NAME = 'sitewave'
+
+export const sqliteFile = (dataDir) => path.join(dataDir, 'sitewave.db')
 
 /** Knex prepares every statement anew, which costs more than most take to run. */
 function reuseStatements(connection) {
@@ -16,7 +25,10 @@ function reuseStatements(connection) {
     // SQLite plans a statement anew each time a bare LIMIT parameter is bound.
     memoMethod: (sql) => prepare(sql.replaceAll(' limit ?', ' limit 0 + ?'))
   })
-  connection.prepare = (sql) => statements.memo(sql)
+  // A transaction that reads first fails at once if a command writes meanwhile.
+  // One that takes the lock first waits for its turn instead.
+  connection.prepare = (sql) =>
+    statements.memo(sql === 'BEGIN;' ? 'BEGIN IMMEDIATE' : sql)
 }
 
 function sqliteOptions(dataDir) {
@@ -28,12 +40,14 @@ function sqliteOptions(dataDir) {
     // 4 MB, as with usual pages. Each checkpoint writes the busiest pages again.
     connection.pragma('wal_autocheckpoint = 4000')
     connection.pragma('foreign_keys = ON')
+    // The log grows during a backup or a restore, and should shrink again.
+    connection.pragma('journal_size_limit = 16000000')
     reuseStatements(connection)
     done()
   }
   return {
     client: 'better-sqlite3',
-    connection: { filename: path.join(dataDir, 'sitewave.db') },
+    connection: { filename: sqliteFile(dataDir) },
     useNullAsDefault: true,
     pool: { min: 1, max: 1, afterCreate }
   }
@@ -47,27 +61,50 @@ async function postgresOptions(connectionString) {
   asNumbers.setTypeParser(types.builtins.NUMERIC, Number)
   return {
     client: 'pg',
-    connection: { connectionString, types: asNumbers },
-    pool: { min: 0, max: 16 }
+    connection: {
+      connectionString,
+      types: asNumbers,
+      application_name: APPLICATION_NAME,
+      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+      keepAlive: true
+    },
+    pool: {
+      min: 0,
+      max: 16,
+      afterCreate: (connection, done) => connection.query(NOTICE_SILENCE, done)
+    }
   }
 }
 
 export const isPostgres = (db) => db.client.dialect === 'postgresql'
 
-/** Opens SQLite or PostgreSQL, and brings its tables up to date. */
-export async function openDatabase({ dataDir, databaseUrl }) {
+/** The database in words, without its password. */
+export function databaseName({ dataDir, databaseUrl }) {
+  if (!databaseUrl) return sqliteFile(dataDir)
+  const [address] = databaseUrl.replace(/^.*(@|:\/\/)/, '').split('?')
+  return `PostgreSQL at ${address}`
+}
+
+/** Opens SQLite or PostgreSQL as it is. */
+export async function connect(settings, log) {
+  const { dataDir, databaseUrl } = settings
+  // Knex would print these as plain text. Its callers get the errors too.
+  const note = (message) => log?.debug(message)
   const db = knex({
     ...(databaseUrl
       ? await postgresOptions(databaseUrl)
       : sqliteOptions(dataDir)),
     // Otherwise a failed query puts its values, secrets too, in the error.
-    compileSqlOnError: false
+    compileSqlOnError: false,
+    log: { warn: note, error: note }
   })
   try {
-    await db.migrate.latest({ directory: MIGRATIONS })
+    await db.raw('select 1')
     return db
   } catch (error) {
     await db.destroy()
-    throw error
+    throw new SetupError(
+      `Cannot open ${databaseName(settings)}: ${error.message || error.code}. Check ${databaseUrl ? 'DATABASE_URL, and that the database is running' : 'DATA_DIR'}.`
+    )
   }
 }

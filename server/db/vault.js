@@ -7,7 +7,11 @@ import {
 import { existsSync, readFileSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import { SetupError } from '#server/setup-error.js'
-import { readValue, valueOnce } from './values.js'
+import { readValue, valueOnce, writeValue } from './values.js'
+
+// Secrets are sealed with a data key, and only that with SECRET_KEY. A backup
+// can therefore be restored under another SECRET_KEY.
+const DATA_KEY = 'dataKey'
 
 const CIPHER = 'aes-256-gcm'
 const IV_BYTES = 12
@@ -32,30 +36,41 @@ function createVault(secretKey) {
   }
 }
 
-async function keyFromFile(db, file) {
+const newKey = () => randomBytes(32).toString('base64url')
+const keyFile = (dataDir) => path.join(dataDir, 'secret.key')
+
+function outerVault({ secretKey, dataDir }) {
+  if (secretKey) return createVault(secretKey)
+  const file = keyFile(dataDir)
   if (!existsSync(file)) {
-    if (await readValue(db, 'keyCheck')) {
-      throw new SetupError(
-        `The database is encrypted, but SECRET_KEY is not set and ${file} is missing.`
-      )
-    }
-    const key = randomBytes(32).toString('base64url')
-    writeFileSync(file, `${key}\n`, { mode: 0o600, flush: true })
+    writeFileSync(file, `${newKey()}\n`, { mode: 0o600, flush: true })
   }
-  return readFileSync(file, 'utf8').trim()
+  return createVault(readFileSync(file, 'utf8').trim())
 }
 
-/** Encrypts secrets at rest. Refuses a key that is not this database's. */
-export async function openVault(db, { secretKey, dataDir }) {
-  const file = path.join(dataDir, 'secret.key')
-  const vault = createVault(secretKey ?? (await keyFromFile(db, file)))
-  const check = await valueOnce(db, 'keyCheck', () => vault.seal('sitewave'))
+/** Made on first use. Refuses a SECRET_KEY that is not this database's. */
+export async function readDataKey(db, settings) {
+  const { secretKey, dataDir } = settings
+  const file = keyFile(dataDir)
+  if (!secretKey && !existsSync(file) && (await readValue(db, DATA_KEY))) {
+    throw new SetupError(
+      `The database is encrypted, but SECRET_KEY is not set and ${file} is missing.`
+    )
+  }
+  const outer = outerVault(settings)
+  const sealed = await valueOnce(db, DATA_KEY, () => outer.seal(newKey()))
   try {
-    vault.open(check)
+    return outer.open(sealed)
   } catch {
     throw new SetupError(
       `${secretKey ? 'SECRET_KEY' : file} is not the key that this database was encrypted with.`
     )
   }
-  return vault
 }
+
+export const writeDataKey = (db, settings, dataKey) =>
+  writeValue(db, DATA_KEY, outerVault(settings).seal(dataKey))
+
+/** Encrypts secrets at rest. */
+export const openVault = async (db, settings) =>
+  createVault(await readDataKey(db, settings))

@@ -3,13 +3,13 @@ import compress from '@fastify/compress'
 import cookie from '@fastify/cookie'
 import Fastify, { LogController } from 'fastify'
 import helmet from 'helmet'
+import { observeRequests } from '#server/operations/observe.js'
 import { SetupError } from '#server/setup-error.js'
 import { notFound, sendError } from './errors.js'
+import { LIMITS, limitRate, limitUploads } from './limits.js'
 import { openApiRoute } from './openapi.js'
 import { registerRoutes } from './routes.js'
 import { serveWebApp, webBuildId } from './web-app.js'
-
-const BODY_LIMIT_BYTES = 1_048_576
 
 const securityHeaders = ({ sentryDsn }) => ({
   contentSecurityPolicy: {
@@ -87,12 +87,15 @@ export async function createApp(services, routes) {
   const app = Fastify({
     loggerInstance: services.log,
     logController: new LogController({ disableRequestLogging: true }),
-    bodyLimit: BODY_LIMIT_BYTES,
+    bodyLimit: LIMITS.bodyBytes,
     requestTimeout: 60_000,
     frameworkErrors: sendError,
     trustProxy: services.settings.trustProxy,
     https: ownCertificate(services.settings)
   })
+  limitRate(app, services.settings)
+  limitUploads(app, services)
+  observeRequests(app, services)
   app.setErrorHandler(sendError)
   app.setNotFoundHandler(() => {
     throw notFound()

@@ -1,3 +1,5 @@
+import { storageFault } from '#server/db/faults.js'
+
 /** A refusal, sent as `{ message, fields }` plus anything in `extra`. */
 export class ApiError extends Error {
   constructor(status, message, { fields = {}, headers, ...extra } = {}) {
@@ -20,6 +22,13 @@ export const conflict = (message, extra) => new ApiError(409, message, extra)
 export const invalid = (fields) =>
   new ApiError(422, Object.values(fields)[0], { fields })
 
+/** What a caller is told of an error that is no refusal. */
+export const failureOf = (error) =>
+  storageFault(error) ?? {
+    status: 500,
+    message: 'The server could not finish this. Its log has the cause.'
+  }
+
 export function sendError(error, request, reply) {
   if (error instanceof ApiError) {
     const { status, message, fields, headers = {}, extra } = error
@@ -38,8 +47,6 @@ export function sendError(error, request, reply) {
     { err: error, route: request.routeOptions.url },
     'Request failed'
   )
-  return reply.code(500).send({
-    message: 'The server could not finish this. Its log has the cause.',
-    fields: {}
-  })
+  const { status, message } = failureOf(error)
+  return reply.code(status).send({ message, fields: {} })
 }

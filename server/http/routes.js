@@ -4,6 +4,7 @@ import { recordAudit } from '#server/audit/record.js'
 import { authenticateLink } from '#server/link/pairing.js'
 import { notFound } from './errors.js'
 import { checked } from './input.js'
+import { LIMITS, refuseOversized } from './limits.js'
 
 /*
  * A route is data:
@@ -83,8 +84,11 @@ async function run(route, call) {
   }
   if (route.access === 'link') {
     Object.assign(call, await authenticateLink(call))
+    // A site's configuration lists all its named clients.
+    refuseOversized(call.request.body, Infinity)
     return route.handle({ ...call, ...checkInput(route, call) })
   }
+  refuseOversized(call.request.body, LIMITS.listLength)
   if (route.preview) {
     await admit(route, call)
     if (call.query.preview) return route.preview(call)
@@ -94,21 +98,33 @@ async function run(route, call) {
   return route.read(call)
 }
 
+const newCall = (services, request, reply) => ({
+  services,
+  db: services.db,
+  now: services.clock.now(),
+  request,
+  reply,
+  params: request.params
+})
+
+/** A body beyond the usual limit is read only from a caller whom we know. */
+function knownCallersOnly(services, { access, bodyLimit }) {
+  if (!(bodyLimit > LIMITS.bodyBytes)) return []
+  const identify = access === 'link' ? authenticateLink : authenticate
+  return async (request, reply) => {
+    await identify(newCall(services, request, reply))
+  }
+}
+
 function register(app, services, route) {
   if (!route.access) throw new Error(`${route.path} names no access rule`)
   app.route({
     method: route.method,
     url: route.path,
     bodyLimit: route.bodyLimit,
+    onRequest: knownCallersOnly(services, route),
     async handler(request, reply) {
-      const call = {
-        services,
-        db: services.db,
-        now: services.clock.now(),
-        request,
-        reply,
-        params: request.params
-      }
+      const call = newCall(services, request, reply)
       if (!WITHOUT_A_PERSON.includes(route.access)) {
         Object.assign(call, await authenticate(call))
       }

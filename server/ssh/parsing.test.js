@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs'
 import path from 'node:path'
 import { describe, test } from 'node:test'
 import fc from 'fast-check'
+import { fuzzRuns } from '#server/testing/fuzz.js'
 import { KeyError, parsePublicKey } from '#rules/ssh-key.js'
 import { needsProgram } from '#server/testing/programs.js'
 import { fingerprintOf } from './key-crypto.js'
@@ -112,6 +113,6 @@ test('whatever is spliced into a key gives a KeyError or one clean line', () => 
         return error instanceof KeyError
       }
     }),
-    { seed: 1, numRuns: 1000 }
+    fuzzRuns(1000)
   )
 })

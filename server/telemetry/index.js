@@ -20,8 +20,11 @@ export function createSeries({ db, clock, jobs }) {
   const deadline = () => performance.now() + LONGEST_RUN_MS
 
   jobs.every('telemetry.fold', FOLD_EVERY_MS, () => foldDue(store, deadline()))
-  jobs.every('telemetry.retention', RETENTION_EVERY_MS, () =>
-    applyRetention(store, deadline())
+  jobs.every(
+    'telemetry.retention',
+    RETENTION_EVERY_MS,
+    () => applyRetention(store, deadline()),
+    { deletesByAge: true }
   )
 
   return {

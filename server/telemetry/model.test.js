@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
 import fc from 'fast-check'
+import { fuzzRuns } from '#server/testing/fuzz.js'
 import { Model } from './testing/model.js'
 import { startSite } from './testing/site.js'
 
@@ -130,5 +131,5 @@ test('late, duplicate, overlapping and shuffled batches give what a plain model 
     await check()
   }
 
-  await fc.assert(fc.asyncProperty(scenario, run), { seed: 2027, numRuns: 80 })
+  await fc.assert(fc.asyncProperty(scenario, run), fuzzRuns(80, 2027))
 })

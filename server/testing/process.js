@@ -44,3 +44,16 @@ export async function serveInProcess(env, command = [process.execPath, CLI]) {
     }
   }
 }
+
+/** Runs a command such as `sitewave status` to its end. */
+export async function runCommand(args, env) {
+  const child = spawn(process.execPath, [CLI, ...args], {
+    env: { PATH: process.env.PATH, ...ON_LOOPBACK, ...env }
+  })
+  let output = ''
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.setEncoding('utf8').on('data', (text) => (output += text))
+  }
+  const [code] = await once(child, 'close')
+  return { code, output }
+}

@@ -18,7 +18,7 @@ export function manualClock(start = '2027-01-05T12:00:00Z') {
   }
 }
 
-function peopleHelpers(url) {
+export function peopleHelpers(url) {
   let count = 0
 
   /** A signed-in API client, with its `user`, `email` and `accountId`. */

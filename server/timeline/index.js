@@ -9,7 +9,9 @@ export { routes } from './routes.js'
 /** What happened at each site, and why. */
 export function createTimeline(services) {
   const { jobs, clock } = services
-  jobs.every('timeline.expire', HOUR, () => expireHistory(services))
+  jobs.every('timeline.expire', HOUR, () => expireHistory(services), {
+    deletesByAge: true
+  })
   return {
     record: recordFacts,
     flags: (db, siteId) => readFlags(db, siteId, clock.now()),

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
+import { fuzzRuns } from '#server/testing/fuzz.js'
 import {
   every,
   logged,
@@ -135,5 +136,5 @@ test('events and totals are the same in whatever order devices report', () =>
       fc.array(delivery, { maxLength: 30, size: 'max' }),
       check
     ),
-    { seed: 1410, numRuns: Number(process.env.PROPERTY_RUNS ?? 30) }
+    fuzzRuns(30, 1410)
   ))

@@ -50,3 +50,12 @@ export function advertisedHosts({ publicUrl, deviceUrl, tlsHost }) {
   ]
   return [...new Set(hosts)]
 }
+
+/** One IPv6 user holds a whole /64. */
+export function networkOf(address) {
+  if (!ipaddr.isValid(address)) return address
+  const parsed = ipaddr.process(address)
+  return parsed.kind() === 'ipv6'
+    ? parsed.parts.slice(0, 4).join(':')
+    : parsed.toString()
+}

@@ -5,9 +5,9 @@ import { adoptSimulatedSite } from '../adopt.js'
  * A test server with a manual clock, an owner, and one adopted simulated site
  * that has been reporting for half a minute. Closed when `test` ends.
  */
-export async function startSimulation(test, options) {
+export async function startSimulation(test, { log, ...options } = {}) {
   const clock = manualClock()
-  const server = await startTestServer({ clock })
+  const server = await startTestServer({ clock, log })
   test.after(() => server.close())
   const owner = await server.signUp({ name: 'Site owner' })
   const { id: siteId } = await owner.addSite()

@@ -6,6 +6,7 @@ import {
   removeOldestQuery
 } from '@tanstack/react-query-persist-client'
 
+import { omitSecrets } from '#rules/secrets.js'
 import { ignoreStorageFailure } from './remembered'
 
 export const KEPT_FOR_MS = 7 * 24 * 3600_000
@@ -15,7 +16,6 @@ const FORMAT = 1
 const SAVE_EVERY_MS = 3000
 // Android reads no stored value over 2 MB.
 const MOST_ANSWERS = 40
-const SECRET_KEYS = new Set(['password', 'psk', 'token', 'installLine'])
 
 const firstPageOnly = (data) =>
   data.pages
@@ -45,7 +45,7 @@ function serialize({ clientState, ...stamp }) {
   // Queries opt in, so this is a second fence against a secret added to one of them.
   return JSON.stringify(
     { ...stamp, clientState: { queries, mutations: [] } },
-    (key, value) => (SECRET_KEYS.has(key) ? undefined : value)
+    omitSecrets
   )
 }
 

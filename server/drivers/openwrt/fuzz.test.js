@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
+import { fuzzRuns } from '#server/testing/fuzz.js'
 import { ApiError } from '#server/http/errors.js'
 import { readRequest } from './message.js'
 import { chooseProbeHost } from './probe.js'
@@ -134,7 +135,7 @@ test('damaged text in any section is survived', () => {
     const text = typeof content === 'string' ? content : JSON.stringify(content)
     assertSurvives({ ...SECTIONS, [name]: spliced(text, change) })
   }
-  fc.assert(fc.property(section, splice, survives), { seed: 1, numRuns: 600 })
+  fc.assert(fc.property(section, splice, survives), fuzzRuns(600))
 })
 
 test('a damaged frame is read or refused with a reason', () => {
@@ -153,8 +154,5 @@ test('a damaged frame is read or refused with a reason', () => {
     }
   }
   const marker = fc.constantFrom('', '\n@', '\n@end\n', '\n@report ')
-  fc.assert(fc.property(splice, marker, isReadOrRefused), {
-    seed: 1,
-    numRuns: 500
-  })
+  fc.assert(fc.property(splice, marker, isReadOrRefused), fuzzRuns(500))
 })

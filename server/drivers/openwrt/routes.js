@@ -1,5 +1,5 @@
 import { installer, program } from '#agent/bundle.js'
-import { ApiError } from '#server/http/errors.js'
+import { ApiError, failureOf } from '#server/http/errors.js'
 import { answerEnrolment, answerReport, findFile } from './exchange.js'
 import { LIMITS } from './limits.js'
 import { inflate, readRequest, writeReply } from './message.js'
@@ -7,7 +7,7 @@ import { inflate, readRequest, writeReply } from './message.js'
 function explain(error, { log }) {
   if (error instanceof ApiError) return error.message
   log.error({ err: error }, 'A request from a device failed')
-  return 'The server could not finish this. Its log has the cause.'
+  return failureOf(error).message
 }
 
 // Refusals are a 200 too, because uclient-fetch discards any other answer.

@@ -5,7 +5,7 @@ import {
   importSites,
   linkController
 } from '#server/controllers/testing/link.js'
-import { openDatabase } from '#server/db/open.js'
+import { connect } from '#server/db/open.js'
 import { PAGE } from '#server/link/protocol.js'
 import { pairingCredentials } from '#server/link/testing/backend.js'
 import { onlineDevice } from '#server/testing/equipment.js'
@@ -47,7 +47,7 @@ async function fill({ services: { db, series, timeline } }, siteId, sourceId) {
 
 /** How many events a dead backend has stored. Its lease is ended, to spare the wait. */
 async function eventsLeftBy({ settings }) {
-  const db = await openDatabase(settings)
+  const db = await connect(settings)
   await db('controllers').update({ leaseUntil: 0 })
   const { count } = await db('events').count({ count: '*' }).first()
   await db.destroy()

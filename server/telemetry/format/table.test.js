@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
+import { fuzzRuns } from '#server/testing/fuzz.js'
 import { AMOUNTS, LEVELS, TIMES, decodeTable, encodeTable } from './table.js'
 
 const LAYOUT = [TIMES, AMOUNTS, LEVELS, AMOUNTS]
@@ -39,7 +40,7 @@ test('any table reads back as it was written, whole or by its first columns', ()
         table.filter((_, cell) => cell % LAYOUT.length < 2)
       )
     }),
-    { seed: 1, numRuns: 500 }
+    fuzzRuns(500)
   )
 })
 

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { execFileSync } from 'node:child_process'
 import { describe, test } from 'node:test'
 import fc from 'fast-check'
+import { fuzzRuns } from '#server/testing/fuzz.js'
 import { sixGhzChannels } from '#rules/channels.js'
 import { ssidSection } from '../names.js'
 import {
@@ -257,7 +258,7 @@ describe('the batch', () => {
 
   // uci reads quotes as a shell does, so a shell shows what it would store.
   test('any text stays one value', () => {
-    const values = fc.sample(AWKWARD, { seed: 1, numRuns: 300 })
+    const values = fc.sample(AWKWARD, fuzzRuns(300))
     const lines = values.flatMap((value) => linesFor('ours', value))
     const script = lines.map((line) => `printf '%s\\n' ${line}`).join('\n')
     const words = execFileSync('sh', { input: script, encoding: 'utf8' })
@@ -275,9 +276,10 @@ describe('the batch', () => {
       assert.throws(() => linesFor('ours', ['fine', text]), RenderError)
       assert.throws(() => linesFor(text, 'fine'), RenderError)
     }
-    fc.assert(fc.property(fc.string(), breaks, fc.string(), isRefused), {
-      seed: 1
-    })
+    fc.assert(
+      fc.property(fc.string(), breaks, fc.string(), isRefused),
+      fuzzRuns(100)
+    )
   })
 
   test('a refusal names the option and not its value', () => {

@@ -15,7 +15,7 @@ import { startSimulation } from '../../../../simulator/testing/site.js'
 export async function startLinked(t, { before, ...simulation } = {}) {
   const started = await startSimulation(t, simulation)
   const { clock, server: onSite, owner: operator, site: simulated } = started
-  const backend = await startTestServer({ clock })
+  const backend = await startTestServer({ clock, log: simulation.log })
   t.after(() => backend.close())
   const owner = await backend.signUp({ name: 'Backend owner' })
   const relay = await startRelay(t, onSite.settings.tlsPort)

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
+import { fuzzRuns } from '#server/testing/fuzz.js'
 import { asLogRow, asOldRow, reportRows } from '../testing/equipment.js'
 import { MACS, anEstate } from '../testing/estate.js'
 import { parseClients, parseStations } from './clients.js'
@@ -76,6 +77,6 @@ for (const [name, [parse, sample]] of Object.entries(PARSERS)) {
         if (key !== 'key') assertStorable(node[key])
       }
     }
-    fc.assert(fc.property(edits, survives), { seed: 2027, numRuns: 300 })
+    fc.assert(fc.property(edits, survives), fuzzRuns(300, 2027))
   })
 }

@@ -1,0 +1,61 @@
+// A backup file is JSON lines, gzipped, then encrypted with age. So
+// `age -d FILE | gunzip` reads one without Sitewave.
+import { createReadStream, createWriteStream } from 'node:fs'
+import { rename, rm } from 'node:fs/promises'
+import { createInterface } from 'node:readline'
+import { Readable, compose } from 'node:stream'
+import { pipeline } from 'node:stream/promises'
+import { createGunzip, createGzip } from 'node:zlib'
+import { Decrypter, Encrypter } from 'age-encryption'
+import { SetupError } from '#server/setup-error.js'
+
+// 128 MB of scrypt, which a small box at a site can still spare.
+const WORK_FACTOR = 17
+
+/** `file` appears only once all of `texts` is on disk. */
+export async function writeEncrypted(file, passphrase, texts) {
+  const encrypter = new Encrypter()
+  encrypter.setPassphrase(passphrase)
+  encrypter.setScryptWorkFactor(WORK_FACTOR)
+  const partial = `${file}.partial`
+  try {
+    await pipeline(
+      texts,
+      createGzip({ level: 1 }),
+      async function* (packed) {
+        yield* await encrypter.encrypt(ReadableStream.from(packed))
+      },
+      createWriteStream(partial, { mode: 0o600, flush: true })
+    )
+    await rename(partial, file)
+  } catch (error) {
+    await rm(partial, { force: true })
+    throw new SetupError(`Could not write ${file}: ${error.message}`)
+  }
+}
+
+function whyUnreadable(error) {
+  if (error.syscall) return error.message
+  if (error.message.includes('no identity matched')) {
+    return 'the passphrase is wrong'
+  }
+  return 'it is cut short, damaged or not a Sitewave backup'
+}
+
+/** Each line's value. Damage anywhere in the file throws, at the latest after the last. */
+export async function* readEncrypted(file, passphrase) {
+  const decrypter = new Decrypter()
+  decrypter.addPassphrase(passphrase)
+  const source = createReadStream(file)
+  try {
+    const packed = await decrypter.decrypt(ReadableStream.from(source))
+    const input = compose(Readable.fromWeb(packed), createGunzip())
+    for await (const line of createInterface({ input })) yield JSON.parse(line)
+  } catch (error) {
+    throw new SetupError(
+      `Cannot read ${file}: ${whyUnreadable(error)}. Nothing was changed.`
+    )
+  } finally {
+    source.destroy()
+  }
+}

@@ -1,0 +1,100 @@
+import { existsSync, mkdirSync } from 'node:fs'
+import { withExistingDatabase } from '#server/db/existing.js'
+import { isInUse, lockDataFolder } from '#server/db/lock.js'
+import { connect, databaseName, isPostgres } from '#server/db/open.js'
+import { allTables } from '#server/db/schema.js'
+import {
+  appliedMigrations,
+  changingSchema,
+  keepCopy,
+  refuseNewer
+} from '#server/db/upgrade.js'
+import { writeDataKey } from '#server/db/vault.js'
+import { restartLinkedHistory } from '#server/link/linked-sites.js'
+import { SetupError } from '#server/setup-error.js'
+import { FORMAT, describe, dump, inSnapshot, totalRows } from './dump.js'
+import { readEncrypted, writeEncrypted } from './file.js'
+import { load } from './load.js'
+
+/** The present, for a file's name: 20270105T120000Z. */
+export const fileTime = () =>
+  new Date().toISOString().replace(/[-:]|\.\d+/g, '')
+
+function progressOf(header, onProgress) {
+  const total = totalRows(header)
+  let done = 0
+  return (rows) => onProgress?.((done += rows), total)
+}
+
+export async function writeBackup(settings, { file, passphrase, onProgress }) {
+  if (existsSync(file)) {
+    throw new SetupError(`${file} exists already. Name a new file.`)
+  }
+  async function write(snapshot) {
+    const header = await describe(snapshot, settings)
+    const texts = dump(snapshot, header, progressOf(header, onProgress))
+    await writeEncrypted(file, passphrase, texts)
+    return { rows: totalRows(header) }
+  }
+  return withExistingDatabase(settings, (db) => inSnapshot(db, write))
+}
+
+/** Refuses a database that must not be replaced. Returns the path of a copy, if it made one. */
+async function clearTheWay(db, settings, replace) {
+  const database = databaseName(settings)
+  if (isPostgres(db) && (await isInUse(db, settings))) {
+    throw new SetupError(
+      `Another Sitewave process is using ${database}. Stop every server first.`
+    )
+  }
+  const applied = await appliedMigrations(db)
+  if (applied.length === 0) {
+    if ((await allTables(db)).length === 0) return
+    throw new SetupError(
+      `${database} holds another program's tables. Give Sitewave a database of its own.`
+    )
+  }
+  refuseNewer(applied, database)
+  if (!replace) {
+    throw new SetupError(
+      `${database} holds data already. Restore into an empty one, or add --replace to replace all of it.`
+    )
+  }
+  if (isPostgres(db)) return
+  return keepCopy(db, settings.dataDir, `before-restore-${fileTime()}.db`)
+}
+
+async function restoreInto(db, settings, header, lines, options) {
+  const copy = await clearTheWay(db, settings, options.replace)
+  await changingSchema(db, async (trx) => {
+    await load(trx, header, lines, progressOf(header, options.onProgress))
+    await restartLinkedHistory(trx)
+    await writeDataKey(trx, settings, header.dataKey)
+  })
+  // Until it has looked, PostgreSQL plans for empty tables.
+  if (isPostgres(db)) await db.raw('analyze')
+  return { rows: totalRows(header), createdAt: header.createdAt, copy }
+}
+
+/** All or nothing. `options` holds file, passphrase, replace and onProgress(done, total). */
+export async function restoreBackup(settings, options) {
+  const lines = readEncrypted(options.file, options.passphrase)
+  let unlock, db
+  try {
+    const { value: header } = await lines.next()
+    if (header?.format !== FORMAT) {
+      throw new SetupError(
+        `${options.file} is not a backup that this release of Sitewave can read.`
+      )
+    }
+    refuseNewer(header.migrations, options.file)
+    unlock = lockDataFolder(settings)
+    mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 })
+    db = await connect(settings)
+    return await restoreInto(db, settings, header, lines, options)
+  } finally {
+    await lines.return()
+    await db?.destroy()
+    unlock?.()
+  }
+}

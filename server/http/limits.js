@@ -1,0 +1,77 @@
+// What any one caller may ask of the server. docs/security.md lists these.
+import RateLimiterMemory from 'rate-limiter-flexible/lib/RateLimiterMemory.js'
+import { networkOf, rangeOf } from '#server/tls/addresses.js'
+import { ApiError } from './errors.js'
+
+export const LIMITS = {
+  bodyBytes: 2 ** 20,
+  depth: 32,
+  listLength: 10_000,
+  rateWindowS: 10,
+  uploadingBytes: 64 * 2 ** 20
+}
+
+// Never counted, so that big uploads cannot crowd out reports and edits.
+const SMALL_BODY_BYTES = 16_384
+
+/** In this process alone. Programs on the server's own machine are not limited. */
+export function limitRate(app, { rateLimit }) {
+  const limiter = new RateLimiterMemory({
+    points: rateLimit,
+    duration: LIMITS.rateWindowS
+  })
+  app.addHook('onRequest', (request, reply, done) => {
+    const { ip } = request
+    if (rangeOf(ip) === 'loopback') return done()
+    limiter.consume(networkOf(ip)).then(
+      () => done(),
+      ({ msBeforeNext }) => {
+        const seconds = Math.ceil(msBeforeNext / 1000)
+        done(
+          new ApiError(429, `Too many requests. Try again in ${seconds} s.`, {
+            headers: { 'retry-after': seconds }
+          })
+        )
+      }
+    )
+  })
+}
+
+/** Bounds the memory of unfinished uploads: the one that goes past it is cut off. */
+export function limitUploads(app, { log }) {
+  let total = 0
+  app.addHook('preParsing', ({ method, raw, ip }, reply, payload, done) => {
+    if (method === 'GET') return done()
+    let bytes = -SMALL_BODY_BYTES
+    let counted = 0
+    const release = () => {
+      total -= counted
+      counted = 0
+    }
+    raw.once('close', release).on('data', ({ length }) => {
+      bytes += length
+      if (bytes <= 0 || raw.destroyed) return
+      total += length
+      counted += length
+      if (total <= LIMITS.uploadingBytes) return
+      log.warn({ ip }, 'Too much is being uploaded at once')
+      release()
+      raw.destroy()
+    })
+    reply.raw.once('close', release)
+    done()
+  })
+}
+
+/** Checking a list costs far more than parsing it, so size is judged first. */
+export function refuseOversized(value, listLength, depth = 1) {
+  if (typeof value !== 'object' || value === null) return
+  if (depth > LIMITS.depth) {
+    throw new ApiError(413, `JSON may be nested at most ${LIMITS.depth} deep`)
+  }
+  const items = Array.isArray(value) ? value : Object.values(value)
+  if (items.length > listLength) {
+    throw new ApiError(413, `A list may hold at most ${listLength} items`)
+  }
+  for (const item of items) refuseOversized(item, listLength, depth + 1)
+}
