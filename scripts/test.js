@@ -1,9 +1,8 @@
 // `npm test` runs every step; `npm test -- lint server` runs the named ones.
-import path from 'node:path'
 import { needsProgram } from '#server/testing/programs.js'
 import { installedBrowser } from '../e2e/support/browser.js'
 import { filesUnder } from './support/files.js'
-import { postgresFolders, withPostgres } from './support/postgres.js'
+import { withPostgres } from './support/postgres.js'
 import { ROOT, run } from './support/run.js'
 
 const NODE_FOLDERS = ['rules', 'server', 'agent', 'simulator', 'demo']
@@ -45,7 +44,6 @@ const STEPS = {
 }
 
 process.chdir(ROOT)
-process.env.PATH = [process.env.PATH, ...postgresFolders()].join(path.delimiter)
 
 const asked = process.argv.slice(2)
 const failed = []

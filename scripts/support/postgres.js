@@ -1,25 +1,10 @@
 import { execFileSync } from 'node:child_process'
-import {
-  chownSync,
-  existsSync,
-  mkdtempSync,
-  readdirSync,
-  rmSync
-} from 'node:fs'
+import { chownSync, existsSync, mkdtempSync, rmSync } from 'node:fs'
 import os from 'node:os'
 import path from 'node:path'
 import { freePort } from '#server/testing/ports.js'
+import { findProgram } from '#server/testing/programs.js'
 import { run } from './run.js'
-
-const DEBIAN_RELEASES = '/usr/lib/postgresql'
-
-/** Debian keeps PostgreSQL's server programs off the PATH. */
-export const postgresFolders = () =>
-  existsSync(DEBIAN_RELEASES)
-    ? readdirSync(DEBIAN_RELEASES).map((release) =>
-        path.join(DEBIAN_RELEASES, release, 'bin')
-      )
-    : []
 
 // PostgreSQL refuses to run as root.
 function serverUser() {
@@ -42,7 +27,7 @@ export async function startPostgres() {
   const serverFlags = `-h 127.0.0.1 -p ${port} -k ${folder} -F -N 400`
 
   run(
-    'initdb',
+    findProgram('initdb'),
     [
       '-D',
       'data',
@@ -56,7 +41,8 @@ export async function startPostgres() {
     ],
     options
   )
-  const control = (...args) => run('pg_ctl', [...args, '-D', 'data'], options)
+  const control = (...args) =>
+    run(findProgram('pg_ctl'), [...args, '-D', 'data'], options)
   const start = () => control('start', '-l', 'log', '-o', serverFlags)
   const stop = () => control('stop', '-m', 'immediate')
   start()

@@ -1,11 +1,16 @@
-import { existsSync } from 'node:fs'
+import { existsSync, readdirSync } from 'node:fs'
 import path from 'node:path'
+
+// Debian keeps PostgreSQL's server programs off the PATH.
+const POSTGRES = '/usr/lib/postgresql'
+const postgresReleases = existsSync(POSTGRES) ? readdirSync(POSTGRES) : []
 
 // Daemons live in sbin, which an ordinary user's PATH often lacks.
 const FOLDERS = [
   ...process.env.PATH.split(path.delimiter),
   '/usr/sbin',
-  '/sbin'
+  '/sbin',
+  ...postgresReleases.map((release) => path.join(POSTGRES, release, 'bin'))
 ]
 
 export const findProgram = (name) =>
