@@ -2,7 +2,8 @@
 import { digest } from './names.js'
 import { renderUci } from './render/index.js'
 
-const tokenOf = (value) => digest(JSON.stringify(value)).slice(0, 20)
+const tokenOf = (...lists) =>
+  digest(lists.map((lines) => lines.join('\n')).join('\n@\n')).slice(0, 20)
 
 /**
  * Tokens follow content, not the site's version, so a change that does not concern a device
@@ -17,7 +18,7 @@ export function wishFor(configuration, device) {
     version,
     failure,
     config: lines && {
-      token: tokenOf([lines, parts, deployedAt]),
+      token: tokenOf(lines, deployedAt, ...parts.map((part) => part.lines)),
       lines,
       parts
     },
