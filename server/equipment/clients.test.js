@@ -56,6 +56,39 @@ test('the list is searched, filtered, sorted and paged on the server', async () 
   assert.deepEqual(await macsFor(`sort=mac&cursor=${first.next}`), [PHONE])
 })
 
+test('a large site is sorted by usage or signal across pages, and each client is whole', async () => {
+  const { clock } = server.services
+  const hall = await owner.addSite({ name: 'Hall' })
+  const ap = await onlineDevice(server, owner, hall)
+  const macOf = (n) =>
+    `02:00:00:00:${n.toString(16).padStart(4, '0').replace(/../, '$&:')}`
+  for (const round of [0, 1]) {
+    clock.advance(10_000)
+    await ap.report({
+      stations: Array.from({ length: 600 }, (_, n) =>
+        station(macOf(n), {
+          rxCounter: round * n,
+          rssiDbm: n === 300 ? -40 : -70
+        })
+      )
+    })
+  }
+  clock.advance(10_000)
+  const list = async (query) =>
+    (await owner.get(`/sites/${hall.id}/clients?${query}`)).items
+
+  const all = await list('sort=-usage')
+  assert.deepEqual(
+    all.map(({ rxBytes }) => rxBytes),
+    Array.from({ length: 600 }, (_, index) => 599 - index)
+  )
+  assert.deepEqual(
+    await list('sort=-usage&limit=3&cursor=10'),
+    all.slice(10, 13)
+  )
+  assert.deepEqual(await list('sort=-rssiDbm&limit=1'), [all[599 - 300]])
+})
+
 test('in CSV a name stays text and a signal stays a number', async () => {
   const csv = await owner.get(`${clients}?format=csv&q=${PHONE}`)
   assert.match(csv, /\r\n'=1\+1,da:a1:19:00:00:02,.*,-71,.*\+01:00\r\n$/)
