@@ -65,7 +65,15 @@ export class ByteWriter {
 }
 
 const HASHED_BYTES = 6
-const recentTexts = new Array(4096).fill('')
+const recentTexts = new Array(4096).fill({ bytes: new Uint8Array(), text: '' })
+
+function holds(buffer, start, end, bytes) {
+  if (bytes.length !== end - start) return false
+  for (let at = 0; at < bytes.length; at++) {
+    if (buffer[start + at] !== bytes[at]) return false
+  }
+  return true
+}
 
 export class ByteReader {
   constructor(buffer) {
@@ -115,12 +123,10 @@ export class ByteReader {
     for (let at = Math.max(start, end - HASHED_BYTES); at < end; at++) {
       hash = (hash * 31 + buffer[at]) & (recentTexts.length - 1)
     }
-    const recent = recentTexts[hash]
-    let matches = recent.length === end - start
-    for (let at = start; matches && at < end; at++) {
-      matches = buffer[at] < 128 && buffer[at] === recent.charCodeAt(at - start)
+    if (!holds(buffer, start, end, recentTexts[hash].bytes)) {
+      const bytes = new Uint8Array(buffer.subarray(start, end))
+      recentTexts[hash] = { bytes, text: buffer.toString('utf8', start, end) }
     }
-    if (!matches) recentTexts[hash] = buffer.toString('utf8', start, end)
-    return recentTexts[hash]
+    return recentTexts[hash].text
   }
 }
