@@ -19,11 +19,11 @@ export async function categoryDomains(db, siteId, categories) {
     .whereIn('category', categories)
     .orderBy(['createdAt', 'id'])
     .select('category', 'domains')
-  const domainsOf = (category) => [
-    ...BUILT_IN[category],
-    ...added
-      .filter((list) => list.category === category)
-      .flatMap((list) => list.domains.split('\n'))
-  ]
+  const domainsOf = (category) =>
+    BUILT_IN[category].concat(
+      ...added
+        .filter((list) => list.category === category)
+        .map((list) => list.domains.split('\n'))
+    )
   return new Map(categories.map((category) => [category, domainsOf(category)]))
 }

@@ -10,17 +10,22 @@ const FIREFOX_CANARY = 'use-application-dns.net'
 
 const files = new WeakMap()
 
+// One join, since a string for each line is slow with 200,000 of them.
+const serverLines = (domains, server) =>
+  domains.length > 0
+    ? `server=/${domains.join(`/${server}\nserver=/`)}/${server}\n`
+    : ''
+
 /** Named by its content, so that a change restarts the server that reads it. */
 function fileOf(filter) {
   if (!files.has(filter)) {
-    const text = [
-      ...[FIREFOX_CANARY, ...filter.blocked].map(
-        (name) => `server=/${name}/\n`
-      ),
-      ...filter.allowed.map((name) => `server=/${name}/#\n`)
-    ].join('')
-    const file = `filter-${digest(filter.id + text).slice(0, 12)}`
-    files.set(filter, { file, text, service: 'dnsmasq' })
+    const text =
+      serverLines([FIREFOX_CANARY], '') +
+      serverLines(filter.blocked, '') +
+      serverLines(filter.allowed, '#')
+    const sha256 = digest(text)
+    const file = `filter-${digest(filter.id + sha256).slice(0, 12)}`
+    files.set(filter, { file, text, sha256, service: 'dnsmasq' })
   }
   return files.get(filter)
 }

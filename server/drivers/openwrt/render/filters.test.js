@@ -113,6 +113,25 @@ test('a profile whose clients are all blocked redirects nobody', () => {
   )
 })
 
+test('a list has a line for each domain, and none for an empty side', () => {
+  const [filter] = configuration.filters
+  const textOf = (domains) =>
+    filterEntries(
+      { ...configuration, filters: [{ ...filter, ...domains }] },
+      deviceOf(router(STOCK_ROUTER))
+    ).find(({ file }) => file).text
+  const canary = 'server=/use-application-dns.net/\n'
+  const two = ['a.example', 'b.example']
+  assert.equal(
+    textOf({ blocked: two, allowed: [] }),
+    `${canary}server=/a.example/\nserver=/b.example/\n`
+  )
+  assert.equal(
+    textOf({ blocked: [], allowed: two }),
+    `${canary}server=/a.example/#\nserver=/b.example/#\n`
+  )
+})
+
 test('a router without dnsmasq says so', () => {
   const device = deviceOf(router({ ...STOCK_ROUTER, installed: 'fw4' }))
   assert.equal(

@@ -11,7 +11,8 @@ import { wirelessChanges } from './wireless.js'
 /**
  * Each is `(site configuration, { deviceId, facts }) => entries`. An entry is one of:
  * - `{ config, section, type, options }`, a change to UCI
- * - `{ file, text, service }`, a file at `filePath(file)` that the service reads
+ * - `{ file, text, service }`, a file at `filePath(file)` that the service reads, with its
+ *   `sha256` if that is known
  * - `{ offAt, ssidId }` or `{ offAt, mac }`, downtime as `[from, to]` minutes of the site's week
  * - `{ authorizedKey }`, a line for root's authorized_keys
  */

@@ -61,7 +61,7 @@ export function downtimeLines(entries, timezone, now) {
 export const filesOf = (entries) =>
   entries
     .filter(({ file }) => file)
-    .map((entry) => ({ ...entry, sha256: digest(entry.text) }))
+    .map((entry) => ({ ...entry, sha256: entry.sha256 ?? digest(entry.text) }))
 
 export const fileLine = ({ file, sha256, service }) =>
   `${file} ${sha256} ${service}`
