@@ -1,4 +1,3 @@
-import { Pool } from 'undici'
 import { urlOf } from '#server/tls/addresses.js'
 import { isTrusted } from './certificates.js'
 import { deadlineOf, within } from './deadline.js'
@@ -52,17 +51,22 @@ export function openConnection(services, target) {
     throw certificateChanged()
   }
 
-  const pool = new Pool(urlOf('https', target.host, target.port), {
-    connections: MOST_SOCKETS,
-    keepAliveTimeout: 45_000,
-    connect: (_options, done) =>
-      trustedSocket().then((socket) => done(null, socket), done)
-  })
+  // Loaded on first use: a box at a site has no controllers, and little memory.
+  const pooled = import('undici').then(
+    ({ Pool }) =>
+      new Pool(urlOf('https', target.host, target.port), {
+        connections: MOST_SOCKETS,
+        keepAliveTimeout: 45_000,
+        connect: (_options, done) =>
+          trustedSocket().then((socket) => done(null, socket), done)
+      })
+  )
 
   /** Resolves with `{ status, headers, bytes, json }` for any status. */
   async function request(path, options = {}) {
     const { method = 'GET', headers, json, body, signal } = options
     const { timeoutMs = TIME_LIMIT_MS, maxBytes = SIZE_LIMIT_BYTES } = options
+    const pool = await pooled
     const deadline = deadlineOf(timeoutMs, signal)
     try {
       // An abort alone would wait for a socket that is still connecting.
@@ -104,5 +108,5 @@ export function openConnection(services, target) {
     if (!isAllowed) throw addressRefused(refusalOf(address, false))
   }
 
-  return { request, checkReach, close: () => pool.destroy() }
+  return { request, checkReach, close: async () => (await pooled).destroy() }
 }

@@ -1,6 +1,4 @@
 // Google, as an OpenID Connect provider.
-import { createRemoteJWKSet, errors, jwtVerify } from 'jose'
-import * as oidc from 'openid-client'
 import { ApiError, notFound, unauthorized } from '#server/http/errors.js'
 
 const TIMEOUT_S = 8
@@ -9,12 +7,14 @@ const CLOCK_TOLERANCE_S = 120
 const refused = () =>
   unauthorized('Google did not confirm this sign-in. Try again.')
 
-/** Null until one of the client IDs is set. */
-export function createGoogle({ settings, log }) {
+/** Null until one of the client IDs is set, and only then are its libraries loaded. */
+export async function createGoogle({ settings, log }) {
   const { googleIssuer: issuer, googleClientId: webClientId } = settings
   const { googleIosClientId: ios, googleAndroidClientId: android } = settings
   const audience = [webClientId, ios, android].filter(Boolean)
   if (audience.length === 0) return null
+  const { createRemoteJWKSet, errors, jwtVerify } = await import('jose')
+  const oidc = await import('openid-client')
 
   function unreachable(error) {
     log.warn({ reason: error.message }, 'Google cannot be reached')

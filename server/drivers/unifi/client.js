@@ -60,7 +60,7 @@ export function createClient({ services, connection, traits, credentials }) {
       ...options,
       headers
     })
-    signIn.noteReply(reply)
+    await signIn.noteReply(reply)
     noteClock(reply)
     return { reply, expire }
   }

@@ -1,4 +1,3 @@
-import { getSetCookies, Headers } from 'undici'
 import {
   credentialsRefused,
   throttled,
@@ -34,7 +33,8 @@ function failureOf({ status, json }, workedBefore) {
   return unreachable('It is not taking sign-ins. It may be starting.')
 }
 
-function cookiesOf(headers) {
+async function cookiesOf(headers) {
+  const { getSetCookies, Headers } = await import('undici')
   const lines = [headers['set-cookie'] ?? []].flat().slice(0, MOST_COOKIES)
   return getSetCookies(new Headers(lines.map((line) => ['set-cookie', line])))
 }
@@ -46,8 +46,8 @@ export function passwordSignIn(connection, { isConsole }, credentials) {
   let csrfToken, attempt
   let workedBefore = false
 
-  function noteReply({ headers }) {
-    for (const { name, value } of cookiesOf(headers)) {
+  async function noteReply({ headers }) {
+    for (const { name, value } of await cookiesOf(headers)) {
       if (cookies.has(name) || cookies.size < MOST_COOKIES) {
         cookies.set(name, value)
       }
