@@ -1,7 +1,8 @@
+import { WRITE_WAIT_MS } from '#rules/waits.js'
 import { credentials } from 'platform/credentials'
 import { ApiError, UnreachableError } from './errors'
 
-const TIMEOUT_MS = 15_000
+const READ_WAIT_MS = 15_000
 const GATEWAY_STATUSES = [502, 503, 504]
 
 const connection = { address: '', token: null }
@@ -22,7 +23,10 @@ function queryString(query = {}) {
 async function exchange(method, path, { query, body, signal, address }) {
   const abort = new AbortController()
   const cancel = () => abort.abort()
-  const timer = setTimeout(cancel, TIMEOUT_MS)
+  const timer = setTimeout(
+    cancel,
+    method === 'GET' ? READ_WAIT_MS : WRITE_WAIT_MS
+  )
   signal?.addEventListener('abort', cancel)
   try {
     const url = `${address ?? connection.address}${path}${queryString(query)}`

@@ -1,6 +1,7 @@
 import { once } from 'node:events'
 import { createServer } from 'node:http'
 
+import { CONTROLLER_WAIT_MS } from '#rules/waits.js'
 import { api, ApiError, http, UnreachableError } from 'api'
 
 let server, address, requests, answer
@@ -83,6 +84,19 @@ test('an answer that stalls halfway times out', async () => {
     response.writeHead(200).write('{', () => jest.advanceTimersByTime(15_000))
   await expect(api.me.get()).rejects.toMatchObject({ reason: 'timeout' })
   expect(unreachable).toHaveBeenCalledTimes(1)
+})
+
+test('a write outwaits a slow controller, so that its reason is shown', async () => {
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask']
+  })
+  answer = (response) => {
+    jest.advanceTimersByTime(CONTROLLER_WAIT_MS + 1000)
+    json(502, { message: 'Controller unreachable' })(response)
+  }
+  await expect(http.put('/devices/1', {})).rejects.toMatchObject({
+    status: 502
+  })
 })
 
 test('a search that is called off is not taken for a lost server', async () => {
