@@ -1,10 +1,10 @@
-import dns from 'node:dns/promises'
 import { once } from 'node:events'
 import net from 'node:net'
 import tls from 'node:tls'
 import { certificateOf } from './certificates.js'
 import { within } from './deadline.js'
 import { ControllerFailure, addressRefused, unreachable } from './failures.js'
+import { lookUp } from './lookup.js'
 import { mayReachPrivate, refusalOf } from './reach.js'
 
 const DIAL_LIMIT_MS = 6000
@@ -24,7 +24,7 @@ const PORT_CLOSED =
   'The machine answered, but nothing listens on this port. Check the port, and that the controller is running.'
 
 async function allowedAddresses(host, isPrivateAllowed, signal) {
-  const found = await within(signal, dns.lookup(host, { all: true }))
+  const found = await within(signal, lookUp(host))
   const refusalFor = ({ address }) => refusalOf(address, isPrivateAllowed)
   const allowed = found.filter((entry) => !refusalFor(entry))
   if (allowed.length === 0) throw addressRefused(refusalFor(found[0]), 'lookup')
