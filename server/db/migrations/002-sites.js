@@ -15,6 +15,8 @@ export const up = (db) =>
       table.unique(['controllerId', 'remoteKey'])
       // When a linked Sitewave controller handed it over.
       table.bigint('mirroredAt')
+      // Since when that controller no longer has it.
+      table.bigint('lostAt')
       // On a linked controller: the name of the backend that now edits this site.
       table.text('managedFrom')
       table.integer('configVersion').notNullable().defaultTo(0)

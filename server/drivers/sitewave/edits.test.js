@@ -231,6 +231,23 @@ test('pairing again keeps waiting edits if nobody took over', async (t) => {
   assert.equal((await assertSame(linked)).ssids[0].deployState, 'deployed')
 })
 
+test('a site that was removed on site keeps its history here, and refuses edits', async (t) => {
+  const linked = await startLinked(t)
+  const { here, there, operator } = linked
+  await operator.delete('/server/link')
+  await operator.delete(there.path)
+  assert.equal((await pairAgain(linked)).status, 'online')
+  const { status, body } = await here.api.request(
+    'POST',
+    `${here.path}/ssids`,
+    { name: 'Staff', password: PASSWORD }
+  )
+  assert.equal(status, 409)
+  assert.match(body.message, /controller no longer has it/)
+  assert.equal((await here.list('/devices')).length, 4)
+  await here.api.delete(here.path)
+})
+
 test('removing the site or the controller at the backend leaves the site running', async (t) => {
   const { here, there, owner, operator, controller, sync } =
     await startLinked(t)

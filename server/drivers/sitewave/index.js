@@ -8,15 +8,22 @@ const IMPORTING =
   'This site is still being imported from its controller. Try again once that is online.'
 const UNLINKED =
   "This site's controller has been unlinked. Change the site there, or pair the controller again."
+const LOST =
+  "This site's controller no longer has it, so a change would reach no device. Its history stays until you remove it."
 
 // The site itself can still be removed.
 const LIMITED = SITE_EDITS.filter((edit) => edit !== 'site.manage')
 
 /** An edit may wait for an outage to end, but not for an import that would overwrite it. */
+function reasonAgainstEdits(controller, site) {
+  if (storedProblem(controller)?.kind === 'credentials') return UNLINKED
+  if (site.lostAt) return LOST
+  return site.mirroredAt ? null : IMPORTING
+}
+
 function limits(controller, site) {
-  const isUnlinked = storedProblem(controller)?.kind === 'credentials'
-  if (site.mirroredAt && !isUnlinked) return {}
-  const reason = isUnlinked ? UNLINKED : IMPORTING
+  const reason = reasonAgainstEdits(controller, site)
+  if (!reason) return {}
   return Object.fromEntries(LIMITED.map((edit) => [edit, reason]))
 }
 

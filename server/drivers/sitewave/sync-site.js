@@ -92,7 +92,13 @@ export async function syncSite(context, site) {
   const mirror = await loadMirror(context.services, site)
   const pending = await readPending(context, site, mirror)
   const reply = await askForChanges(context, site, mirror, pending)
-  if (!reply) return false
+  const isLost = !reply
+  if (isLost !== Boolean(site.lostAt)) {
+    await db('sites')
+      .where({ id: site.id })
+      .update({ lostAt: isLost ? clock.now() : null })
+  }
+  if (isLost) return false
 
   const { body: answer, size } = reply
   if (answer.startAgain) {
