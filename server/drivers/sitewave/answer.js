@@ -1,8 +1,10 @@
 // The shape and size of a controller's answer to an exchange.
 import Joi from 'joi'
 import { mac } from '#rules/schemas/common.js'
+import { STORED_AS } from '#server/http/resource.js'
 import { SHOWN_PARTS, cursorSchema } from '#server/link/changes.js'
-import { PAGE, editMarkSchema } from '#server/link/protocol.js'
+import { MESSAGE_BYTES, PAGE, editMarkSchema } from '#server/link/protocol.js'
+import { resources } from '#server/network/index.js'
 import { seriesChangesSchema } from '#server/telemetry/copy/receive.js'
 
 const MOST_DEVICES = 2000
@@ -69,6 +71,25 @@ const stateSchema = Joi.object({
   wan: rows(1)
 })
 
+/** Only the type of a list's items is checked: a draft may break today's rules. */
+function resourceRows({ schema, columns }) {
+  function listOf(field) {
+    const [{ type }] = schema.extract(field).describe().items
+    return json(MESSAGE_BYTES, Joi.array().items(Joi[type]())).required()
+  }
+  const lists = Object.keys(columns)
+    .filter((field) => columns[field] === STORED_AS.json)
+    .map((field) => [field, listOf(field)])
+  return Joi.array().items(row(Object.fromEntries(lists)))
+}
+
+// Filter profiles, for one, are listed with those of other sites.
+const configurationSchema = row({
+  resources: row(
+    Object.fromEntries(resources.map((one) => [one.table, resourceRows(one)]))
+  )
+})
+
 const changesSchema = Joi.object({
   state: stateSchema.required(),
   events: rows(MOST_EVENTS, {
@@ -89,7 +110,7 @@ export const answerSchema = Joi.alternatives().conditional('.startAgain', {
     term: Joi.string().guid().max(36).required(),
     editMark: editMarkSchema.allow(null).required(),
     configVersion: whole.max(2e9).required(),
-    configuration: Joi.object(),
+    configuration: configurationSchema,
     changes: changesSchema.required(),
     cursor: cursorSchema.required(),
     more: Joi.boolean().required()

@@ -118,6 +118,22 @@ test('an answer past a limit is refused, and changes nothing', async (t) => {
   await assertSame(linked)
 })
 
+test("a broken filter profile is refused, and does not take down other sites' list", async (t) => {
+  const { owner, here, sync, importAltered } = await start(t)
+  await owner.post(`${here.path}/filters`, {
+    name: 'Tills',
+    blockedDomains: ['ads.example']
+  })
+  await sync()
+  for (const categories of ['x', '{}', '[null]', '[{}]']) {
+    const problem = await importAltered(({ body }) => {
+      body.configuration.resources.filter_profiles[0].categories = categories
+    })
+    assert.match(problem.advice, /categories/)
+    assert.deepEqual((await owner.get('/filters')).items[0].categories, [])
+  }
+})
+
 function leavesOf(holder) {
   return Object.entries(holder).flatMap(([key, value]) => [
     { holder, key },
