@@ -113,7 +113,7 @@ test('it asks for the fingerprint, then credentials, and sends none before appro
   )
   assert.deepEqual(body.sites, [
     { key: 'shop', name: 'Shop' },
-    { key: 'depot', name: 'Depot' }
+    { key: 'depot', name: 'Depot', assumedCountry: 'US' }
   ])
 
   const stored = await server.services.db('controllers')
@@ -220,7 +220,7 @@ test('more sites can be imported later, never twice', async (t) => {
   )
   assert.deepEqual((await owner.get(`${path}/sites`)).items, [
     { key: 'shop', name: 'Shop', siteId: site.id },
-    { key: 'depot', name: 'Depot' }
+    { key: 'depot', name: 'Depot', assumedCountry: 'NO' }
   ])
 
   const both = () => importSites(owner, controller, ['depot', 'shop', 'depot'])

@@ -117,6 +117,6 @@ export async function conclude(call, row) {
   return {
     controller,
     steps: report?.steps,
-    sites: sites && (await presentOffer(call, row.id, sites))
+    sites: sites && (await presentOffer(call, row, sites))
   }
 }

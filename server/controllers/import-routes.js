@@ -4,14 +4,11 @@ import { importSchema } from '#rules/schemas/controller.js'
 import { invalid } from '#server/http/errors.js'
 import { wholeList } from '#server/http/lists.js'
 import { healthOf } from '#server/sites/health.js'
-import { offeredSites } from './offered-sites.js'
+import { assumedCountry, offeredSites } from './offered-sites.js'
 import { presentOffer } from './present.js'
 
 // Long enough for a site to arrive with its devices; its history may follow.
 const FIRST_SYNC_WAIT_MS = 5000
-
-// ISO 3166 has no code for "unknown". The owner can correct it in the site's settings.
-const LAST_RESORT_COUNTRY = 'US'
 
 const access = { can: 'account.manage', on: 'controllers' }
 
@@ -22,7 +19,7 @@ const askForSites = ({ services, item }) =>
 
 async function listOffer(call) {
   const offered = await askForSites(call)
-  return wholeList(await presentOffer(call, call.item.id, offered))
+  return wholeList(await presentOffer(call, call.item, offered))
 }
 
 async function chooseSites(call) {
@@ -36,13 +33,13 @@ async function chooseSites(call) {
 
 async function importSites(call) {
   const { db, item, accountId, now } = call
-  const neighbour = await db('sites').where({ accountId }).first('country')
+  const assumed = await assumedCountry(db, accountId)
   const added = []
   for (const { key, country, ...fields } of call.prepared) {
     const rows = await db('sites')
       .insert({
         ...fields,
-        country: country ?? neighbour?.country ?? LAST_RESORT_COUNTRY,
+        country: country ?? assumed,
         id: randomUUID(),
         accountId,
         controllerId: item.id,

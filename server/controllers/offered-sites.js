@@ -4,6 +4,8 @@ import { unreachable } from './failures.js'
 const MOST_SITES = 1000
 const LONGEST_KEY = 256
 const LONGEST_NAME = 64
+// ISO 3166 has no code for "unknown".
+const LAST_RESORT_COUNTRY = 'US'
 const UNPRINTABLE = /[\p{Cc}\p{Cs}\u2028\u2029]/gu
 
 function accepted(field, value) {
@@ -32,4 +34,13 @@ export function offeredSites(sites) {
     timezone: accepted('timezone', timezone) ?? 'UTC',
     country: accepted('country', country)
   }))
+}
+
+/** For a site whose controller names no country: that of the account's first site. */
+export async function assumedCountry(db, accountId) {
+  const first = await db('sites')
+    .where({ accountId })
+    .orderBy(['createdAt', 'id'])
+    .first('country')
+  return first?.country ?? LAST_RESORT_COUNTRY
 }

@@ -1,4 +1,5 @@
 import { isoTime } from '#server/http/range.js'
+import { assumedCountry } from './offered-sites.js'
 import { storedProblem } from './status.js'
 
 const lagOf = ({ syncedUpTo }, now) =>
@@ -48,15 +49,18 @@ export async function presentController(call, id = call.item.id) {
   return controller
 }
 
-/** What a controller offers, with the `siteId` of each site that is imported. */
-export async function presentOffer({ db }, controllerId, offered) {
+/** What a controller offers. An imported site has its `siteId`, and one with no country the one it would get. */
+export async function presentOffer({ db }, controller, offered) {
+  const assumed = await assumedCountry(db, controller.accountId)
   const rows = await db('sites')
-    .where({ controllerId })
+    .where({ controllerId: controller.id })
     .select('id', 'remoteKey')
   const idByKey = new Map(rows.map((site) => [site.remoteKey, site.id]))
-  return offered.map(({ key, name }) => ({
+  return offered.map(({ key, name, country }) => ({
     key,
     name,
-    ...(idByKey.has(key) && { siteId: idByKey.get(key) })
+    ...(idByKey.has(key)
+      ? { siteId: idByKey.get(key) }
+      : !country && { assumedCountry: assumed })
   }))
 }

@@ -6,7 +6,7 @@ import { expectText, fill, launchAt, press } from 'testing/phone'
 
 const offeredSites = [
   { key: 'default', name: 'Corner shop' },
-  { key: 'depot', name: 'Depot' }
+  { key: 'depot', name: 'Depot', assumedCountry: 'NO' }
 ]
 
 test('a controller on port 8443 of an unreachable host shows the message and imports nothing', async () => {
@@ -40,7 +40,9 @@ test('a pasted URL leads through approval and sign-in to the chosen sites', asyn
   await press('Local account', 'radio')
   await fill({ Username: 'sitewave', Password: ' as typed ' })
   await press('Connect')
+  await expectText(/names no country for Depot, so it gets Norway/)
   await press('Depot', 'checkbox')
+  expect(screen.queryByText(/names no country/)).toBeNull()
   await press('Import')
 
   await expectText('1 site was imported.')

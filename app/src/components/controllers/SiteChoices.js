@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { Field } from 'components/form'
+import { countryName } from 'components/sites/places'
 import { Checkbox, Stack, Text } from 'components/ui'
 
 export const keysToOffer = (offer) =>
@@ -31,7 +32,26 @@ function Choices({ offer, chosen, onChange }) {
           onChange={toggle(key)}
         />
       ))}
+      <AssumedCountry
+        sites={offer.items.filter(({ key }) => chosen.includes(key))}
+      />
     </Stack>
+  )
+}
+
+/** A country decides the radio channels, so a guess at one is said out loud. */
+function AssumedCountry({ sites }) {
+  const { t } = useTranslation('controllers')
+  const guessed = sites.filter((site) => site.assumedCountry)
+  if (guessed.length === 0) return null
+  return (
+    <Text>
+      {t('import.assumedCountry', {
+        count: guessed.length,
+        name: guessed[0].name,
+        country: countryName(guessed[0].assumedCountry)
+      })}
+    </Text>
   )
 }
 
