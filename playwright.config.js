@@ -12,6 +12,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     launchOptions: browserLaunchOptions,
+    // A worker's requests would pass by page.route().
+    serviceWorkers: 'block',
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
     actionTimeout: 20_000

@@ -3,7 +3,13 @@ import path from 'node:path'
 import react from '@vitejs/plugin-react'
 import { defineConfig } from 'vite'
 
-import { jsxInJs, precompress, withoutReanimated } from './web/plugins.mjs'
+import {
+  jsxInJs,
+  listFilesInWorker,
+  precompress,
+  withoutReanimated,
+  WORKER_FILE
+} from './web/plugins.mjs'
 
 const here = (...parts) => path.join(import.meta.dirname, ...parts)
 const extensions = [
@@ -46,7 +52,15 @@ export default defineConfig(({ mode }) => {
   return {
     root: here(),
     base: '/app/',
-    plugins: [jsxInJs, withoutReanimated, react(), precompress],
+    plugins: [
+      jsxInJs,
+      withoutReanimated,
+      react(),
+      listFilesInWorker,
+      precompress
+    ],
+    // Beside index.html, since a worker serves only its own folder.
+    worker: { rolldownOptions: { output: { entryFileNames: WORKER_FILE } } },
     define,
     resolve: { extensions, alias },
     server: {

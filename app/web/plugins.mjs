@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto'
 import { writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import { promisify } from 'node:util'
@@ -22,6 +23,27 @@ export const withoutReanimated = {
   load: {
     filter: { id: /\/gestures\/reanimatedWrapper\.js$/ },
     handler: () => 'export const Reanimated = undefined, Worklets = undefined'
+  }
+}
+
+export const WORKER_FILE = 'service-worker.js'
+
+/** Tells the service worker which files make up this build. */
+export const listFilesInWorker = {
+  name: 'list-files-in-worker',
+  generateBundle: {
+    order: 'post',
+    handler(_, { [WORKER_FILE]: worker, 'index.html': page, ...assets }) {
+      const revision = createHash('sha256').update(page.source).digest('hex')
+      const files = [
+        { url: page.fileName, revision },
+        // Their names hold a hash of their content.
+        ...Object.keys(assets).map((url) => ({ url, revision: null }))
+      ]
+      worker.source = worker.source.replace('self.BUILT_FILES', () =>
+        JSON.stringify(files)
+      )
+    }
   }
 }
 

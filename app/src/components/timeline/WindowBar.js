@@ -14,6 +14,7 @@ import {
   Text,
   zoneName
 } from 'components/ui'
+import { useOnline } from 'store'
 import { stretchText, t } from './words'
 
 const BUTTON_ZOOM = 3
@@ -27,8 +28,7 @@ function detailText({ stepMs, resolutionMs }) {
 }
 
 function Freshness({ view }) {
-  const { error, fetchStatus } = view.result
-  const isBehind = Boolean(error) || fetchStatus === 'paused'
+  const isBehind = !useOnline() || Boolean(view.result.error)
   if (view.fixed) return null
   return (
     <Row gap={4}>
