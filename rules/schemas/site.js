@@ -1,6 +1,6 @@
 import Joi from 'joi'
 import { COUNTRY_CODES } from '../countries.js'
-import { displayName } from './common.js'
+import { displayName, id } from './common.js'
 
 function knownTimezone(timeZone, helpers) {
   try {
@@ -52,3 +52,5 @@ export const siteSchema = Joi.object({
       'string.pattern.base': 'Enter a host name or an IP address'
     })
 })
+
+export const newSiteSchema = siteSchema.keys({ accountId: id })

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { RANGES } from '#rules/ranges.js'
-import { id as idSchema } from '#rules/schemas/common.js'
-import { siteSchema } from '#rules/schemas/site.js'
+import { newSiteSchema, siteSchema } from '#rules/schemas/site.js'
 import { ownedAccountIds, visibleSites } from '#server/accounts/access.js'
 import { noteOnTimeline } from '#server/audit/timeline-notes.js'
 import { passOn } from '#server/controllers/pass-on.js'
@@ -144,7 +143,7 @@ export const siteRoutes = [
     path: '/sites',
     summary: 'Add a site',
     access: 'signedIn',
-    body: siteSchema.keys({ accountId: idSchema }),
+    body: newSiteSchema,
     status: 201,
     write: createSite
   },

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native'
 
 import { api } from 'api'
-import { aController, anSsid, aSite, FINGERPRINT } from 'testing/fixtures'
+import {
+  aController,
+  anSsid,
+  aSite,
+  aUser,
+  FINGERPRINT
+} from 'testing/fixtures'
 import { expectText, fill, launchAt, press } from 'testing/phone'
 
 const offeredSites = [
@@ -50,6 +56,7 @@ test('a pasted URL leads through approval and sign-in to the chosen sites', asyn
     host: 'unifi.test',
     port: 11443,
     name: 'Back office',
+    accountId: aUser().accounts[0].id,
     fingerprint: FINGERPRINT,
     credentials: { username: 'sitewave', password: ' as typed ' }
   })

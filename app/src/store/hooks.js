@@ -7,6 +7,8 @@ import { preferencesChanged } from './slices'
 
 export const useSession = () => useSelector((state) => state.session)
 export const useUser = () => useSelector((state) => state.session.user)
+export const useOwnedAccounts = () =>
+  useUser().accounts.filter(({ isOwner }) => isOwner)
 export const useServerUrl = () =>
   useSelector((state) => state.session.serverUrl)
 export const useCurrentSiteId = () =>

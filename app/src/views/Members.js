@@ -13,7 +13,7 @@ import { InvitesCard } from 'components/members/InvitesCard'
 import { MembersCard } from 'components/members/MembersCard'
 import { Button, Grid, Page, Select } from 'components/ui'
 import { useParams, useSetParams } from 'navigation'
-import { useUser } from 'store'
+import { useOwnedAccounts } from 'store'
 
 export default function Members() {
   const { t } = useTranslation('members')
@@ -21,7 +21,7 @@ export default function Members() {
   const setParams = useSetParams()
   const [isInviting, setInviting] = useState(false)
 
-  const owned = useUser().accounts.filter(({ isOwner }) => isOwner)
+  const owned = useOwnedAccounts()
   const { id: accountId } = owned.find(({ id }) => id === chosenId) ?? owned[0]
   const invite = useCreateInvite(accountId)
   const sites = (useSites({ live: false }).data ?? [])

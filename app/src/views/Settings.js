@@ -21,7 +21,13 @@ import {
   Stack
 } from 'components/ui'
 import { appVersion } from 'platform/appVersion'
-import { useColorMode, useServerUrl, useSignOut, useUser } from 'store'
+import {
+  useColorMode,
+  useOwnedAccounts,
+  useServerUrl,
+  useSignOut,
+  useUser
+} from 'store'
 
 function AppearanceCard() {
   const { t } = useTranslation('settings')
@@ -40,7 +46,7 @@ function AppearanceCard() {
 
 function AboutCard() {
   const { t } = useTranslation('settings')
-  const isOwner = useUser().accounts.some((account) => account.isOwner)
+  const isOwner = useOwnedAccounts().length > 0
   return (
     <Card title={t('about.title')}>
       <Facts

@@ -24,7 +24,7 @@ import { SiteTotals } from 'components/sites/SiteTotals'
 import { Table, useTableState } from 'components/table'
 import { Button, Card, Empty, Page, Text } from 'components/ui'
 import { Lazy } from 'layouts/Lazy'
-import { useUser } from 'store'
+import { useOwnedAccounts } from 'store'
 import { useLayout } from 'theme'
 
 // The lists of zones and countries are large, and seldom needed.
@@ -111,9 +111,7 @@ export default function Sites() {
   const state = useTableState({ sort: 'health', filters: ['show'] })
   const [edited, edit] = useState(null)
 
-  const add = useUser().accounts.some(({ isOwner }) => isOwner)
-    ? () => edit({})
-    : undefined
+  const add = useOwnedAccounts().length > 0 ? () => edit({}) : undefined
   const controllers = useControllerActions()
   const items = boardRows(sites.data ?? [], state.params)
   const totals = sites.data?.length > 0 && totalsOf(sites.data)

@@ -26,9 +26,10 @@ export const useOfferedSites = (id, enabled) =>
     retry: false
   })
 
-async function connect({ known, address, answers, onlyIfMoved }) {
+async function connect({ known, address, accountId, answers, onlyIfMoved }) {
   const { add, update, retry } = api.controllers
-  if (!known) return (await add({ ...address, ...answers })).controller
+  if (!known)
+    return (await add({ ...address, accountId, ...answers })).controller
   if (known.host !== address.host || known.port !== address.port) {
     return update(known.id, { ...address, ...answers })
   }

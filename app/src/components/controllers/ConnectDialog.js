@@ -3,8 +3,10 @@ import { StyleSheet } from 'react-native'
 
 import { validate } from '#rules/validate.js'
 import { ApiError, useImportSites, useOfferedSites } from 'api'
+import { AccountField } from 'components/common/AccountField'
 import { FormDialog } from 'components/form'
 import { Button, QueryState, Row, Text, useToast } from 'components/ui'
+import { useOwnedAccounts } from 'store'
 import { keysToOffer, SiteChoices } from './SiteChoices'
 import {
   AddressFields,
@@ -49,12 +51,16 @@ export default function ConnectDialog({ connect }) {
   const { purpose, stage, known, address, report, isRunning } = connect.flow
   const offer = useOfferedSites(known?.id, stage === 'sites')
   const importSites = useImportSites()
+  const [firstAccount] = useOwnedAccounts()
   const kinds = (report ?? known)?.credentialKinds
   const offered = offer.data ? keysToOffer(offer.data) : []
 
   const submitters = {
     address: async (values) =>
-      connect.test(await checked((rules) => rules.controllerSchema, values)),
+      connect.test(
+        await checked((rules) => rules.controllerSchema, values),
+        values.accountId
+      ),
     fingerprint({ isApproved }) {
       if (!isApproved) throw refuse({ isApproved: t('fingerprint.required') })
       return connect.answer({ fingerprint: report.fingerprint })
@@ -97,7 +103,7 @@ export default function ConnectDialog({ connect }) {
     <FormDialog
       staysOpen
       title={t(`titles.${purpose}`, { name: known?.name })}
-      defaults={{ ...BLANK, ...address }}
+      defaults={{ ...BLANK, accountId: firstAccount?.id, ...address }}
       submitLabel={submitLabel()}
       onSubmit={(values) => isRunning || submitters[stage](values)}
       onClose={connect.close}
@@ -119,6 +125,7 @@ export default function ConnectDialog({ connect }) {
         </Failure>
       )}
       {stage === 'address' && <AddressFields isFirst={!report && !isRunning} />}
+      {stage === 'address' && !known && <AccountField />}
       {stage === 'fingerprint' && (
         <FingerprintFields
           key={report.fingerprint}

@@ -90,7 +90,8 @@ export function useConnectFlow() {
     signIn: (known) => show(about(known, 'signIn', 'credentials')),
     importSites: (known) => show(about(known, 'import', 'sites')),
     retry: (known) => run(about(known, 'retry', 'address')).catch(toast.error),
-    test: (address) => run({ ...flow, address, answers: {} }),
+    test: (address, accountId) =>
+      run({ ...flow, address, accountId, answers: {} }),
     answer: (answers) =>
       run({ ...flow, answers: { ...flow.answers, ...answers } }),
     back: () => show({ ...flow, stage: 'address', report: null }),
