@@ -1,4 +1,5 @@
 import { onlineDevice, station } from '#server/testing/equipment.js'
+import { manualClock } from '#server/testing/server.js'
 import { expect, expectAccessible, signInAs, test } from './support/fixtures.js'
 import { confirmFromMenu, filterBy, rowOf, rowsOf } from './support/lists.js'
 import { addOffice, macOf } from './support/office.js'
@@ -135,4 +136,22 @@ test('a viewer opens a client, and can change nothing', async ({
   ).toHaveCount(0)
   await expect(page.getByRole('checkbox', { name: /Select/ })).toHaveCount(0)
   await expectAccessible(page)
+})
+
+test.describe(() => {
+  const clock = manualClock()
+  test.use({ serverOptions: { clock } })
+
+  test('a client of a silent access point is not called offline', async ({
+    page,
+    server,
+    owner
+  }) => {
+    const site = await addOffice(server, owner, { clients: 1 })
+    clock.advance(5 * 60_000)
+    await page.goto(`${site.url}/clients`)
+    await expect(rowOf(page, 'till-1')).toContainText('Not observed')
+    await page.getByRole('link', { name: /till-1/ }).click()
+    await expect(page.getByText(/has stopped reporting/)).toBeVisible()
+  })
 })

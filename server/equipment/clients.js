@@ -27,6 +27,7 @@ const macsIfFew = (clients) =>
 
 const NEVER_SEEN = {
   online: false,
+  unobserved: false,
   wired: false,
   apId: null,
   ssid: null,

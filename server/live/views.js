@@ -114,6 +114,8 @@ function presenceOf(row, statuses, now) {
   const lastSeenAt = leftAt ?? status?.lastAt ?? row.joinedAt
   return {
     online,
+    // It never left, but the device that saw it has gone silent.
+    unobserved: leftAt === null && !online,
     wired,
     apId: wired ? null : deviceId,
     ssid,

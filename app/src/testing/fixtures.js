@@ -115,6 +115,7 @@ export const aClient = (fields) => ({
   rssiDbm: -55,
   rxBytes: 2_000_000,
   txBytes: 500_000,
+  unobserved: false,
   blocked: false,
   filterProfileId: null,
   filter: null,

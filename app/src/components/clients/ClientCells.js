@@ -11,12 +11,14 @@ const TONES = {
   blocked: 'error',
   scheduledOff: 'info',
   online: 'success',
+  unobserved: 'warning',
   offline: 'neutral'
 }
 
-function standingOf({ blocked, online, schedule }) {
+function standingOf({ blocked, online, unobserved, schedule }) {
   if (blocked) return 'blocked'
   if (online) return 'online'
+  if (unobserved) return 'unobserved'
   return schedule?.off ? 'scheduledOff' : 'offline'
 }
 

@@ -33,6 +33,7 @@ export function ClientFacts({ client }) {
           value
         }))}
       />
+      {client.unobserved && <Text variant="small">{t('unobservedHelp')}</Text>}
       {client.privateMac && <Text variant="small">{t('privateMacHelp')}</Text>}
     </Card>
   )

@@ -1,8 +1,8 @@
 import { memo } from 'react'
-import { useTranslation } from 'react-i18next'
 import Svg, { Rect } from 'react-native-svg'
 import { View } from 'react-native'
 
+import { formatSignal } from 'components/timeline/measures'
 import { Row, Text } from 'components/ui'
 import { useTheme } from 'theme'
 
@@ -10,7 +10,6 @@ const WEAKEST_OF_BAR = [-Infinity, -80, -70, -60]
 const TONE_BY_BARS = { 1: 'error', 2: 'warning', 3: 'success', 4: 'success' }
 
 export const Signal = memo(function Signal({ rssiDbm }) {
-  const { t } = useTranslation('clients')
   const { colors } = useTheme()
   const bars = WEAKEST_OF_BAR.filter((weakest) => rssiDbm >= weakest).length
   const lit = colors[`${TONE_BY_BARS[bars]}Mark`]
@@ -31,7 +30,7 @@ export const Signal = memo(function Signal({ rssiDbm }) {
           ))}
         </Svg>
       </View>
-      <Text lines={1}>{t('dbm', { rssiDbm })}</Text>
+      <Text lines={1}>{formatSignal(rssiDbm)}</Text>
     </Row>
   )
 })
