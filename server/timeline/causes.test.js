@@ -39,7 +39,7 @@ for (const [reason, rssiDbm, expected] of [
   [null, null, 'unknown']
 ]) {
   test(`leaving for reason ${reason} at ${rssiDbm} dBm reads ${expected}`, async () => {
-    const { site, cause, leave } = await connectedPhone({ rssiDbm })
+    const { site, ap, cause, leave } = await connectedPhone({ rssiDbm })
     await leave(reason)
     const found = await cause()
     assert.equal(verdict(found), expected)
@@ -47,6 +47,11 @@ for (const [reason, rssiDbm, expected] of [
     assert.equal(found.text.startsWith('Cause unknown'), expected === 'unknown')
     const { summary } = await site.timeline(site.client())
     assert.equal(summary.leftNormally, expected === 'leftNormally' ? 1 : 0)
+    const { marks } = await site.timeline(`/devices/${ap.id}`)
+    assert.equal(
+      marks.some((mark) => mark.leftNormally),
+      expected === 'leftNormally'
+    )
   })
 }
 
@@ -66,7 +71,7 @@ test('a restart names who asked for it', async () => {
   await ap.report(70)
   const found = await cause()
   assert.equal(verdict(found), 'apRestarted')
-  assert.equal(found.text, 'Ada restarted Hall.')
+  assert.equal(found.text, 'Owner restarted Hall.')
 })
 
 test('a power cut is first a roam, and a drop once the access point is back', async () => {
@@ -102,7 +107,7 @@ test('a block explains the drop and the refusals, until it is lifted', async () 
   await world.owner.put(site.client(), { blocked: false })
   await ap.report(4000, refused(4000))
 
-  assert.equal((await cause()).text, 'Ada blocked this client.')
+  assert.equal((await cause()).text, 'Owner blocked this client.')
   const refusals = await site.events(site.client(), 'type=failedJoin')
   assert.deepEqual(
     refusals.map((event) => event.cause.code),

@@ -31,7 +31,7 @@ export const up = (db) =>
         predicate: db.whereNotNull('remoteId')
       })
       table.index(['siteId', 'at'])
-      table.index(['deviceId', 'at', 'type'])
+      table.index(['deviceId', 'at', 'type', 'remark'])
       // Holds all that a client's timeline draws, so that it reads no rows.
       partial(
         'events_of_client',

@@ -128,11 +128,11 @@ async function addSite(world, fields) {
   }
 }
 
-/** The real server with one owner, Ada, and a clock that reports move. */
+/** The real server with one owner and a clock that reports move. */
 export async function startWorld(settings) {
   const clock = manualClock(START)
   const server = await startTestServer({ clock, ...settings })
-  const owner = await server.signUp({ name: 'Ada' })
+  const owner = await server.signUp({ name: 'Owner' })
   const world = { clock, server, owner, services: server.services }
   return { ...world, addSite: (fields) => addSite(world, fields) }
 }

@@ -29,7 +29,8 @@ import {
 import { loadWording } from './wording.js'
 
 const MARK_COLUMNS = ['id', 'at', 'type']
-const CLIENT_COLUMNS = [...MARK_COLUMNS, 'deviceId', 'band', 'remark']
+const DEVICE_COLUMNS = [...MARK_COLUMNS, 'remark']
+const CLIENT_COLUMNS = [...DEVICE_COLUMNS, 'deviceId', 'band']
 const WORKING = ['connected', 'online', 'up', 'degraded']
 
 /** Rows nearly always come in order already, and checking is quicker than sorting. */
@@ -79,7 +80,7 @@ async function clientView(db, subject, scene) {
 
 async function deviceView(db, subject, { range, silences }) {
   return {
-    events: await shown(eventsOf(db, subject), range),
+    events: await shown(eventsOf(db, subject), range, DEVICE_COLUMNS),
     spans: deviceSpans({ deviceId: subject.deviceId, range, silences }),
     concerns: (deviceId) => deviceId === subject.deviceId
   }
