@@ -36,6 +36,24 @@ export default [
     }
   },
   {
+    // A phone has no page. `.web.js` files are for the browser alone.
+    files: ['app/src/**'],
+    ignores: ['**/*.web.js'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        'document',
+        'window',
+        'location',
+        'history',
+        'navigator',
+        'localStorage',
+        'sessionStorage',
+        'crypto'
+      ]
+    }
+  },
+  {
     files: ['server/**'],
     ignores: ['**/*.test.js', '**/testing/**'],
     rules: forbidImports('**/simulator/**', '**/testing/**')

@@ -1,6 +1,7 @@
 import { usePreventRemove, NavigationContext } from '@react-navigation/native'
 import { useContext, useEffect } from 'react'
-import { Platform } from 'react-native'
+
+import { holdBrowserTab } from 'platform/browserTab'
 
 const questions = new Set()
 
@@ -10,13 +11,6 @@ export async function mayLeave() {
     if (!(await mayDiscard())) return false
   }
   return true
-}
-
-function holdBrowserTab() {
-  if (Platform.OS !== 'web') return undefined
-  const hold = (event) => event.preventDefault()
-  window.addEventListener('beforeunload', hold)
-  return () => window.removeEventListener('beforeunload', hold)
 }
 
 /**
@@ -38,7 +32,7 @@ export function useLeaveGuard(hasEdits, mayDiscard) {
     const releaseTab = holdBrowserTab()
     return () => {
       questions.delete(mayDiscard)
-      releaseTab?.()
+      releaseTab()
     }
   }, [hasEdits, mayDiscard])
 }

@@ -7,8 +7,6 @@ export const lengthOf = ({ from, to }) => to - from
 
 export const contains = ({ from, to }, at) => at >= from && at <= to
 
-export const overlaps = (a, b) => a.from < b.to && a.to > b.from
-
 /** Maps times to 0..width and back. */
 export function timeScale(window, width) {
   const msPerPixel = lengthOf(window) / width

@@ -11,7 +11,7 @@ const PROBLEM_TONES = {
 
 export const WAN_TONES = { up: 'success', degraded: 'warning', down: 'error' }
 
-export const toneOfProblem = ({ code }) => PROBLEM_TONES[code]
+const toneOfProblem = ({ code }) => PROBLEM_TONES[code]
 
 /** The server lists a site's worst problem first. */
 export function toneOfSite({ problems, deviceCounts }) {

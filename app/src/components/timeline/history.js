@@ -14,10 +14,10 @@ export const stretchOf = (item) => ({
 })
 
 /** Bits a second over the time that was measured, never over gaps. */
-export const rateOf = (bytes, coveredS) =>
+const rateOf = (bytes, coveredS) =>
   bytes == null || !coveredS ? null : (bytes * 8) / coveredS
 
-export const withRates = (figures) => ({
+const withRates = (figures) => ({
   ...figures,
   rxBps: rateOf(figures.rxBytes, figures.coveredS),
   txBps: rateOf(figures.txBytes, figures.coveredS)
@@ -39,7 +39,7 @@ export function samplesOf({ points, stepS, to }) {
 const EXPLAINED = ['away', 'offline', 'unobserved']
 
 /** Where there are no samples, and why: away, offline, unobserved or unmeasured. */
-export function gapsOf(samples, spans, window) {
+function gapsOf(samples, spans, window) {
   const isPending = (hole) =>
     hole.to === window.to && lengthOf(hole) < REPORT_DELAY_MS
   return uncovered(samples, window).flatMap((hole) => {

@@ -12,7 +12,7 @@ import { lookOf } from './eventTypes'
 export const t = i18n.getFixedT(null, 'timeline')
 
 /** How close to a mark the cursor must come to read it. */
-export const REACH_PIXELS = 11
+const REACH_PIXELS = 11
 
 export const bandName = (band) => band && t('band', { band })
 

@@ -1,6 +1,7 @@
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Platform } from 'react-native'
+
+import { nameBrowserTab } from 'platform/browserTab'
 
 /** Names the browser's tab, most specific part first. With no parts it leaves the name alone. */
 export function useDocumentTitle(...parts) {
@@ -8,6 +9,6 @@ export function useDocumentTitle(...parts) {
   const named = [...new Set(parts.filter(Boolean))]
   const title = named.length > 0 && [...named, t('product')].join(' · ')
   useEffect(() => {
-    if (title && Platform.OS === 'web') document.title = title
+    if (title) nameBrowserTab(title)
   }, [title])
 }

@@ -1,0 +1,3 @@
+// A phone has no tab to name or to close.
+export const nameBrowserTab = () => {}
+export const holdBrowserTab = () => () => {}
