@@ -144,6 +144,8 @@ try_config() {
     note_applied
   elif open_trial && install_staged; then
     log "Trying configuration $1"
+    # The firewall may include one of them.
+    place_files >>"$RAM/stale-services"
     reason=$(firewall_complaint)
     [ -z "$reason" ] || { roll_back "The firewall refused a rule: $reason" && REPLACED=; }
     reload_services

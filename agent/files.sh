@@ -46,14 +46,16 @@ place_files() {
     else
       : >"$RAM/lacks-files"
     fi
-  done | sort -u
+  done
 }
 
 refresh_files() {
   local service
-  for service in $(place_files); do
-    "$ROOT/etc/init.d/$service" reload
+  place_files >>"$RAM/stale-services"
+  sort -u "$RAM/stale-services" | while read -r service; do
+    "$ROOT/etc/init.d/$service" reload </dev/null
   done
+  rm "$RAM/stale-services"
 }
 
 fetch_lacking_files() {

@@ -133,6 +133,12 @@ export async function createDevice({
     ...wired.objects()
   })
 
+  const missingIncludes = () =>
+    Object.entries(readUci('firewall'))
+      .filter(([, { path }]) => path && !files.exists(path))
+      .map(([name]) => `[!] Section ${name} specifies unreachable path\n`)
+      .join('')
+
   const programs = {
     ...uplinkPrograms({ faults, requests, time, wifi }),
     ...wired.programs,
@@ -141,7 +147,7 @@ export async function createDevice({
     procd: procd.command,
     reload_config: reloadConfig,
     wifi: () => wifi.reload(readUci('wireless')),
-    fw4: () => ({ stderr: faults.firewallWarning }),
+    fw4: () => ({ stderr: faults.firewallWarning || missingIncludes() }),
     swanctl: () => ({ stdout: faults.tunnelStatus }),
     service: (args) => void serviceCalls.push(args.join(' ')),
     date: () => ({ stdout: `${Math.floor(deviceClock() / 1000)}\n` }),

@@ -108,21 +108,51 @@ test('a tunnel opens the firewall to its peer and its subnets alone, without NAT
     dest = 'router',
     dest_ip,
     dest_port,
-    proto
+    proto,
+    mark,
+    target
   }) =>
-    [src, src_ip, '>', dest, dest_ip, proto, dest_port]
+    [
+      src,
+      src_ip,
+      '>',
+      dest,
+      dest_ip,
+      proto,
+      dest_port,
+      mark && 'encrypted',
+      target
+    ]
       .filter(Boolean)
       .join(' ')
   assert.deepEqual(sections('rule').map(summary), [
-    'wan 203.0.113.9 > router udp 500,4500',
-    'wan 203.0.113.9 > router esp',
-    `wan ${far} > lan ${lan} all`,
-    `lan ${lan} > wan ${far} all`
+    'wan 203.0.113.9 > router udp 500,4500 ACCEPT',
+    'wan 203.0.113.9 > router esp ACCEPT',
+    `wan ${far} > lan ${lan} all encrypted ACCEPT`,
+    `lan ${lan} > wan ${far} all encrypted ACCEPT`,
+    `lan ${lan} > wan ${far} all DROP`
   ])
   assert.deepEqual(
     sections('nat').map(({ dest_ip, target }) => [dest_ip, target]),
     [[far, 'ACCEPT']]
   )
+})
+
+test('unencrypted tunnel traffic is dropped both ways, with or without strongSwan', () => {
+  const remoteSubnets = ['10.20.0.0/24', 'fd00:20::/48']
+  for (const device of [routerWith(), routerWith('fw4')]) {
+    const [{ text }, { options }] = vpnChanges(
+      { vpnTunnels: [{ ...TUNNEL, remoteSubnets }] },
+      device
+    )
+    assert.deepEqual(text.match(/^.* drop$/gm), [
+      'ip saddr { 10.20.0.0/24 } ip daddr { 192.168.1.0/24 } meta ipsec missing drop',
+      'ip saddr { 192.168.1.0/24 } ip daddr { 10.20.0.0/24 } rt ipsec missing drop',
+      'ip6 saddr { fd00:20::/48 } ip6 daddr { ::/0 } meta ipsec missing drop',
+      'ip6 saddr { ::/0 } ip6 daddr { fd00:20::/48 } rt ipsec missing drop'
+    ])
+    assert.equal(options.path, '/tmp/sitewave-files/tunnels.nft')
+  }
 })
 
 test("a remote subnet never swallows the router's own", () => {

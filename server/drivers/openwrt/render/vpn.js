@@ -4,6 +4,7 @@ import { contains, familyOf, subnetWithout } from '#rules/subnets.js'
 import { unique } from '../parse/values.js'
 import { DH_NAMES, tunnelSection, vpnAbilities } from '../strongswan.js'
 import { RenderError } from './batch.js'
+import { ENCRYPTED, guardEntries } from './vpn-guard.js'
 import { lanZone, wanZone } from './zones.js'
 
 const IKE_PORTS = [500, 4500]
@@ -44,7 +45,7 @@ function subnetsOf({ peer, remoteSubnets }, { layout }) {
   return { local: unique(local), remote }
 }
 
-function ipsecChanges(tunnel, { local, remote }) {
+function ipsecChanges(tunnel) {
   const proposals = tunnel.dhGroups.map(proposalSection)
   const child = tunnelSection(tunnel.id, 'esp')
   return [
@@ -74,10 +75,9 @@ function ipsecChanges(tunnel, { local, remote }) {
       section: child,
       type: 'tunnel',
       options: {
-        local_subnet: local,
-        remote_subnet: remote,
+        local_subnet: tunnel.local,
+        remote_subnet: tunnel.remote,
         crypto_proposal: proposals,
-        // A trap also has the kernel drop this traffic when it is not encrypted.
         startaction: 'trap',
         dpdaction: 'restart'
       }
@@ -85,7 +85,7 @@ function ipsecChanges(tunnel, { local, remote }) {
   ]
 }
 
-function openings({ id, peer }, { local, remote }, { lan, wan }) {
+function openings({ id, peer, local, remote }, { lan, wan }) {
   const section = (part, type, options) => ({
     config: 'firewall',
     section: tunnelSection(id, part),
@@ -100,11 +100,15 @@ function openings({ id, peer }, { local, remote }, { lan, wan }) {
     dest_ip,
     proto: 'all'
   })
+  const inward = between(wan, remote, lan, local)
+  const outward = between(lan, local, wan, remote)
   return [
     section('ike', 'rule', { ...fromPeer, proto: 'udp', dest_port: IKE_PORTS }),
     section('esp', 'rule', { ...fromPeer, proto: 'esp' }),
-    section('in', 'rule', between(wan, remote, lan, local)),
-    section('out', 'rule', between(lan, local, wan, remote)),
+    section('in', 'rule', { ...inward, mark: ENCRYPTED }),
+    section('out', 'rule', { ...outward, mark: ENCRYPTED }),
+    // The LAN may send anything else to the WAN.
+    section('clear', 'rule', { ...outward, target: 'DROP' }),
     // Masqueraded packets would no longer match the tunnel.
     ...remote
       .filter((subnet) => familyOf(subnet) === 4)
@@ -118,17 +122,8 @@ function openings({ id, peer }, { local, remote }, { lan, wan }) {
   ]
 }
 
-/** Tunnels that the router lacks the packages for are left out. Their state says what to install. */
-export function vpnChanges(configuration, device) {
-  const { vpnTunnels = [] } = configuration
-  const { facts } = device
-  if (!facts.layout?.wan) return []
-  const usable = vpnAbilities(facts).dhGroups
-  const tunnels = vpnTunnels.filter(({ dhGroups }) =>
-    dhGroups.every((group) => usable.includes(group))
-  )
+function tunnelChanges(tunnels, device) {
   if (tunnels.length === 0) return []
-
   const zones = { lan: lanZone(device)?.name, wan: wanZone(device)?.name }
   if (!zones.lan || !zones.wan) {
     throw new RenderError(
@@ -142,14 +137,34 @@ export function vpnChanges(configuration, device) {
     options: {}
   }
   return [
-    ...(facts.ownConfig.hasIpsecSection ? [] : [general]),
+    ...(device.facts.ownConfig.hasIpsecSection ? [] : [general]),
     ...unique(tunnels.flatMap(({ dhGroups }) => dhGroups)).map(proposal),
-    ...tunnels.flatMap((tunnel) => {
-      const subnets = subnetsOf(tunnel, facts)
-      return [
-        ...ipsecChanges(tunnel, subnets),
-        ...openings(tunnel, subnets, zones)
-      ]
-    })
+    ...tunnels.flatMap((tunnel) => [
+      ...ipsecChanges(tunnel),
+      ...openings(tunnel, zones)
+    ])
   ]
+}
+
+/**
+ * A tunnel that the router lacks a package for, as after a firmware upgrade, gets only the guard.
+ * Its state says what to install.
+ */
+export function vpnChanges({ vpnTunnels = [] }, device) {
+  const { facts } = device
+  if (vpnTunnels.length === 0 || !facts.layout?.wan) return []
+  if (!facts.installed.includes('fw4')) {
+    throw new RenderError(
+      'A tunnel needs the package firewall4. Install it on the router.'
+    )
+  }
+  const tunnels = vpnTunnels.map((tunnel) => ({
+    ...tunnel,
+    ...subnetsOf(tunnel, facts)
+  }))
+  const abilities = vpnAbilities(facts)
+  const usable = tunnels.filter(({ dhGroups }) =>
+    dhGroups.every((group) => abilities.dhGroups.includes(group))
+  )
+  return [...guardEntries(tunnels), ...tunnelChanges(usable, device)]
 }
