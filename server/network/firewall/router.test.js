@@ -1,7 +1,7 @@
 // Rules and tunnels, from the API through the real agent to a BusyBox device.
 import assert from 'node:assert/strict'
 import { describe, it } from 'node:test'
-import { adoptedDevice, advanceUntil } from '#agent/testing/site.js'
+import { adoptedDevice, advanceUntil, LAPTOP } from '#agent/testing/site.js'
 import { needsProgram } from '#server/testing/programs.js'
 
 async function routerSite(t) {
@@ -37,6 +37,28 @@ describe('a router', needsProgram('busybox'), () => {
     assert.deepEqual(blocks(), [])
   })
 
+  it('cuts off a blocked client on a cable, until it is unblocked', async (t) => {
+    const { device, owner, site } = await routerSite(t)
+    const client = `${site}/clients/${LAPTOP}`
+    const rule = () => device.uci('firewall').sitewave_blocked
+    device.plugIn({ mac: LAPTOP, ip: '192.168.1.9', name: 'pc', port: 'lan2' })
+    await advanceUntil(
+      device,
+      async () => (await owner.request('GET', client)).status === 200,
+      120
+    )
+    await owner.put(client, { blocked: true })
+    await advanceUntil(device, rule)
+    const { src, dest, src_mac, target } = rule()
+    assert.deepEqual(
+      [src, dest, src_mac, target],
+      ['*', '*', [LAPTOP], 'REJECT']
+    )
+
+    await owner.put(client, { blocked: false })
+    await advanceUntil(device, () => !rule())
+  })
+
   it('applies rules without strongSwan, and the tunnel once it is installed', async (t) => {
     const { device, owner, site, outcome, blocks, addRule } =
       await routerSite(t)
@@ -52,6 +74,11 @@ describe('a router', needsProgram('busybox'), () => {
     assert.deepEqual(
       blocks().map(({ src, dest_port, target }) => [src, dest_port, target]),
       [['lan', ['554'], 'REJECT']]
+    )
+    assert.ok(device.serviceCalls.includes('firewall reload'))
+    assert.match(
+      device.files.read(device.uci('firewall').sitewave_tunnels.path),
+      /10\.20\.0\.0\/24.* ipsec missing drop/
     )
     assert.match((await tunnel()).problem, /Install .*strongswan-default/)
 

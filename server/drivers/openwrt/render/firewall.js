@@ -71,3 +71,23 @@ export function firewallChanges(configuration, device) {
   const zones = zonesBySide(configuration, device)
   return firewall.flatMap((rule, index) => sectionsOf(rule, index + 1, zones))
 }
+
+/**
+ * Access points ban blocked clients. This also stops those on a cable, at the router.
+ * It is from '*', so that no Allow comes first.
+ */
+export function blockChanges({ blockedMacs = [] }, { facts }) {
+  const canBlock = facts.layout?.wan && facts.installed.includes('fw4')
+  if (blockedMacs.length === 0 || !canBlock) return []
+  const options = {
+    name: 'Sitewave blocked clients',
+    src: '*',
+    dest: '*',
+    proto: 'all',
+    src_mac: blockedMacs,
+    target: TARGETS.block
+  }
+  return [
+    { config: 'firewall', section: 'sitewave_blocked', type: 'rule', options }
+  ]
+}

@@ -1,6 +1,6 @@
 import { batchLines, RenderError } from './batch.js'
 import { filterEntries } from './filters.js'
-import { firewallChanges } from './firewall.js'
+import { blockChanges, firewallChanges } from './firewall.js'
 import { networkChanges } from './network.js'
 import { downtimeLines, fileLine, filesOf, keyLines } from './parts.js'
 import { scheduleEntries } from './schedules.js'
@@ -20,6 +20,7 @@ const RENDERERS = [
   networkChanges,
   wirelessChanges,
   scheduleEntries,
+  blockChanges,
   firewallChanges,
   // After the firewall, so that its rules also govern tunnels.
   vpnChanges,
