@@ -8,10 +8,11 @@ import { attributesOf, parseReport } from './parse/reports.js'
 import { uniqueBy } from './parse/values.js'
 
 // UniFi's reports fill the charts for the time before an import, and for any gap
-// since. They are read a slice at a time, newest first.
+// since. They are read a slice at a time, newest first. A slice has a row for each
+// client and bucket, and requests wait while it is parsed, so it is kept small.
 
-const FINE = { name: '5minutes', stepMs: 5 * MINUTE, sliceMs: 4 * HOUR }
-const HOURLY = { name: 'hourly', stepMs: HOUR, sliceMs: DAY }
+const FINE = { name: '5minutes', stepMs: 5 * MINUTE, sliceMs: HOUR }
+const HOURLY = { name: 'hourly', stepMs: HOUR, sliceMs: 12 * HOUR }
 const KEPT_MS = 30 * DAY
 // UniFi writes a bucket some minutes after it ends.
 const SETTLED_AFTER_MS = 5 * MINUTE

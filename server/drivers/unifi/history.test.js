@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { DAY, HOUR, MINUTE } from '#server/timeline/time.js'
+import { planHistory } from './history.js'
 import { error } from './testing/endpoints.js'
 import { MACS } from './testing/estate.js'
 import { startImported } from './testing/imported.js'
@@ -167,13 +168,25 @@ test('two hours without Sitewave are filled in, with nothing doubled', async (t)
 test('a report that is too large is read in smaller pieces', async (t) => {
   const { path, poll, totalsOf } = await startImported(t, {
     historyHours: 3,
-    before(unifi) {
+    before(unifi, clock) {
       unifi.intercept = ({ endpoint, body }) =>
         endpoint === 'stat/report/5minutes.user' &&
-        body.end - body.start > 3 * HOUR && [504, 'Gateway Timeout']
+        body.end > clock.now() - 3 * HOUR &&
+        body.end - body.start > 0.75 * HOUR && [504, 'Gateway Timeout']
     }
   })
   await poll(4)
   const { coveredS } = await totalsOf(`${path}/clients/${phone}`, '24h')
   assert.ok(coveredS >= 3 * 3600 - 600, `${coveredS} s`)
+})
+
+test('a month is planned in slices of at most 12 buckets, so that none holds up requests', () => {
+  const slices = planHistory({
+    polledAt: null,
+    now: 1000 * 24 * HOUR,
+    fineHours: 24
+  })
+  const buckets = slices.map(({ from, to, stepMs }) => (to - from) / stepMs)
+  assert.equal(Math.max(...buckets), 12)
+  assert.equal(slices.at(-1).from, 970 * 24 * HOUR)
 })
