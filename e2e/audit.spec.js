@@ -11,7 +11,7 @@ test.beforeEach(({ page }) => {
   return page.clock.setFixedTime(NOW)
 })
 
-test('an edited SSID is at the top, with actor, time, old and new values, and no secret', async ({
+test('acceptance 11: an edited SSID is at the top, with actor, time, old and new values, and no secret', async ({
   page,
   owner
 }) => {

@@ -42,7 +42,7 @@ const test = base.extend({
   }
 })
 
-test('an unreachable controller shows the message, is kept offline and imports nothing', async ({
+test('acceptance 12: an unreachable controller shows the message, is kept offline and imports nothing', async ({
   page,
   owner,
   plain

@@ -5,7 +5,7 @@ import { button, chooseFromMenu, field } from './support/shell.js'
 
 const tick = (page, name) => page.getByRole('checkbox', { name }).click()
 
-test('"Only show current site" lists only the current site\'s profiles', async ({
+test('acceptance 7: "Only show current site" lists only the current site\'s profiles', async ({
   page,
   owner
 }) => {

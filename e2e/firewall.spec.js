@@ -15,7 +15,7 @@ async function openSite(page, owner, screen, prepare) {
   return { list, prepared }
 }
 
-test('port 70000 is refused, port 554 saves, and its group then cannot be deleted', async ({
+test('acceptance 8: port 70000 is refused, port 554 saves, and its group then cannot be deleted', async ({
   page,
   owner,
   consoleErrors
@@ -97,7 +97,7 @@ test('advanced mode sets protocol, direction and order, and simple mode takes th
   })
 })
 
-test('remote subnet 0.0.0.0/0 is rejected, and 0.0.0.0/8 saves', async ({
+test('acceptance 9: remote subnet 0.0.0.0/0 is rejected, and 0.0.0.0/8 saves', async ({
   page,
   owner
 }) => {

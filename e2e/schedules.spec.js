@@ -18,7 +18,7 @@ async function openEditor(page, owner) {
   return site
 }
 
-test('an SSID with a block of 22:00–24:00 is off at 22:01, and that is logged', async ({
+test('acceptance 6: an SSID with a block of 22:00–24:00 is off at 22:01, and that is logged', async ({
   page,
   owner,
   server,

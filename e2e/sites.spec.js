@@ -16,7 +16,7 @@ import {
 } from './support/lists.js'
 import { button, chooseFromMenu, field } from './support/shell.js'
 
-test('a fresh account creates its first site, which has 0 devices', async ({
+test('acceptance 1 and acceptance 2: a fresh account creates its first site, which has 0 devices', async ({
   page
 }) => {
   await page.goto('/app/sign-up')

@@ -23,7 +23,7 @@ async function drop(page, text) {
   await page.getByRole('main').dispatchEvent('drop', { dataTransfer })
 }
 
-test('an export warns first, and imports again as no changes', async ({
+test('acceptance 5: an export warns first, and imports again as no changes', async ({
   page,
   owner
 }) => {

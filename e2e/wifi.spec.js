@@ -16,7 +16,10 @@ async function openEditor(page, owner, siteDetails) {
   return async () => (await owner.get(`/sites/${site.id}/ssids`)).items
 }
 
-test('a password of 7 characters cannot be saved', async ({ page, owner }) => {
+test('acceptance 3: a password of 7 characters cannot be saved', async ({
+  page,
+  owner
+}) => {
   const saved = await openEditor(page, owner)
   await field(page, 'Password').fill('1234567')
   await button(page, 'Save').click()
@@ -28,7 +31,7 @@ test('a password of 7 characters cannot be saved', async ({ page, owner }) => {
   expect(await saved()).toEqual([])
 })
 
-test('6 GHz needs WPA3, and then takes a channel that is not PSC', async ({
+test('acceptance 4: 6 GHz needs WPA3, and then takes a channel that is not PSC', async ({
   page,
   owner
 }) => {

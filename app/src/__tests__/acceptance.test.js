@@ -13,7 +13,7 @@ import {
 } from 'testing/phone'
 import { palettes } from 'theme/palettes'
 
-test('a fresh account is asked to create its first site', async () => {
+test('acceptance 1: a fresh account is asked to create its first site', async () => {
   await launchSignedOut()
   await signUp({ name: 'Account Owner', email: 'Owner@Example.com ' })
 
@@ -25,7 +25,7 @@ test('a fresh account is asked to create its first site', async () => {
   })
 })
 
-test('a new site appears with 0 devices', async () => {
+test('acceptance 2: a new site appears with 0 devices', async () => {
   await launchAt('Sites', { sites: [] })
   await addFirstSite('Warehouse')
 
@@ -36,7 +36,7 @@ test('a new site appears with 0 devices', async () => {
   )
 })
 
-test('a password of 7 characters cannot be saved', async () => {
+test('acceptance 3: a password of 7 characters cannot be saved', async () => {
   await launchAt('Wifi')
   await press('Add network')
   await fill({ Name: 'Staff', Password: '1234567' })
@@ -46,7 +46,7 @@ test('a password of 7 characters cannot be saved', async () => {
   expect(api.ssids.create).not.toHaveBeenCalled()
 })
 
-test('6 GHz needs WPA3, and then takes a channel that is not PSC', async () => {
+test('acceptance 4: 6 GHz needs WPA3, and then takes a channel that is not PSC', async () => {
   const fake = await launchAt('Wifi')
   await press('Add network')
   await fill({ Name: 'Staff', Password: '12345678' })
@@ -68,7 +68,7 @@ test('6 GHz needs WPA3, and then takes a channel that is not PSC', async () => {
   ])
 })
 
-test('140 W of a 150 W budget is an amber bar', async () => {
+test('acceptance 10: 140 W of a 150 W budget is an amber bar', async () => {
   const device = aDevice({ type: 'switch', poeUsedW: 140, poeBudgetW: 150 })
   await launchAt('Device', {
     devices: [device],
@@ -82,7 +82,7 @@ test('140 W of a 150 W budget is an amber bar', async () => {
   ).toBe(palettes.light.warningMark)
 })
 
-test('an edited SSID tops the audit trail, with actor and time', async () => {
+test('acceptance 11: an edited SSID tops the audit trail, with actor and time', async () => {
   await launchAt('Wifi', { ssids: [anSsid()], audit: [anAuditEvent()] })
   await press('Edit Staff')
   await fill({ Name: 'Crew' })

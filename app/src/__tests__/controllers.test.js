@@ -15,7 +15,7 @@ const offeredSites = [
   { key: 'depot', name: 'Depot', assumedCountry: 'NO' }
 ]
 
-test('a controller on port 8443 of an unreachable host shows the message and imports nothing', async () => {
+test('acceptance 12: a controller on port 8443 of an unreachable host shows the message and imports nothing', async () => {
   const fake = await launchAt('Sites', { sites: [], offeredSites })
   await press('Add local controller')
   expect(await screen.findByLabelText('Port')).toHaveDisplayValue('443')

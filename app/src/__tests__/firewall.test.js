@@ -15,7 +15,7 @@ async function pick(label, index) {
   await press('Done')
 }
 
-test('port 70000 is refused, port 554 saves, and its group then cannot be deleted', async () => {
+test('acceptance 8: port 70000 is refused, port 554 saves, and its group then cannot be deleted', async () => {
   const fake = await launchAt('Firewall')
   await press('Add group')
   await fill({ Name: 'Cameras', Members: '192.168.1.20, 192.168.1.21' })
@@ -39,7 +39,7 @@ test('port 70000 is refused, port 554 saves, and its group then cannot be delete
   expect(fake.data.firewallGroups).toHaveLength(1)
 })
 
-test('remote subnet 0.0.0.0/0 is rejected, and 0.0.0.0/8 saves', async () => {
+test('acceptance 9: remote subnet 0.0.0.0/0 is rejected, and 0.0.0.0/8 saves', async () => {
   const fake = await launchAt('Vpn')
   await press('Add tunnel')
   await fill({ ...TUNNEL, 'Remote subnets': '0.0.0.0/0' })

@@ -18,7 +18,7 @@ async function importText(text) {
   await choose('Import passwords')
 }
 
-test('an export warns, is shared, and imports again as no changes', async () => {
+test('acceptance 5: an export warns, is shared, and imports again as no changes', async () => {
   await launchAt('Wifi', { ssids: [anSsid()] })
   await choose('Export passwords')
   await expectText(/every password of this site in plain text/)

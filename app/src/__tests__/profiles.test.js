@@ -15,7 +15,7 @@ async function pick(label, index) {
   await press('Done')
 }
 
-test('an SSID with a block of 22:00–24:00 shows as off at 22:01', async () => {
+test('acceptance 6: an SSID with a block of 22:00–24:00 shows as off at 22:01', async () => {
   const site = aSite({ timezone: 'Europe/Berlin' })
   const fake = await launchAt('Schedules', { sites: [site], ssids: [anSsid()] })
   jest.setSystemTime(new Date('2027-01-05T21:00+01:00'))
@@ -39,7 +39,7 @@ test('an SSID with a block of 22:00–24:00 shows as off at 22:01', async () => 
   await expectText('Late: off until Wed 00:00')
 })
 
-test('"Only show current site" lists only the current site\'s profiles', async () => {
+test('acceptance 7: "Only show current site" lists only the current site\'s profiles', async () => {
   const shop = aSite({ id: idOf(50), name: 'Shop' })
   await launchAt('Filters', {
     sites: [aSite(), shop],
