@@ -18,13 +18,16 @@ function sharedDatabase(db, clock) {
   const lease = (now) => ({ leaseHolder, leaseUntil: now + LEASE_MS })
   const available = (now) =>
     db('controllers').where((row) =>
-      row.where({ leaseHolder }).orWhere('leaseUntil', '<', now)
+      row
+        .where({ leaseHolder })
+        // One that ends far ahead was taken before the clock was set back.
+        .orWhereNotBetween('leaseUntil', [now, now + 2 * LEASE_MS])
     )
 
   return {
     async held() {
       const now = clock.now()
-      if (now - renewedAt >= RENEW_EVERY_MS) {
+      if (Math.abs(now - renewedAt) >= RENEW_EVERY_MS) {
         const free = available(now).select('id').forNoKeyUpdate().skipLocked()
         await db('controllers').whereIn('id', free).update(lease(now))
         renewedAt = now

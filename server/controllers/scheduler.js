@@ -22,6 +22,7 @@ export function createScheduler(services, { sessions, driverOf }) {
   const slots = new Map()
   let timer, ticking
   let isStarted = false
+  let tickedAt = clock.now()
 
   const logError = (err) => log.error({ err }, 'Controller sync failed')
 
@@ -84,7 +85,19 @@ export function createScheduler(services, { sessions, driverOf }) {
     if (slots.get(id) === slot) slots.delete(id)
   }
 
+  /** Plans that were made before the clock was set back would lie far ahead. */
+  function followClock() {
+    const now = clock.now()
+    const backMs = Math.max(0, tickedAt - now)
+    tickedAt = now
+    for (const slot of slots.values()) {
+      slot.dueAt -= backMs
+      slot.quietUntil -= backMs
+    }
+  }
+
   async function tick() {
+    followClock()
     const before = new Set(slots.keys())
     for (const { id, wakes } of await leases.held()) {
       before.delete(id)

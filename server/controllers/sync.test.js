@@ -142,3 +142,20 @@ test("one process syncs each controller, and a dead one's move within 30 s", asy
   await until(async () => (await read()).lastSyncAt === now)
   assert.deepEqual(await other.held(), [])
 })
+
+test('syncing goes on after the clock is set back, and the lease of a dead process still ends', async (t) => {
+  const { clock, server, addPlain } = await startBackend(t)
+  const { read } = await addPlain()
+  const lastSyncAt = async () => Date.parse((await read()).lastSyncAt)
+  const before = clock.advance(6000)
+  await until(async () => (await lastSyncAt()) === before)
+  await server.services
+    .db('controllers')
+    .update({ leaseHolder: 'dead', leaseUntil: before })
+
+  const setBackTo = clock.advance(-86_400_000)
+  await until(async () => {
+    assert.ok(clock.advance(1000) < setBackTo + 3_600_000, 'it has stalled')
+    return (await lastSyncAt()) < before
+  })
+})
