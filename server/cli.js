@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { Option, program } from 'commander'
+import { storageFault } from './db/faults.js'
 import { growWithTheFleet, startSmall } from './memory.js'
 import { SETTINGS, VERSION, readSettings } from './settings.js'
 import { SetupError } from './setup-error.js'
@@ -98,6 +99,7 @@ process.umask(0o077)
 try {
   await program.parseAsync()
 } catch (error) {
-  if (!(error instanceof SetupError)) throw error
-  program.error(error.message)
+  if (error instanceof SetupError) program.error(error.message)
+  if (!storageFault(error)) throw error
+  program.error(`The disk or the database failed: ${error.message}`)
 }

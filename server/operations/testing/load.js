@@ -3,7 +3,6 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { adoptedDevice } from '#server/drivers/openwrt/testing/caller.js'
 import { accessPoint, station } from '#server/drivers/openwrt/testing/output.js'
 import { httpClient } from '#server/testing/http-client.js'
-import { freePort } from '#server/testing/ports.js'
 import { serveInProcess } from '#server/testing/process.js'
 import { manualClock, peopleHelpers } from '#server/testing/server.js'
 
@@ -18,12 +17,12 @@ export async function until(check, withinMs = 60_000) {
   }
 }
 
-/** A server in a process of its own, which `start()` brings back on the same ports. */
+/** A server in a process of its own. `start()` brings it back, on new ports. */
 export async function restartableServer(t, env, command) {
-  const ports = { PORT: await freePort(), TLS_PORT: await freePort() }
   const server = {
     start: async () =>
-      Object.assign(server, await serveInProcess({ ...env, ...ports }, command))
+      Object.assign(server, await serveInProcess(env, command)),
+    as: ({ token }) => httpClient(server.url, { token })
   }
   await server.start()
   t.after(() => server.stop('SIGKILL'))
@@ -82,7 +81,7 @@ export async function createLoad(server, deviceCount = 1) {
   async function write() {
     const name = `Site ${++attempts}`
     const body = { name, timezone: 'UTC', country: 'DE' }
-    const reply = await owner.request('POST', '/sites', body)
+    const reply = await server.as(owner).request('POST', '/sites', body)
     if (reply.status === 201) written.push(name)
     return reply
   }
@@ -90,7 +89,9 @@ export async function createLoad(server, deviceCount = 1) {
   async function listed(path, field) {
     const values = []
     for (let next = ''; next !== null;) {
-      const page = await owner.get(`${path}&limit=200&cursor=${next}`)
+      const page = await server
+        .as(owner)
+        .get(`${path}&limit=200&cursor=${next}`)
       values.push(...page.items.map((item) => item[field]))
       next = page.next
     }
