@@ -4,10 +4,15 @@ function stateOn(device, version) {
   return device.status === 'online' ? 'deploying' : 'pending'
 }
 
-/** How far each of `devices` has got with the site configuration `version`. */
-export function deploymentOf(devices, version) {
+/**
+ * How far each of `devices` has got with the site configuration `version`. One that
+ * failed to apply `laterVersion` has failed too, though waiting for it does not count.
+ */
+export function deploymentOf(devices, version, laterVersion) {
   const entries = devices.map((device) => {
-    const state = stateOn(device, version)
+    const failedLater =
+      laterVersion > version && stateOn(device, laterVersion) === 'failed'
+    const state = failedLater ? 'failed' : stateOn(device, version)
     const reason = state === 'failed' ? device.failure : null
     return { id: device.id, name: device.name, state, reason }
   })

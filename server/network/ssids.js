@@ -30,6 +30,14 @@ function carriersOf(devices, { bands, vlanId }) {
   )
 }
 
+/** An SSID must not read "deployed, off" while a device could not take its schedule. */
+async function scheduleVersions({ db, site }) {
+  const rows = await db('schedule_profiles')
+    .where({ siteId: site.id })
+    .select('id', 'savedVersion')
+  return new Map(rows.map(({ id, savedVersion }) => [id, savedVersion]))
+}
+
 async function decorate(call, entries) {
   const devices = (await devicesOf(call, [call.site.id])).filter(
     ({ adoption }) => adoption === 'adopted'
@@ -37,6 +45,7 @@ async function decorate(call, entries) {
   const hasVlans = entries.some(({ fields }) => fields.vlanId)
   const subnets = await vlanSubnets(call, hasVlans ? devices : [])
   const schedules = await scheduleStates(call)
+  const versions = await scheduleVersions(call)
   const carriersByKind = new Map()
   function carriersFor(ssid) {
     const kind = `${ssid.bands} ${Boolean(ssid.vlanId)}`
@@ -48,7 +57,11 @@ async function decorate(call, entries) {
     const deployed = deployedFields(call.services, row)
     const carriers = carriersFor(deployed ?? fields)
     const deployment = deployed
-      ? deploymentOf(carriers, row.deployedVersion)
+      ? deploymentOf(
+          carriers,
+          row.deployedVersion,
+          versions.get(fields.scheduleProfileId)
+        )
       : { applied: 0, total: carriers.length, devices: [] }
     const isDraft = !isDeepStrictEqual(deployed, deployable(fields))
     const sentState = row.failure ? 'failed' : deployStateOf(deployment)

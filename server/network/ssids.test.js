@@ -145,3 +145,21 @@ test('managers see the password and viewers do not', async () => {
     ['first secret', undefined]
   )
 })
+
+test('an SSID has failed while an access point cannot take its schedule', async () => {
+  const ap = await addAp(1)
+  const ssid = await addSsid()
+  await owner.post(`/ssids/${ssid.id}/deploy`)
+  await ap.answerConfiguration()
+  const { id } = await owner.post(`/sites/${site.id}/schedules`, {
+    name: 'Late',
+    blocks: [{ day: 1, start: '22:00', end: '24:00' }]
+  })
+  await owner.put(`/ssids/${ssid.id}`, { scheduleProfileId: id })
+  assert.deepEqual(await progressOf(ssid), ['deployed', 'applied'])
+
+  await ap.answerConfiguration('A tunnel leads to one of its own networks')
+  assert.deepEqual(await progressOf(ssid), ['failed', 'failed'])
+  await ap.answerConfiguration()
+  assert.deepEqual(await progressOf(ssid), ['deployed', 'applied'])
+})
