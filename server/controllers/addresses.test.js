@@ -110,6 +110,6 @@ test("an authority's pin holds only for certificates that it signed", async () =
   }
   assert.deepEqual(
     [await trusts(ours), await trusts(theirs), await trusts(theirs, true)],
-    [true, false, true]
+    [true, false, false]
   )
 })

@@ -20,6 +20,8 @@ export function certificateOf(socket) {
   }
 }
 
+/** A pin outranks public trust, since whoever takes over an address can get a public certificate. */
 export const isTrusted = (certificate, { pins, fingerprint }) =>
-  certificate.publiclyTrusted ||
-  (Boolean(fingerprint) && certificate.fingerprints[pins] === fingerprint)
+  fingerprint
+    ? certificate.fingerprints[pins] === fingerprint
+    : certificate.publiclyTrusted

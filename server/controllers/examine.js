@@ -72,11 +72,13 @@ function checkProduct({ known, driver }) {
 function checkCertificate(test) {
   const { certificate, driver, known, answers } = test
   const { pins } = driver
-  test.fingerprint = certificate.publiclyTrusted
-    ? null
-    : certificate.fingerprints[pins]
+  test.fingerprint = certificate.fingerprints[pins]
   const fingerprint = answers.fingerprint ?? known?.fingerprint
-  if (isTrusted(certificate, { pins, fingerprint })) return
+  if (isTrusted(certificate, { pins, fingerprint })) {
+    // A public certificate is renewed often, so it is not pinned.
+    if (certificate.publiclyTrusted) test.fingerprint = null
+    return
+  }
   if (!test.fingerprint) throw unreachable(NOT_A_CONTROLLER)
   if (fingerprint || known?.product) throw certificateChanged()
   throw asks('fingerprint', "Approve the controller's certificate to continue")

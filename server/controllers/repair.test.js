@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import tls from 'node:tls'
 import { freePort } from '#server/testing/ports.js'
 import { startBackend } from './testing/backend.js'
 import { API_KEY, startPlainController } from './testing/plain-controller.js'
@@ -36,6 +37,31 @@ test('a changed certificate gets no credential until it is approved', async (t) 
 
   await owner.post(`${path}/retry`, { fingerprint: asked.body.fingerprint })
   assert.equal((await sync()).status, 'online')
+})
+
+test('a publicly trusted certificate in place of the pinned one needs approval too, once', async (t) => {
+  const { owner, addPlain } = await startBackend(t)
+  const { plain, path, sync } = await addPlain()
+  const { connect } = tls
+  t.mock.method(tls, 'connect', (options) => {
+    const socket = connect(options)
+    return socket.once('secureConnect', () => (socket.authorized = true))
+  })
+  // The first sync after a restart may still meet the closed socket.
+  const syncAfterReplacing = async () => {
+    await plain.replaceCertificate()
+    plain.requests.length = 0
+    await sync()
+    return sync()
+  }
+  assert.equal((await syncAfterReplacing()).status, 'unauthorized')
+  assert.deepEqual(plain.requests, [])
+
+  const { status, body } = await owner.request('POST', `${path}/retry`, {})
+  assert.deepEqual([status, body.needs], [428, 'fingerprint'])
+  await owner.post(`${path}/retry`, { fingerprint: body.fingerprint })
+  const renewed = await syncAfterReplacing()
+  assert.deepEqual([renewed.status, renewed.fingerprint], ['online', null])
 })
 
 test('refused credentials are not sent again until the owner gives new ones', async (t) => {
