@@ -5,11 +5,16 @@ import http from 'node:http'
 import { test } from 'node:test'
 import { gzipSync } from 'node:zlib'
 import { LIMITS as DEVICE_LIMITS } from '#server/drivers/openwrt/limits.js'
-import { controllerClient } from '#server/drivers/openwrt/testing/caller.js'
+import {
+  controllerClient,
+  enrolmentCode,
+  testDevice
+} from '#server/drivers/openwrt/testing/caller.js'
 import { restartableServer, until } from '#server/operations/testing/load.js'
 import { httpClient } from '#server/testing/http-client.js'
 import { emptyPlace } from '#server/testing/place.js'
 import { CLI } from '#server/testing/process.js'
+import { manualClock } from '#server/testing/server.js'
 import { LIMITS } from './limits.js'
 
 const CAPPED = [process.execPath, '--max-old-space-size=128', CLI]
@@ -131,6 +136,20 @@ test('limits', async (t) => {
       assert.equal((await askFrom('192.0.2.1')).status, 200)
     }
   )
+
+  await t.test('a site takes only so many pending devices', async () => {
+    const code = await enrolmentCode(owner, site)
+    const enrol = (number) =>
+      testDevice(
+        server,
+        manualClock(),
+        `0210${String(number).padStart(8, '0')}`
+      ).enrol(code)
+    for (let number = 0; number < 200; number++) {
+      assert.equal((await enrol(number)).status, 'pending')
+    }
+    assert.match((await enrol(200)).message, /200 devices waiting/)
+  })
 
   assert.equal(await server.stop(), 0)
 })

@@ -14,7 +14,11 @@ async function addUnifi(t, { clock, backend, owner }) {
   const unifi = await startUnifi({ clock, historyHours: 1 })
   t.after(() => unifi.close())
   const { port, credentials } = unifi
-  const { controller } = await linkController(owner, { port, credentials })
+  const { controller } = await linkController(owner, {
+    name: 'Console',
+    port,
+    credentials
+  })
   await importSites(owner, controller, ['default'])
   await backend.services.controllers.sync(controller.id)
   return unifi

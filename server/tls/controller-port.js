@@ -1,5 +1,6 @@
 import https from 'node:https'
-import { advertisedHosts } from './addresses.js'
+import { readValue, writeValue } from '#server/db/values.js'
+import { advertisedHosts, hostOf } from './addresses.js'
 
 const RENEW_EVERY_MS = 3_600_000
 
@@ -9,14 +10,30 @@ const KEEP_ALIVE_MS = 20_000
 // Every report is a full handshake, and larger curves triple its cost.
 const KEY_EXCHANGE_CURVES = 'X25519:P-256'
 
+const REMEMBERED_HOSTS = 8
+
+/** A device learns of a new DEVICE_URL by calling the old one, which must stay valid. */
+async function rememberDeviceHosts({ db, settings: { deviceUrl } }) {
+  const earlier = JSON.parse((await readValue(db, 'deviceHosts')) ?? '[]')
+  if (!deviceUrl || earlier[0] === hostOf(deviceUrl)) return earlier
+  const hosts = [...new Set([hostOf(deviceUrl), ...earlier])].slice(
+    0,
+    REMEMBERED_HOSTS
+  )
+  await writeValue(db, 'deviceHosts', JSON.stringify(hosts))
+  return hosts
+}
+
 /**
  * The HTTPS server that devices call, under our own authority. Its certificate
  * is renewed in place, which also picks up new addresses of this machine.
  */
 export async function createControllerServer(services, handler) {
   const { authority, settings, log } = services
+  const deviceHosts = await rememberDeviceHosts(services)
+  const hosts = () => new Set([...advertisedHosts(settings), ...deviceHosts])
   const issue = async () => ({
-    ...(await authority.issue(advertisedHosts(settings))),
+    ...(await authority.issue([...hosts()])),
     ecdhCurve: KEY_EXCHANGE_CURVES
   })
 
