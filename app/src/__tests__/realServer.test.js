@@ -2,6 +2,7 @@ import { fork } from 'node:child_process'
 import { once } from 'node:events'
 import { timeoutManager } from '@tanstack/react-query'
 import { configure, screen } from '@testing-library/react-native'
+import { DateTime } from 'luxon'
 
 import { api } from 'api'
 import { tokenStore } from 'platform/tokenStore'
@@ -26,16 +27,37 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(timer)
 })
 
-let server
-beforeAll(() => {
+let server, address
+beforeAll(async () => {
   // Real answers arrive when they like, not inside React's act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false
   server = fork(require.resolve('testing/serve.mjs'))
+  address = (await once(server, 'message'))[0]
 })
 afterAll(async () => {
   server.disconnect()
   await once(server, 'exit')
 })
+
+function tell(order, details) {
+  server.send({ order, ...details })
+  return once(server, 'message')
+}
+
+async function adoptIntoNewSite(email) {
+  await launch()
+  await fill({ 'Server address': address })
+  await press('Connect')
+  await signUp({ name: 'Account Owner', email })
+  await addFirstSite('Warehouse')
+  await press(/^Warehouse/, 'link')
+
+  const [site] = (await api.sites.list()).items
+  await tell('plugIn', { token: await tokenStore.read(), siteId: site.id })
+  await press('Devices', 'link')
+  await press(/^Adopt (?!by serial)/)
+  return site
+}
 
 const fieldsOf = (item) => Object.keys(item).sort()
 
@@ -58,18 +80,7 @@ async function expectFixturesToMatch(site) {
 }
 
 test('a phone signs up, adds a site, adopts a device and deploys an SSID', async () => {
-  const [address] = await once(server, 'message')
-  await launch()
-  await fill({ 'Server address': address })
-  await press('Connect')
-  await signUp({ name: 'Account Owner', email: 'owner@example.com' })
-  await addFirstSite('Warehouse')
-  await press(/^Warehouse/, 'link')
-
-  const [site] = (await api.sites.list()).items
-  server.send({ token: await tokenStore.read(), siteId: site.id })
-  await press('Devices', 'link')
-  await press(/^Adopt (?!by serial)/)
+  const site = await adoptIntoNewSite('owner@example.com')
   await expectText('Online')
 
   await press('Clients', 'link')
@@ -90,4 +101,28 @@ test('a phone signs up, adds a site, adopts a device and deploys an SSID', async
   await expectText('Adopted device')
 
   await expectFixturesToMatch(site)
+})
+
+test('acceptance 6: at 22:01 the server has logged scheduledOff, and the phone shows it', async () => {
+  const site = await adoptIntoNewSite('second@example.com')
+  const tomorrow = DateTime.now().setZone(site.timezone).plus({ days: 1 })
+  const setClock = (hour, minute) =>
+    tell('setClock', { time: tomorrow.set({ hour, minute }).toMillis() })
+  await setClock(21, 0)
+  const schedule = await api.schedules.create(site.id, {
+    name: 'Late',
+    blocks: [{ day: tomorrow.weekday % 7, start: '22:00', end: '24:00' }]
+  })
+  await api.ssids.create(site.id, {
+    name: 'Guest',
+    password: 'long enough',
+    scheduleProfileId: schedule.id
+  })
+  await setClock(22, 1)
+
+  await press('Dashboard', 'link')
+  const logged = await screen.findByRole('button', { name: /Scheduled off/ })
+  expect(logged).toHaveTextContent(/22:00:00.*Guest/)
+  await press('Wi-Fi', 'link')
+  await expectText(/^Late: off until/)
 })
