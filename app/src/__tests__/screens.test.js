@@ -154,12 +154,14 @@ test('signing out empties the keychain', async () => {
   expect(await tokenStore.read()).toBeNull()
 })
 
-test('blocking a wired client says that its cable keeps working', async () => {
+test('blocking a wired client says how far the block reaches', async () => {
   const client = aClient({ wired: true })
   await launchAt('Client', { clients: [client], params: { mac: client.mac } })
   await press('Actions for till')
   await press('Block', 'menuitem')
 
   await expectText('Block till?')
-  expect(screen.getByText(/on a cable, and stays connected/)).toBeOnTheScreen()
+  expect(
+    screen.getByText(/on a cable, so it stays on its own network/)
+  ).toBeOnTheScreen()
 })
