@@ -160,7 +160,7 @@ test('a device page shows radios, ports and PoE, and no LAN VLAN on a WAN port',
     page.getByRole('list', { name: 'Ports' }).getByRole('listitem')
   ).toHaveText([
     'wan1 Gbit/sWAN',
-    'lan11 Gbit/sVLAN 10 · 12.5 W',
+    'lan11 Gbit/sVLAN 1012.5 W',
     'lan2No linkVLAN 10'
   ])
   await expectAccessible(page)
@@ -182,4 +182,37 @@ test('a viewer is offered nothing to change', async ({ page, server }) => {
   await expect(
     page.getByRole('button', { name: /^(Add|Adopt|Actions) / })
   ).toHaveCount(0)
+})
+
+test('several devices are adopted, restarted and forgotten at once', async ({
+  page,
+  server,
+  owner,
+  onPhone
+}) => {
+  const site = await owner.addSite()
+  await onlineDevice(server, owner, site, { hostname: 'Hall' })
+  for (const [index, hostname] of ['Yard', 'Shed'].entries()) {
+    await callingDevice(server, owner, site, {
+      hostname,
+      serial: `00:00:5e:00:53:2${index}`
+    })
+  }
+  await page.goto(`/app/sites/${site.id}/devices`)
+  async function applyTo(names, action) {
+    if (onPhone) await chooseFromMenu(page, 'List actions', 'Select several')
+    for (const name of names) await field(page, `Select ${name}`).click()
+    const bar = page.getByText(`${names.length} selected`).locator('..')
+    await button(bar, action).click()
+    await button(dialogOf(page), action).click()
+  }
+
+  await applyTo(['Hall', 'Yard'], 'Restart')
+  await expect(page.getByText(/^Hall will restart/)).toBeVisible()
+  await applyTo(['Hall', 'Yard', 'Shed'], 'Adopt')
+  await expect(page.getByText('2 devices were adopted.')).toBeVisible()
+  await applyTo(['Yard', 'Shed'], 'Forget')
+  await expect(page.getByText('2 devices were forgotten.')).toBeVisible()
+  const { items } = await owner.get(`/sites/${site.id}/devices`)
+  expect(items).toMatchObject([{ name: 'Hall' }])
 })

@@ -14,6 +14,7 @@ import {
 import { InstallSteps } from 'components/devices/InstallSteps'
 import { SerialDialog } from 'components/devices/SerialDialog'
 import { awaitsOwner } from 'components/devices/status'
+import { useBulkActions } from 'components/devices/useBulkActions'
 import { useDeviceActions } from 'components/devices/useDeviceActions'
 import { WaitingDevice } from 'components/devices/WaitingDevice'
 import { Table, useTableState } from 'components/table'
@@ -75,6 +76,7 @@ export default function Devices() {
   const mayManage = useCan('devices.manage')
   const state = useTableState({ sort: 'name', filters: ['status', 'type'] })
   const devices = useDevices(site.id, state.params)
+  const bulkActions = useBulkActions()
   const { menuOf, dialog } = useDeviceActions()
 
   const context = site.controller?.product
@@ -133,6 +135,7 @@ export default function Devices() {
           params: { siteId: site.id, deviceId: device.id }
         })}
         menu={menuOf}
+        bulkActions={bulkActions}
         onExport={() =>
           exportCsv(
             `${site.name} devices`,

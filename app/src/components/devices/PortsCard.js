@@ -5,7 +5,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { joined, useCan } from 'components/common'
+import { useCan } from 'components/common'
 import { ColorLabel } from 'components/ports/ColorLabel'
 import { LabelsDialog } from 'components/ports/LabelsDialog'
 import { PortDialog } from 'components/ports/PortDialog'
@@ -27,13 +27,14 @@ function Port({ port, onEdit }) {
   const styles = useStyles()
   const { isPhone } = useLayout()
   const isWan = port.role === 'wan'
-  const more = joined(
+  const lines = [
+    linkWords(t, port),
     isWan
       ? t('ports.wan')
       : port.vlanIds.length > 0 &&
-          t('ports.vlans', { ids: port.vlanIds.join(', ') }),
+        t('ports.vlans', { ids: port.vlanIds.join(', ') }),
     port.poeW > 0 && t('poe.watts', { watts: watts(port.poeW) })
-  )
+  ].filter(Boolean)
   const Tile = onEdit ? Touchable : View
   return (
     <View role="listitem" style={{ width: isPhone ? 105 : 92 }}>
@@ -48,8 +49,11 @@ function Port({ port, onEdit }) {
             {port.name}
           </Text>
         </Row>
-        <Text variant="small">{linkWords(t, port)}</Text>
-        {more ? <Text variant="small">{more}</Text> : null}
+        {lines.map((line) => (
+          <Text key={line} variant="small">
+            {line}
+          </Text>
+        ))}
         {port.colorLabel && <ColorLabel label={port.colorLabel} />}
       </Tile>
     </View>
