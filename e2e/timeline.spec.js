@@ -23,7 +23,8 @@ test.describe(() => {
   test('answers why a client dropped at 14:10 yesterday', async ({
     page,
     site,
-    clock
+    clock,
+    onPhone
   }) => {
     const till = joinTill(site)
     await site.skipTo('2027-01-05T14:09:00Z')
@@ -42,6 +43,10 @@ test.describe(() => {
       /Likely.*signal was too weak.*Last signal/
     )
     await expect(answer).toBeInViewport({ ratio: 1 })
+    if (!onPhone)
+      await expect(
+        page.getByRole('link', { name: 'Back to Clients' })
+      ).toBeInViewport()
     await expect(page.getByTestId('summary-drops')).toHaveText('1')
     // One piece of line before the drop, and one after.
     await expect(page.getByTestId('line-rssiDbm')).toHaveAttribute(

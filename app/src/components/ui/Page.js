@@ -12,6 +12,8 @@ import { Row } from './layout'
 import { Scroller } from './Scroller'
 import { Heading, Text } from './Text'
 
+const GAP = 12
+
 /** The way from an item to its list, with the list's search and sort kept. */
 function ToParent({ icon }) {
   const { t } = useTranslation('shell')
@@ -31,6 +33,7 @@ function Header({ title, description, actions }) {
   const { route, placement } = usePage()
   const { isPhone } = useLayout()
   const isPane = placement === 'pane'
+  const isSentence = typeof description === 'string'
   // The tab above already says it, so only screen readers need the heading.
   if (isPhone && route.group === 'site' && !description && !actions) {
     return (
@@ -42,13 +45,13 @@ function Header({ title, description, actions }) {
   return (
     <Row style={styles.header}>
       <Row wrap between gap={12} style={styles.fill}>
-        <Row style={styles.naming}>
+        <Row style={[styles.naming, isSentence && styles.roomy]}>
           {route.parent && !isPane ? <ToParent icon={ArrowLeft} /> : null}
           <View style={styles.words}>
             <Heading level={isPane ? 2 : 1} variant="pageTitle">
               {title}
             </Heading>
-            {typeof description === 'string' ? (
+            {isSentence ? (
               <Text color="muted">{description}</Text>
             ) : (
               description
@@ -91,6 +94,17 @@ export function Page({ title, description, actions, scroll = true, children }) {
       </View>
     )
   }
+  // Beside a list, only the heading says whose page this is, so it stays in view.
+  if (placement === 'pane') {
+    return (
+      <View style={styles.fill}>
+        <View style={{ padding: gutter, paddingBottom: GAP }}>{header}</View>
+        <Scroller contentStyle={[content, styles.underHeader]}>
+          {children}
+        </Scroller>
+      </View>
+    )
+  }
   return (
     <Scroller contentStyle={content}>
       {header}
@@ -103,8 +117,10 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   words: { flex: 1, gap: 4 },
   unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
-  content: { gap: 12 },
+  content: { gap: GAP },
+  underHeader: { paddingTop: 0 },
   header: { minHeight: 40 },
   naming: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+  roomy: { flexBasis: 280 },
   actions: { flexShrink: 1 }
 })
