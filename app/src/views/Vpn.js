@@ -15,30 +15,24 @@ export default function Vpn() {
   const mayEdit = useCan('vpn.edit')
   const query = useVpnTunnels(id)
   const editor = useOpenItem('tunnel', query.data?.items)
+  const addButton = (label) =>
+    mayEdit && <Button edits icon={Plus} label={label} onPress={editor.add} />
   return (
-    <Page title={t('title')} description={t('description')}>
+    <Page
+      title={t('title')}
+      description={t('description')}
+      actions={addButton(t('add'))}
+    >
       <RouterStatus hidesSuccess />
       <QueryState query={query}>
         {({ items }) => (
-          <Card
-            flush
-            title={t('tunnels')}
-            actions={
-              mayEdit && (
-                <Button
-                  edits
-                  icon={Plus}
-                  label={t('add')}
-                  onPress={editor.add}
-                />
-              )
-            }
-          >
+          <Card flush title={items.length > 0 ? t('tunnels') : undefined}>
             {items.length === 0 && (
               <Empty
                 icon={Lock}
                 title={t('empty.title')}
                 message={t(mayEdit ? 'empty.message' : 'empty.readOnly')}
+                action={addButton(t('empty.action'))}
               />
             )}
             {items.map((tunnel) => (

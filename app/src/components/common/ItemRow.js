@@ -7,7 +7,8 @@ import { IconButton, RingIcon, Row, Stack, Text } from 'components/ui'
 import { ListRow } from './ListRow'
 import { useAction } from './useAction'
 
-function Controls({ name, onEdit, remove, removeWarning }) {
+/** The edit and delete buttons of one thing. */
+export function ItemControls({ name, onEdit, remove, removeWarning }) {
   const { t } = useTranslation('parts')
   const act = useAction()
   const ask = {
@@ -48,7 +49,7 @@ export function ItemRow({ icon, tone, name, children, ...controls }) {
     <ListRow
       role="group"
       aria-label={name}
-      after={controls.onEdit && <Controls name={name} {...controls} />}
+      after={controls.onEdit && <ItemControls name={name} {...controls} />}
     >
       <Row gap={12}>
         <RingIcon icon={icon} tone={tone} />

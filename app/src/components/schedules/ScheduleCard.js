@@ -1,18 +1,15 @@
 import Moon from 'lucide-react-native/icons/moon'
-import Pencil from 'lucide-react-native/icons/pencil'
-import Trash from 'lucide-react-native/icons/trash'
 import Wifi from 'lucide-react-native/icons/wifi'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { rangesOf } from '#rules/schedule.js'
 import { useRemoveSchedule } from 'api'
-import { Applied, question, useAction } from 'components/common'
+import { Applied, ItemControls } from 'components/common'
 import {
   Card,
   Chip,
   Heading,
-  IconButton,
   RingIcon,
   Row,
   Text,
@@ -23,29 +20,14 @@ import { blocksInWords } from './words'
 
 function Actions({ schedule: { id, name }, onEdit }) {
   const { t } = useTranslation('schedules')
-  const act = useAction()
   const remove = useRemoveSchedule()
   return (
-    <Row gap={0}>
-      <IconButton
-        edits
-        icon={Pencil}
-        label={t('editNamed', { name })}
-        onPress={onEdit}
-      />
-      <IconButton
-        edits
-        icon={Trash}
-        color="muted"
-        label={t('remove.label', { name })}
-        onPress={() =>
-          act(() => remove.mutateAsync(id), {
-            ask: question(t, 'remove', { name }),
-            done: t('remove.done', { name })
-          })
-        }
-      />
-    </Row>
+    <ItemControls
+      name={name}
+      onEdit={onEdit}
+      remove={() => remove.mutateAsync(id)}
+      removeWarning={t('removeWarning')}
+    />
   )
 }
 

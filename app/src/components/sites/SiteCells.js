@@ -81,7 +81,7 @@ export function SiteHealth({ site }) {
   )
 }
 
-export function WanBadge({ site: { wanStatus } }) {
+function WanBadge({ site: { wanStatus } }) {
   const { t } = useTranslation('sites')
   return (
     <Badge
@@ -106,11 +106,15 @@ export function SiteWan({ site }) {
   )
 }
 
-function deviceWords(t, { total, online, offline, pending }) {
+function deviceWords(
+  t,
+  { total, online, offline, pending },
+  onlineKey = 'online'
+) {
   return [
     total === 0
       ? t('deviceCount', { count: 0 })
-      : t('online', { count: online }),
+      : t(onlineKey, { count: online }),
     joined(
       offline > 0 && t('offline', { count: offline }),
       pending > 0 && t('pending', { count: pending })
@@ -145,7 +149,7 @@ export function SiteCard({ site }) {
       <SiteHealth site={site} />
       <Row between>
         <TwoLines
-          top={joined(...deviceWords(t, site.deviceCounts))}
+          top={joined(...deviceWords(t, site.deviceCounts, 'devicesOnline'))}
           bottom={t('clientCount', { count: site.clientCount })}
         />
         <SiteTraffic site={site} width={96} />
