@@ -95,9 +95,17 @@ test('the cache holds no secrets, and sign-out erases it', async ({
     name: 'Loading bay',
     password: 'a-secret-phrase'
   })
+  await owner.post(`/sites/${site.id}/vpn-tunnels`, {
+    peer: '192.0.2.7',
+    psk: 'a-secret-phrase-for-the-tunnel',
+    dhGroups: [14],
+    remoteSubnets: ['10.20.0.0/16']
+  })
   await page.clock.install()
   await page.goto(`${site.url}/wifi`)
   await expect(page.getByText('Loading bay')).toBeVisible()
+  await openScreen(page, 'VPN')
+  await expect(page.getByText('192.0.2.7').first()).toBeVisible()
   await openScreen(page, 'Clients')
   await expect.poll(() => stored(page)).toContain('till-3')
   const [cookie] = await page.context().cookies()
