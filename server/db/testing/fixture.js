@@ -1,0 +1,39 @@
+// A fixture is one release's data: its SQLite file, a backup, and what the API answered.
+import { fileURLToPath } from 'node:url'
+import { createApp } from '#server/http/app.js'
+import { notFound } from '#server/http/errors.js'
+import { routes } from '#server/routes.js'
+import { createServices } from '#server/services.js'
+import { readSettings } from '#server/settings.js'
+
+export const FIXTURES = fileURLToPath(new URL('fixtures', import.meta.url))
+export const FIXTURE_KEY = 'this key protects only test data'
+
+const ADDRESS = 'https://wifi.example'
+
+/** Opens no port and calls no controller, since a fixture's are long gone. */
+export async function answersOf(place, { now, token, paths }) {
+  const settings = readSettings(
+    { ...place, secretKey: FIXTURE_KEY, logLevel: 'error' },
+    {}
+  )
+  const services = await createServices(settings, { clock: { now: () => now } })
+  // Housekeeping would change the answers halfway.
+  await services.jobs.close()
+  services.controllers.withSession = () => Promise.reject(notFound())
+  services.urls = { lan: ADDRESS, device: ADDRESS, public: ADDRESS }
+  const app = await createApp(services, routes)
+  const headers = { authorization: `Bearer ${token}` }
+  const answers = {}
+  try {
+    for (const url of paths) {
+      const { statusCode, body } = await app.inject({ url, headers })
+      if (statusCode !== 200) answers[url] = statusCode
+      else answers[url] = /^[{[]/.test(body) ? JSON.parse(body) : body
+    }
+    return answers
+  } finally {
+    await app.close()
+    await services.close()
+  }
+}
