@@ -96,15 +96,18 @@ async function liveThroughHistory(settings, { plans, days, storyOf }) {
   }
 
   const story = storyOf(sites, api, now)
-  for (const site of Object.values(sites)) {
+  const stretches = Object.values(sites).flatMap((site) => {
     const own = story.filter((incident) => incident.site === site)
     for (const { at, stage } of own) if (stage) site.world.at(at, stage)
     const firstDeploy = { at: start, lastsMs: ON_THE_WIRE_MS, byOwner() {} }
-    for (const stretch of stretchesOf([firstDeploy, ...own], start, now)) {
-      await replay({ site, ...stretch }, services)
-    }
-    site.transport.close()
-  }
+    return [...stretchesOf([firstDeploy, ...own], start, now)].map(
+      (stretch) => ({ site, ...stretch })
+    )
+  })
+  // The audit trail lists events as they were written, so the sites take turns.
+  stretches.sort((a, b) => a.from - b.from)
+  for (const stretch of stretches) await replay(stretch, services)
+  for (const site of Object.values(sites)) site.transport.close()
   await services.series.foldAll()
   await api.post('/auth/logout')
   await server.close()
