@@ -122,7 +122,7 @@ test('a device is renamed, restarted and forgotten from its page', async ({
   await expect(page.getByText('No devices yet')).toBeVisible()
 })
 
-test('a device page shows radios, ports and PoE, and no LAN VLAN on a WAN port', async ({
+test('acceptance 10: a device page shows radios, ports and PoE, and no LAN VLAN on a WAN port', async ({
   page,
   server,
   owner
