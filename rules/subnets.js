@@ -44,19 +44,23 @@ export function readSubnet(text) {
 
 export const familyOf = (subnet) => (subnet.includes(':') ? 6 : 4)
 
+// The library's own parseCIDR throws and catches for every IPv4 subnet, which is slow.
+export const parseCidr = (cidr) =>
+  (familyOf(cidr) === 6 ? ipaddr.IPv6 : ipaddr.IPv4).parseCIDR(cidr)
+
 export const shareAFamily = (some, others) =>
   some.some((one) => others.some((other) => familyOf(one) === familyOf(other)))
 
 /** Whether all of the CIDR `inner` lies in the CIDR `outer`. */
 export function contains(outer, inner) {
   if (familyOf(outer) !== familyOf(inner)) return false
-  const [outerIp, outerLength] = ipaddr.parseCIDR(outer)
-  const [innerIp, innerLength] = ipaddr.parseCIDR(inner)
+  const [outerIp, outerLength] = parseCidr(outer)
+  const [innerIp, innerLength] = parseCidr(inner)
   return outerLength <= innerLength && innerIp.match(outerIp, outerLength)
 }
 
 function halvesOf(cidr) {
-  const [ip, length] = ipaddr.parseCIDR(cidr)
+  const [ip, length] = parseCidr(cidr)
   const last = ip.constructor.broadcastAddressFromCIDR(cidr)
   return [ip, last].map((end) => `${networkOf(end, length + 1)}/${length + 1}`)
 }

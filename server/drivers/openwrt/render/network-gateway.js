@@ -1,5 +1,6 @@
 // What a router adds for each VLAN: an address, a DHCP pool, and a way to the internet only.
 import ipaddr from 'ipaddr.js'
+import { familyOf, parseCidr } from '#rules/subnets.js'
 import { RenderError } from './batch.js'
 import { vlanInterface } from './vlans.js'
 import { vlanZone, wanZone } from './zones.js'
@@ -18,13 +19,11 @@ function candidateAddresses(vlanId) {
 }
 
 const parseSubnets = (subnets) =>
-  subnets
-    .map((subnet) => ipaddr.parseCIDR(subnet))
-    .filter(([address]) => address.kind() === 'ipv4')
+  subnets.filter((subnet) => familyOf(subnet) === 4).map(parseCidr)
 
 const isClearOf = (subnets) => (address) =>
   !subnets.some(([other, length]) =>
-    ipaddr.parse(address).match(other, Math.min(length, PREFIX_LENGTH))
+    ipaddr.IPv4.parse(address).match(other, Math.min(length, PREFIX_LENGTH))
   )
 
 function chooseAddress(vlanId, inUse, remote) {
