@@ -20,10 +20,13 @@ async function ssidsOf({ db, site, services }) {
 }
 
 async function exportPasswords(call) {
-  const ssids = (await ssidsOf(call)).map(({ fields: { name, password } }) => ({
-    name,
-    password
-  }))
+  // Open and enterprise networks from a controller have no password to carry.
+  const ssids = (await ssidsOf(call))
+    .filter(({ row }) => !row.readOnly)
+    .map(({ fields: { name, password } }) => ({
+      name,
+      password
+    }))
   await call.audit({
     action: 'ssid.export',
     target: call.site.name,

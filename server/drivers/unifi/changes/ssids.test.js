@@ -97,6 +97,10 @@ test('networks that our editor cannot express are read-only, with the reason', a
       ['Visitors', 'It is an open network.']
     ]
   )
+  assert.deepEqual(
+    (await owner.get(`/sites/${ssids[0].siteId}/ssids/export`)).ssids,
+    []
+  )
   const item = `/ssids/${ssids.at(-1).id}`
   for (const [method, target, body] of [
     ['PUT', item, { security: 'wpa2', password: 'now with a password' }],
