@@ -91,105 +91,99 @@ async function pointsOf(api, siteId, from) {
   return points.filter(({ at }) => Date.parse(at) >= from)
 }
 
-test('Sitewave on site and UniFi share one board, through an outage and a move', async ({
-  page,
-  owner,
-  onSite,
-  unifi,
-  onPhone,
-  consoleErrors
-}) => {
-  test.skip(
-    onPhone,
-    'It runs in real time, and the screens have tests at both widths'
-  )
-  test.setTimeout(300_000)
-  consoleErrors.allow(/status of (428|502)/)
+// One width, since it runs in real time. Its screens have their own tests at both.
+test(
+  'Sitewave on site and UniFi share one board, through an outage and a move',
+  { tag: '@desktopOnly' },
+  async ({ page, owner, onSite, unifi, consoleErrors }) => {
+    test.setTimeout(300_000)
+    consoleErrors.allow(/status of (428|502)/)
 
-  await test.step('link and import', async () => {
-    const { pairingCode } = await pairingCredentials(onSite.api)
-    const { fingerprint } = await onSite.api.get('/server/connect')
-    await page.goto('/app/sites')
-    await testAddress(page, { port: onSite.link.port, name: 'Back room' })
-    await expect(page.getByTestId('fingerprint')).toHaveText(
-      new RegExp(fingerprint.replaceAll(':', ':\\s?'))
-    )
-    await approveCertificate(page)
-    await signIn(page, { 'Pairing code': pairingCode })
-    await button(page, 'Import').click()
-    await expect(rowOf(page, 'Bakery')).toContainText(
-      /2 (devices )?online/,
-      REPORTS
-    )
-  })
-  const [site] = (await owner.get('/sites')).items
+    await test.step('link and import', async () => {
+      const { pairingCode } = await pairingCredentials(onSite.api)
+      const { fingerprint } = await onSite.api.get('/server/connect')
+      await page.goto('/app/sites')
+      await testAddress(page, { port: onSite.link.port, name: 'Back room' })
+      await expect(page.getByTestId('fingerprint')).toHaveText(
+        new RegExp(fingerprint.replaceAll(':', ':\\s?'))
+      )
+      await approveCertificate(page)
+      await signIn(page, { 'Pairing code': pairingCode })
+      await button(page, 'Import').click()
+      await expect(rowOf(page, 'Bakery')).toContainText(
+        /2 (devices )?online/,
+        REPORTS
+      )
+    })
+    const [site] = (await owner.get('/sites')).items
 
-  await test.step('deploy an SSID through it', async () => {
-    await linkTo(page, /Bakery/).click()
-    await openScreen(page, 'Wi-Fi')
-    await button(page, 'Create your first network').click()
-    await field(page, 'Name').fill('Staff')
-    await field(page, 'Password').fill('staff password')
-    await button(page, 'Save').click()
-    await button(page, 'Deploy Staff').click()
-    await expect(page.getByText(/(\d) of \1 applied/)).toBeVisible(REPORTS)
-    const { items } = await onSite.api.get(`/sites/${onSite.siteId}/ssids`)
-    expect(items).toMatchObject([{ name: 'Staff', deployState: 'deployed' }])
-  })
+    await test.step('deploy an SSID through it', async () => {
+      await linkTo(page, /Bakery/).click()
+      await openScreen(page, 'Wi-Fi')
+      await button(page, 'Create your first network').click()
+      await field(page, 'Name').fill('Staff')
+      await field(page, 'Password').fill('staff password')
+      await button(page, 'Save').click()
+      await button(page, 'Deploy Staff').click()
+      await expect(page.getByText(/(\d) of \1 applied/)).toBeVisible(REPORTS)
+      const { items } = await onSite.api.get(`/sites/${onSite.siteId}/ssids`)
+      expect(items).toMatchObject([{ name: 'Staff', deployState: 'deployed' }])
+    })
 
-  await test.step('cut and restore the link, with no gap left', async () => {
-    const from = Math.floor(Date.now() / SLOT_MS) * SLOT_MS - SLOT_MS
-    const atTheSite = () => pointsOf(onSite.api, onSite.siteId, from)
-    await onSite.link.cut()
-    await openScreen(page, 'Sites')
-    await expect(rowOf(page, 'Bakery')).toContainText(
-      'Controller offline',
-      REPORTS
-    )
-    await expect
-      .poll(async () => (await atTheSite()).length, REPORTS)
-      .toBeGreaterThan(3)
-    const complete = (await atTheSite()).slice(0, 3)
-    expect((await pointsOf(owner, site.id, from)).length).toBeLessThan(3)
+    await test.step('cut and restore the link, with no gap left', async () => {
+      const from = Math.floor(Date.now() / SLOT_MS) * SLOT_MS - SLOT_MS
+      const atTheSite = () => pointsOf(onSite.api, onSite.siteId, from)
+      await onSite.link.cut()
+      await openScreen(page, 'Sites')
+      await expect(rowOf(page, 'Bakery')).toContainText(
+        'Controller offline',
+        REPORTS
+      )
+      await expect
+        .poll(async () => (await atTheSite()).length, REPORTS)
+        .toBeGreaterThan(3)
+      const complete = (await atTheSite()).slice(0, 3)
+      expect((await pointsOf(owner, site.id, from)).length).toBeLessThan(3)
 
-    await onSite.link.restore()
-    await openController(page)
-    await page.getByRole('button', { name: /^(Retry|Test)$/ }).click()
-    await expect(page.getByText('Back room is online.')).toBeVisible()
-    await expect(page.getByText('Unreachable', { exact: true })).toBeVisible()
-    await expect
-      .poll(async () => (await pointsOf(owner, site.id, from)).slice(0, 3))
-      .toEqual(complete)
-    expect(complete.map(({ at }) => (Date.parse(at) - from) / SLOT_MS)).toEqual(
-      [0, 1, 2]
-    )
-  })
+      await onSite.link.restore()
+      await openController(page)
+      await page.getByRole('button', { name: /^(Retry|Test)$/ }).click()
+      await expect(page.getByText('Back room is online.')).toBeVisible()
+      await expect(page.getByText('Unreachable', { exact: true })).toBeVisible()
+      await expect
+        .poll(async () => (await pointsOf(owner, site.id, from)).slice(0, 3))
+        .toEqual(complete)
+      expect(
+        complete.map(({ at }) => (Date.parse(at) - from) / SLOT_MS)
+      ).toEqual([0, 1, 2])
+    })
 
-  await test.step('move it to another port', async () => {
-    const port = await freePort()
-    await onSite.restartOn(port)
-    await button(page, 'Edit').click()
-    await field(page, 'Port').fill(String(port))
-    await button(page, 'Save').click()
-    await expect(dialogOf(page)).toBeHidden()
-    await expect(
-      page.getByText(`Sitewave on site · 127.0.0.1:${port}`)
-    ).toBeVisible()
-    expect((await owner.get('/controllers')).items).toMatchObject([
-      { status: 'online', sites: [{ id: site.id }] }
-    ])
-  })
+    await test.step('move it to another port', async () => {
+      const port = await freePort()
+      await onSite.restartOn(port)
+      await button(page, 'Edit').click()
+      await field(page, 'Port').fill(String(port))
+      await button(page, 'Save').click()
+      await expect(dialogOf(page)).toBeHidden()
+      await expect(
+        page.getByText(`Sitewave on site · 127.0.0.1:${port}`)
+      ).toBeVisible()
+      expect((await owner.get('/controllers')).items).toMatchObject([
+        { status: 'online', sites: [{ id: site.id }] }
+      ])
+    })
 
-  await test.step('import a UniFi site onto the same board', async () => {
-    const [imported, left] = unifi.sites.map(({ desc }) => desc)
-    await openScreen(page, 'Sites')
-    await testAddress(page, { port: unifi.port, name: 'UniFi console' })
-    await approveCertificate(page)
-    await signIn(page, { 'API key': unifi.apiKey })
-    await page.getByRole('checkbox', { name: left }).click()
-    await button(page, 'Import').click()
-    await expect(rowOf(page, 'UniFi console')).toContainText(imported)
-    await expect(rowOf(page, 'UniFi console')).toContainText(/[1-9] online/)
-    await expect(rowOf(page, 'Bakery')).toContainText('Back room')
-  })
-})
+    await test.step('import a UniFi site onto the same board', async () => {
+      const [imported, left] = unifi.sites.map(({ desc }) => desc)
+      await openScreen(page, 'Sites')
+      await testAddress(page, { port: unifi.port, name: 'UniFi console' })
+      await approveCertificate(page)
+      await signIn(page, { 'API key': unifi.apiKey })
+      await page.getByRole('checkbox', { name: left }).click()
+      await button(page, 'Import').click()
+      await expect(rowOf(page, 'UniFi console')).toContainText(imported)
+      await expect(rowOf(page, 'UniFi console')).toContainText(/[1-9] online/)
+      await expect(rowOf(page, 'Bakery')).toContainText('Back room')
+    })
+  }
+)

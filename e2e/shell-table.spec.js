@@ -103,26 +103,24 @@ test('the export holds every matching row, loaded or not', async ({
   expect(csv.trim().split('\n')).toHaveLength(1 + 111)
 })
 
-test('on a wide screen a client opens beside the list, which keeps its place', async ({
-  page,
-  server,
-  owner,
-  onPhone
-}) => {
-  test.skip(onPhone, 'A phone opens it as a screen')
-  await openClients({ page, server, owner }, 80)
-  await clientLinks(page).first().hover()
-  await page.mouse.wheel(0, 1800)
-  const link = page.getByRole('link', { name: /till-40/ })
-  await link.click()
+test(
+  'on a wide screen a client opens beside the list, which keeps its place',
+  { tag: '@desktopOnly' },
+  async ({ page, server, owner }) => {
+    await openClients({ page, server, owner }, 80)
+    await clientLinks(page).first().hover()
+    await page.mouse.wheel(0, 1800)
+    const link = page.getByRole('link', { name: /till-40/ })
+    await link.click()
 
-  const pane = page.getByRole('region', { name: 'Client', exact: true })
-  await expect(pane.getByRole('heading', { name: 'till-40' })).toBeVisible()
-  await expect(link).toBeInViewport()
-  await expect(link).toHaveAttribute('aria-current', 'true')
-  await expectAccessible(page)
+    const pane = page.getByRole('region', { name: 'Client', exact: true })
+    await expect(pane.getByRole('heading', { name: 'till-40' })).toBeVisible()
+    await expect(link).toBeInViewport()
+    await expect(link).toHaveAttribute('aria-current', 'true')
+    await expectAccessible(page)
 
-  await pane.getByRole('link', { name: 'Back to Clients' }).click()
-  await expect(pane).toBeHidden()
-  await expect(link).toBeInViewport()
-})
+    await pane.getByRole('link', { name: 'Back to Clients' }).click()
+    await expect(pane).toBeHidden()
+    await expect(link).toBeInViewport()
+  }
+)

@@ -53,49 +53,48 @@ test('every screen in the menu is a link that opens it, with one h1 and nothing 
   await expectAccessible(page)
 })
 
-test('the sidebar folds to icons and stays folded', async ({
-  page,
-  owner,
-  onPhone
-}) => {
-  test.skip(onPhone, 'A phone has no sidebar')
-  await owner.addSite()
-  await page.goto('/app/sites')
-  await button(page, 'Menu').click()
-  await page.reload()
-  const sidebar = await mainMenu(page)
-  await expect(sidebar.getByRole('link', { name: 'Clients' })).toHaveText('')
-  expect((await sidebar.boundingBox()).width).toBeLessThan(80)
-  await expectAccessible(page)
-})
+test(
+  'the sidebar folds to icons and stays folded',
+  { tag: '@desktopOnly' },
+  async ({ page, owner }) => {
+    await owner.addSite()
+    await page.goto('/app/sites')
+    await button(page, 'Menu').click()
+    await page.reload()
+    const sidebar = await mainMenu(page)
+    await expect(sidebar.getByRole('link', { name: 'Clients' })).toHaveText('')
+    expect((await sidebar.boundingBox()).width).toBeLessThan(80)
+    await expectAccessible(page)
+  }
+)
 
-test("a phone shows a site's screens as tabs", async ({
-  page,
-  server,
-  owner,
-  onPhone
-}) => {
-  test.skip(!onPhone, 'A desktop has the sidebar')
-  const site = await addOffice(server, owner)
-  await page.goto(site.url)
-  const tabs = page.getByRole('navigation', { name: 'Site' }).getByRole('link')
-  await expect(tabs).toHaveText([
-    'Dashboard',
-    'Devices',
-    'Clients',
-    'Wi-Fi',
-    'Firewall',
-    'VPN',
-    'Audit'
-  ])
-  await tabs.nth(2).tap()
-  await expect(titleOf(page)).toHaveText('Clients')
-  await expect(clientLinks(page).first()).toBeInViewport({ ratio: 1 })
-  await expect(tabs.nth(2)).toHaveAttribute('aria-current', 'page')
-  await expectAccessible(page)
-  await page.goBack()
-  await expect(tabs.first()).toHaveAttribute('aria-current', 'page')
-})
+test(
+  "a phone shows a site's screens as tabs",
+  { tag: '@phoneOnly' },
+  async ({ page, server, owner }) => {
+    const site = await addOffice(server, owner)
+    await page.goto(site.url)
+    const tabs = page
+      .getByRole('navigation', { name: 'Site' })
+      .getByRole('link')
+    await expect(tabs).toHaveText([
+      'Dashboard',
+      'Devices',
+      'Clients',
+      'Wi-Fi',
+      'Firewall',
+      'VPN',
+      'Audit'
+    ])
+    await tabs.nth(2).tap()
+    await expect(titleOf(page)).toHaveText('Clients')
+    await expect(clientLinks(page).first()).toBeInViewport({ ratio: 1 })
+    await expect(tabs.nth(2)).toHaveAttribute('aria-current', 'page')
+    await expectAccessible(page)
+    await page.goBack()
+    await expect(tabs.first()).toHaveAttribute('aria-current', 'page')
+  }
+)
 
 test('the site selector changes site and keeps the tab', async ({
   page,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { createServices } from '#server/services.js'
+import { testOnPostgres } from '#server/testing/engines.js'
 import {
   brief,
   every,
@@ -107,9 +108,8 @@ test('a steady report rewrites only the readings', async () => {
   })
 })
 
-test(
+testOnPostgres(
   'two servers on one database take each report once',
-  { skip: !process.env.TEST_DATABASE_URL && 'needs TEST_DATABASE_URL' },
   async (t) => {
     const { settings, log, live } = world.services
     const other = await createServices(settings, { clock: world.clock, log })

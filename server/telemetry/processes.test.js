@@ -5,6 +5,7 @@ import { createInterface } from 'node:readline'
 import { test } from 'node:test'
 import { fileURLToPath } from 'node:url'
 import { createServices } from '#server/services.js'
+import { testOnPostgres } from '#server/testing/engines.js'
 import {
   DAY,
   HOUR,
@@ -53,11 +54,8 @@ test('every acknowledged batch survives kill -9, in the middle of folding too', 
   await assertEachSlotOnce(storeOf(server.services, site.id), from)
 })
 
-test(
+testOnPostgres(
   'two processes that take the same batches and fold at once count each one once',
-  {
-    skip: !process.env.TEST_DATABASE_URL && 'needs TEST_DATABASE_URL'
-  },
   async (t) => {
     const store = await startSite(t)
     const { server, site } = store

@@ -14,6 +14,7 @@ import {
   useWorld,
   wan
 } from '#server/live/testing/site.js'
+import { testOnSqlite } from '#server/testing/engines.js'
 
 const world = useWorld()
 
@@ -107,30 +108,24 @@ test('a CSV holds the whole range, not one page', async () => {
   assert.equal(csv.trim().split('\r\n').length, 1 + 60)
 })
 
-test(
-  "reading a client never scans its site's events",
-  {
-    skip: Boolean(process.env.TEST_DATABASE_URL) && 'reads SQLite query plans'
-  },
-  async () => {
-    const site = await restlessPhone()
-    const { db } = world.services
-    const queries = await queriesDuring(db, async () => {
-      await site.events(site.client())
-      await site.timeline(site.client())
-    })
-    const ofEvents = queries.filter(({ sql }) => sql.includes('`events`'))
-    assert.ok(ofEvents.length > 0)
-    for (const { sql, bindings } of ofEvents) {
-      const plan = await db.raw(`explain query plan ${sql}`, bindings)
-      assert.doesNotMatch(
-        JSON.stringify(plan),
-        /SCAN events|events_siteid_at/,
-        sql
-      )
-    }
+testOnSqlite("reading a client never scans its site's events", async () => {
+  const site = await restlessPhone()
+  const { db } = world.services
+  const queries = await queriesDuring(db, async () => {
+    await site.events(site.client())
+    await site.timeline(site.client())
+  })
+  const ofEvents = queries.filter(({ sql }) => sql.includes('`events`'))
+  assert.ok(ofEvents.length > 0)
+  for (const { sql, bindings } of ofEvents) {
+    const plan = await db.raw(`explain query plan ${sql}`, bindings)
+    assert.doesNotMatch(
+      JSON.stringify(plan),
+      /SCAN events|events_siteid_at/,
+      sql
+    )
   }
-)
+})
 
 test('bad input is refused by name, and other accounts see nothing', async () => {
   const site = await restlessPhone()

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { createServices } from '#server/services.js'
 import { onlineDevice, station } from '#server/testing/equipment.js'
+import { testOnPostgres } from '#server/testing/engines.js'
 import { manualClock, startTestServer } from '#server/testing/server.js'
 
 const [PHONE, TABLET, TILL] = ['11', '12', '13'].map(
@@ -170,20 +171,16 @@ test('after the server was away, clients are logged by where their backlog puts 
   assert.equal(items[0].cause.text, 'The schedule Late switched Guest off.')
 })
 
-test(
-  'two processes log a switch once',
-  { skip: !process.env.TEST_DATABASE_URL && 'needs PostgreSQL' },
-  async (t) => {
-    const { server, clock, scheduled, addSsid, at, logged } = await evening(t)
-    await addSsid('Guest', scheduled)
-    const second = await createServices(server.settings, { clock })
-    clock.set('2027-01-05T22:01+01:00')
-    await Promise.all([at(), second.jobs.run('schedules.log')])
-    await second.jobs.run('schedules.log')
-    await second.close()
-    assert.deepEqual(await logged(), ['05T21:00 Off Guest'])
-  }
-)
+testOnPostgres('two processes log a switch once', async (t) => {
+  const { server, clock, scheduled, addSsid, at, logged } = await evening(t)
+  await addSsid('Guest', scheduled)
+  const second = await createServices(server.settings, { clock })
+  clock.set('2027-01-05T22:01+01:00')
+  await Promise.all([at(), second.jobs.run('schedules.log')])
+  await second.jobs.run('schedules.log')
+  await second.close()
+  assert.deepEqual(await logged(), ['05T21:00 Off Guest'])
+})
 
 test("a block beats a client's schedule", async (t) => {
   const world = await evening(t)
