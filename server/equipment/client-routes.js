@@ -17,7 +17,7 @@ import {
   knownClients,
   PROFILE_TABLES
 } from '#server/network/client-profiles.js'
-import { indexBy } from '#server/timeline/collections.js'
+import { indexBy } from '#server/collections.js'
 import { editClients } from './client-edits.js'
 import { clientLabel, clientsOf, findClient, presentClient } from './clients.js'
 

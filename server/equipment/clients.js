@@ -3,7 +3,7 @@ import { RANGES } from '#rules/ranges.js'
 import { notFound } from '#server/http/errors.js'
 import { isoTime } from '#server/http/range.js'
 import { scheduleStates } from '#server/network/schedules/configuration.js'
-import { distinct } from '#server/timeline/collections.js'
+import { distinct } from '#server/collections.js'
 import { deviceName } from './devices.js'
 import { makerOf } from './makers.js'
 

@@ -7,7 +7,7 @@ import {
   isAheadOfSeries,
   readSeriesChanges
 } from '#server/telemetry/copy/send.js'
-import { distinct } from '#server/timeline/collections.js'
+import { distinct } from '#server/collections.js'
 import { SEEN_OF_CLIENT } from './configuration.js'
 import { claimOf } from './orders.js'
 import { PAGE, digestOf } from './protocol.js'

@@ -1,5 +1,5 @@
 import { insertRows } from '#server/db/bulk.js'
-import { clientKey, distinct, groupBy } from '#server/timeline/collections.js'
+import { clientKey, distinct, groupBy } from '#server/collections.js'
 import { WIRED } from '#server/timeline/store/rows.js'
 
 // Leaves an unchanged row alone, since most sightings bring nothing new.

@@ -1,4 +1,4 @@
-import { distinct } from '#server/timeline/collections.js'
+import { distinct } from '#server/collections.js'
 import { batchOf } from './batches.js'
 import {
   ignoreOwnEquipment,

@@ -1,5 +1,5 @@
 import { selectInChunks, upsertRows } from '#server/db/bulk.js'
-import { indexBy } from '#server/timeline/collections.js'
+import { indexBy } from '#server/collections.js'
 
 const IDENTITY_COLUMNS = ['model', 'type', 'firmware', 'ip', 'hostname']
 

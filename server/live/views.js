@@ -1,5 +1,5 @@
 import { selectInChunks, selectMany } from '#server/db/bulk.js'
-import { groupBy, indexBy } from '#server/timeline/collections.js'
+import { groupBy, indexBy } from '#server/collections.js'
 import { WIRED } from '#server/timeline/store/rows.js'
 import { poeOf, unpackState } from './device/state.js'
 import { listingKey } from './device/stations.js'

@@ -3,7 +3,7 @@
 import { MOST_FILTERS_IN_USE } from '#rules/filters.js'
 import { refuseLimited } from '#server/accounts/access.js'
 import { conflict } from '#server/http/errors.js'
-import { distinct } from '#server/timeline/collections.js'
+import { distinct } from '#server/collections.js'
 import { logSwitches } from './schedules/log.js'
 
 /** A profile counts as applied once devices have the version that last assigned it. */

@@ -2,7 +2,7 @@
 import { chunksOf } from '#server/db/bulk.js'
 import { clientLabel } from '#server/equipment/clients.js'
 import { invalid } from '#server/http/errors.js'
-import { groupBy } from '#server/timeline/collections.js'
+import { groupBy } from '#server/collections.js'
 
 /** A client's field, and the table of the profile that it names. */
 export const PROFILE_TABLES = {

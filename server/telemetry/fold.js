@@ -1,6 +1,6 @@
 // Moves closed windows from the inbox into chunks, a bounded step at a time.
 import { chunksOf, insertRows, upsertRows } from '#server/db/bulk.js'
-import { groupBy } from '#server/timeline/collections.js'
+import { groupBy } from '#server/collections.js'
 import { computeFold } from './fold-work.js'
 import { createPacer } from './support.js'
 import { RAW, SLOT_MS, shardOf } from './tiers.js'

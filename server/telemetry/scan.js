@@ -1,6 +1,6 @@
 // Fetches a range of one site: chunks up to the fold mark, inbox rows past it.
 import { selectRows } from '#server/db/fixed.js'
-import { groupBy } from '#server/timeline/collections.js'
+import { groupBy } from '#server/collections.js'
 import { partOf } from './format/inbox.js'
 import { RAW, TIERS, ceilTo, floorTo, shardOf } from './tiers.js'
 

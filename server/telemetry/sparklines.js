@@ -1,4 +1,4 @@
-import { groupBy } from '#server/timeline/collections.js'
+import { groupBy } from '#server/collections.js'
 import { Buckets } from './buckets.js'
 import { KINDS, RX, TX } from './kinds.js'
 import { SUMS } from './summaries.js'

@@ -2,7 +2,7 @@ import { readAvailability } from './read/availability.js'
 import { readFlags } from './read/flags.js'
 import { recordFacts } from './store/record.js'
 import { expireHistory } from './store/retention.js'
-import { HOUR } from './time.js'
+import { HOUR } from '#server/time.js'
 
 export { routes } from './routes.js'
 

@@ -3,7 +3,7 @@ import { test } from 'node:test'
 import fc from 'fast-check'
 import { restartLinkedHistory } from '#server/link/linked-sites.js'
 import { PAGE } from '#server/link/protocol.js'
-import { DAY, HOUR } from '#server/timeline/time.js'
+import { DAY, HOUR } from '#server/time.js'
 import { assertSame, endOf, startLinked } from './testing/linked.js'
 
 const clients = [{ kind: 'till', count: 2 }, { kind: 'printer' }]

@@ -11,7 +11,7 @@ import { pairingCredentials } from '#server/link/testing/backend.js'
 import { onlineDevice } from '#server/testing/equipment.js'
 import { serveInProcess } from '#server/testing/process.js'
 import { startTestServer } from '#server/testing/server.js'
-import { HOUR } from '#server/timeline/time.js'
+import { HOUR } from '#server/time.js'
 import { startGoBetween } from './testing/go-between.js'
 import { assertSame, endOf, startLinked } from './testing/linked.js'
 

@@ -1,7 +1,7 @@
 // One exchange for one site: our edits go down, and a page of its changes comes up.
 import { setImmediate as nextTurn } from 'node:timers/promises'
 import { unreachable } from '#server/controllers/failures.js'
-import { DAY } from '#server/timeline/time.js'
+import { DAY } from '#server/time.js'
 import { answerSchema } from './answer.js'
 import { unusable } from './client.js'
 import { idTranslators, newIdKey } from './ids.js'

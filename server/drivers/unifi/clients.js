@@ -1,5 +1,5 @@
 import { insertRows } from '#server/db/bulk.js'
-import { indexBy } from '#server/timeline/collections.js'
+import { indexBy } from '#server/collections.js'
 import { differences, inSite } from './inventory.js'
 
 // UniFi remembers every passing phone for ever.

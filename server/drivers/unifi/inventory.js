@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { indexBy } from '#server/timeline/collections.js'
+import { indexBy } from '#server/collections.js'
 
 // A controller that is starting may list only some of its devices.
 const FORGET_AFTER_MS = 3_600_000

@@ -1,4 +1,4 @@
-import { groupBy, indexBy } from '#server/timeline/collections.js'
+import { groupBy, indexBy } from '#server/collections.js'
 import { loadClients, storeClients } from './clients.js'
 import { ifPossible, unlessRefused, unlessUnreachable } from './errors.js'
 import { storeDevices } from './inventory.js'

@@ -1,4 +1,4 @@
-import { indexBy } from '#server/timeline/collections.js'
+import { indexBy } from '#server/collections.js'
 
 // Who is really connected. UniFi's list lags its log, keeps clients for minutes
 // after they have gone, and may list a phone that has left as wired.

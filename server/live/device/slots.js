@@ -1,4 +1,4 @@
-import { SECOND } from '#server/timeline/time.js'
+import { SECOND } from '#server/time.js'
 import { addTraffic } from './counters.js'
 
 const SLOT_MS = 10 * SECOND

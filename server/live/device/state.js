@@ -1,4 +1,4 @@
-import { indexBy } from '#server/timeline/collections.js'
+import { indexBy } from '#server/collections.js'
 import { packReadings, unpackReadings } from './readings.js'
 import { listingKey } from './stations.js'
 import { DEFAULT_INTERVAL_S, patienceMs } from './step.js'

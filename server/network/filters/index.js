@@ -4,7 +4,7 @@ import { clientLabel } from '#server/equipment/clients.js'
 import { devicesOf } from '#server/equipment/devices.js'
 import { listQuery, matcherFor, pageOf, sortBy } from '#server/http/lists.js'
 import { STORED_AS, defineResource } from '#server/http/resource.js'
-import { groupBy, indexBy } from '#server/timeline/collections.js'
+import { groupBy, indexBy } from '#server/collections.js'
 import { noteFilterMembers } from '../assignments.js'
 import {
   clientsByProfile,

@@ -1,7 +1,7 @@
 import { scheduleSchema } from '#rules/schemas/schedule.js'
 import { devicesOf } from '#server/equipment/devices.js'
 import { STORED_AS, defineResource } from '#server/http/resource.js'
-import { groupBy } from '#server/timeline/collections.js'
+import { groupBy } from '#server/collections.js'
 import { clientsByProfile, clientsUsing } from '../client-profiles.js'
 import { deploymentOf } from '../deployment.js'
 import { logSwitches } from './log.js'

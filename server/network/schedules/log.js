@@ -3,7 +3,7 @@
 // A site's ledger holds the plan as last seen and the time up to which it is logged.
 // It is written with the events, under the site's lock, so each is logged once, and
 // with its true time, however late the server or whichever process gets to it.
-import { SECOND } from '#server/timeline/time.js'
+import { SECOND } from '#server/time.js'
 import { schedulesInUse } from './configuration.js'
 import { advanceSpells, nextLooks } from './spells.js'
 import { nextSwitches, replay, takeOver } from './switches.js'

@@ -1,6 +1,6 @@
 import { hadWeakSignal } from '../store/movements.js'
 import { WIRED } from '../store/rows.js'
-import { MINUTE } from '../time.js'
+import { MINUTE } from '#server/time.js'
 import { deedOf } from './details.js'
 import { duration } from './wording.js'
 

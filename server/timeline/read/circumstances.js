@@ -1,4 +1,4 @@
-import { distinct, groupBy } from '../collections.js'
+import { distinct, groupBy } from '#server/collections.js'
 import {
   blocksOf,
   during,
@@ -7,7 +7,7 @@ import {
   oldestFirst,
   unpacked
 } from '../store/rows.js'
-import { DAY, MINUTE, SECOND } from '../time.js'
+import { DAY, MINUTE, SECOND } from '#server/time.js'
 
 // What else was going on at a site around a client's event. It is looked up when
 // events are read, so that facts that arrived later are taken into account.

@@ -1,4 +1,4 @@
-import { groupBy } from '../collections.js'
+import { groupBy } from '#server/collections.js'
 import { inOrder, notesOf } from '../store/rows.js'
 import { clip, intersect } from './intervals.js'
 

@@ -1,6 +1,6 @@
 import { clientLabel } from '#server/equipment/clients.js'
 import { isoTime } from '#server/http/range.js'
-import { distinct } from '../collections.js'
+import { distinct } from '#server/collections.js'
 import {
   during,
   newestFirst,

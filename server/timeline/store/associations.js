@@ -1,5 +1,5 @@
 import { insertRows, selectInChunks, upsertRows } from '#server/db/bulk.js'
-import { clientKey, distinct, groupBy, indexBy } from '../collections.js'
+import { clientKey, distinct, groupBy, indexBy } from '#server/collections.js'
 import { byTime, deriveMovements, supersededJoins } from './movements.js'
 import { inOrder, packed, rowOf, unpacked, WIRED } from './rows.js'
 

@@ -1,5 +1,5 @@
 import { insertRows } from '#server/db/bulk.js'
-import { groupBy } from '../collections.js'
+import { groupBy } from '#server/collections.js'
 import { recordAssociations } from './associations.js'
 import { recordRefusals } from './refusals.js'
 import { packed, rowOf } from './rows.js'

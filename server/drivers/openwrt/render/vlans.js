@@ -1,5 +1,5 @@
 // Which VLANs a device carries, and on which of its interfaces.
-import { groupBy } from '#server/timeline/collections.js'
+import { groupBy } from '#server/collections.js'
 import { splitVlan } from '../parse/interfaces.js'
 import { unique } from '../parse/values.js'
 import { RenderError } from './batch.js'

@@ -6,7 +6,7 @@ import { recordAudit } from '#server/audit/record.js'
 import { pick } from '#server/http/edits.js'
 import { isoTime } from '#server/http/range.js'
 import { moveCopy } from '#server/telemetry/copy/receive.js'
-import { DAY } from '#server/timeline/time.js'
+import { DAY } from '#server/time.js'
 
 const EVENTS_AT_ONCE = 500
 const NAME_KEPT = 40
