@@ -24,7 +24,7 @@ test('a deploy waits for an offline device, and is applied when it returns', asy
   await site.step(120)
   assert.equal(laptop.station, null)
 
-  const name = "Ann's café"
+  const name = "Baker's café"
   const ssid = await deploy({ name, security: 'wpa3', bands: ['5', '6'] })
   await site.step(40)
   assert.deepEqual(await deployStates(owner, ssid), {

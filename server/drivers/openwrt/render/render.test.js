@@ -18,7 +18,7 @@ import { renderUci } from './index.js'
 
 const SHOP = {
   id: SHOP_ID,
-  name: "Ann's shop",
+  name: "Baker's shop",
   security: 'wpa2',
   password: 'p@ss $word\\',
   bands: ['2.4'],
@@ -70,7 +70,7 @@ test('a first deploy to a stock device', () => {
     `set ${section}.mode='ap'`,
     `set ${section}.ifname='${ifname}'`,
     `set ${section}.network='lan'`,
-    `set ${section}.ssid='Ann'\\''s shop'`,
+    `set ${section}.ssid='Baker'\\''s shop'`,
     `set ${section}.encryption='psk2'`,
     `set ${section}.key='p@ss $word\\'`
   ])
