@@ -1,9 +1,9 @@
 import { findProgram } from '#server/testing/programs.js'
 
-/** A browser on this machine. Without one, Playwright's own download is used. */
+/** A browser on this machine, the lightest first. Without one, Playwright's own download is used. */
 export const installedBrowser =
   process.env.CHROMIUM ??
-  ['chromium', 'chromium-browser', 'google-chrome']
+  ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
     .map(findProgram)
     .find(Boolean)
 

@@ -23,7 +23,10 @@ export async function expectAccessible(page) {
           requestAnimationFrame(() => requestAnimationFrame(done))
         )
     )
-    const { violations } = await new AxeBuilder({ page }).analyze()
+    // Legacy mode only leaves out frames, which the app has none of, and opens no second page.
+    const { violations } = await new AxeBuilder({ page })
+      .setLegacyMode()
+      .analyze()
     const faults = violations.flatMap(({ id, nodes }) =>
       nodes.map((node) => `${colorScheme} ${id}: ${node.html.slice(0, 200)}`)
     )
