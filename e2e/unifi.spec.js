@@ -39,7 +39,7 @@ test('an imported UniFi site can be read, and says where it is managed', async (
   await expectAccessible(page)
 
   await page.goto(`${cafe.url}/clients/${MACS.phone}?range=1h`)
-  await expect(page.getByText(/up to 5 ?m.* a sample/)).toBeVisible()
+  await expect(page.getByText(/samples up to 5m apart/)).toBeVisible()
 })
 
 test("with changes on, a deploy shows UniFi's refusal and then goes through", async ({
