@@ -55,13 +55,14 @@ export function createClient({ services, connection, traits, credentials }) {
   }
 
   async function send(path, options) {
-    const { headers, expire } = await signIn.pass()
+    const { headers, accept, expire } = await signIn.pass()
     const reply = await connection.request(prefix + path, {
       ...options,
       headers
     })
     await signIn.noteReply(reply)
     noteClock(reply)
+    if (!isSignedOut(reply)) accept?.()
     return { reply, expire }
   }
 

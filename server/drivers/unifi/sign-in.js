@@ -8,6 +8,9 @@ import { codeOf } from './errors.js'
 const MFA_STATUS = 499
 const MOST_COOKIES = 16
 
+// A sign-in this young that has opened nothing has not expired: it is being refused.
+const YOUNG_MS = 60_000
+
 const LOCAL_ACCOUNT =
   'Use a local account without two-factor sign-in, made under Admins in UniFi, or an API key.'
 
@@ -43,7 +46,7 @@ async function cookiesOf(headers) {
 export function passwordSignIn(connection, { isConsole }, credentials) {
   const { username, password } = credentials
   const cookies = new Map()
-  let csrfToken, attempt
+  let csrfToken, attempt, acceptedAttempt, signedInAt
   let workedBefore = false
 
   async function noteReply({ headers }) {
@@ -67,6 +70,7 @@ export function passwordSignIn(connection, { isConsole }, credentials) {
     )
     if (reply.status === 200 && reply.json?.meta?.rc !== 'error') {
       workedBefore = true
+      signedInAt = performance.now()
       return noteReply(reply)
     }
     const failure = failureOf(reply, workedBefore)
@@ -83,15 +87,20 @@ export function passwordSignIn(connection, { isConsole }, credentials) {
 
   return {
     noteReply,
-    /** Headers for a request, and `expire()` to call if they are turned away. */
+    /** Headers for a request. Call `accept()` if they work, `expire()` if they are turned away. */
     async pass() {
       const used = (attempt ??= begin())
       await used
       const pairs = [...cookies].map(([name, value]) => `${name}=${value}`)
       return {
         headers: { cookie: pairs.join('; '), 'x-csrf-token': csrfToken },
+        accept() {
+          if (attempt === used) acceptedAttempt = used
+        },
         expire() {
-          if (attempt === used) attempt = null
+          const isYoung = performance.now() - signedInAt < YOUNG_MS
+          const mayHaveExpired = acceptedAttempt === used || !isYoung
+          if (attempt === used && mayHaveExpired) attempt = null
         }
       }
     },

@@ -33,6 +33,19 @@ test('a sign-in that is turned away again is not repeated', async (t) => {
   assert.equal((await controller()).status, 'unauthorized')
 })
 
+test('a request that starts after the new sign-in was turned away causes no third', async (t) => {
+  const { unifi, server, controller } = await withAccount(t)
+  const { id } = await controller()
+  const listSites = () =>
+    server.services.controllers.withSession(id, (session) =>
+      session.listSites()
+    )
+  unifi.intercept = (request) => !isLogin(request) && [401, 'Unauthorized']
+  await assert.rejects(listSites())
+  await assert.rejects(listSites())
+  assert.equal(loginsAt(unifi), 2)
+})
+
 test('throttled sign-ins are waited out, keeping the data and blaming no password', async (t) => {
   const { unifi, clock, poll, controller, list } = await withAccount(t)
   unifi.tokens.clear()
