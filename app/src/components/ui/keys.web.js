@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react'
+import { useEffectEvent, useLayoutEffect } from 'react'
 
 const STEPS = { ArrowDown: 1, ArrowUp: -1 }
 
@@ -29,7 +29,8 @@ export function useShortcut(matches, onPress) {
     event.preventDefault()
     onPress()
   })
-  useEffect(() => {
+  // Before the paint, so that a shortcut works as soon as its button shows.
+  useLayoutEffect(() => {
     // Captured, because text fields keep their key presses from bubbling.
     document.addEventListener('keydown', onKeyDown, true)
     return () => document.removeEventListener('keydown', onKeyDown, true)
