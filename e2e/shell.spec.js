@@ -82,6 +82,8 @@ test(
       'Devices',
       'Clients',
       'Wi-Fi',
+      'Filters',
+      'Schedules',
       'Firewall',
       'VPN',
       'Audit'

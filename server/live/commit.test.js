@@ -20,6 +20,9 @@ const numbered = (number, observation) => (cursor) =>
     : { observations: [], cursor }
 
 async function statementsDuring(work) {
+  // Background work would add statements of its own.
+  await world.services.jobs.close()
+  await world.services.controllers.close()
   const queries = await queriesDuring(world.services.db, work)
   return queries.map(({ sql }) => sql)
 }
