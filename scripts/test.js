@@ -2,6 +2,7 @@
 import { needsProgram } from '#server/testing/programs.js'
 import { installedBrowser } from '../e2e/support/browser.js'
 import { filesUnder } from './support/files.js'
+import { runNodeTests } from './support/node-tests.js'
 import { withPostgres } from './support/postgres.js'
 import { ROOT, run } from './support/run.js'
 
@@ -11,7 +12,7 @@ function nodeTests(folders, env) {
   const files = folders
     .flatMap(filesUnder)
     .filter((file) => file.endsWith('.test.js'))
-  run(process.execPath, ['--test', '--test-reporter=spec', ...files], { env })
+  runNodeTests(files, env)
 }
 
 function ifInstalled(program, work) {
