@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
 
 import { api } from 'api'
-import { setParams } from 'navigation/actions'
+import { setParams } from 'navigation'
 import { aClient } from 'testing/fixtures'
 import { expectText, launchAt, press } from 'testing/phone'
 

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react'
 import { Platform } from 'react-native'
 
-import { navigate, setParams } from './actions'
+import { navigate } from './actions'
 import { addressOf } from './linking'
 
 /**
@@ -13,8 +13,6 @@ export const PageContext = createContext({ params: {} })
 export const usePage = () => useContext(PageContext)
 export const useParams = () => usePage().params
 export const useSite = () => usePage().site
-export const useNavigate = () => navigate
-export const useSetParams = () => setParams
 
 const asksForNewTab = (event) =>
   event.metaKey || event.ctrlKey || event.shiftKey || event.altKey

@@ -1,5 +1,5 @@
 export { mayOpen, routesFor } from './access'
-export { navigate, navigationRef, startOver } from './actions'
+export { navigate, navigationRef, setParams, startOver } from './actions'
 export * from './hooks'
 export { useLeaveGuard } from './leaveGuard'
 export { addressOf, linking, listParams, placeAt } from './linking'

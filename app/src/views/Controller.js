@@ -13,11 +13,10 @@ import { useControllerActions } from 'components/controllers/useControllerAction
 import { whereWords } from 'components/controllers/words'
 import { AdminsCard } from 'components/ssh/AdminsCard'
 import { Button, Grid, Page, QueryState, Row, Stack, Text } from 'components/ui'
-import { useNavigate, useParams } from 'navigation'
+import { navigate, useParams } from 'navigation'
 
 export default function Controller() {
   const { t } = useTranslation('controllers')
-  const navigate = useNavigate()
   const query = useController(useParams().controllerId)
   const { actionsOf, importSites, dialog } = useControllerActions({
     onRemoved: () => navigate('Controllers')

@@ -21,7 +21,7 @@ import {
   Row,
   Text
 } from 'components/ui'
-import { useNavigate, useParams, useSite } from 'navigation'
+import { navigate, useParams, useSite } from 'navigation'
 
 const EXPLAINED = { reserved: 'info', adopting: 'info', offline: 'error' }
 
@@ -70,7 +70,6 @@ function Hardware({ device }) {
 export default function Device() {
   const { t } = useTranslation('devices')
   const { siteId, deviceId } = useParams()
-  const navigate = useNavigate()
   const query = useDevice(deviceId)
   const { menuOf, dialog } = useDeviceActions({
     onForgotten: () => navigate('Devices', { siteId })

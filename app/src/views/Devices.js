@@ -19,7 +19,7 @@ import { useDeviceActions } from 'components/devices/useDeviceActions'
 import { WaitingDevice } from 'components/devices/WaitingDevice'
 import { Table, useTableState } from 'components/table'
 import { Button, Dialog, Empty, Page } from 'components/ui'
-import { useParams, useSetParams, useSite } from 'navigation'
+import { setParams, useParams, useSite } from 'navigation'
 import { useLayout } from 'theme'
 
 const columnsOf = (t) =>
@@ -72,7 +72,6 @@ export default function Devices() {
   const { isPhone } = useLayout()
   const site = useSite()
   const { add } = useParams()
-  const setParams = useSetParams()
   const mayManage = useCan('devices.manage')
   const state = useTableState({ sort: 'name', filters: ['status', 'type'] })
   const devices = useDevices(site.id, state.params)

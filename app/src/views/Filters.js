@@ -26,7 +26,7 @@ import { FilterDetails } from 'components/filters/FilterDetails'
 import { FilterDialog } from 'components/filters/FilterDialog'
 import { Table, useTableState } from 'components/table'
 import { Button, Empty, Page, Row, Switch } from 'components/ui'
-import { useParams, useSetParams, useSite } from 'navigation'
+import { setParams, useParams, useSite } from 'navigation'
 
 const columnsOf = (t) =>
   [
@@ -45,7 +45,6 @@ export default function Filters() {
   const site = useSite()
   const sites = useSites().data ?? [site]
   const { only } = useParams()
-  const setParams = useSetParams()
   const state = useTableState({ sort: 'name' })
   const query = useFilters(only ? site.id : null, state.params)
   const act = useAction()

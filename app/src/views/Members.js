@@ -12,13 +12,12 @@ import {
 import { InvitesCard } from 'components/members/InvitesCard'
 import { MembersCard } from 'components/members/MembersCard'
 import { Button, Grid, Page, Select } from 'components/ui'
-import { useParams, useSetParams } from 'navigation'
+import { setParams, useParams } from 'navigation'
 import { useOwnedAccounts } from 'store'
 
 export default function Members() {
   const { t } = useTranslation('members')
   const { account: chosenId } = useParams()
-  const setParams = useSetParams()
   const [isInviting, setInviting] = useState(false)
 
   const owned = useOwnedAccounts()

@@ -1,34 +1,28 @@
 import Plus from 'lucide-react-native/icons/plus'
 import WifiIcon from 'lucide-react-native/icons/wifi'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { useSsids } from 'api'
-import { useCan } from 'components/common'
+import { useCan, useOpenItem } from 'components/common'
 import { Button, Card, Empty, Grid, Page, QueryState } from 'components/ui'
 import { PasswordFiles } from 'components/wifi/PasswordFiles'
 import { SsidCard } from 'components/wifi/SsidCard'
 import { SsidDialog } from 'components/wifi/SsidDialog'
-import { useParams, useSetParams, useSite } from 'navigation'
+import { useSite } from 'navigation'
 
-const NEW = 'new'
 const CARD_WIDTH = { least: 340, most: 560 }
 
 export default function Wifi() {
   const { t } = useTranslation('wifi')
   const site = useSite()
-  const { ssid: openId } = useParams()
-  const setParams = useSetParams()
   const mayEdit = useCan('wifi.edit')
   const mayReadPasswords = useCan('wifi.readPasswords')
   const query = useSsids(site.id)
 
-  const open = (ssid) => setParams({ ssid })
-  const edited = query.data?.items.find(({ id }) => id === openId)
+  const { item, add, edit, close } = useOpenItem('ssid', query.data?.items)
   const addButton = (label) =>
-    mayEdit && (
-      <Button edits icon={Plus} label={label} onPress={() => open(NEW)} />
-    )
+    mayEdit && <Button edits icon={Plus} label={label} onPress={add} />
 
   return (
     <Page
@@ -55,27 +49,23 @@ export default function Wifi() {
               />
             </Card>
           ) : (
-            <View style={items.length === 1 && styles.alone}>
-              <Grid minWidth={CARD_WIDTH.least}>
-                {items.map((ssid) => (
-                  <SsidCard
-                    key={ssid.id}
-                    ssid={ssid}
-                    onEdit={mayEdit && (() => open(ssid.id))}
-                  />
-                ))}
-              </Grid>
-            </View>
+            <Grid
+              minWidth={CARD_WIDTH.least}
+              style={items.length === 1 && styles.alone}
+            >
+              {items.map((ssid) => (
+                <SsidCard
+                  key={ssid.id}
+                  ssid={ssid}
+                  onEdit={mayEdit && (() => edit(ssid))}
+                />
+              ))}
+            </Grid>
           )
         }
       </QueryState>
-      {mayEdit && (edited || openId === NEW) && (
-        <SsidDialog
-          key={openId}
-          site={site}
-          ssid={edited}
-          onClose={() => open(undefined)}
-        />
+      {mayEdit && item && (
+        <SsidDialog key={item.id} site={site} ssid={item} onClose={close} />
       )}
     </Page>
   )

@@ -1,4 +1,4 @@
-import { useParams, useSetParams } from 'navigation'
+import { setParams, useParams } from 'navigation'
 
 const NEW = 'new'
 
@@ -8,7 +8,6 @@ const NEW = 'new'
  */
 export function useOpenItem(param, items = []) {
   const openId = useParams()[param]
-  const setParams = useSetParams()
   const open = (id) => setParams({ [param]: id })
   return {
     item: openId === NEW ? {} : items.find(({ id }) => id === openId),

@@ -1,4 +1,4 @@
-import { useParams, useSetParams } from 'navigation'
+import { setParams, useParams } from 'navigation'
 
 /**
  * A table's search, sort and filters, kept in the URL. `params` is ready to
@@ -6,7 +6,6 @@ import { useParams, useSetParams } from 'navigation'
  */
 export function useTableState({ sort: usualSort, filters = [] } = {}) {
   const url = useParams()
-  const setParams = useSetParams()
   const narrowing = ['q', ...filters]
   const drop = (keys) =>
     setParams(Object.fromEntries(keys.map((key) => [key, undefined])))

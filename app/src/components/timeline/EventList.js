@@ -15,7 +15,7 @@ import {
   Touchable
 } from 'components/ui'
 import { i18n } from 'i18n'
-import { useParams, useSetParams } from 'navigation'
+import { setParams, useParams } from 'navigation'
 import { makeStyles, useLayout } from 'theme'
 import { momentParams } from './address'
 import { EventStory, otherParty } from './EventStory'
@@ -85,7 +85,6 @@ function Days({ events, view, onChoose }) {
 export function EventList({ view, title, pageSize, onChoose }) {
   const styles = useStyles()
   const { show } = useParams()
-  const setParams = useSetParams()
   // A site's own news would drown in its clients' comings and goings.
   const offered = Object.keys(FILTERS).filter(
     (name) => name !== 'network' || view.subject.kind === 'site'

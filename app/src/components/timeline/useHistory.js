@@ -2,7 +2,7 @@ import { useMemo, useRef } from 'react'
 import { RANGES } from '#rules/ranges.js'
 import { useTelemetry, useTimeline } from 'api'
 import { fit } from 'components/charts/timeWindow'
-import { useParams, useSetParams, useSite } from 'navigation'
+import { setParams, useParams, useSite } from 'navigation'
 import {
   pinParams,
   rangeParams,
@@ -18,7 +18,6 @@ const STILL_CHANGING_MS = 5 * 60_000
 /** One subject's history over the range in the URL: all that a timeline's parts share. */
 export function useHistory(subject) {
   const { timezone } = useSite()
-  const setParams = useSetParams()
   const address = readAddress(useParams())
   const { fixed, range } = address
 

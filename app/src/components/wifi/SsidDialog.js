@@ -65,7 +65,7 @@ function SixGhzChannels({ country, product }) {
 }
 
 /** Adds a network to `site`, or edits the draft of `ssid`. */
-export function SsidDialog({ site, ssid = {}, onClose }) {
+export function SsidDialog({ site, ssid, onClose }) {
   const { t } = useTranslation('wifi')
   const toast = useToast()
   const save = useSaveSsid(site.id)
