@@ -60,6 +60,18 @@ test("a failed deploy shows the device's reason, and can be tried again", async 
   assert.equal((await deployStates(owner, ssid)).deployState, 'deployed')
 })
 
+test('a device is updating from being sent a deploy until it confirms it', async (t) => {
+  const { site, read, deploy } = await startSimulation(t)
+  await site.step(20)
+  await deploy({ name: 'Guests' })
+  const statuses = new Set()
+  for (let report = 0; report < 4; report++) {
+    await site.step(10)
+    statuses.add((await read(site.device('Front'))).status)
+  }
+  assert.deepEqual([...statuses], ['updating', 'online'])
+})
+
 test('a block drops one client until it is lifted, and spares the others', async (t) => {
   const { site, owner, read, pathOf, eventsOf } = await startSimulation(t)
   const [blocked, other] = [1, 2].map(() => site.addClient({ near: 'Front' }))

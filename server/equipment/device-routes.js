@@ -1,85 +1,22 @@
 import { randomUUID } from 'node:crypto'
-import Joi from 'joi'
 import { adoptionSchema, deviceSchema } from '#rules/schemas/equipment.js'
 import { noteOnTimeline } from '#server/audit/timeline-notes.js'
 import { controllersInstallLine } from '#server/controllers/install-line.js'
 import { passOn } from '#server/controllers/pass-on.js'
 import { installLine } from '#server/drivers/openwrt/index.js'
 import { orderDevice } from '#server/drivers/sitewave/orders.js'
-import { csvReply, formatParameter, zonedTime } from '#server/http/csv.js'
 import { planEdit } from '#server/http/edits.js'
 import { conflict, invalid } from '#server/http/errors.js'
-import {
-  ipSortKey,
-  listQuery,
-  matcherFor,
-  pageOf,
-  sortBy
-} from '#server/http/lists.js'
 import { isoTime } from '#server/http/range.js'
 import { withSettings } from '#server/network/ports/read.js'
-import { deviceName, devicesOf, presentDevice, withState } from './devices.js'
+import { deviceQuery, listDevices } from './device-list.js'
+import { deviceName, presentDevice, withState } from './devices.js'
 import {
   adoptionChanges,
   createEnrolmentCode,
+  dismissClaim,
   forgetDevices
 } from './enrolment.js'
-
-const STATUSES = ['pending', 'offline', 'adopting', 'online']
-
-const SORTS = {
-  name: (device) => device.name,
-  status: (device) => STATUSES.indexOf(device.status),
-  type: (device) => device.type,
-  model: (device) => device.model,
-  ip: (device) => ipSortKey(device.ip),
-  firmware: (device) => device.firmware,
-  clientCount: (device) => device.clientCount,
-  uptimeS: (device) => device.uptimeS
-}
-
-const CSV_COLUMNS = [
-  'name',
-  'serial',
-  'type',
-  'model',
-  'status',
-  'firmware',
-  'ip',
-  'clientCount',
-  'uptimeS',
-  'poeUsedW',
-  'poeBudgetW',
-  'lastContactAt'
-]
-
-const deviceQuery = listQuery(SORTS).keys({
-  type: Joi.string().valid('ap', 'switch', 'router').empty(''),
-  status: Joi.string()
-    .valid(...STATUSES)
-    .empty(''),
-  format: formatParameter
-})
-
-async function listDevices(call) {
-  const { q, type, status, sort = 'name', format } = call.query
-  const matches = q && matcherFor(q)
-  const found = (await devicesOf(call, [call.site.id]))
-    .map(presentDevice)
-    .filter((device) => !type || device.type === type)
-    .filter((device) => !status || device.status === status)
-    .filter(
-      ({ name, model, ip, firmware, serial }) =>
-        !matches || matches([name, model, ip, firmware], serial)
-    )
-  const sorted = sortBy(found, SORTS, sort)
-  if (format !== 'csv') return pageOf(sorted, call.query)
-  const rows = sorted.map((device) => ({
-    ...device,
-    lastContactAt: zonedTime(device.lastContactAt, call.site.timezone)
-  }))
-  return csvReply(call.reply, 'devices', CSV_COLUMNS, rows)
-}
 
 async function readDevice({ db, services }, id) {
   const row = await db('devices').where({ id }).first()
@@ -111,6 +48,19 @@ async function adopt(call, device) {
     detail: { serial: device.serial }
   })
   return readDevice(call, device.id)
+}
+
+async function dismiss(call) {
+  const { item } = call
+  if (!item.claimKeyHash) throw conflict('No new key is waiting for approval')
+  await dismissClaim(call, item)
+  await orderDevice(call, 'dismiss', item)
+  await call.audit({
+    action: 'device.dismiss',
+    target: deviceName(item),
+    detail: { serial: item.serial }
+  })
+  return readDevice(call, item.id)
 }
 
 async function adoptBySerial(call) {
@@ -262,6 +212,14 @@ export const deviceRoutes = [
     access: { can: 'devices.manage', on: 'devices' },
     prepare: passOnFor('adoptDevice'),
     write: (call) => adopt(call, call.item)
+  },
+  {
+    method: 'POST',
+    path: '/devices/:id/dismiss',
+    summary:
+      'Turn away a new key under this serial, and keep the device as it is',
+    access: { can: 'devices.manage', on: 'devices' },
+    write: dismiss
   },
   {
     method: 'POST',

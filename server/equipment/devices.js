@@ -46,6 +46,10 @@ export async function deviceStandings({ db, services }, siteIds) {
   return devices
 }
 
+/** Only people are told of an update: to the rest of the server, the device is online. */
+const shownStatus = ({ status, updating }) =>
+  status === 'online' && updating ? 'updating' : status
+
 export const presentDevice = ({ state, ...device }) => ({
   id: device.id,
   siteId: device.siteId,
@@ -53,7 +57,7 @@ export const presentDevice = ({ state, ...device }) => ({
   name: device.name,
   model: device.model,
   type: device.type,
-  status: device.status,
+  status: shownStatus(device),
   reserved: device.adoption === 'reserved',
   awaitingApproval: device.claimKeyHash !== null,
   firmware: device.firmware,

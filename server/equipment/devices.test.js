@@ -29,6 +29,16 @@ test('a device goes from pending to adopting, online and offline', async () => {
   assert.equal((await read(device)).status, 'offline')
 })
 
+test('a device that is updating counts as online, until it goes quiet', async () => {
+  const device = await onlineDevice(server, owner, site)
+  await server.services.equipment.noteUpdating(device, true)
+  const { items } = await owner.get(`${devices}?status=online`)
+  assert.equal(items[0].status, 'updating')
+  assert.equal((await owner.get(`/sites/${site.id}`)).deviceCounts.online, 1)
+  clock.advance(600_000)
+  assert.equal((await read(device)).status, 'offline')
+})
+
 test("in CSV the last contact is in the site's time", async () => {
   await onlineDevice(server, owner, site)
   const csv = await owner.get(`${devices}?format=csv`)
@@ -72,6 +82,17 @@ test('a known serial with a new key waits for approval, and keeps its place', as
   await owner.post(`/devices/${original.id}/adopt`)
   assert.equal(await original.identify(), null)
   assert.equal((await reset.identify()).approved, true)
+})
+
+test('a dismissed key is told to uninstall, and the device keeps its own', async () => {
+  const original = await onlineDevice(server, owner, site)
+  const stranger = await callingDevice(server, owner, site)
+  const dismiss = `/devices/${original.id}/dismiss`
+
+  assert.equal((await owner.post(dismiss)).awaitingApproval, false)
+  assert.deepEqual(await stranger.identify(), { forgotten: true })
+  assert.equal((await original.identify()).approved, true)
+  assert.equal((await owner.request('POST', dismiss)).status, 409)
 })
 
 test('an install line expires after a day', async () => {

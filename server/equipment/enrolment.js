@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto'
 import { recordAudit } from '#server/audit/record.js'
 import { hashToken, newToken } from '#server/db/tokens.js'
 import { conflict, forbidden } from '#server/http/errors.js'
+import { DAY } from '#server/time.js'
 
-const CODE_LIFETIME_MS = 24 * 3_600_000
-const FORGOTTEN_KEY_LIFETIME_MS = 400 * 86_400_000
+const CODE_LIFETIME_MS = DAY
+const FORGOTTEN_KEY_LIFETIME_MS = 400 * DAY
 const MOST_PENDING = 200
 
 /** A code that lets any number of devices ask to join one site, for a day. */
@@ -125,20 +126,29 @@ export async function enrol(call, { code, serial, key, identity }) {
 }
 
 /**
- * Removes devices and remembers their keys, so that each is told to drop the
- * site's networks and passwords when it next calls. A key that is merely
- * unknown, as after restoring an old backup, must never cause that.
+ * Whoever calls with a forgotten key is told to drop the site's networks and
+ * passwords. A key that is merely unknown, as after restoring an old backup,
+ * must never cause that.
  */
-export async function forgetDevices({ db, now }, where) {
-  const devices = await db('devices')
-    .where(where)
-    .select('keyHash', 'claimKeyHash')
+async function forgetKeys({ db, now }, keyHashes) {
   const expiresAt = now + FORGOTTEN_KEY_LIFETIME_MS
-  for (const keyHash of devices.flatMap(Object.values).filter(Boolean)) {
+  for (const keyHash of keyHashes.filter(Boolean)) {
     await db('forgotten_keys')
       .insert({ keyHash, expiresAt })
       .onConflict('keyHash')
       .merge()
   }
-  await db('devices').where(where).delete()
+}
+
+export async function forgetDevices(call, where) {
+  const devices = () => call.db('devices').where(where)
+  const keys = await devices().select('keyHash', 'claimKeyHash')
+  await forgetKeys(call, keys.flatMap(Object.values))
+  await devices().delete()
+}
+
+/** Turns away the key that waits under a device's serial. The device keeps its own. */
+export async function dismissClaim(call, { id, claimKeyHash }) {
+  await forgetKeys(call, [claimKeyHash])
+  await call.db('devices').where({ id }).update({ claimKeyHash: null })
 }

@@ -1,11 +1,12 @@
 import { fixedQuery } from '#server/db/fixed.js'
 import { hashToken } from '#server/db/tokens.js'
+import { MINUTE } from '#server/time.js'
 import { enrol } from './enrolment.js'
 
-const WAITING_REFRESH_MS = 60_000
+const WAITING_REFRESH_MS = MINUTE
 
 // A restart asked of an offline device must not strike days later.
-const COMMAND_LIFETIME_MS = 5 * 60_000
+const COMMAND_LIFETIME_MS = 5 * MINUTE
 
 const deviceWithKey = fixedQuery((db, keyHash) =>
   db('devices')
@@ -42,6 +43,11 @@ export function createEquipment({ db, clock, timeline }) {
     const now = clock.now()
     if (now - device.waitingSeenAt < WAITING_REFRESH_MS) return
     await deviceRow(device.id).update({ waitingSeenAt: now })
+  }
+
+  async function noteUpdating(device, updating) {
+    if (Boolean(device.updating) === updating) return
+    await deviceRow(device.id).update({ updating })
   }
 
   /** Stores how a device says it fared with the site configuration. */
@@ -99,6 +105,7 @@ export function createEquipment({ db, clock, timeline }) {
       db.transaction((trx) => enrol({ db: trx, now: clock.now() }, request)),
     identify,
     noteWaiting,
+    noteUpdating,
     noteConfiguration,
     takeCommand
   }

@@ -1,7 +1,11 @@
 // What a backend asks of a site's devices, and its notes for the timeline.
 import Joi from 'joi'
 import { id, mac } from '#rules/schemas/common.js'
-import { adoptionChanges, forgetDevices } from '#server/equipment/enrolment.js'
+import {
+  adoptionChanges,
+  dismissClaim,
+  forgetDevices
+} from '#server/equipment/enrolment.js'
 import { auditLink, updateLinked } from './linked-sites.js'
 import { PAGE, digestOf } from './protocol.js'
 
@@ -10,6 +14,9 @@ const REMEMBERED_ORDERS = 2 * PAGE.orders
 /** Names a waiting key without giving it away. */
 export const claimOf = ({ claimKeyHash }) =>
   claimKeyHash && digestOf(claimKeyHash)
+
+// An answer is for the key that the owner saw waiting, and no later one.
+const isSameClaim = (device, order) => claimOf(device) === (order.claim ?? null)
 
 const updateDevice = ({ db }, { id }, columns) =>
   db('devices').where({ id }).update(columns)
@@ -24,14 +31,15 @@ async function adopt(call, site, device, order) {
       createdAt: call.now
     })
   }
-  // An approval is for the key that the owner saw waiting, and no later one.
-  if (claimOf(device) !== (order.claim ?? null)) return
+  if (!isSameClaim(device, order)) return
   const changes = adoptionChanges(device, call.now)
   if (changes) await updateDevice(call, device, changes)
 }
 
 const DEVICE_ORDERS = {
   adopt,
+  dismiss: (call, site, device, order) =>
+    device && isSameClaim(device, order) && dismissClaim(call, device),
   forget: (call, site, device) =>
     device && forgetDevices(call, { id: device.id }),
   // Dated when it was asked for, so that one held up by an outage lapses.

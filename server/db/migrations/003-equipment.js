@@ -27,6 +27,8 @@ export const up = (db) =>
       table.bigint('waitingSeenAt')
       // For one that its controller listed as offline before it ever reported to us.
       table.bigint('silentSince')
+      // It is in the middle of taking a configuration or new firmware.
+      table.boolean('updating').notNullable().defaultTo(false)
       table.integer('appliedVersion').notNullable().defaultTo(0)
       table.integer('failedVersion').notNullable().defaultTo(0)
       table.text('failure')

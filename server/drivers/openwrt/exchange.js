@@ -106,6 +106,10 @@ async function answerAdopted(services, known, request, arrival) {
   const sections = stable.factsAreCurrent
     ? await reconcile(services, known, request, stable.facts)
     : []
+  await services.equipment.noteUpdating(
+    device,
+    Boolean(request.trying) || sections.some(({ heading }) => heading === 'uci')
+  )
   fields.next = secondsToNextReport({
     deviceId: device.id,
     fleetSize: await fleetSize(services),

@@ -18,7 +18,7 @@ export const queueOrder = ({ db, site, user, now }, order) =>
 // No key's hash has a space, so a controller cannot make its device call us instead.
 export const storedClaim = (deviceId, claim) => claim && `${deviceId} ${claim}`
 
-/** Passes `kind` (adopt, restart or forget) on, if the device is a linked controller's. */
+/** Passes `kind` (adopt, dismiss, restart or forget) on, if the device is a linked controller's. */
 export async function orderDevice(call, kind, { id, serial, claimKeyHash }) {
   if (!isMirrored(call.site)) return
   const claim = claimKeyHash?.split(' ')[1] ?? null

@@ -32,6 +32,7 @@ function columnsOf(device, row, now) {
   const columns = {
     name: device.name,
     adoption: isPending ? 'pending' : 'adopted',
+    updating: device.isUpdating,
     silentSince:
       device.state === 'offline'
         ? (row?.silentSince ?? device.seenAt ?? now)
@@ -74,7 +75,9 @@ export function storeDevices(job, devices) {
           serial: device.mac,
           createdAt: now
         })
-      } else if (differences(row, columns)) {
+      } else if (
+        differences({ ...row, updating: Boolean(row.updating) }, columns)
+      ) {
         await trx('devices').where({ id: row.id }).update(columns)
       }
     }

@@ -151,6 +151,17 @@ test('devices go offline and leave as they do in UniFi', async (t) => {
   assert.equal((await list('devices')).length, 3)
 })
 
+test('a device that UniFi upgrades or provisions is updating', async (t) => {
+  const { cafe, poll, device } = await startImported(t)
+  const statuses = []
+  for (const state of [4, 5, 1]) {
+    cafe.devices[3].state = state
+    await poll()
+    statuses.push((await device(MACS.terraceAp)).status)
+  }
+  assert.deepEqual(statuses, ['updating', 'updating', 'online'])
+})
+
 test("a controller's wrong clock moves no time here", async (t) => {
   const { clock, poll, device } = await startImported(t, {
     aheadMs: -3_600_000

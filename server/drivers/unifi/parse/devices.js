@@ -26,10 +26,13 @@ const TYPES = new Map([
 ])
 
 const CONNECTED = 1
+const UPGRADING = 4
+const PROVISIONING = 5
 const STATES = new Map([
   [CONNECTED, 'online'],
   [2, 'pending'],
-  [5, 'online'], // provisioning
+  [UPGRADING, 'online'],
+  [PROVISIONING, 'online'],
   [7, 'adopting'],
   [10, 'pending'] // its adoption failed
 ])
@@ -101,6 +104,7 @@ function parseDevice(row, networks) {
     remoteId: idOf(row._id),
     name: nameOf(row.name),
     state: stateOf(row),
+    isUpdating: [UPGRADING, PROVISIONING].includes(wholeOf(row.state)),
     isProvisioned: wholeOf(row.state) === CONNECTED && wanted === running,
     seenAt: timeOfSeconds(row.last_seen) ?? timeOfSeconds(row.disconnected_at),
     reportsEveryS: wholeOf(row.next_interval, 1, 120),
