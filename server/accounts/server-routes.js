@@ -11,6 +11,7 @@ const describeServer = async (call) => ({
   version: VERSION,
   build: call.services.webBuild,
   signUp: await signUpNeeds(call),
+  hasAccounts: Boolean(await readValue(call.db, 'operatorAccountId')),
   google: call.services.google?.offer ?? null,
   sentryDsn: call.services.settings.sentryDsn ?? null,
   signedIn: Boolean(await findCaller(call))

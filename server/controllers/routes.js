@@ -12,6 +12,7 @@ import {
   wholeList
 } from '#server/http/lists.js'
 import { isoTime } from '#server/http/range.js'
+import { builtInRoute } from './built-in.js'
 import {
   conclude,
   controllerAt,
@@ -135,6 +136,7 @@ async function listOutages({ db, item }) {
 }
 
 export const controllerRoutes = [
+  builtInRoute,
   {
     method: 'GET',
     path: '/controllers',

@@ -1,3 +1,4 @@
+import { BUILT_IN_ID } from '#server/controllers/built-in.js'
 import { deviceStandings } from '#server/equipment/devices.js'
 import { pick } from '#server/http/edits.js'
 import { isoTime } from '#server/http/range.js'
@@ -87,7 +88,7 @@ const presentSite = (
 ) => ({
   id: site.id,
   accountId: site.accountId,
-  controllerId: site.controllerId,
+  controllerId: site.controllerId ?? BUILT_IN_ID,
   controller: controller
     ? pick(controller, ['id', 'name', 'product', 'status'])
     : null,
