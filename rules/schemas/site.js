@@ -53,4 +53,7 @@ export const siteSchema = Joi.object({
     })
 })
 
-export const newSiteSchema = siteSchema.keys({ accountId: id })
+/** Without a country, the server assumes one. */
+export const newSiteSchema = siteSchema
+  .fork('country', (country) => country.optional())
+  .keys({ accountId: id })

@@ -23,6 +23,18 @@ test('a new site has no devices and no WAN status', async () => {
   assert.deepEqual([wan.status, devices, clientCount], [null, [], 0])
 })
 
+test('a site with no country takes that of its time zone, or of the first site', async () => {
+  const countryOf = async (site) => (await owner.post('/sites', site)).country
+  assert.equal(await countryOf({ name: 'A', timezone: 'Europe/Oslo' }), 'NO')
+  assert.equal(await countryOf({ name: 'B' }), 'NO')
+})
+
+test('a site added by hand belongs to the built-in controller', async () => {
+  const { controllerId } = await owner.addSite()
+  const { kind, status } = await owner.get(`/controllers/${controllerId}`)
+  assert.deepEqual([kind, status], ['cloud', 'online'])
+})
+
 test('the board puts the worst site first, with what is wrong and since when', async () => {
   const [, waiting, partial, silent] = await Promise.all(
     ['A', 'B', 'C', 'D'].map((name) => owner.addSite({ name }))
