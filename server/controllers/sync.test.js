@@ -1,15 +1,11 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { setTimeout as sleep } from 'node:timers/promises'
 import { isPostgres } from '#server/db/open.js'
+import { until } from '#server/testing/until.js'
 import { openConnection } from './connection.js'
 import { createLeases } from './leases.js'
 import { retryDelayMs } from './scheduler.js'
 import { startBackend } from './testing/backend.js'
-
-async function until(isDone) {
-  while (!(await isDone())) await sleep(10)
-}
 
 /** Holds every sync unanswered, and lists the responses. */
 function hang(plain) {

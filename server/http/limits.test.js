@@ -10,7 +10,8 @@ import {
   enrolmentCode,
   testDevice
 } from '#server/drivers/openwrt/testing/caller.js'
-import { restartableServer, until } from '#server/operations/testing/load.js'
+import { restartableServer } from '#server/operations/testing/load.js'
+import { until } from '#server/testing/until.js'
 import { httpClient } from '#server/testing/http-client.js'
 import { emptyPlace } from '#server/testing/place.js'
 import { CLI } from '#server/testing/process.js'

@@ -4,7 +4,7 @@ import { createJobs } from '#server/db/jobs.js'
 import { manualClock, startTestServer } from '#server/testing/server.js'
 import { adoptSimulatedSite } from '../../simulator/adopt.js'
 import { createClockWatch } from './clock-watch.js'
-import { until } from './testing/load.js'
+import { until } from '#server/testing/until.js'
 
 const HOUR = 3_600_000
 const DAY = 24 * HOUR

@@ -8,7 +8,8 @@ import { test } from 'node:test'
 import { emptyPlace, scratchFolder } from '#server/testing/place.js'
 import { CLI, runCommand, serveInProcess } from '#server/testing/process.js'
 import { needsProgram } from '#server/testing/programs.js'
-import { createLoad, restartableServer, until } from './testing/load.js'
+import { until } from '#server/testing/until.js'
+import { createLoad, restartableServer } from './testing/load.js'
 
 test('a second server on one SQLite file, or on a taken port, is refused by name', async (t) => {
   const { env } = await emptyPlace(t, { sqlite: true })

@@ -9,7 +9,7 @@ import { httpClient } from '#server/testing/http-client.js'
 import { emptyPlace, scratchFolder } from '#server/testing/place.js'
 import { CLI, serveInProcess } from '#server/testing/process.js'
 import { adoptSimulatedSite } from '../../simulator/adopt.js'
-import { until } from './testing/load.js'
+import { until } from '#server/testing/until.js'
 
 const SHIFTED = [
   process.execPath,

@@ -1,21 +1,9 @@
 import assert from 'node:assert/strict'
-import { setTimeout as sleep } from 'node:timers/promises'
 import { adoptedDevice } from '#server/drivers/openwrt/testing/caller.js'
 import { accessPoint, station } from '#server/drivers/openwrt/testing/output.js'
 import { httpClient } from '#server/testing/http-client.js'
 import { serveInProcess } from '#server/testing/process.js'
 import { manualClock, peopleHelpers } from '#server/testing/server.js'
-
-/** Resolves with the first truthy result of `check`. */
-export async function until(check, withinMs = 60_000) {
-  const deadline = performance.now() + withinMs
-  for (;;) {
-    const result = await check()
-    if (result) return result
-    assert.ok(performance.now() < deadline, `Never came true: ${check}`)
-    await sleep(25)
-  }
-}
 
 /** A server in a process of its own. `start()` brings it back, on new ports. */
 export async function restartableServer(t, env, command) {
