@@ -16,6 +16,7 @@ const LEAST_ROLE = {
   'vpn.edit': 'owner',
   'vpn.readKeys': 'owner',
   'site.manage': 'owner',
+  'site.remove': 'owner',
   'account.manage': 'owner'
 }
 

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto'
+import { getCountryForTimezone } from 'countries-and-timezones'
 import { RANGES } from '#rules/ranges.js'
 import { newSiteSchema, siteSchema } from '#rules/schemas/site.js'
 import { ownedAccountIds, visibleSites } from '#server/accounts/access.js'
 import { noteOnTimeline } from '#server/audit/timeline-notes.js'
+import { assumedCountry } from '#server/controllers/offered-sites.js'
 import { passOn } from '#server/controllers/pass-on.js'
 import { devicesOf, presentDevice } from '#server/equipment/devices.js'
 import { forgetDevices } from '#server/equipment/enrolment.js'
@@ -43,6 +45,9 @@ async function createSite(call) {
   const owned = await ownedAccountIds(db, user.id)
   const { accountId = owned[0], ...fields } = call.body
   if (!owned.includes(accountId)) throw forbidden('Only owners can add sites')
+  fields.country ??=
+    getCountryForTimezone(fields.timezone)?.id ??
+    (await assumedCountry(db, accountId))
 
   const [site] = await db('sites')
     .insert({ ...fields, id: randomUUID(), accountId, createdAt: now })
@@ -167,7 +172,7 @@ export const siteRoutes = [
     method: 'DELETE',
     path: '/sites/:id',
     summary: 'Remove a site with its devices and history',
-    access: { can: 'site.manage', on: 'sites' },
+    access: { can: 'site.remove', on: 'sites' },
     write: removeSite
   },
   {

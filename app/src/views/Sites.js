@@ -117,30 +117,28 @@ export default function Sites() {
   const totals = sites.data?.length > 0 && totalsOf(sites.data)
 
   const menuOf = (site) =>
-    canOn(site, 'site.manage')
-      ? [
-          {
-            label: t('edit'),
-            icon: Pencil,
-            edits: true,
-            onPress: () => edit(site)
-          },
-          {
-            label: t('remove.confirm'),
-            icon: Trash,
-            danger: true,
-            edits: true,
-            onPress: () =>
-              act(() => remove.mutateAsync(site.id), {
-                ask: question(t, 'remove', {
-                  name: site.name,
-                  context: site.controller ? 'imported' : undefined
-                }),
-                done: t('remove.done', { name: site.name })
-              })
-          }
-        ]
-      : []
+    [
+      canOn(site, 'site.manage') && {
+        label: t('edit'),
+        icon: Pencil,
+        edits: true,
+        onPress: () => edit(site)
+      },
+      canOn(site, 'site.remove') && {
+        label: t('remove.confirm'),
+        icon: Trash,
+        danger: true,
+        edits: true,
+        onPress: () =>
+          act(() => remove.mutateAsync(site.id), {
+            ask: question(t, 'remove', {
+              name: site.name,
+              context: site.controller ? 'imported' : undefined
+            }),
+            done: t('remove.done', { name: site.name })
+          })
+      }
+    ].filter(Boolean)
 
   return (
     <Page

@@ -244,6 +244,8 @@ test('a site that was removed on site keeps its history here, and refuses edits'
   )
   assert.equal(status, 409)
   assert.match(body.message, /controller no longer has it/)
+  const moved = await here.api.request('PUT', here.path, { country: 'NO' })
+  assert.equal(moved.status, 409)
   assert.equal((await here.list('/devices')).length, 4)
   await here.api.delete(here.path)
 })

@@ -11,8 +11,7 @@ const UNLINKED =
 const LOST =
   "This site's controller no longer has it, so a change would reach no device. Its history stays until you remove it."
 
-// The site itself can still be removed.
-const LIMITED = SITE_EDITS.filter((edit) => edit !== 'site.manage')
+const LIMITED = SITE_EDITS.filter((edit) => edit !== 'site.remove')
 
 /** An edit may wait for an outage to end, but not for an import that would overwrite it. */
 function reasonAgainstEdits(controller, site) {

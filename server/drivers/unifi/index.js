@@ -19,7 +19,7 @@ function limits({ allowChanges, name }) {
   if (allowChanges) return NEVER
   const reason = `This site is managed in UniFi. To change it from here, an owner can turn on changes for the controller ${name}.`
   // The site's name, and removing it, concern only Sitewave.
-  const edits = SITE_EDITS.filter((edit) => edit !== 'site.manage')
+  const edits = SITE_EDITS.filter((edit) => !edit.startsWith('site.'))
   return {
     ...Object.fromEntries(edits.map((edit) => [edit, reason])),
     ...NEVER
