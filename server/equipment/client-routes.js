@@ -12,7 +12,7 @@ import {
   pageOf,
   sortBy
 } from '#server/http/lists.js'
-import { withNames } from '#server/http/references.js'
+import { refuseForeign, withNames } from '#server/http/references.js'
 import {
   knownClients,
   PROFILE_TABLES
@@ -147,7 +147,9 @@ async function planClientEdit(call, presented) {
 async function prepareClientEdit(call) {
   const presented = await readClient(call)
   const { mac } = presented
-  const { name, blocked } = (await planClientEdit(call, presented)).fields
+  const { fields } = await planClientEdit(call, presented)
+  const { name, blocked } = fields
+  await refuseForeign(call, PROFILE_TABLES, fields)
   if (name !== undefined) await passOn(call, 'renameClient', { mac, name })
   if (blocked !== undefined) {
     await passOn(call, 'blockClients', { macs: [mac], blocked })
@@ -159,6 +161,7 @@ async function prepareMany(call) {
   const { macs, blocked } = call.body
   if (blocked === undefined) return
   await knownClients(call, macs, 'macs')
+  await refuseForeign(call, PROFILE_TABLES, call.body)
   await passOn(call, 'blockClients', { macs, blocked })
 }
 

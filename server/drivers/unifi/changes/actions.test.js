@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict'
+import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
 import { MACS } from '../testing/estate.js'
 import { startImported } from '../testing/imported.js'
@@ -44,6 +45,19 @@ test('a client is renamed, blocked and unblocked in UniFi', async (t) => {
   await poll(2)
   const { online, blocked, name } = await client(MACS.phone)
   assert.deepEqual([online, blocked, name], [true, false, 'Bar phone'])
+})
+
+test('an edit that names an unknown profile does not reach UniFi', async (t) => {
+  const { cafe, owner, path } = await startEditing(t)
+  const before = structuredClone(cafe.users)
+  const edit = { blocked: true, scheduleProfileId: randomUUID() }
+  const one = await owner.request('PUT', `${path}/clients/${MACS.phone}`, edit)
+  const many = await owner.request('POST', `${path}/clients/bulk`, {
+    ...edit,
+    macs: [MACS.phone]
+  })
+  assert.deepEqual([one.status, many.status], [422, 422])
+  assert.deepEqual(cafe.users, before)
 })
 
 test('names and blocks made in UniFi show up', async (t) => {
