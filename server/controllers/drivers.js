@@ -29,11 +29,12 @@ import { driver as unifi } from '#server/drivers/unifi/index.js'
  *   describe()   -> { identity, version }. Proves the credentials. `identity` is
  *       the same at any address, or null if the product has none.
  *   listSites()  -> [{ key, name, timezone, country }]
- *   sync({ controller, sites, signal })  -> { upTo, more }, both optional
+ *   sync({ controller, sites, signal })  -> { upTo, more, error }, all optional
  *       `sites` are the imported rows, each with its `remoteKey`, and the only
  *       ones that it may write to. One not seen before is to be imported, and one
  *       that is gone let go. `upTo` is the time up to which data is complete, and
- *       `more` asks for another sync at once. Syncs never overlap.
+ *       `more` asks for another sync at once. An `error` that spared other sites
+ *       is shown, but does not slow their syncs. Syncs never overlap.
  *   installLine({ controller, site })  -> optional: { installLine, expiresAt }
  *   act({ site, action, ...details })  -> optional: does what pass-on.js is given
  *   release({ controller, sites })     -> optional: the controller is being removed

@@ -31,6 +31,14 @@ async function noteOutcome({ db, clock }, controller, problem, progress) {
   })
 }
 
+function progressTo(upTo, clock) {
+  const now = clock.now()
+  return {
+    lastSyncAt: now,
+    syncedUpTo: Number.isFinite(upTo) ? Math.round(Math.min(upTo, now)) : null
+  }
+}
+
 /**
  * One sync of one controller, with its outcome stored. Resolves with `{ more }`
  * or `{ failure }` only once the driver has stopped, even past its time limit.
@@ -49,19 +57,18 @@ export async function syncOnce(
   const work = sessions.use(controller, (session) =>
     session.sync({ controller, sites, signal })
   )
-  try {
-    const { upTo = startedAt, more } = (await within(signal, work)) ?? {}
-    const now = clock.now()
-    await noteOutcome(services, controller, null, {
-      lastSyncAt: now,
-      syncedUpTo: Number.isFinite(upTo) ? Math.round(Math.min(upTo, now)) : null
-    })
-    return { more }
-  } catch (error) {
-    if (stop.aborted) return {}
+  async function noteFailure(error) {
     const failure = asFailure(error, log)
     await noteOutcome(services, controller, problemOf(failure, controller))
-    return { failure }
+    return failure
+  }
+  try {
+    const { upTo = startedAt, more, error } = (await within(signal, work)) ?? {}
+    if (error) await noteFailure(error)
+    else await noteOutcome(services, controller, null, progressTo(upTo, clock))
+    return { more }
+  } catch (error) {
+    return stop.aborted ? {} : { failure: await noteFailure(error) }
   } finally {
     await Promise.allSettled([work])
     end()

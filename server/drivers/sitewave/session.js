@@ -83,9 +83,12 @@ export function openSession({ services, connection, credentials }) {
         failures.push(error)
       }
     }
+    if (failures.length > 0 && failures.length === sites.length) {
+      throw failures[0]
+    }
     await copyConsoleAudit(context).catch((error) => failures.push(error))
-    if (failures.length > 0) throw failures[0]
-    return more ? { more, upTo: controller.syncedUpTo } : {}
+    const upTo = more ? controller.syncedUpTo : undefined
+    return { more, upTo, error: failures[0] }
   }
 
   async function installLine({ site }) {

@@ -3,8 +3,10 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { gzipSync } from 'node:zlib'
 import fc from 'fast-check'
+import { importSites } from '#server/controllers/testing/link.js'
 import { MESSAGE_BYTES } from '#server/link/protocol.js'
 import { onlineDevice } from '#server/testing/equipment.js'
+import { until } from '#server/testing/until.js'
 import { startGoBetween } from './testing/go-between.js'
 import { assertSame, endOf, startLinked } from './testing/linked.js'
 
@@ -94,6 +96,26 @@ test("ids of another account's things reach only the controller's own site", asy
     await backend.services.db('devices').where({ keyHash: 'ab' }),
     []
   )
+})
+
+test("one site's damaged answers do not slow the others", async (t) => {
+  const { clock, operator, owner, controller, importAltered, here } =
+    await start(t)
+  const annex = await operator.addSite({ name: 'Annex' })
+  await importSites(owner, controller, [annex.id])
+  let annexAnswers = 0
+  let answers = 0
+  // Sites take their turns in the order of their import.
+  const damageFirstSite = (reply) => {
+    if (answers++ % 2 === 0) reply.body = {}
+    else annexAnswers += 1
+  }
+  for (let round = 0; round < 5; round += 1) {
+    assert.ok(await importAltered(damageFirstSite))
+  }
+  clock.advance(5000)
+  await until(() => annexAnswers === 6)
+  assert.equal((await here.list('/devices')).length, 4)
 })
 
 test('an answer past a limit is refused, and changes nothing', async (t) => {
