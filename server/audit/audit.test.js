@@ -7,7 +7,7 @@ before(async () => {
   const clock = manualClock()
   server = await startTestServer({ clock })
   owner = await server.signUp({ name: 'Owner' })
-  shop = await owner.addSite({ name: 'Shop' })
+  shop = await owner.addSite({ name: 'Shop', timezone: 'Asia/Kolkata' })
   await owner.addSite({ name: '100% Café' })
   viewer = await server.addMember(owner, 'viewer', [shop.id])
   const ssid = await owner.post(`/sites/${shop.id}/ssids`, {
@@ -91,8 +91,8 @@ test('pages follow each other without a gap', async () => {
   assert.deepEqual(seen, await actionsFor(owner))
 })
 
-test('the export holds no password', async () => {
+test("the export is in each site's time, and holds no password", async () => {
   const csv = await owner.get('/audit?format=csv')
-  assert.match(csv, /Owner,Shop,ssid\.update,Crew/)
+  assert.match(csv, /\+05:30,Owner,Shop,ssid\.update,Crew/)
   assert.doesNotMatch(csv, /(first|second) secret/)
 })

@@ -1,7 +1,7 @@
 import Joi from 'joi'
 import { id } from '#rules/schemas/common.js'
-import { ownedAccountIds } from '#server/accounts/access.js'
-import { csvReply, formatParameter } from '#server/http/csv.js'
+import { ownedAccountIds, visibleSites } from '#server/accounts/access.js'
+import { csvReply, formatParameter, zonedTime } from '#server/http/csv.js'
 import { invalid } from '#server/http/errors.js'
 import {
   foldText,
@@ -72,8 +72,23 @@ const presentEvent = ({ accountId, searchText, ...event }) => ({
   detail: JSON.parse(event.detail)
 })
 
+async function exportEvents({ db, user, reply }, events, total) {
+  if (total > MOST_CSV_ROWS) {
+    throw invalid({
+      from: `An export holds at most ${MOST_CSV_ROWS} events. Choose a shorter time.`
+    })
+  }
+  const sites = await visibleSites(db, user.id)
+  const zones = new Map(sites.map(({ id, timezone }) => [id, timezone]))
+  const rows = (await events).map((event) => ({
+    ...event,
+    at: zonedTime(event.at, zones.get(event.siteId) ?? 'UTC')
+  }))
+  return csvReply(reply, 'audit', CSV_COLUMNS, rows)
+}
+
 async function listEvents(call) {
-  const { db, query, reply } = call
+  const { db, query } = call
   const { limit, cursor, sort } = query
   const events = db('audit_events')
     .where(await visibilityOf(call))
@@ -82,19 +97,7 @@ async function listEvents(call) {
 
   const newestFirst = sort === '-at'
   events.orderBy('id', newestFirst ? 'desc' : 'asc')
-  if (query.format === 'csv') {
-    if (total > MOST_CSV_ROWS) {
-      throw invalid({
-        from: `An export holds at most ${MOST_CSV_ROWS} events. Choose a shorter time.`
-      })
-    }
-    return csvReply(
-      reply,
-      'audit',
-      CSV_COLUMNS,
-      (await events).map(presentEvent)
-    )
-  }
+  if (query.format === 'csv') return exportEvents(call, events, total)
 
   if (cursor) events.where('id', newestFirst ? '<' : '>', cursor)
   const rows = await events.limit(limit + 1)
