@@ -1,5 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard'
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { authorize } from 'react-native-app-auth'
 
 import { api } from 'api'
@@ -43,10 +43,7 @@ test('an SSH key is added from the clipboard and removed; options are refused', 
     { publicKey: KEY, label: 'admin@laptop' }
   ])
 
-  // Not awaited, since its handler waits for the answer.
-  fireEvent.press(
-    screen.getByRole('button', { name: 'Remove key: admin@laptop' })
-  )
+  await press('Remove key: admin@laptop')
   await press('Remove key')
   await expectText(/the SSH port is closed/)
 })

@@ -1,5 +1,6 @@
 import { readFile, unlink, writeFile } from '@dr.pogodin/react-native-fs'
-import { screen } from '@testing-library/react-native'
+import { screen, within } from '@testing-library/react-native'
+import { Modal } from 'react-native'
 import Share from 'react-native-share'
 
 import { api } from 'api'
@@ -79,6 +80,27 @@ test('a port label gets a name of up to 24 characters', async () => {
 
   await expectText('Cameras')
   expect(fake.data.portLabels).toMatchObject([{ color: '#dc2626' }])
+})
+
+test('deleting a label is asked, and refused, inside the dialog that covers the page', async () => {
+  const portLabels = [{ id: '1', name: 'Cameras', color: '#dc2626' }]
+  const fake = await launchAt('Device', { ...atDevice, portLabels })
+  fake.fail('portLabels.remove', 422, { id: 'It is in use' })
+  await press('Labels')
+  const dialog = within(screen.UNSAFE_getByType(Modal))
+
+  await press('Delete Cameras')
+  expect(dialog.getByText('Delete “Cameras”?')).toBeOnTheScreen()
+  expect(api.portLabels.remove).not.toHaveBeenCalled()
+  await press('Delete')
+  expect(await dialog.findByText('It is in use')).toBeOnTheScreen()
+
+  fake.recover()
+  await press('Delete Cameras')
+  await press('Delete')
+  await expectText('“Cameras” was deleted.')
+  expect(screen.queryByText('It is in use')).toBeNull()
+  expect(fake.data.portLabels).toEqual([])
 })
 
 test('a viewer sees ports and labels, and no way to change them', async () => {

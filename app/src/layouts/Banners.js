@@ -3,10 +3,10 @@ import CloudOff from 'lucide-react-native/icons/cloud-off'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import { useCallback, useEffect, useState, useSyncExternalStore } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import { http } from 'api'
-import { Button, formatTime, Notice, zoneName } from 'components/ui'
+import { Banner, Button, formatTime, zoneName } from 'components/ui'
 import { useOnline } from 'store'
 import { isServedByServer, reloadApp } from './reload'
 
@@ -33,13 +33,13 @@ function OfflineBanner() {
   const { t } = useTranslation('shell')
   const at = useLastUpdated()
   return (
-    <Notice tone="warning" icon={CloudOff} style={styles.banner}>
+    <Banner tone="warning" icon={CloudOff}>
       {at
         ? t('offline.since', {
             time: `${formatTime(at)} ${zoneName(undefined, at)}`
           })
         : t('offline.nothingSaved')}
-    </Notice>
+    </Banner>
   )
 }
 
@@ -63,26 +63,16 @@ export function Banners() {
     <View role="status" aria-live="polite">
       {!isOnline && <OfflineBanner />}
       {isOnline && isUpgraded && (
-        <Notice
+        <Banner
           icon={RefreshCw}
-          style={styles.banner}
+
           action={
             <Button small label={t('upgrade.reload')} onPress={reloadApp} />
           }
         >
           {t('upgrade.message')}
-        </Notice>
+        </Banner>
       )}
     </View>
   )
 }
-
-const styles = StyleSheet.create({
-  banner: {
-    borderRadius: 0,
-    borderWidth: 0,
-    borderBottomWidth: 1,
-    paddingHorizontal: 22,
-    paddingVertical: 8
-  }
-})

@@ -27,3 +27,9 @@ export const question = (t, key, values, danger = true) => ({
   confirmLabel: t(`${key}.confirm`, values),
   danger
 })
+
+/** Options for `act`: the question under `key`, and afterwards the text `<key>.done`. */
+export const confirmed = (t, key, values, danger) => ({
+  ask: question(t, key, values, danger),
+  done: t(`${key}.done`, values)
+})

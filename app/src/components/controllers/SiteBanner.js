@@ -1,9 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 
 import { can } from '#rules/roles.js'
-import { Button, Card, Empty, Notice, Page } from 'components/ui'
+import { Banner, Button, Card, Empty, Page } from 'components/ui'
 import { routeNamed } from 'routes'
 
 const editsOf = (route) => route.edits ?? routeNamed(route.parent)?.edits
@@ -47,23 +46,12 @@ export function SiteBanner({ route, site: { controller, limits, role } }) {
   const away =
     isAway && t(`banner.${controller.status}`, { name: controller.name })
   return (
-    <Notice
+    <Banner
       tone={isAway ? 'warning' : 'info'}
       icon={isAway ? undefined : Lock}
       action={action}
-      style={styles.banner}
     >
       {[away, limit].filter(Boolean).join(' ')}
-    </Notice>
+    </Banner>
   )
 }
-
-const styles = StyleSheet.create({
-  banner: {
-    borderRadius: 0,
-    borderWidth: 0,
-    borderBottomWidth: 1,
-    paddingHorizontal: 20,
-    paddingVertical: 8
-  }
-})

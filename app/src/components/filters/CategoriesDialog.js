@@ -1,4 +1,3 @@
-import Trash from 'lucide-react-native/icons/trash'
 import Upload from 'lucide-react-native/icons/upload'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -12,15 +11,14 @@ import {
 import {
   optionsOf,
   question,
+  RemoveButton,
   TwoLines,
-  useAction,
   useCan
 } from 'components/common'
 import {
   Button,
   Dialog,
-  errorText,
-  IconButton,
+  ErrorNotice,
   Notice,
   QueryState,
   Row,
@@ -34,22 +32,15 @@ const FILE_LIMIT = { maxBytes: MOST_FILE_BYTES }
 
 function AddedList({ list: { id, name, size }, mayEdit }) {
   const { t } = useTranslation('filters')
-  const act = useAction()
   const remove = useRemoveCategoryList()
   return (
     <Row between>
       <TwoLines top={name} bottom={t('lists.added', { count: size })} />
       {mayEdit && (
-        <IconButton
-          edits
-          icon={Trash}
-          color="muted"
+        <RemoveButton
           label={t('lists.remove.label', { name })}
-          onPress={() =>
-            act(() => remove.mutateAsync(id), {
-              ask: question(t, 'lists.remove', { name })
-            })
-          }
+          remove={() => remove.mutateAsync(id)}
+          ask={question(t, 'lists.remove', { name })}
         />
       )}
     </Row>
@@ -58,7 +49,7 @@ function AddedList({ list: { id, name, size }, mayEdit }) {
 
 function Outcome({ error, list }) {
   const { t } = useTranslation('filters')
-  if (error) return <Notice tone="error">{errorText(error)}</Notice>
+  if (error) return <ErrorNotice error={error} />
   const { name, size, unreadCount, unread } = list
   return (
     <Notice role="status" tone={unreadCount ? 'warning' : 'success'}>

@@ -3,7 +3,7 @@ import { FormProvider } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { Button, Dialog, Notice, Stack, Text } from 'components/ui'
+import { Button, Dialog, ErrorNotice, Notice, Stack, Text } from 'components/ui'
 import { useOnline } from 'store'
 import { useLayout } from 'theme'
 import { FormElement } from './FormElement'
@@ -52,9 +52,7 @@ function Ending({ editor, label, style }) {
     <Stack>
       {editor.clash && <Clash changes={editor.clash} />}
       {!isOnline && <Notice tone="warning">{t('form.offline')}</Notice>}
-      {isOnline && editor.failure ? (
-        <Notice tone="error">{editor.failure}</Notice>
-      ) : null}
+      {isOnline && <ErrorNotice error={editor.failure} />}
       <Button
         edits
         label={label ?? t('save')}

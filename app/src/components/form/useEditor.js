@@ -109,8 +109,7 @@ export function useEditor({
         { shouldFocus: index === 0 }
       )
     )
-    if (faulty.length === 0)
-      setFailure(Object.values(error.fields ?? {})[0] ?? errorText(error))
+    if (faulty.length === 0) setFailure(errorText(error))
   }
 
   async function save(values) {

@@ -1,45 +1,28 @@
-import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
-import Trash from 'lucide-react-native/icons/trash'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { usePortLabels, useRemovePortLabel } from 'api'
-import {
-  Button,
-  Dialog,
-  errorText,
-  IconButton,
-  Notice,
-  QueryState,
-  Row,
-  Stack,
-  Text
-} from 'components/ui'
+import { ItemControls } from 'components/common'
+import { Button, Dialog, QueryState, Row, Stack, Text } from 'components/ui'
 import { ColorLabel } from './ColorLabel'
 import { LabelDialog } from './LabelDialog'
 
-function LabelRow({ label, onEdit, onRemove }) {
+function LabelRow({ label, onEdit }) {
   const { t } = useTranslation('ports')
-  const { name } = label
+  const remove = useRemovePortLabel()
+
   return (
     <Row gap={4} role="listitem">
       <View style={styles.fill}>
         <ColorLabel label={label} />
       </View>
-      <IconButton
-        edits
-        icon={Pencil}
-        label={t('labels.edit', { name })}
-        onPress={onEdit}
-      />
-      <IconButton
-        edits
-        icon={Trash}
-        color="muted"
-        label={t('labels.remove', { name })}
-        onPress={onRemove}
+      <ItemControls
+        name={label.name}
+        onEdit={onEdit}
+        remove={() => remove.mutateAsync(label.id)}
+        removeWarning={t('labels.removeWarning')}
       />
     </Row>
   )
@@ -49,24 +32,18 @@ function LabelRow({ label, onEdit, onRemove }) {
 export function LabelsDialog({ siteId, onClose }) {
   const { t } = useTranslation('ports')
   const query = usePortLabels(siteId)
-  const remove = useRemovePortLabel()
   const [edited, setEdited] = useState(null)
   return (
     <Dialog
       title={t('labels.title')}
       onClose={onClose}
       footer={
-        <Stack>
-          {remove.error && (
-            <Notice tone="error">{errorText(remove.error)}</Notice>
-          )}
-          <Button
-            edits
-            icon={Plus}
-            label={t('label.add')}
-            onPress={() => setEdited({})}
-          />
-        </Stack>
+        <Button
+          edits
+          icon={Plus}
+          label={t('label.add')}
+          onPress={() => setEdited({})}
+        />
       }
     >
       <Text color="muted">{t('labels.help')}</Text>
@@ -79,7 +56,6 @@ export function LabelsDialog({ siteId, onClose }) {
                   key={label.id}
                   label={label}
                   onEdit={() => setEdited(label)}
-                  onRemove={() => remove.mutate(label.id)}
                 />
               ))}
             </Stack>

@@ -2,8 +2,8 @@ import Plus from 'lucide-react-native/icons/plus'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useRemoveSshKey, useSshConsole, useSshKeys } from 'api'
-import { CopyBlock, ListRow, question, useAction } from 'components/common'
+import { useSshConsole, useSshKeys } from 'api'
+import { CopyBlock, ListRow } from 'components/common'
 import { Button, Card, Notice, QueryState, Stack, Text } from 'components/ui'
 import { AddKeyDialog } from './AddKeyDialog'
 import { KeyRow } from './KeyRow'
@@ -30,22 +30,11 @@ function HowToConnect({ host, sshConsole: { port, hostFingerprint, fault } }) {
 
 function Keys({ controller, keys }) {
   const { t } = useTranslation('ssh')
-  const act = useAction()
-  const remove = useRemoveSshKey()
   const { data, isError } = useSshConsole(controller, keys)
   const isReachable = controller.status === 'online'
   const sshConsole = isReachable && !isError ? data : null
   const context = isReachable ? undefined : 'offline'
   if (keys.length === 0) return <Note>{t('none', { context })}</Note>
-
-  const removeKey = ({ id, label }) =>
-    act(() => remove.mutateAsync(id), {
-      ask: question(t, 'remove', {
-        label,
-        context
-      }),
-      done: t('remove.done', { label })
-    })
 
   return (
     <>
@@ -55,7 +44,7 @@ function Keys({ controller, keys }) {
           key={key.id}
           sshKey={key}
           sshConsole={sshConsole}
-          onRemove={() => removeKey(key)}
+          isReachable={isReachable}
         />
       ))}
       {(sshConsole?.hostFingerprint || sshConsole?.fault) && (

@@ -1,18 +1,17 @@
 import KeyRound from 'lucide-react-native/icons/key-round'
-import Trash from 'lucide-react-native/icons/trash'
 import { useTranslation } from 'react-i18next'
 import { Platform, StyleSheet } from 'react-native'
 
-import { Disclosure, Identity, joined, ListRow } from 'components/common'
+import { useRemoveSshKey } from 'api'
 import {
-  Dot,
-  formatAgo,
-  IconButton,
-  Link,
-  Row,
-  Stack,
-  Text
-} from 'components/ui'
+  confirmed,
+  Disclosure,
+  Identity,
+  joined,
+  ListRow,
+  RemoveButton
+} from 'components/common'
+import { Dot, formatAgo, Link, Row, Stack, Text } from 'components/ui'
 
 const TONES = {
   applied: 'success',
@@ -71,9 +70,10 @@ function Devices({ sshKey: { type, deployment } }) {
   )
 }
 
-export function KeyRow({ sshKey, sshConsole, onRemove }) {
+export function KeyRow({ sshKey, sshConsole, isReachable }) {
   const { t } = useTranslation('ssh')
-  const { label, type, bits, fingerprint } = sshKey
+  const remove = useRemoveSshKey()
+  const { id, label, type, bits, fingerprint } = sshKey
   const held = sshConsole?.keys.find((key) => key.fingerprint === fingerprint)
   const state = consoleState(sshConsole, held)
   const use =
@@ -88,12 +88,13 @@ export function KeyRow({ sshKey, sshConsole, onRemove }) {
         name={label}
         detail={joined(type === 'RSA' ? `RSA ${bits}` : type, use)}
       >
-        <IconButton
-          edits
-          icon={Trash}
-          color="muted"
+        <RemoveButton
           label={`${t('remove.confirm')}: ${label}`}
-          onPress={onRemove}
+          remove={() => remove.mutateAsync(id)}
+          {...confirmed(t, 'remove', {
+            label,
+            context: isReachable ? undefined : 'offline'
+          })}
         />
       </Identity>
       <Stack gap={4} style={styles.underName}>

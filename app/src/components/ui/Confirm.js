@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { Button } from './Button'
-import { Dialog } from './Dialog'
+import { DialogFrame } from './DialogFrame'
 import { Row } from './layout'
 import { Text } from './Text'
 
@@ -18,7 +18,7 @@ function Question({
   const { t } = useTranslation()
   const decline = () => onAnswer(false)
   return (
-    <Dialog title={title} onClose={decline}>
+    <DialogFrame title={title} onClose={decline}>
       {message ? <Text>{message}</Text> : null}
       <Row wrap style={styles.answers}>
         <Button
@@ -32,14 +32,11 @@ function Question({
           onPress={() => onAnswer(true)}
         />
       </Row>
-    </Dialog>
+    </DialogFrame>
   )
 }
 
-/**
- * Returns `[ask, dialog]`. Use it in place of `useConfirm` inside another
- * dialog: iOS shows a second modal only as a child of the first.
- */
+/** Returns `[ask, dialog]`. Render `dialog` inside any that is open: iOS shows a second modal only as a child of the first. */
 export function useQuestion() {
   const [asked, setAsked] = useState(null)
   const ask = useCallback(
@@ -53,7 +50,7 @@ export function useQuestion() {
   return [ask, asked && <Question {...asked.question} onAnswer={answer} />]
 }
 
-const ConfirmContext = createContext(null)
+export const ConfirmContext = createContext(null)
 
 export function ConfirmProvider({ children }) {
   const [ask, dialog] = useQuestion()

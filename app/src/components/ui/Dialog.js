@@ -1,46 +1,41 @@
-import X from 'lucide-react-native/icons/x'
-import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { useMemo, useState } from 'react'
 
-import { IconButton } from './Button'
-import { Row } from './layout'
-import { Overlay, useSheetStyles } from './Overlay'
-import { Heading } from './Text'
+import { ConfirmContext, useQuestion } from './Confirm'
+import { DialogFrame } from './DialogFrame'
+import { Stack } from './layout'
+import { ErrorNotice } from './Notice'
+import { ToastContext, useToast } from './Toast'
 
-/** `footer` stays in view while the rest scrolls. */
-export function Dialog({ title, onClose, wide, footer, children }) {
-  const { t } = useTranslation()
-  const { sheet } = useSheetStyles()
+/** It covers the page's questions and toasts, so it asks and shows failures for what is inside it. */
+export function Dialog({ footer, children, ...frame }) {
+  const pageToast = useToast()
+  const [ask, question] = useQuestion()
+  const [failure, setFailure] = useState(null)
+  const toast = useMemo(
+    () => ({
+      success(text) {
+        setFailure(null)
+        pageToast.success(text)
+      },
+      error: setFailure
+    }),
+    [pageToast]
+  )
+  const ending = (failure || footer) && (
+    <Stack>
+      <ErrorNotice error={failure} />
+      {footer}
+    </Stack>
+  )
+
   return (
-    <Overlay label={title} onClose={onClose} style={styles.centre}>
-      <View style={[sheet, styles.dialog, wide && styles.wide]}>
-        <Row between style={styles.header}>
-          <Heading style={styles.title}>{title}</Heading>
-          <IconButton label={t('close')} icon={X} onPress={onClose} />
-        </Row>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.body}
-        >
+    <ToastContext value={toast}>
+      <ConfirmContext value={ask}>
+        <DialogFrame {...frame} footer={ending}>
           {children}
-        </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </View>
-    </Overlay>
+          {question}
+        </DialogFrame>
+      </ConfirmContext>
+    </ToastContext>
   )
 }
-
-const styles = StyleSheet.create({
-  centre: { alignItems: 'center', justifyContent: 'center', padding: 12 },
-  dialog: { width: '100%', maxWidth: 510, maxHeight: '100%' },
-  wide: { maxWidth: 720 },
-  header: {
-    paddingLeft: 20,
-    paddingRight: 12,
-    paddingTop: 12,
-    paddingBottom: 4
-  },
-  title: { flex: 1, fontSize: 18, lineHeight: 24 },
-  body: { paddingHorizontal: 20, paddingTop: 8, paddingBottom: 20, gap: 16 },
-  footer: { paddingHorizontal: 20, paddingBottom: 20, paddingTop: 4 }
-})

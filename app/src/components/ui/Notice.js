@@ -5,6 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { StyleSheet, View } from 'react-native'
 
 import { radius, useTheme } from 'theme'
+import { errorText } from './errorText'
 import { Icon } from './Icon'
 import { Text } from './Text'
 
@@ -48,6 +49,13 @@ export function Notice({
   )
 }
 
+/** Why a call failed, or nothing while there is no `error`. */
+export const ErrorNotice = ({ error }) =>
+  error ? <Notice tone="error">{errorText(error)}</Notice> : null
+
+/** A Notice from edge to edge, at the top of the app or of a screen. */
+export const Banner = (props) => <Notice style={styles.banner} {...props} />
+
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
@@ -57,6 +65,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     paddingHorizontal: 12,
     paddingVertical: 10
+  },
+  banner: {
+    borderRadius: 0,
+    borderWidth: 0,
+    borderBottomWidth: 1,
+    paddingHorizontal: 20,
+    paddingVertical: 8
   },
   words: { flex: 1, gap: 2 }
 })

@@ -10,7 +10,7 @@ import { Notice } from './Notice'
 
 const SHOWN_MS = { success: 5000, error: 12_000 }
 
-const ToastContext = createContext(null)
+export const ToastContext = createContext(null)
 
 /** `success(text)` and `error(errorOrText)`. */
 export const useToast = () => useContext(ToastContext)

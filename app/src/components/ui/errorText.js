@@ -6,5 +6,6 @@ export function errorText(error) {
   if (error.status === 403 && !/not allowed/i.test(error.message)) {
     return i18n.t('errors.notAllowedBecause', { reason: error.message })
   }
-  return error.message
+  // With no field on screen to carry it, a field's own message says the most.
+  return Object.values(error.fields ?? {})[0] ?? error.message
 }

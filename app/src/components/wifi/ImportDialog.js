@@ -6,7 +6,7 @@ import {
   Button,
   Checkbox,
   Dialog,
-  errorText,
+  ErrorNotice,
   Notice,
   Stack,
   Text,
@@ -65,9 +65,7 @@ export function ImportDialog({ siteId, file, preview, onClose }) {
       onClose={onClose}
       footer={
         <Stack>
-          {apply.error && (
-            <Notice tone="error">{errorText(apply.error)}</Notice>
-          )}
+          <ErrorNotice error={apply.error} />
           {hasChanges ? (
             <Button
               edits

@@ -5,7 +5,6 @@ import LockOpen from 'lucide-react-native/icons/lock-open'
 import Moon from 'lucide-react-native/icons/moon'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Send from 'lucide-react-native/icons/send'
-import Trash from 'lucide-react-native/icons/trash'
 import Wifi from 'lucide-react-native/icons/wifi'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useState } from 'react'
@@ -13,14 +12,14 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { useDeploySsid, useRemoveSsid } from 'api'
-import { CopyButton, joined, question, useAction } from 'components/common'
+import { confirmed, CopyButton, joined, RemoveButton } from 'components/common'
 import { standingInWords } from 'components/schedules/standing'
 import {
   Badge,
   Button,
   Card,
   Chip,
-  errorText,
+  ErrorNotice,
   Heading,
   IconButton,
   Notice,
@@ -67,19 +66,13 @@ function Password({ ssid: { name, password } }) {
 
 function Actions({ ssid, onEdit }) {
   const { t } = useTranslation('wifi')
-  const act = useAction()
   const deploy = useDeploySsid()
   const remove = useRemoveSsid()
   const { id, name, deployState } = ssid
   const named = (label) => ({ label, 'aria-label': `${label} ${name}` })
   return (
     <Stack>
-      {deploy.error && (
-        <Notice tone="error">
-          {Object.values(deploy.error.fields ?? {})[0] ??
-            errorText(deploy.error)}
-        </Notice>
-      )}
+      <ErrorNotice error={deploy.error} />
       <Row wrap>
         {['draft', 'failed'].includes(deployState) && (
           <Button
@@ -101,17 +94,10 @@ function Actions({ ssid, onEdit }) {
           }}
         />
         <View style={styles.fill} />
-        <IconButton
-          edits
-          icon={Trash}
-          color="muted"
+        <RemoveButton
           label={t('remove.label', { name })}
-          onPress={() =>
-            act(() => remove.mutateAsync(id), {
-              ask: question(t, 'remove', { name }),
-              done: t('remove.done', { name })
-            })
-          }
+          remove={() => remove.mutateAsync(id)}
+          {...confirmed(t, 'remove', { name })}
         />
       </Row>
     </Stack>

@@ -4,7 +4,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Form, TextField } from 'components/form'
-import { Loading, Notice } from 'components/ui'
+import { ErrorNotice, Loading } from 'components/ui'
 import { useLinkedToken } from './linkedToken'
 
 /** The `token` of the link that was followed or pasted, and the server's `preview` of it. */
@@ -34,7 +34,7 @@ export function LinkForm({ link: { preview, paste }, label, submitLabel }) {
   if (preview.isLoading) return <Loading />
   return (
     <>
-      {preview.error && <Notice tone="error">{preview.error.message}</Notice>}
+      <ErrorNotice error={preview.error} />
       <Form
         wideButton
         guarded={false}
