@@ -11,7 +11,7 @@ import {
   networkOf
 } from 'components/clients/ClientCells'
 import { useClientActions } from 'components/clients/useClientActions'
-import { filterOf, TwoLines } from 'components/common'
+import { filterOf, namedOptions, TwoLines } from 'components/common'
 import { Table, useTableState } from 'components/table'
 import { Button, Empty, Page } from 'components/ui'
 import { useSite } from 'navigation'
@@ -65,9 +65,9 @@ const columnsOf = (t) =>
 function useAccessPointFilter(siteId) {
   const { t } = useTranslation('clients')
   const { items } = useDevices(siteId, { sort: 'name' }, { live: false })
-  const options = items
-    .filter(({ abilities }) => abilities?.bands.length > 0)
-    .map(({ id, name }) => ({ value: id, label: name }))
+  const options = namedOptions(
+    items.filter(({ abilities }) => abilities?.bands.length > 0)
+  )
   return {
     key: 'apId',
     label: t('columns.ap'),

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useFilters, useRemoveFilter, useSites } from 'api'
 import {
-  question,
+  confirmed,
   RouterStatus,
   useAction,
   useOpenItem
@@ -70,10 +70,7 @@ export default function Filters() {
       danger: true,
       edits: true,
       onPress: () =>
-        act(() => remove.mutateAsync(id), {
-          ask: question(t, 'remove', { name }),
-          done: t('remove.done', { name })
-        })
+        act(() => remove.mutateAsync(id), confirmed(t, 'remove', { name }))
     }
   ]
 

@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useCreateInvite, useSites } from 'api'
-import { SecretDialog } from 'components/common'
+import { namedOptions, SecretDialog } from 'components/common'
 import {
   GrantFields,
   grantOf,
@@ -36,10 +36,7 @@ export default function Members() {
           {owned.length > 1 && (
             <Select
               label={t('account')}
-              options={owned.map(({ id, name }) => ({
-                value: id,
-                label: name
-              }))}
+              options={namedOptions(owned)}
               value={accountId}
               onChange={(account) => setParams({ account })}
             />

@@ -14,6 +14,7 @@ import {
   Button,
   Card,
   Facts,
+  factsOf,
   Grid,
   Page,
   Row,
@@ -47,15 +48,14 @@ function AppearanceCard() {
 function AboutCard() {
   const { t } = useTranslation('settings')
   const isOwner = useOwnedAccounts().length > 0
+  const values = {
+    app: appVersion(),
+    server: useServer().data?.version,
+    address: useServerUrl()
+  }
   return (
     <Card title={t('about.title')}>
-      <Facts
-        items={[
-          { label: t('about.app'), value: appVersion() },
-          { label: t('about.server'), value: useServer().data?.version },
-          { label: t('about.address'), value: useServerUrl() }
-        ]}
-      />
+      <Facts items={factsOf(t, 'about', values)} />
       <Row wrap>
         {isOwner && (
           <Button

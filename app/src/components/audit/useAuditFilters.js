@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { useAuditFacets, useSites } from 'api'
-import { filterOf } from 'components/common'
+import { filterOf, namedOptions } from 'components/common'
 import { formatTime } from 'components/ui'
 import { boundsOf, NAMED_PERIODS } from './period'
 import { actionWords } from './words'
@@ -21,8 +21,6 @@ export function useAuditFilters({ period, timezone, withSites }) {
     )
     return filter
   }
-  const byName = (items) =>
-    items.map(({ id, name }) => ({ value: id, label: name }))
 
   const time = filterOf(t, 'period', [...NAMED_PERIODS, ASK_PERIOD])
   const { from, to } = boundsOf(period, timezone)
@@ -34,8 +32,8 @@ export function useAuditFilters({ period, timezone, withSites }) {
 
   return [
     time,
-    listed('actorId', byName(actors)),
-    withSites && listed('site', byName(sites)),
+    listed('actorId', namedOptions(actors)),
+    withSites && listed('site', namedOptions(sites)),
     listed(
       'action',
       actions.map((action) => ({

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { standingInWords } from 'components/schedules/standing'
-import { Card, Facts, formatTime, Link, Text } from 'components/ui'
+import { Card, Facts, factsOf, formatTime, Link, Text } from 'components/ui'
 import { useSite } from 'navigation'
 import { hasSignal, networkOf } from './ClientCells'
 import { Signal } from './Signal'
@@ -27,12 +27,7 @@ export function ClientFacts({ client }) {
   }
   return (
     <Card>
-      <Facts
-        items={Object.entries(values).map(([key, value]) => ({
-          label: t(`columns.${key}`),
-          value
-        }))}
-      />
+      <Facts items={factsOf(t, 'columns', values)} />
       {client.unobserved && <Text variant="small">{t('unobservedHelp')}</Text>}
       {client.privateMac && <Text variant="small">{t('privateMacHelp')}</Text>}
     </Card>

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { SelectField } from 'components/form'
 import { useOwnedAccounts } from 'store'
 
+import { namedOptions } from './options'
+
 /** Which account gets a new site or controller. Someone who owns only one is not asked. */
 export function AccountField() {
   const { t } = useTranslation('members')
@@ -13,7 +15,7 @@ export function AccountField() {
       name="accountId"
       label={t('account')}
       hint={t('accountHint')}
-      options={owned.map(({ id, name }) => ({ value: id, label: name }))}
+      options={namedOptions(owned)}
     />
   )
 }

@@ -1,5 +1,6 @@
 import { View } from 'react-native'
 
+import { Text } from 'components/ui'
 import { makeStyles } from 'theme'
 
 /** One row of a short list inside a flush Card. `after` keeps to its end. */
@@ -12,6 +13,13 @@ export function ListRow({ after, children, ...props }) {
     </View>
   )
 }
+
+/** A row that says why a list is empty, or what it lacks. */
+export const ListNote = ({ children }) => (
+  <ListRow>
+    <Text color="muted">{children}</Text>
+  </ListRow>
+)
 
 const useStyles = makeStyles((colors) => ({
   row: {

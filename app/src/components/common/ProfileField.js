@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { Field } from 'components/form'
 import { Select } from 'components/ui'
 
+import { namedOptions } from './options'
+
 /** The value of a field that is edited for several items, which differ in it. */
 export const MIXED = 'mixed'
 
@@ -12,7 +14,7 @@ export function ProfileField({ profiles = [], none, mixed, ...field }) {
   const options = [
     ...(mixed ? [{ value: MIXED, label: t('profiles.mixed') }] : []),
     { value: '', label: none },
-    ...profiles.map(({ id, name }) => ({ value: id, label: name }))
+    ...namedOptions(profiles)
   ]
   return (
     <Field {...field}>

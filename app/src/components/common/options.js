@@ -8,3 +8,7 @@ export const filterOf = (t, key, values) => ({
   label: t(`filters.${key}.label`),
   options: optionsOf(t, `filters.${key}`, ['', ...values])
 })
+
+/** Choices for a picker, from things that have an `id` and a `name`. */
+export const namedOptions = (items) =>
+  items.map(({ id, name }) => ({ value: id, label: name }))

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useAllowChanges, useControllerOutages, useSites } from 'api'
 import {
+  ListNote,
   ListRow,
   NOTHING,
   question,
@@ -91,12 +92,6 @@ export function ChangesCard({ controller: { id, name, allowChanges } }) {
   )
 }
 
-const Note = ({ children }) => (
-  <Text color="muted" style={styles.note}>
-    {children}
-  </Text>
-)
-
 export function SitesCard({ controller, onImport }) {
   const { t } = useTranslation('controllers')
   const board = useSites().data ?? []
@@ -116,7 +111,7 @@ export function SitesCard({ controller, onImport }) {
         />
       }
     >
-      {controller.sites.length === 0 && <Note>{t('sites.none')}</Note>}
+      {controller.sites.length === 0 && <ListNote>{t('sites.none')}</ListNote>}
       {controller.sites.map(({ id, name }) => {
         const site = board.find((candidate) => candidate.id === id)
         return (
@@ -160,7 +155,7 @@ export function OutagesCard({ controller }) {
       <QueryState query={useControllerOutages(controller.id)}>
         {({ items }) => (
           <>
-            {items.length === 0 && <Note>{t('outages.none')}</Note>}
+            {items.length === 0 && <ListNote>{t('outages.none')}</ListNote>}
             {items.slice(0, limit).map((outage, index) => (
               <Outage key={index} outage={outage} />
             ))}

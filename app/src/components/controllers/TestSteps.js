@@ -3,11 +3,11 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed'
 import CircleQuestion from 'lucide-react-native/icons/circle-question-mark'
 import CircleX from 'lucide-react-native/icons/circle-x'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, View } from 'react-native'
+import { View } from 'react-native'
 
 import { formatAddress } from '#rules/controller-address.js'
-import { Icon, Row, Text } from 'components/ui'
-import { makeStyles, radius, useTheme } from 'theme'
+import { Icon, Row, Spinner, Text } from 'components/ui'
+import { makeStyles, radius } from 'theme'
 import { productWords } from './words'
 
 const STEPS = ['lookup', 'port', 'certificate', 'product', 'signIn']
@@ -32,7 +32,6 @@ function resultWords(t, { step, state }, { product, fingerprint }) {
 export function TestSteps({ address, report, isRunning }) {
   const { t } = useTranslation('controllers')
   const styles = useStyles()
-  const { colors } = useTheme()
   const title = t(isRunning ? 'steps.running' : 'steps.title', {
     address: formatAddress(address)
   })
@@ -42,9 +41,7 @@ export function TestSteps({ address, report, isRunning }) {
         <Text role="status" variant="strong" style={styles.shrink}>
           {title}
         </Text>
-        {isRunning && (
-          <ActivityIndicator aria-hidden size={16} color={colors.accent} />
-        )}
+        {isRunning && <Spinner />}
       </Row>
       <View role="list" style={styles.list}>
         {(report?.steps ?? allSteps('notRun')).map((item) => {

@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash'
 import { useTranslation } from 'react-i18next'
 
 import { useRemoveController } from 'api'
-import { question, useAction } from 'components/common'
+import { confirmed, useAction } from 'components/common'
 import { Lazy } from 'layouts/Lazy'
 import { useConnectFlow } from './useConnectFlow'
 
@@ -19,10 +19,10 @@ export function useControllerActions({ onRemoved } = {}) {
   const removal = useRemoveController()
 
   async function remove({ id, name, sites }) {
-    const isRemoved = await act(() => removal.mutateAsync(id), {
-      ask: question(t, 'remove', { name, count: sites.length }),
-      done: t('remove.done', { name })
-    })
+    const isRemoved = await act(
+      () => removal.mutateAsync(id),
+      confirmed(t, 'remove', { name, count: sites.length })
+    )
     if (isRemoved) onRemoved?.()
   }
 

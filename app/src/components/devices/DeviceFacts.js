@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { joined } from 'components/common'
-import { Card, Facts, formatAgo, Link } from 'components/ui'
+import { Card, Facts, factsOf, formatAgo, Link } from 'components/ui'
 import { uptimeOf, whileOnline } from './DeviceCells'
 
 export function DeviceFacts({ device }) {
@@ -30,12 +30,7 @@ export function DeviceFacts({ device }) {
   }
   return (
     <Card>
-      <Facts
-        items={Object.entries(values).map(([key, value]) => ({
-          label: t(`columns.${key}`),
-          value
-        }))}
-      />
+      <Facts items={factsOf(t, 'columns', values)} />
     </Card>
   )
 }

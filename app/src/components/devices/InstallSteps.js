@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator } from 'react-native'
 
 import { useDevices, useEnrolment } from 'api'
 import { CopyBlock, Disclosure, Step } from 'components/common'
@@ -7,11 +6,11 @@ import {
   formatTime,
   QueryState,
   Row,
+  Spinner,
   Stack,
   Text,
   zoneName
 } from 'components/ui'
-import { useTheme } from 'theme'
 import { awaitsOwner } from './status'
 import { WaitingDevice } from './WaitingDevice'
 
@@ -30,7 +29,6 @@ const ARRIVAL_POLL_MS = 2000
 
 function Arrivals({ siteId, onAdopted }) {
   const { t } = useTranslation('devices')
-  const { colors } = useTheme()
   const { items } = useDevices(
     siteId,
     { sort: 'status' },
@@ -40,7 +38,7 @@ function Arrivals({ siteId, onAdopted }) {
   if (waiting.length === 0) {
     return (
       <Row>
-        <ActivityIndicator aria-hidden size={16} color={colors.accent} />
+        <Spinner />
         <Text color="muted">{t('install.listening')}</Text>
       </Row>
     )

@@ -1,10 +1,9 @@
-import Search from 'lucide-react-native/icons/search'
 import { useDeferredValue, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useClients } from 'api'
 import { joined } from 'components/common'
-import { Checkbox, Input, Stack, Text } from 'components/ui'
+import { Checkbox, SearchInput, Stack, Text } from 'components/ui'
 
 const SHOWN = 6
 
@@ -43,16 +42,11 @@ export function ClientChoices({
 
   return (
     <Stack gap={4}>
-      <Input
+      <SearchInput
         ref={ref}
-        icon={Search}
         label={t('form.findClient')}
-        placeholder={t('form.findClient')}
         value={search}
         onChangeText={setSearch}
-        maxLength={100}
-        autoCapitalize="none"
-        autoCorrect={false}
       />
       <Stack gap={0}>
         {shown.map((client) => (

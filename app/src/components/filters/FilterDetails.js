@@ -1,24 +1,20 @@
 import { useTranslation } from 'react-i18next'
 
-import { Dialog, Facts } from 'components/ui'
+import { Dialog, Facts, factsOf } from 'components/ui'
 
 /** A filter profile for those who may only read it. */
 export function FilterDetails({ filter, onClose }) {
   const { t } = useTranslation('filters')
-  const lists = {
-    categories: filter.categories.map((id) => t(`categories.${id}`)),
-    blockedDomains: filter.blockedDomains,
-    allowedDomains: filter.allowedDomains,
-    clients: filter.clients.map(({ label }) => label)
+  const listed = (names) => names.join('\n') || t('none')
+  const values = {
+    categories: listed(filter.categories.map((id) => t(`categories.${id}`))),
+    blockedDomains: listed(filter.blockedDomains),
+    allowedDomains: listed(filter.allowedDomains),
+    clients: listed(filter.clients.map(({ label }) => label))
   }
   return (
     <Dialog title={filter.name} onClose={onClose}>
-      <Facts
-        items={Object.entries(lists).map(([field, list]) => ({
-          label: t(`form.${field}`),
-          value: list.join('\n') || t('none')
-        }))}
-      />
+      <Facts items={factsOf(t, 'form', values)} />
     </Dialog>
   )
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { ACTIONS, DIRECTIONS, MODES, PROTOCOLS } from '#rules/firewall.js'
 import { useSaveFirewallRule } from 'api'
-import { optionsOf } from 'components/common'
+import { namedOptions, optionsOf } from 'components/common'
 import {
   ChoiceField,
   FormDialog,
@@ -38,9 +38,7 @@ function defaultsOf(rule) {
 }
 
 function GroupField({ groups, kind, none, ...field }) {
-  const options = groups
-    .filter((group) => group.kind === kind)
-    .map(({ id, name }) => ({ value: id, label: name }))
+  const options = namedOptions(groups.filter((group) => group.kind === kind))
   return (
     <SelectField
       {...field}

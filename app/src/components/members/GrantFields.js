@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { ROLES } from '#rules/roles.js'
-import { optionsOf } from 'components/common'
+import { namedOptions, optionsOf } from 'components/common'
 import { ChipsField, ChoiceField } from 'components/form'
 
 export const grantSchema = () =>
@@ -30,7 +30,7 @@ export function GrantFields({ sites }) {
           name="siteIds"
           label={t('sites')}
           hint={sites.length === 0 ? t('noSites') : undefined}
-          options={sites.map(({ id, name }) => ({ value: id, label: name }))}
+          options={namedOptions(sites)}
         />
       )}
     </>

@@ -2,8 +2,14 @@ import LinkIcon from 'lucide-react-native/icons/link'
 import { useTranslation } from 'react-i18next'
 
 import { useInvites, useRevokeInvite } from 'api'
-import { Identity, joined, ListRow, useAction } from 'components/common'
-import { Button, Card, formatTime, QueryState, Text } from 'components/ui'
+import {
+  Identity,
+  joined,
+  ListNote,
+  ListRow,
+  useAction
+} from 'components/common'
+import { Button, Card, formatTime, QueryState } from 'components/ui'
 
 function Invite({ invite: { id, role, siteIds, expiresAt }, sites }) {
   const { t } = useTranslation('members')
@@ -44,9 +50,7 @@ export function InvitesCard({ accountId, sites }) {
       <QueryState query={useInvites(accountId)}>
         {({ items }) =>
           items.length === 0 ? (
-            <ListRow>
-              <Text color="muted">{t('invite.none')}</Text>
-            </ListRow>
+            <ListNote>{t('invite.none')}</ListNote>
           ) : (
             items.map((invite) => (
               <Invite key={invite.id} invite={invite} sites={sites} />

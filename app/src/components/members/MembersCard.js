@@ -13,9 +13,9 @@ import {
   useUpdateMember
 } from 'api'
 import {
+  confirmed,
   Identity,
   ListRow,
-  question,
   SecretDialog,
   useAction
 } from 'components/common'
@@ -116,10 +116,10 @@ export function MembersCard({ accountId, sites }) {
       danger: true,
       edits: true,
       onPress: () =>
-        act(() => remove.mutateAsync(member.id), {
-          ask: question(t, 'remove', { name: member.name }),
-          done: t('remove.done', { name: member.name })
-        })
+        act(
+          () => remove.mutateAsync(member.id),
+          confirmed(t, 'remove', { name: member.name })
+        )
     }
   ]
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { usePortLabels, useSavePortSetting } from 'api'
+import { namedOptions } from 'components/common'
 import { FormDialog, SelectField, TextField } from 'components/form'
 
 const schema = () =>
@@ -31,7 +32,7 @@ export function PortDialog({ device, port, onClose }) {
         hint={labels.length === 0 && t('port.noLabels')}
         options={[
           { value: '', label: t('port.none') },
-          ...labels.map((label) => ({ value: label.id, label: label.name }))
+          ...namedOptions(labels)
         ]}
       />
       {port.role === 'lan' && (

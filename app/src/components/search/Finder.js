@@ -1,4 +1,3 @@
-import Search from 'lucide-react-native/icons/search'
 import X from 'lucide-react-native/icons/x'
 import { useEffect, useId, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -8,10 +7,10 @@ import {
   Dot,
   Icon,
   IconButton,
-  Input,
   Link,
   Overlay,
   Row,
+  SearchInput,
   Text,
   useSheetStyles
 } from 'components/ui'
@@ -108,20 +107,16 @@ export function Finder({
     >
       <View style={[sheet, styles.finder]}>
         <Row gap={4} style={styles.top}>
-          <Input
+          <SearchInput
             autoFocus
             role="combobox"
             aria-expanded={results.length > 0}
             aria-controls={id}
             aria-activedescendant={active >= 0 ? `${id}-${active}` : undefined}
-            autoCapitalize="none"
-            autoComplete="off"
-            autoCorrect={false}
-            blurOnSubmit={false}
-            maxLength={100}
+
             label={label}
             placeholder={placeholder}
-            icon={Search}
+
             value={text}
             onChangeText={type}
             onKeyPress={onKeyPress}

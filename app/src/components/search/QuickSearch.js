@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useSearch } from 'api'
+import { joined } from 'components/common'
 import { errorText } from 'components/ui'
 import { routesFor } from 'navigation'
 import { routeNamed } from 'routes'
@@ -64,9 +65,7 @@ export function QuickSearch({ site, onClose }) {
   const hits = ((typed && isOnline && search.data?.items) || []).map((hit) => ({
     key: `${hit.kind}:${hit.siteId}:${hit.id}`,
     label: hit.label,
-    detail: [hit.kind !== 'site' && hit.siteName, hit.detail]
-      .filter(Boolean)
-      .join(' · '),
+    detail: joined(hit.kind !== 'site' && hit.siteName, hit.detail),
     kind: t(`search.kinds.${hit.kind}`),
     icon: routeNamed(KINDS[hit.kind].list).icon,
     to: KINDS[hit.kind].to,

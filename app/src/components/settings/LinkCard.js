@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useCreatePairingCode, useServerLink, useUnlink } from 'api'
-import { CopyBlock, question, useAction } from 'components/common'
+import { confirmed, CopyBlock, question, useAction } from 'components/common'
 import {
   Button,
   Card,
@@ -53,10 +53,7 @@ function UnlinkButton({ backend: { name } }) {
   const act = useAction()
   const unlink = useUnlink()
   function askAndUnlink() {
-    act(unlink.mutateAsync, {
-      ask: question(t, 'unlink', { name }),
-      done: t('unlink.done')
-    })
+    act(unlink.mutateAsync, confirmed(t, 'unlink', { name }))
   }
   return (
     <Button

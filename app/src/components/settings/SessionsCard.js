@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next'
 
 import { useCreateToken, useRevokeSession, useSessions } from 'api'
 import {
+  confirmed,
   Identity,
   ListRow,
-  question,
   SecretDialog,
   useAction
 } from 'components/common'
@@ -34,10 +34,7 @@ function Session({
       label={t('revoke.confirm')}
       aria-label={`${t('revoke.confirm')} ${label}`}
       onPress={() =>
-        act(() => revoke.mutateAsync(id), {
-          ask: question(t, 'revoke', { label }),
-          done: t('revoke.done', { label })
-        })
+        act(() => revoke.mutateAsync(id), confirmed(t, 'revoke', { label }))
       }
     />
   )

@@ -3,16 +3,10 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useSshConsole, useSshKeys } from 'api'
-import { CopyBlock, ListRow } from 'components/common'
+import { CopyBlock, ListNote, ListRow } from 'components/common'
 import { Button, Card, Notice, QueryState, Stack, Text } from 'components/ui'
 import { AddKeyDialog } from './AddKeyDialog'
 import { KeyRow } from './KeyRow'
-
-const Note = ({ children }) => (
-  <ListRow>
-    <Text color="muted">{children}</Text>
-  </ListRow>
-)
 
 function HowToConnect({ host, sshConsole: { port, hostFingerprint, fault } }) {
   const { t } = useTranslation('ssh')
@@ -34,11 +28,11 @@ function Keys({ controller, keys }) {
   const isReachable = controller.status === 'online'
   const sshConsole = isReachable && !isError ? data : null
   const context = isReachable ? undefined : 'offline'
-  if (keys.length === 0) return <Note>{t('none', { context })}</Note>
+  if (keys.length === 0) return <ListNote>{t('none', { context })}</ListNote>
 
   return (
     <>
-      {!isReachable && <Note>{t('offline')}</Note>}
+      {!isReachable && <ListNote>{t('offline')}</ListNote>}
       {keys.map((key) => (
         <KeyRow
           key={key.id}
@@ -93,7 +87,7 @@ export function AdminsCard({ controller }) {
     return <SitewaveAdmins controller={controller} />
   return (
     <Card flush title={t('title')}>
-      <Note>{t('otherProduct', { context: controller.product })}</Note>
+      <ListNote>{t('otherProduct', { context: controller.product })}</ListNote>
     </Card>
   )
 }

@@ -1,6 +1,5 @@
 import Download from 'lucide-react-native/icons/download'
 import ListChecks from 'lucide-react-native/icons/list-checks'
-import Search from 'lucide-react-native/icons/search'
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import X from 'lucide-react-native/icons/x'
 import { useState } from 'react'
@@ -11,9 +10,9 @@ import {
   Button,
   Checkbox,
   IconButton,
-  Input,
   Menu,
   Row,
+  SearchInput,
   Select,
   Stack,
   Text,
@@ -38,16 +37,8 @@ function useAction() {
 }
 
 const SearchBox = ({ label, state, style }) => (
-  <Input
+  <SearchInput
     label={label}
-    placeholder={label}
-    icon={Search}
-    inputMode="search"
-    autoCapitalize="none"
-    autoCorrect={false}
-    autoComplete="off"
-    maxLength={100}
-    blurOnSubmit={false}
     value={state.params.q ?? ''}
     onChangeText={(q) => state.set({ q })}
     style={style}

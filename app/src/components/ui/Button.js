@@ -1,10 +1,11 @@
 import { Button as GluestackButton } from '@gluestack-ui/themed'
-import { ActivityIndicator, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { linkProps } from 'navigation'
 import { useOnline } from 'store'
-import { radius, useLayout, useTheme } from 'theme'
+import { radius, useLayout } from 'theme'
 import { Icon } from './Icon'
+import { Spinner } from './Spinner'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
@@ -36,7 +37,6 @@ export function Button({
   style,
   ...props
 }) {
-  const { colors } = useTheme()
   const { isPhone, controlSize } = useLayout()
   const isDisabled = useIsDisabled({ disabled, edits })
   const ink = inks[variant]
@@ -59,7 +59,7 @@ export function Button({
       {...props}
     >
       {busy ? (
-        <ActivityIndicator aria-hidden size={16} color={colors[ink]} />
+        <Spinner color={ink} />
       ) : (
         icon && <Icon as={icon} size={16} color={ink} />
       )}

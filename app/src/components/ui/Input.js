@@ -1,8 +1,12 @@
 import { Input as GluestackInput, InputField } from '@gluestack-ui/themed'
+import Search from 'lucide-react-native/icons/search'
 import { StyleSheet, View } from 'react-native'
 
 import { useLayout, useTheme } from 'theme'
 import { Icon } from './Icon'
+
+// The most that the server takes.
+const LONGEST_SEARCH = 100
 
 /** `label` is for screen readers; `after` sits inside the frame, at its end. */
 export function Input({ label, icon, after, invalid, style, ...props }) {
@@ -30,6 +34,20 @@ export function Input({ label, icon, after, invalid, style, ...props }) {
     </GluestackInput>
   )
 }
+
+export const SearchInput = (props) => (
+  <Input
+    icon={Search}
+    placeholder={props.label}
+    inputMode="search"
+    autoCapitalize="none"
+    autoComplete="off"
+    autoCorrect={false}
+    blurOnSubmit={false}
+    maxLength={LONGEST_SEARCH}
+    {...props}
+  />
+)
 
 const styles = StyleSheet.create({
   tallFrame: { height: 'auto' },
