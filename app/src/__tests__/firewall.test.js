@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker'
 import { fireEventAsync, screen } from '@testing-library/react-native'
 
-import { api } from 'api'
+import { api, ApiError } from 'api'
 import { aSite } from 'testing/fixtures'
 import { expectText, fill, goTo, launchAt, press } from 'testing/phone'
 
@@ -54,6 +54,31 @@ test('acceptance 9: remote subnet 0.0.0.0/0 is rejected, and 0.0.0.0/8 saves', a
   expect(fake.data.vpnTunnels).toMatchObject([
     { remoteSubnets: ['0.0.0.0/8'], dhGroups: [5] }
   ])
+})
+
+test('a second editor hears only of what the first one changed', async () => {
+  const members = ['10.0.0.1', '10.0.0.2']
+  const group = {
+    id: '1',
+    name: 'Cameras',
+    kind: 'address',
+    members,
+    revision: 1
+  }
+  await launchAt('Firewall', { firewallGroups: [group] })
+  api.firewallGroups.update.mockRejectedValueOnce(
+    new ApiError(409, { current: { ...group, name: 'Theirs', revision: 2 } })
+  )
+
+  await press('Edit Cameras')
+  await fill({ Name: 'Mine' })
+  await press('Save')
+
+  await expectText('They set Name to Theirs.')
+  expect(screen.queryByText(/They set Members/)).toBeNull()
+  expect(screen.getByLabelText('Members')).toHaveDisplayValue(
+    members.join('\n')
+  )
 })
 
 test('a manager reads, with no controls', async () => {

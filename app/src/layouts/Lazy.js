@@ -13,7 +13,7 @@ export async function preload(load) {
  * Draws a module's default export once it has arrived. React.lazy would do,
  * but it holds every fallback on screen for 300 ms.
  */
-export function Lazy({ load, ...props }) {
+export function Lazy({ load, fallback = <Loading />, ...props }) {
   const [, redraw] = useReducer((count) => count + 1, 0)
   const [error, setError] = useState(null)
   const Component = components.get(load)
@@ -23,5 +23,5 @@ export function Lazy({ load, ...props }) {
   }, [load, Component])
 
   if (error) throw error
-  return Component ? <Component {...props} /> : <Loading />
+  return Component ? <Component {...props} /> : fallback
 }

@@ -58,8 +58,8 @@ export function FilterDialog({ siteId, filter, onClose }) {
       defaults={{
         name,
         categories,
-        blockedDomains: blockedDomains.join('\n'),
-        allowedDomains: allowedDomains.join('\n'),
+        blockedDomains,
+        allowedDomains,
         clientMacs
       }}
       revision={filter.revision}

@@ -32,7 +32,7 @@ export function GroupDialog({ siteId, group, onClose }) {
     <FormDialog
       title={t(id ? 'group.edit' : 'group.add')}
       schema={schema}
-      defaults={{ name, kind, members: members.join('\n') }}
+      defaults={{ name, kind, members }}
       revision={group.revision}
       onSubmit={(values) => save.mutateAsync({ id, ...values })}
       onClose={onClose}

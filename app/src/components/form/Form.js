@@ -3,35 +3,14 @@ import { FormProvider } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { Button, Dialog, ErrorNotice, Notice, Stack, Text } from 'components/ui'
+import { Button, Dialog, ErrorNotice, Notice, Stack } from 'components/ui'
 import { useOnline } from 'store'
 import { useLayout } from 'theme'
+import { Clash } from './Clash'
 import { FormElement } from './FormElement'
 import { useEditor } from './useEditor'
 
 export const EditorContext = createContext(null)
-
-function Clash({ changes }) {
-  const { t } = useTranslation()
-  function describe({ name, label, value }) {
-    const isBeyondWords = [value].flat().some((part) => part instanceof Object)
-    if (isBeyondWords || /password|psk/i.test(name))
-      return t('form.theirSecret', { label })
-    const words =
-      typeof value === 'boolean'
-        ? t(value ? 'on' : 'off')
-        : [value].flat().join(', ')
-    return t('form.theirValue', { label, value: words || t('form.nothing') })
-  }
-  return (
-    <Notice tone="warning" role="alert" title={t('form.clashTitle')}>
-      {changes.map((change) => (
-        <Text key={change.name}>{describe(change)}</Text>
-      ))}
-      <Text>{t('form.clashHelp')}</Text>
-    </Notice>
-  )
-}
 
 const Fields = ({ editor, children }) => (
   <FormProvider {...editor.form}>
@@ -71,7 +50,6 @@ function Ending({ editor, label, style }) {
  * revision    of the item being edited; it is sent along, and a 409 is explained
  * onSubmit    gets the cleaned values; a refusal that it throws is shown in the form
  * guarded     false where losing the typing needs no question
- * clearAfter  go back to `defaults` after saving
  */
 export function Form({ submitLabel, wideButton, children, ...options }) {
   const editor = useEditor(options)

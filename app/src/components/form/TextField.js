@@ -23,7 +23,7 @@ const KINDS = {
   newPassword: { ...VERBATIM, autoComplete: 'new-password', isSecret: true },
   secret: { ...VERBATIM, isSecret: true },
   code: VERBATIM,
-  // Enter starts a new line here, and does not submit.
+  // It may start from a list. Enter starts a new line here, and does not submit.
   lines: { ...VERBATIM, multiline: true, onSubmitEditing: undefined },
   url: { ...VERBATIM, inputMode: 'url' },
   number: { ...VERBATIM, inputMode: 'numeric' }
@@ -48,7 +48,7 @@ export function TextField({ name, label, hint, kind = 'text', ...props }) {
         <Input
           ref={ref}
           label={label}
-          value={String(value ?? '')}
+          value={[value].flat().join('\n')}
           onChangeText={onChange}
           onSubmitEditing={submit}
           blurOnSubmit={false}

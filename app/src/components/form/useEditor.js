@@ -55,8 +55,7 @@ export function useEditor({
   revision,
   onSubmit,
   onSaved,
-  guarded = true,
-  clearAfter
+  guarded = true
 }) {
   const form = useForm({
     defaultValues: defaults,
@@ -122,7 +121,7 @@ export function useEditor({
       return showRefusal(error)
     }
     setBaseRevision(saved?.revision)
-    form.reset(clearAfter ? defaults : form.getValues())
+    form.reset(form.getValues())
     onSaved?.()
   }
 

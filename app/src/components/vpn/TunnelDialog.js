@@ -32,7 +32,7 @@ export function TunnelDialog({ siteId, tunnel, onClose }) {
         peer,
         psk,
         dhGroups,
-        remoteSubnets: remoteSubnets.join('\n'),
+        remoteSubnets,
         ownAddress: ownAddress ?? ''
       }}
       revision={tunnel.revision}
