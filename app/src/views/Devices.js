@@ -14,7 +14,6 @@ import {
 import { InstallSteps } from 'components/devices/InstallSteps'
 import { SerialDialog } from 'components/devices/SerialDialog'
 import { awaitsOwner } from 'components/devices/status'
-import { useBulkActions } from 'components/devices/useBulkActions'
 import { useDeviceActions } from 'components/devices/useDeviceActions'
 import { WaitingDevice } from 'components/devices/WaitingDevice'
 import { Table, useTableState } from 'components/table'
@@ -75,8 +74,7 @@ export default function Devices() {
   const mayManage = useCan('devices.manage')
   const state = useTableState({ sort: 'name', filters: ['status', 'type'] })
   const devices = useDevices(site.id, state.params)
-  const bulkActions = useBulkActions()
-  const { menuOf, dialog } = useDeviceActions()
+  const { menuOf, bulkActions, dialog } = useDeviceActions()
 
   const context = site.controller?.product
   // UniFi discovers its devices, so there is nothing to install.

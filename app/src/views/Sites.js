@@ -7,7 +7,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useRemoveSite, useSites } from 'api'
-import { filterOf, question, useAction } from 'components/common'
+import { confirmed, filterOf, useAction } from 'components/common'
 import { canOn } from 'components/common/useCan'
 import { useControllerActions } from 'components/controllers/useControllerActions'
 import { boardRows } from 'components/sites/board'
@@ -130,13 +130,13 @@ export default function Sites() {
         danger: true,
         edits: true,
         onPress: () =>
-          act(() => remove.mutateAsync(site.id), {
-            ask: question(t, 'remove', {
+          act(
+            () => remove.mutateAsync(site.id),
+            confirmed(t, 'remove', {
               name: site.name,
               context: site.controller ? 'imported' : undefined
-            }),
-            done: t('remove.done', { name: site.name })
-          })
+            })
+          )
       }
     ].filter(Boolean)
 

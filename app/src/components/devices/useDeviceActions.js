@@ -11,58 +11,86 @@ import {
   useRestartDevice,
   useUpdateDevice
 } from 'api'
-import { question, RenameDialog, useAction, useCan } from 'components/common'
-import { awaitsOwner } from './status'
+import { confirmed, RenameDialog, useAction, useCan } from 'components/common'
+import { useToast } from 'components/ui'
+import { standingOf } from './status'
 
-/** The menu of what this person may do to a device, and the dialog that it may open. */
+const standing = (wanted) => (device) => standingOf(device) === wanted
+
+/** What this person may do to one device or to many, and the dialog that it may open. */
 export function useDeviceActions({ onForgotten } = {}) {
   const { t } = useTranslation('devices')
   const mayOperate = useCan('devices.operate')
   const mayManage = useCan('devices.manage')
   const act = useAction()
+  const toast = useToast()
   const update = useUpdateDevice()
-  const adopt = useAdoptDevice()
-  const restart = useRestartDevice()
-  const forget = useForgetDevice()
+  const adoption = useAdoptDevice()
+  const restarting = useRestartDevice()
+  const forgetting = useForgetDevice()
   const [renamed, rename] = useState(null)
 
-  function menuOf(device) {
-    const { id, name } = device
-    const confirmed = (key, mutation, { danger = false, then, icon }) => ({
-      label: t(`${key}.confirm`),
-      icon,
-      danger,
-      edits: true,
-      async onPress() {
-        const ask = question(t, key, { name }, danger)
-        const isDone = await act(() => mutation.mutateAsync(id), {
-          ask,
-          done: t(`${key}.done`, { name })
-        })
-        if (isDone) then?.()
+  /** Of the devices that it is given, it takes those that it `fits`. */
+  const action = (
+    key,
+    mutation,
+    { icon, fits = () => true, danger = false, onDone }
+  ) => ({
+    label: t(`${key}.confirm`),
+    icon,
+    danger,
+    edits: true,
+    fits,
+    async onPress(chosen) {
+      const devices = chosen.filter(fits)
+      if (devices.length === 0) {
+        toast.error(t(`${key}.noneFit`))
+        return false
       }
+      const words = { count: devices.length, name: devices[0].name }
+      async function applyToEach() {
+        for (const { id } of devices) await mutation.mutateAsync(id)
+      }
+      const isDone = await act(applyToEach, confirmed(t, key, words, danger))
+      if (isDone) onDone?.()
+      return isDone
+    }
+  })
+  const adopt =
+    mayManage &&
+    action('adopt', adoption, { icon: Check, fits: standing('pending') })
+  const approve =
+    mayManage &&
+    action('approve', adoption, { icon: Check, fits: standing('reset') })
+  const restart =
+    mayOperate &&
+    action('restart', restarting, {
+      icon: RotateCw,
+      fits: ({ status }) => status === 'online'
     })
+  const forget =
+    mayManage &&
+    action('forget', forgetting, {
+      icon: Trash,
+      danger: true,
+      onDone: onForgotten
+    })
+
+  function menuOf(device) {
+    const alone = (one) =>
+      one &&
+      one.fits(device) && { ...one, onPress: () => one.onPress([device]) }
     return [
-      mayManage &&
-        awaitsOwner(device) &&
-        confirmed(device.awaitingApproval ? 'approve' : 'adopt', adopt, {
-          icon: Check
-        }),
+      alone(adopt),
+      alone(approve),
       mayOperate && {
         label: t('parts:rename'),
         icon: Pencil,
         edits: true,
         onPress: () => rename(device)
       },
-      mayOperate &&
-        device.status === 'online' &&
-        confirmed('restart', restart, { icon: RotateCw }),
-      mayManage &&
-        confirmed('forget', forget, {
-          icon: Trash,
-          danger: true,
-          then: onForgotten
-        })
+      alone(restart),
+      alone(forget)
     ].filter(Boolean)
   }
 
@@ -75,5 +103,7 @@ export function useDeviceActions({ onForgotten } = {}) {
       onClose={() => rename(null)}
     />
   )
-  return { menuOf, dialog }
+  // A device that was reset is approved alone, under its own warning.
+  const bulkActions = [adopt, restart, forget].filter(Boolean)
+  return { menuOf, bulkActions, dialog }
 }
