@@ -1,8 +1,10 @@
+import { i18n } from 'i18n'
+
 /** The server answered, and refused. `fields` maps a field name to its message. */
 export class ApiError extends Error {
   constructor(status, details = {}) {
     const { message, fields = {}, current } = details
-    super(message ?? `The server answered with status ${status}.`)
+    super(message ?? i18n.t('errors.status', { status }))
     this.name = 'ApiError'
     this.status = status
     this.fields = fields
@@ -17,12 +19,13 @@ export class ApiError extends Error {
 export class UnreachableError extends Error {
   constructor(reason) {
     super(
-      reason === 'timeout'
-        ? 'The server took too long to answer.'
-        : 'The server cannot be reached.'
+      i18n.t(reason === 'timeout' ? 'errors.timeout' : 'errors.unreachable')
     )
     this.name = 'UnreachableError'
     this.status = 0
     this.reason = reason
   }
 }
+
+/** A refusal of the app's own, which a form shows at its `fields` as it would the server's. */
+export const fieldRefusal = (fields) => new ApiError(422, { fields })

@@ -1,4 +1,4 @@
-export { ApiError, UnreachableError } from './errors'
+export { ApiError, fieldRefusal, UnreachableError } from './errors'
 export { exportCsv } from './exportCsv'
 export { http } from './http'
 export { api } from './resources'

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { http } from 'api'
-import { Banner, Button, formatTime, zoneName } from 'components/ui'
+import { Banner, Button, formatTime } from 'components/ui'
 import { useOnline } from 'store'
 import { isServedByServer, reloadApp } from './reload'
 
@@ -35,9 +35,7 @@ function OfflineBanner() {
   return (
     <Banner tone="warning" icon={CloudOff}>
       {at
-        ? t('offline.since', {
-            time: `${formatTime(at)} ${zoneName(undefined, at)}`
-          })
+        ? t('offline.since', { time: formatTime(at, undefined, 'zoned') })
         : t('offline.nothingSaved')}
     </Banner>
   )

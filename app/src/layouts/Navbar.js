@@ -18,7 +18,7 @@ import {
   Touchable,
   useShortcut
 } from 'components/ui'
-import { makeStyles, radius, useLayout } from 'theme'
+import { makeStyles, NAVBAR_HEIGHT, radius, TOUCH_SIZE, useLayout } from 'theme'
 import { AccountMenus } from './AccountMenus'
 
 const isSearchKey = ({ key, ctrlKey, metaKey }, { isTyping }) =>
@@ -133,18 +133,18 @@ const useStyles = makeStyles((colors) => ({
   fill: { flex: 1 },
   siteName: { flexGrow: 1, flexShrink: 1 },
   bar: {
-    height: 64,
+    height: NAVBAR_HEIGHT.wide,
     paddingHorizontal: 14,
     borderBottomWidth: 1,
     borderColor: colors.border
   },
-  phoneBar: { height: 56, paddingHorizontal: 4 },
+  phoneBar: { height: NAVBAR_HEIGHT.phone, paddingHorizontal: 4 },
   start: { width: 238 },
   brand: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    minHeight: 44,
+    minHeight: TOUCH_SIZE,
     paddingHorizontal: 6,
     borderRadius: radius.control
   },
@@ -159,7 +159,7 @@ const useStyles = makeStyles((colors) => ({
   },
   framed: { height: 36, borderWidth: 1, borderColor: colors.control },
   site: { minWidth: 200, maxWidth: 320 },
-  phoneSite: { minHeight: 44 },
+  phoneSite: { minHeight: TOUCH_SIZE },
   search: { width: 280 },
   key: {
     paddingHorizontal: 6,

@@ -6,7 +6,7 @@ import { ScrollView, View } from 'react-native'
 import { Icon, IconButton, Link, Overlay, Row, Text } from 'components/ui'
 import { routesFor } from 'navigation'
 import { useUser } from 'store'
-import { makeStyles, useLayout } from 'theme'
+import { makeStyles, NAVBAR_HEIGHT, useLayout } from 'theme'
 import { Brand } from './Navbar'
 
 function Entry({ route, params, isCurrent, isFolded, onFollow }) {
@@ -131,7 +131,7 @@ const useStyles = makeStyles((colors) => ({
   current: { borderColor: colors.accent },
   phoneMenu: { flex: 1, backgroundColor: colors.sidebar },
   phoneTop: {
-    height: 56,
+    height: NAVBAR_HEIGHT.phone,
     paddingHorizontal: 4,
     backgroundColor: colors.navbar,
     borderBottomWidth: 1,

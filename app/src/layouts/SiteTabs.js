@@ -7,7 +7,7 @@ import { useSites } from 'api'
 import { Link, Text } from 'components/ui'
 import { navigate, routesFor } from 'navigation'
 import { useUser } from 'store'
-import { makeStyles } from 'theme'
+import { makeStyles, TOUCH_SIZE } from 'theme'
 
 const PEEK = 80
 
@@ -98,7 +98,7 @@ const useStyles = makeStyles((colors) => ({
   tabs: { flexGrow: 1, paddingHorizontal: 4 },
   tab: {
     flexGrow: 1,
-    minHeight: 44,
+    minHeight: TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 12,

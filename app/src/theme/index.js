@@ -1,3 +1,3 @@
 export { makeStyles, useTheme } from './context'
-export { bodyFont, monoFont, radius, useLayout } from './metrics'
+export * from './metrics'
 export { ThemeProvider } from './ThemeProvider'

@@ -3,7 +3,6 @@ import Server from 'lucide-react-native/icons/server'
 import { useTranslation } from 'react-i18next'
 
 import { useControllers } from 'api'
-import { NOTHING } from 'components/common'
 import {
   ControllerCard,
   ControllerName,
@@ -11,7 +10,15 @@ import {
 } from 'components/controllers/ControllerCells'
 import { useControllerActions } from 'components/controllers/useControllerActions'
 import { Table, useTableState } from 'components/table'
-import { Button, Card, Empty, formatAgo, Page, Text } from 'components/ui'
+import {
+  Button,
+  Card,
+  Empty,
+  formatAgo,
+  NOTHING,
+  Page,
+  Text
+} from 'components/ui'
 
 const columnsOf = (t) => [
   {

@@ -18,6 +18,7 @@ export const ScreenVisible = createContext(true)
 
 /** Marks an answer as free of secrets, so that the offline cache may keep it. */
 export const KEPT_OFFLINE = { persist: true }
+export const LIVE_AND_KEPT = { live: true, meta: KEPT_OFFLINE }
 
 /*
  * A query key is [...what it is about, query]. While only the query changes

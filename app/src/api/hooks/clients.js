@@ -1,5 +1,5 @@
 import { api } from '../resources'
-import { KEPT_OFFLINE, usePages, useRead, useWrite } from './base'
+import { LIVE_AND_KEPT, usePages, useRead, useWrite } from './base'
 
 const CHANGES = ['clients', 'filters', 'schedules']
 
@@ -7,14 +7,15 @@ export const useClients = (siteId, query) =>
   usePages(
     ['clients', 'list', siteId],
     (...page) => api.clients.list(siteId, ...page),
-    { query, live: true, meta: KEPT_OFFLINE }
+    { query, ...LIVE_AND_KEPT }
   )
 
 export const useClient = (siteId, mac) =>
-  useRead(['clients', 'one', siteId, mac], () => api.clients.get(siteId, mac), {
-    live: true,
-    meta: KEPT_OFFLINE
-  })
+  useRead(
+    ['clients', 'one', siteId, mac],
+    () => api.clients.get(siteId, mac),
+    LIVE_AND_KEPT
+  )
 
 export const useUpdateClient = (siteId) =>
   useWrite(

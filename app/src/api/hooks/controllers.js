@@ -1,20 +1,26 @@
 import { api } from '../resources'
-import { KEPT_OFFLINE, usePages, useRead, useWrite } from './base'
+import { LIVE_AND_KEPT, usePages, useRead, useWrite } from './base'
 
-const LIVE = { live: true, meta: KEPT_OFFLINE }
 const CHANGES = ['controllers', 'sites']
 
 export const useControllers = (query) =>
-  usePages(['controllers', 'list'], api.controllers.list, { ...LIVE, query })
+  usePages(['controllers', 'list'], api.controllers.list, {
+    ...LIVE_AND_KEPT,
+    query
+  })
 
 export const useController = (id) =>
-  useRead(['controllers', 'one', id], () => api.controllers.get(id), LIVE)
+  useRead(
+    ['controllers', 'one', id],
+    () => api.controllers.get(id),
+    LIVE_AND_KEPT
+  )
 
 export const useControllerOutages = (id) =>
   useRead(
     ['controllers', 'outages', id],
     () => api.controllers.outages(id),
-    LIVE
+    LIVE_AND_KEPT
   )
 
 /** Asks the controller itself, so it is neither polled nor waited for after a write. */

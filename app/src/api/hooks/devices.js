@@ -1,5 +1,5 @@
 import { api } from '../resources'
-import { KEPT_OFFLINE, usePages, useRead, useWrite } from './base'
+import { LIVE_AND_KEPT, usePages, useRead, useWrite } from './base'
 
 const CHANGES = ['devices', 'sites', 'ssids', 'clients']
 
@@ -7,13 +7,12 @@ export const useDevices = (siteId, query, options) =>
   usePages(
     ['devices', 'list', siteId],
     (...page) => api.devices.list(siteId, ...page),
-    { query, live: true, meta: KEPT_OFFLINE, ...options }
+    { query, ...LIVE_AND_KEPT, ...options }
   )
 
 export const useDevice = (id, options) =>
   useRead(['devices', 'one', id], () => api.devices.get(id), {
-    live: true,
-    meta: KEPT_OFFLINE,
+    ...LIVE_AND_KEPT,
     ...options
   })
 

@@ -1,12 +1,22 @@
 import { api } from '../resources'
-import { KEPT_OFFLINE, usePages, useRead, useSave, useWrite } from './base'
+import {
+  KEPT_OFFLINE,
+  LIVE_AND_KEPT,
+  usePages,
+  useRead,
+  useSave,
+  useWrite
+} from './base'
 
-const LIVE = { live: true, meta: KEPT_OFFLINE }
 const SCHEDULE_CHANGES = ['schedules', 'ssids', 'clients']
 const FILTER_CHANGES = ['filters', 'clients']
 
 export const useSchedules = (siteId) =>
-  useRead(['schedules', siteId], () => api.schedules.list(siteId), LIVE)
+  useRead(
+    ['schedules', siteId],
+    () => api.schedules.list(siteId),
+    LIVE_AND_KEPT
+  )
 
 export const useSaveSchedule = (siteId) =>
   useSave(api.schedules, siteId, SCHEDULE_CHANGES)
@@ -20,7 +30,7 @@ export const useFilters = (siteId, query) =>
     ['filters', 'list', siteId ?? 'all'],
     (page) =>
       siteId ? api.filters.list(siteId, page) : api.filters.listAll(page),
-    { query, ...LIVE }
+    { query, ...LIVE_AND_KEPT }
   )
 
 export const useSaveFilter = (siteId) =>

@@ -2,13 +2,11 @@ import { api } from '../resources'
 import {
   DEPLOY_POLL_MS,
   isBeingApplied,
-  KEPT_OFFLINE,
+  LIVE_AND_KEPT,
   POLL_MS,
   useRead,
   useWrite
 } from './base'
-
-const LIVE = { live: true, meta: KEPT_OFFLINE }
 
 async function allSites() {
   const items = []
@@ -23,10 +21,14 @@ async function allSites() {
 
 /** Every site of the signed-in person as an array, worst first. */
 export const useSites = (options) =>
-  useRead(['sites', 'all'], allSites, { ...LIVE, ...options })
+  useRead(['sites', 'all'], allSites, { ...LIVE_AND_KEPT, ...options })
 
 export const useDashboard = (id) =>
-  useRead(['sites', 'dashboard', id], () => api.sites.dashboard(id), LIVE)
+  useRead(
+    ['sites', 'dashboard', id],
+    () => api.sites.dashboard(id),
+    LIVE_AND_KEPT
+  )
 
 /** Creates a site, or updates it when given its `id`. */
 export const useSaveSite = () =>

@@ -7,7 +7,6 @@ import { history } from './history'
 import { invites } from './invites'
 import { me } from './me'
 import { members } from './members'
-import { portLabels, portSettings } from './ports'
 import { filters, schedules } from './profiles'
 import { search } from './search'
 import { server } from './server'
@@ -29,8 +28,8 @@ export const api = {
   invites,
   me,
   members,
-  portLabels,
-  portSettings,
+  portLabels: siteResource('port-labels'),
+  portSettings: siteResource('port-settings'),
   schedules,
   search,
   server,

@@ -3,8 +3,16 @@ import Cable from 'lucide-react-native/icons/cable'
 import Wifi from 'lucide-react-native/icons/wifi'
 import { useTranslation } from 'react-i18next'
 
-import { Identity, joined, NOTHING, TwoLines } from 'components/common'
-import { Badge, formatAgo, formatBytes, Row, Stack, Text } from 'components/ui'
+import { Identity, joined, TwoLines } from 'components/common'
+import {
+  Badge,
+  formatAgo,
+  formatBytes,
+  NOTHING,
+  Row,
+  Stack,
+  Text
+} from 'components/ui'
 import { Signal } from './Signal'
 
 const TONES = {

@@ -1,9 +1,7 @@
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { RingIcon, Row, Text } from 'components/ui'
-
-export const NOTHING = '–'
+import { NOTHING, RingIcon, Row, Text } from 'components/ui'
 
 /** The parts that are known, on one line. */
 export const joined = (...parts) => parts.filter(Boolean).join(' · ')

@@ -1,5 +1,5 @@
 export { Applied, DevicesBehind, RouterStatus } from './Applied'
-export { Identity, joined, NOTHING, TwoLines } from './cells'
+export { Identity, joined, TwoLines } from './cells'
 export { CopyBlock, CopyButton } from './CopyBlock'
 export { Disclosure } from './Disclosure'
 export { ItemControls, RemoveButton } from './ItemControls'

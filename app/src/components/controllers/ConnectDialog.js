@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { validate } from '#rules/validate.js'
-import { ApiError, useImportSites, useOfferedSites } from 'api'
+import { fieldRefusal, useImportSites, useOfferedSites } from 'api'
 import { AccountField } from 'components/common/AccountField'
 import { FormDialog } from 'components/form'
 import { Button, QueryState, Row, Text, useToast } from 'components/ui'
@@ -32,8 +32,6 @@ const BLANK = {
   keys: null
 }
 
-const refuse = (fields) => new ApiError(422, { fields })
-
 /** One form serves every stage, so each stage checks its own part of it. */
 async function checked(schemaOf, values) {
   const schema = schemaOf(await import('#rules/schemas/controller.js'))
@@ -41,7 +39,7 @@ async function checked(schemaOf, values) {
     schema.prefs({ stripUnknown: true }),
     values
   )
-  if (fields) throw refuse(fields)
+  if (fields) throw fieldRefusal(fields)
   return value
 }
 
@@ -62,11 +60,13 @@ export default function ConnectDialog({ connect }) {
         values.accountId
       ),
     fingerprint({ isApproved }) {
-      if (!isApproved) throw refuse({ isApproved: t('fingerprint.required') })
+      if (!isApproved)
+        throw fieldRefusal({ isApproved: t('fingerprint.required') })
       return connect.answer({ fingerprint: report.fingerprint })
     },
     confirmation({ isConfirmed }) {
-      if (!isConfirmed) throw refuse({ isConfirmed: t('different.required') })
+      if (!isConfirmed)
+        throw fieldRefusal({ isConfirmed: t('different.required') })
       return connect.answer({ confirmDifferent: true })
     },
     async credentials(values) {

@@ -7,7 +7,6 @@ import { useAllowChanges, useControllerOutages, useSites } from 'api'
 import {
   ListNote,
   ListRow,
-  NOTHING,
   question,
   TwoLines,
   useAction
@@ -21,6 +20,7 @@ import {
   formatAgo,
   formatDuration,
   Link,
+  NOTHING,
   QueryState,
   Row,
   Switch,

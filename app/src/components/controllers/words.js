@@ -1,6 +1,6 @@
 import { formatAddress } from '#rules/controller-address.js'
 import { joined } from 'components/common'
-import { formatDuration, formatTime, zoneName } from 'components/ui'
+import { formatDuration, formatTime } from 'components/ui'
 
 export const STATUS_TONES = {
   online: 'success',
@@ -15,7 +15,7 @@ export const whereWords = (t, controller) =>
   joined(productWords(t, controller.product), formatAddress(controller))
 
 /** A controller belongs to no one site, so its times are the reader's own. */
-export const timeWords = (at) => `${formatTime(at)} ${zoneName(undefined, at)}`
+export const timeWords = (at) => formatTime(at, undefined, 'zoned')
 
 export const sinceWords = (t, since) =>
   t('since', {

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { NOTHING } from 'components/common'
 import { WAN_TONES } from 'components/sites/health'
 import { formatLatency, formatPercent } from 'components/timeline/measures'
 import {
@@ -9,6 +8,7 @@ import {
   Dot,
   formatTime,
   Heading,
+  NOTHING,
   Notice,
   Row,
   Text

@@ -1,5 +1,6 @@
 import { greatest, range } from 'd3-array'
 import { stretchesIn } from 'components/charts/stretches'
+import { NOTHING } from 'components/ui'
 
 const SEVERITY = ['unobserved', 'up', 'degraded', 'down']
 
@@ -21,4 +22,4 @@ export function segmentsOf(spans, window, count) {
 
 /** Rounded down, so that a day with an outage never reads 100%. */
 export const availabilityText = (percent) =>
-  percent == null ? '–' : `${Math.floor(percent * 100 + 1e-6) / 100}%`
+  percent == null ? NOTHING : `${Math.floor(percent * 100 + 1e-6) / 100}%`

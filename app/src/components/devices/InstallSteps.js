@@ -8,8 +8,7 @@ import {
   Row,
   Spinner,
   Stack,
-  Text,
-  zoneName
+  Text
 } from 'components/ui'
 import { awaitsOwner } from './status'
 import { WaitingDevice } from './WaitingDevice'
@@ -73,8 +72,7 @@ export function InstallSteps({ site, onAdopted }) {
               <Text variant="small">
                 {t('install.expires', {
                   site: site.name,
-                  time: formatTime(expiresAt, site.timezone),
-                  zone: zoneName(site.timezone, expiresAt)
+                  time: formatTime(expiresAt, site.timezone, 'zoned')
                 })}
               </Text>
             </>

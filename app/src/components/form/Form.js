@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native'
 
 import { Button, Dialog, ErrorNotice, Notice, Stack } from 'components/ui'
 import { useOnline } from 'store'
-import { useLayout } from 'theme'
+import { TOUCH_SIZE, useLayout } from 'theme'
 import { Clash } from './Clash'
 import { FormElement } from './FormElement'
 import { useEditor } from './useEditor'
@@ -97,6 +97,6 @@ export function FormDialog({
 }
 
 const styles = StyleSheet.create({
-  wideButton: { minHeight: 44 },
+  wideButton: { minHeight: TOUCH_SIZE },
   ownWidth: { alignSelf: 'flex-start' }
 })

@@ -9,7 +9,7 @@ import {
   Text,
   Touchable
 } from 'components/ui'
-import { makeStyles, radius, useLayout } from 'theme'
+import { makeStyles, radius, TOUCH_SIZE, useLayout } from 'theme'
 import { Field } from './Field'
 
 export const SelectField = ({ options, ...field }) => (
@@ -97,7 +97,7 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    minWidth: 44,
+    minWidth: TOUCH_SIZE,
     maxWidth: '100%',
     paddingHorizontal: 12,
     borderWidth: 1,

@@ -4,7 +4,7 @@ import CountryModal from 'react-native-country-picker-modal'
 
 import { COUNTRY_CODES } from '#rules/countries.js'
 import { Icon, Text, Touchable } from 'components/ui'
-import { makeStyles, radius, useTheme } from 'theme'
+import { makeStyles, radius, TOUCH_SIZE, useTheme } from 'theme'
 import { countryName } from './places'
 
 export function CountryPicker({ label, value, onChange, invalid, ref }) {
@@ -57,7 +57,7 @@ const useStyles = makeStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    minHeight: 44,
+    minHeight: TOUCH_SIZE,
     paddingHorizontal: 10,
     borderWidth: 1,
     borderColor: colors.field,

@@ -15,8 +15,7 @@ import {
   Icon,
   Row,
   Stack,
-  Text,
-  zoneName
+  Text
 } from 'components/ui'
 import { toneOfSite, WAN_TONES } from './health'
 
@@ -57,8 +56,7 @@ export function SiteHealth({ site }) {
   const since =
     worst?.since &&
     t('since', {
-      time: formatTime(worst.since, site.timezone),
-      zone: zoneName(site.timezone, worst.since),
+      time: formatTime(worst.since, site.timezone, 'zoned'),
       duration: formatDuration(Date.now() - new Date(worst.since))
     })
   return (

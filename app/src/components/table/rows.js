@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
-import { Checkbox, Menu, Text, Touchable } from 'components/ui'
+import { Checkbox, Menu, NOTHING, Text, Touchable } from 'components/ui'
 import { cellLayout } from './columns'
 import { useTableStyles } from './styles'
 
@@ -29,7 +29,7 @@ function Value({ column, row }) {
   return typeof value === 'object' && value !== null ? (
     value
   ) : (
-    <Text lines={1}>{value ?? '–'}</Text>
+    <Text lines={1}>{value ?? NOTHING}</Text>
   )
 }
 

@@ -1,6 +1,7 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import { StyleSheet, View } from 'react-native'
+import { NOTHING } from 'components/ui'
 import { ReadoutText } from './Lane'
 import { t } from './words'
 
@@ -15,7 +16,7 @@ export function Figure({ chart, format, series, moment }) {
   const [value, peak] = [series.key, series.peakKey].map((key) =>
     figures?.[key] == null ? null : format(figures[key])
   )
-  const missing = moment?.gap ? t(`states.${moment.gap.state}`) : '–'
+  const missing = moment?.gap ? t(`states.${moment.gap.state}`) : NOTHING
   const isRoomy = chart.scale.width >= ONE_LINE_WIDTH
   const Arrow = ARROWS[series.name]
   return (

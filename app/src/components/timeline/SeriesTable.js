@@ -7,6 +7,7 @@ import {
   Dialog,
   formatBytes,
   formatTime,
+  NOTHING,
   QueryState,
   Text
 } from 'components/ui'
@@ -40,7 +41,7 @@ function cellsOf(telemetry, { subject, timezone }) {
     formatBytes(sample.rxBytes),
     formatBytes(sample.txBytes),
     ...measures.map(({ series: [{ key }], format }) =>
-      sample[key] == null ? '–' : format(sample[key])
+      sample[key] == null ? NOTHING : format(sample[key])
     )
   ]
   const names = ['down', 'up', ...measures.map(({ name }) => name)]

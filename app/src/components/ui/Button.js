@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native'
 
 import { linkProps } from 'navigation'
 import { useOnline } from 'store'
-import { radius, useLayout } from 'theme'
+import { DISABLED_OPACITY, radius, useLayout } from 'theme'
 import { Icon } from './Icon'
 import { Spinner } from './Spinner'
 import { Text } from './Text'
@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1, textAlign: 'center' },
   small: { fontSize: 13 },
   // Not in gluestack's theme, whose states go stale when the colour mode changes.
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
   square: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -2,7 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import { useEffect, useRef, useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { useLayout } from 'theme'
+import { radius, useLayout } from 'theme'
 import { IconButton, useIsDisabled } from './Button'
 import { Icon } from './Icon'
 import { menuKeys } from './keys'
@@ -124,7 +124,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: 12,
-    borderRadius: 6
+    borderRadius: radius.control
   },
   label: { flex: 1 }
 })

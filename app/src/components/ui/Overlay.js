@@ -2,7 +2,7 @@ import { KeyboardAvoidingView, Platform, Pressable, View } from 'react-native'
 import Modal from 'react-native-modal'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { makeStyles, radius } from 'theme'
+import { makeStyles, radius, RAISED_SHADOW } from 'theme'
 import { useOverlayFocus } from './overlayFocus'
 
 const isWeb = Platform.OS === 'web'
@@ -76,7 +76,7 @@ export const useSheetStyles = makeStyles((colors) => ({
     borderColor: colors.control,
     borderWidth: 1,
     borderRadius: radius.dialog,
-    boxShadow: '0 12px 32px rgba(0, 0, 0, 0.2)',
+    boxShadow: RAISED_SHADOW,
     overflow: 'hidden'
   }
 }))

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { RAISED_SHADOW } from 'theme'
+
 import { IconButton } from './Button'
 import { errorText } from './errorText'
 import { Notice } from './Notice'
@@ -72,6 +74,6 @@ const styles = StyleSheet.create({
     maxWidth: 480,
     paddingVertical: 4,
     paddingRight: 4,
-    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.18)'
+    boxShadow: RAISED_SHADOW
   }
 })

@@ -1,6 +1,6 @@
 import { Platform, Pressable } from 'react-native'
 
-import { makeStyles } from 'theme'
+import { DISABLED_OPACITY, makeStyles } from 'theme'
 
 // Browsers press these with the space bar, which react-native-web does only for buttons.
 const SPACE_ROLES = ['checkbox', 'radio', 'switch', 'menuitem']
@@ -38,5 +38,5 @@ export function Touchable({ style, active, ...props }) {
 const useStyles = makeStyles((colors) => ({
   hovered: { backgroundColor: colors.hover },
   active: { backgroundColor: colors.selected },
-  disabled: { opacity: 0.45 }
+  disabled: { opacity: DISABLED_OPACITY }
 }))

@@ -4,20 +4,22 @@ import prettyMilliseconds from 'pretty-ms'
 
 import { i18n } from 'i18n'
 
-const UNKNOWN = '–'
+/** Stands for a value that is not known. */
+export const NOTHING = '–'
 
 const TIME_STYLES = {
   time: 'HH:mm',
   seconds: 'HH:mm:ss',
   date: 'd LLL',
   dateTime: 'd LLL, HH:mm',
+  zoned: 'd LLL, HH:mm ZZZZ',
   full: 'd LLL yyyy, HH:mm:ss ZZZZ'
 }
 
 const orUnknown =
   (format) =>
   (value, ...rest) =>
-    value == null || Number.isNaN(value) ? UNKNOWN : format(value, ...rest)
+    value == null || Number.isNaN(value) ? NOTHING : format(value, ...rest)
 
 const inZone = (at, zone) =>
   DateTime.fromJSDate(new Date(at), { zone }).setLocale(i18n.language)

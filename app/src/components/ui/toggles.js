@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check'
 import Minus from 'lucide-react-native/icons/minus'
 import { View } from 'react-native'
 
-import { makeStyles, radius, useLayout } from 'theme'
+import { makeStyles, radius, TOUCH_SIZE, useLayout } from 'theme'
 import { Icon } from './Icon'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
@@ -82,7 +82,7 @@ export function Segmented({ label, options, value, onChange, ref }) {
               style={[
                 styles.segment,
                 index > 0 && styles.divided,
-                { minHeight: isPhone ? 44 : 34 }
+                { minHeight: isPhone ? TOUCH_SIZE : 34 }
               ]}
             >
               {isChosen && <View style={styles.chosen} />}
@@ -148,7 +148,7 @@ const useStyles = makeStyles((colors) => ({
   },
   segment: {
     flexShrink: 1,
-    minWidth: 44,
+    minWidth: TOUCH_SIZE,
     justifyContent: 'center',
     paddingHorizontal: 12
   },

@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import { isPsc } from '#rules/channels.js'
 import { Button, Row, Stack, Text, Touchable } from 'components/ui'
-import { makeStyles, radius } from 'theme'
+import { makeStyles, radius, TOUCH_SIZE } from 'theme'
 
 /** The 6 GHz channels that automatic selection may use, out of the `legal` ones. */
 export function ChannelGrid({ label, legal, value: chosen, onChange, ref }) {
@@ -73,7 +73,7 @@ const useStyles = makeStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   chip: {
     minWidth: 46,
-    minHeight: 44,
+    minHeight: TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
-import { Platform } from 'react-native'
+import { Platform, StyleSheet } from 'react-native'
 import { useDispatch } from 'react-redux'
 
 import { useServer } from 'api'
@@ -8,6 +8,7 @@ import { Button, errorText, Notice, Stack, Text } from 'components/ui'
 import { useParams } from 'navigation'
 import { enterWithGoogle } from 'platform/google'
 import { startSession, useSession } from 'store'
+import { TOUCH_SIZE } from 'theme'
 
 /** Shown only where the server has a Google client for this platform. */
 export function GoogleButton({ invite, onEntered }) {
@@ -31,7 +32,7 @@ export function GoogleButton({ invite, onEntered }) {
   const { error } = entry
   return (
     <Stack>
-      <Text variant="small" style={{ textAlign: 'center' }}>
+      <Text variant="small" style={styles.or}>
         {t('google.or')}
       </Text>
       {error && (
@@ -45,8 +46,13 @@ export function GoogleButton({ invite, onEntered }) {
         label={t('google.continue')}
         busy={entry.isPending}
         onPress={() => entry.mutate()}
-        style={{ minHeight: 44 }}
+        style={styles.button}
       />
     </Stack>
   )
 }
+
+const styles = StyleSheet.create({
+  or: { textAlign: 'center' },
+  button: { minHeight: TOUCH_SIZE }
+})

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
-import { api, ApiError } from 'api'
+import { api, fieldRefusal } from 'api'
 import { Form, TextField } from 'components/form'
 import { Text } from 'components/ui'
 import { AuthPage } from 'layouts/AuthPage'
@@ -26,7 +26,7 @@ export function ServerAddress() {
   async function connect({ address }) {
     const origin = originOf(address)
     const refusal = (key) =>
-      new ApiError(422, { fields: { address: t(`server.${key}`, { origin }) } })
+      fieldRefusal({ address: t(`server.${key}`, { origin }) })
     if (!origin) throw refusal('malformed')
     const server = await api.server.describe(origin).catch((error) => {
       throw refusal(error.status === 0 ? 'unreachable' : 'foreign')
