@@ -1,5 +1,10 @@
 import ipaddr from 'ipaddr.js'
 
+export const DEFAULT_PORT = 443
+
+/** What the test of an address goes through, in order. */
+export const TEST_STEPS = ['lookup', 'port', 'certificate', 'product', 'signIn']
+
 const NAME = /^([a-z0-9_][a-z0-9_-]{0,62}\.)*[a-z_][a-z0-9_-]{0,62}$/
 const HOST_AND_PORT = /^(?:\[(.+)\]|([^:]+))(?::(\d+))?$/
 

@@ -1,5 +1,6 @@
 import Joi from 'joi'
 import { ROLES } from '../roles.js'
+import { SIGN_UP_POLICIES } from '../sign-up.js'
 import { displayName, exactText, id } from './common.js'
 
 const email = Joi.string()
@@ -76,6 +77,8 @@ export const inviteSchema = Joi.object({
 })
 
 export const serverSettingsSchema = Joi.object({
-  signUp: Joi.string().valid('local', 'open', 'closed').required(),
+  signUp: Joi.string()
+    .valid(...SIGN_UP_POLICIES)
+    .required(),
   privateControllers: Joi.string().valid('operator', 'everyone')
 })

@@ -1,5 +1,5 @@
 import Joi from 'joi'
-import { parseAddress } from '../controller-address.js'
+import { DEFAULT_PORT, parseAddress } from '../controller-address.js'
 import { displayName, exactText } from './common.js'
 
 const PORT_ADVICE = 'Port must be a whole number from 1 to 65535'
@@ -11,7 +11,7 @@ const port = Joi.number()
   .min(1)
   .max(65535)
   .empty('')
-  .default(443)
+  .default(DEFAULT_PORT)
   .messages(
     Object.fromEntries(
       ['base', 'integer', 'min', 'max', 'unsafe'].map((rule) => [

@@ -1,8 +1,7 @@
 import Joi from 'joi'
 import { BANDS, defaultSixGhzChannels, sixGhzChannels } from '../channels.js'
+import { DEFAULT_SECURITY, SECURITY_MODES } from '../wifi-security.js'
 import { exactText, maxUtf8Bytes, profileId, vlanId } from './common.js'
-
-export const SECURITY_MODES = ['wpa2', 'wpa3', 'wpa2wpa3']
 
 const PASSWORD_LENGTH = 'Password must be 8 to 63 characters'
 
@@ -71,7 +70,7 @@ export const ssidSchema = Joi.object({
       then: Joi.valid('wpa3')
         .default('wpa3')
         .messages({ 'any.only': 'The 6 GHz band requires WPA3' }),
-      otherwise: Joi.valid(...SECURITY_MODES).default('wpa2wpa3')
+      otherwise: Joi.valid(...SECURITY_MODES).default(DEFAULT_SECURITY)
     }),
   vlanId,
   hidden: Joi.boolean().default(false).label('Hidden'),

@@ -1,4 +1,4 @@
-import { formatAddress } from '#rules/controller-address.js'
+import { formatAddress, TEST_STEPS } from '#rules/controller-address.js'
 import { kindOfCredentials } from '#rules/schemas/controller.js'
 import { isTrusted } from './certificates.js'
 import { openConnection } from './connection.js'
@@ -16,8 +16,6 @@ import { offeredSites } from './offered-sites.js'
 import { isDifferent, versionOf } from './sessions.js'
 
 const TEST_LIMIT_MS = 9000
-
-const STEPS = ['lookup', 'port', 'certificate', 'product', 'signIn']
 
 const NOT_A_CONTROLLER =
   'A web server answered, but it is neither Sitewave nor UniFi Network. For Sitewave, use its controller port: 7443 unless TLS_PORT is set.'
@@ -149,12 +147,15 @@ function stepsOf({ passed, step: running }, failure) {
   const stoppedAt = failure && (failure.step ?? running)
   const stateOf = (step, index) => {
     if (step === stoppedAt) return failure.needs ? 'waiting' : 'failed'
-    const isBehind = index < STEPS.indexOf(stoppedAt)
+    const isBehind = index < TEST_STEPS.indexOf(stoppedAt)
     // An unapproved certificate has not passed, although the product was asked.
     const isImplied = isBehind && step !== 'certificate'
     return passed.includes(step) || isImplied ? 'passed' : 'notRun'
   }
-  return STEPS.map((step, index) => ({ step, state: stateOf(step, index) }))
+  return TEST_STEPS.map((step, index) => ({
+    step,
+    state: stateOf(step, index)
+  }))
 }
 
 /** The columns of a controller that has accepted its credentials. */

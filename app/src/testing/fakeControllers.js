@@ -1,12 +1,10 @@
-import { formatAddress } from '#rules/controller-address.js'
+import { formatAddress, TEST_STEPS } from '#rules/controller-address.js'
 import { ApiError } from 'api'
 import { aController, aSite, FINGERPRINT, idOf, listOf } from './fixtures'
 
-const STEPS = ['lookup', 'port', 'certificate', 'product', 'signIn']
-
 function stopAt(step, state, status, body) {
-  const at = STEPS.indexOf(step)
-  const steps = STEPS.map((name, index) => ({
+  const at = TEST_STEPS.indexOf(step)
+  const steps = TEST_STEPS.map((name, index) => ({
     step: name,
     state: index === at ? state : index < at ? 'passed' : 'notRun'
   }))

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
+import { DEFAULT_PORT } from '#rules/controller-address.js'
 import { validate } from '#rules/validate.js'
 import { fieldRefusal, useImportSites, useOfferedSites } from 'api'
 import { AccountField } from 'components/common/AccountField'
@@ -20,7 +21,7 @@ import { TestSteps } from './TestSteps'
 
 const BLANK = {
   host: '',
-  port: 443,
+  port: DEFAULT_PORT,
   name: '',
   isApproved: false,
   isConfirmed: false,

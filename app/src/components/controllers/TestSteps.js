@@ -5,12 +5,10 @@ import CircleX from 'lucide-react-native/icons/circle-x'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { formatAddress } from '#rules/controller-address.js'
+import { formatAddress, TEST_STEPS } from '#rules/controller-address.js'
 import { Icon, Row, Spinner, Text } from 'components/ui'
 import { makeStyles, radius } from 'theme'
 import { productWords } from './words'
-
-const STEPS = ['lookup', 'port', 'certificate', 'product', 'signIn']
 
 const LOOKS = {
   passed: { icon: CircleCheck, mark: 'successMark', ink: 'muted' },
@@ -19,7 +17,7 @@ const LOOKS = {
   notRun: { icon: CircleDashed, mark: 'muted', ink: 'muted' }
 }
 
-export const allSteps = (state) => STEPS.map((step) => ({ step, state }))
+export const allSteps = (state) => TEST_STEPS.map((step) => ({ step, state }))
 
 function resultWords(t, { step, state }, { product, fingerprint }) {
   if (state !== 'passed') return t(`steps.${state}`)

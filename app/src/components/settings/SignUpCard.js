@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
+import { SIGN_UP_POLICIES } from '#rules/sign-up.js'
 import { useServerSettings, useUpdateServerSettings } from 'api'
 import { optionsOf, useAction } from 'components/common'
 import { Card, QueryState, Segmented, Text } from 'components/ui'
@@ -10,11 +11,9 @@ export function SignUpCard() {
   const act = useAction()
   const isOnline = useOnline()
   const update = useUpdateServerSettings()
-  const options = optionsOf(t, 'signUp.choices', [
-    'closed',
-    'local',
-    'open'
-  ]).map((option) => ({ ...option, disabled: !isOnline }))
+  const options = optionsOf(t, 'signUp.choices', SIGN_UP_POLICIES).map(
+    (option) => ({ ...option, disabled: !isOnline })
+  )
   return (
     <Card title={t('signUp.title')}>
       <QueryState query={useServerSettings()}>

@@ -7,6 +7,7 @@ import {
   defaultSixGhzChannels,
   sixGhzChannels
 } from '#rules/channels.js'
+import { DEFAULT_SECURITY, SECURITY_MODES } from '#rules/wifi-security.js'
 import { useSaveSsid } from 'api'
 import { optionsOf } from 'components/common'
 import {
@@ -40,7 +41,7 @@ function Security() {
       name="security"
       label={t('form.security')}
       hint={t(`securityHints.${security}`)}
-      options={optionsOf(t, 'security', ['wpa2', 'wpa2wpa3', 'wpa3'])}
+      options={optionsOf(t, 'security', SECURITY_MODES)}
     />
   )
 }
@@ -75,7 +76,7 @@ export function SsidDialog({ site, ssid, onClose }) {
     id,
     name = '',
     password = '',
-    security = 'wpa2wpa3',
+    security = DEFAULT_SECURITY,
     bands = ['2.4', '5'],
     hidden = false,
     vlanId,
