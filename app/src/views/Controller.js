@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next'
 
 import { useController } from 'api'
-import {
-  ChangesCard,
-  OutagesCard,
-  SitesCard,
-  StatusCard
-} from 'components/controllers/ControllerCards'
+import { ChangesCard } from 'components/controllers/ChangesCard'
 import { ControllerBadge } from 'components/controllers/ControllerCells'
+import { OutagesCard } from 'components/controllers/OutagesCard'
 import { ProblemNotice } from 'components/controllers/ProblemNotice'
+import { SitesCard } from 'components/controllers/SitesCard'
+import { StatusCard } from 'components/controllers/StatusCard'
 import { useControllerActions } from 'components/controllers/useControllerActions'
 import { whereWords } from 'components/controllers/words'
 import { AdminsCard } from 'components/ssh/AdminsCard'

@@ -6,23 +6,13 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import {
-  useCreateResetLink,
-  useMembers,
-  useRemoveMember,
-  useUpdateMember
-} from 'api'
-import {
-  confirmed,
-  Identity,
-  ListRow,
-  SecretDialog,
-  useAction
-} from 'components/common'
+import { useMembers, useRemoveMember, useUpdateMember } from 'api'
+import { confirmed, Identity, ListRow, useAction } from 'components/common'
 import { FormDialog } from 'components/form'
-import { Badge, Card, Chip, Menu, QueryState, Row, Text } from 'components/ui'
+import { Badge, Card, Chip, Menu, QueryState, Row } from 'components/ui'
 import { useUser } from 'store'
 import { GrantFields, grantOf, grantSchema } from './GrantFields'
+import { ResetDialog } from './ResetDialog'
 
 const roleOf = ({ isOwner, sites }) =>
   isOwner ? 'owner' : (sites[0]?.role ?? 'viewer')
@@ -66,31 +56,13 @@ function Member({ member, menu }) {
   )
 }
 
-function ResetDialog({ accountId, member, onClose }) {
-  const { t } = useTranslation('members')
-  const create = useCreateResetLink(accountId)
-  return (
-    <SecretDialog
-      title={t('reset.title', member)}
-      submitLabel={t('reset.create')}
-      secretName={t('reset.link')}
-      advice={t('reset.advice', member)}
-      defaults={{}}
-      onCreate={async () => (await create.mutateAsync(member.id)).url}
-      onClose={onClose}
-    >
-      <Text>{t('reset.explain', member)}</Text>
-    </SecretDialog>
-  )
-}
-
 export function MembersCard({ accountId, sites }) {
   const { t } = useTranslation('members')
   const act = useAction()
   const update = useUpdateMember(accountId)
   const remove = useRemoveMember(accountId)
   const [edited, edit] = useState(null)
-  const [forgetful, setForgetful] = useState(null)
+  const [resetting, setResetting] = useState(null)
   const ownId = useUser().id
 
   const menuOf = (member) => [
@@ -100,16 +72,12 @@ export function MembersCard({ accountId, sites }) {
       edits: true,
       onPress: () => edit(member)
     },
-    ...(member.id === ownId
-      ? []
-      : [
-          {
-            label: t('reset.action'),
-            icon: KeyRound,
-            edits: true,
-            onPress: () => setForgetful(member)
-          }
-        ]),
+    member.id !== ownId && {
+      label: t('reset.action'),
+      icon: KeyRound,
+      edits: true,
+      onPress: () => setResetting(member)
+    },
     {
       label: t('remove.confirm'),
       icon: Trash,
@@ -132,11 +100,11 @@ export function MembersCard({ accountId, sites }) {
           ))
         }
       </QueryState>
-      {forgetful && (
+      {resetting && (
         <ResetDialog
           accountId={accountId}
-          member={forgetful}
-          onClose={() => setForgetful(null)}
+          member={resetting}
+          onClose={() => setResetting(null)}
         />
       )}
       {edited && (

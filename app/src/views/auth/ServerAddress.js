@@ -1,22 +1,12 @@
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
+import { originOf } from '#rules/server-origin.js'
 import { api, fieldRefusal } from 'api'
 import { Form, TextField } from 'components/form'
 import { Text } from 'components/ui'
 import { AuthPage } from 'layouts/AuthPage'
 import { chooseServer } from 'store'
-
-const ADDRESS =
-  /^(?:(https?):\/\/)?([\w.-]+|\[[\da-f:.]+\])(:\d{1,5})?(?:[/?#].*)?$/
-
-/** The origin in what a person typed or pasted, HTTPS unless they said otherwise. Null if there is none. */
-export function originOf(typed) {
-  const match = typed.trim().toLowerCase().match(ADDRESS)
-  if (!match) return null
-  const [, scheme = 'https', host, port = ''] = match
-  return `${scheme}://${host}${port}`
-}
 
 /** A phone's first screen. The address is kept only once a Sitewave server has answered at it. */
 export function ServerAddress() {

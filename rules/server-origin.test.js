@@ -1,6 +1,8 @@
-import { originOf } from './ServerAddress'
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { originOf } from './server-origin.js'
 
-test.each([
+const ORIGINS = [
   ['192.168.1.10:7443', 'https://192.168.1.10:7443'],
   [' Sitewave.Example.com ', 'https://sitewave.example.com'],
   ['HTTPS://example.com/app/sites?q=1', 'https://example.com'],
@@ -11,6 +13,9 @@ test.each([
   ['ftp://example.com', null],
   ['example.com:port', null],
   ['me@example.com', null]
-])('%p is the server %p', (typed, origin) => {
-  expect(originOf(typed)).toBe(origin)
+]
+
+test('a typed or pasted server address becomes its origin, or none', () => {
+  for (const [typed, origin] of ORIGINS)
+    assert.equal(originOf(typed), origin, typed)
 })
