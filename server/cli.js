@@ -1,18 +1,21 @@
 #!/usr/bin/env node
 import { Option, program } from 'commander'
-import { storageFault } from './db/faults.js'
+import { causeOf, storageFault } from './db/faults.js'
 import { growWithTheFleet, startSmall } from './memory.js'
 import { SETTINGS, VERSION, readSettings } from './settings.js'
 import { SetupError } from './setup-error.js'
 
-function settingFlags(command) {
-  for (const { env, help } of Object.values(SETTINGS)) {
-    if (!help) continue
+// Every command but `serve` only needs to find the data.
+const { dataDir, databaseUrl, secretKey } = SETTINGS
+
+function command(name, settings = [dataDir, databaseUrl, secretKey], options) {
+  const created = program.command(name, options)
+  for (const { env, help } of settings.filter(({ help }) => help)) {
     const flag = `--${env.toLowerCase().replaceAll('_', '-')} <value>`
-    command.addOption(new Option(flag, `${help} (${env})`))
+    created.addOption(new Option(flag, `${help} (${env})`))
   }
-  const secrets = Object.values(SETTINGS).filter(({ help }) => !help)
-  return command.addHelpText(
+  const secrets = settings.filter(({ help }) => !help)
+  return created.addHelpText(
     'after',
     `\nFrom the environment only: ${secrets.map(({ env }) => env).join(', ')}.`
   )
@@ -20,7 +23,10 @@ function settingFlags(command) {
 
 async function serve(flags) {
   startSmall()
+  const { refuseUnsetClock } = await import('./operations/clock-watch.js')
+  refuseUnsetClock(Date.now())
   const { startServer } = await import('./start.js')
+  const { databaseName } = await import('./db/open.js')
   const { pendingSetupCode } = await import('./accounts/sign-up-policy.js')
   const { url, deviceUrl, services, close } = await startServer(
     readSettings(flags)
@@ -31,7 +37,7 @@ async function serve(flags) {
 
   const setupCode = await pendingSetupCode(services)
   console.log(`Devices call ${deviceUrl}`)
-  console.log(`Data is in ${services.settings.dataDir}`)
+  console.log(`Data is in ${databaseName(services.settings)}`)
   if (setupCode) console.log(`Setup code for the first account: ${setupCode}`)
   console.log(`Sitewave is at ${url}`)
 }
@@ -42,18 +48,21 @@ program
   .version(VERSION)
   .addHelpText('after', '\n`sitewave serve --help` lists the settings.')
 
-settingFlags(program.command('serve', { isDefault: true }))
+// A mistyped command should be named as one, not handed to `serve`.
+const isDefault = !/^\w/.test(process.argv[2] ?? '')
+
+command('serve', Object.values(SETTINGS), { isDefault })
   .description('run the server (the default)')
   .action(serve)
 
-settingFlags(program.command('pair'))
+command('pair')
   .description('print a one-time code with which a backend can link')
   .action(async (flags) => {
     const { pair } = await import('./link/pair-command.js')
     await pair(readSettings(flags))
   })
 
-settingFlags(program.command('reset-password'))
+command('reset-password')
   .description('give someone a new password, and end their sign-ins')
   .argument('<email>', 'the address that they sign in with')
   .action(async (email, flags) => {
@@ -62,7 +71,7 @@ settingFlags(program.command('reset-password'))
   })
 
 const backupCommand = (name) =>
-  settingFlags(program.command(name))
+  command(name)
     .option('--passphrase-file <file>', 'file that holds the passphrase')
     .addHelpText(
       'after',
@@ -86,7 +95,7 @@ backupCommand('restore')
     await restore(readSettings(flags), file, flags)
   })
 
-settingFlags(program.command('status'))
+command('status')
   .description('show whether the server runs, and what it holds')
   .action(async (flags) => {
     const { status } = await import('./operations/status-command.js')
@@ -101,5 +110,5 @@ try {
 } catch (error) {
   if (error instanceof SetupError) program.error(error.message)
   if (!storageFault(error)) throw error
-  program.error(`The disk or the database failed: ${error.message}`)
+  program.error(`The disk or the database failed: ${causeOf(error)}`)
 }

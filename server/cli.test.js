@@ -1,11 +1,21 @@
 import assert from 'node:assert/strict'
-import { mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs'
+import {
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readFileSync,
+  readdirSync,
+  rmSync,
+  statSync,
+  writeFileSync
+} from 'node:fs'
 import os from 'node:os'
 import path from 'node:path'
 import { afterEach, beforeEach, test } from 'node:test'
+import { connect } from './db/open.js'
 import { createTestDatabase } from './testing/database.js'
 import { httpClient } from './testing/http-client.js'
-import { serveInProcess } from './testing/process.js'
+import { CLI, runCommand, serveInProcess } from './testing/process.js'
 
 let scratch, database, env
 beforeEach(async () => {
@@ -44,6 +54,14 @@ test('a wrong or missing key is refused at start', async () => {
   await assert.rejects(serveInProcess(env), /secret\.key is missing/)
 })
 
+test('a key file that was left empty is not taken for a key', async () => {
+  const file = path.join(env.DATA_DIR, 'secret.key')
+  mkdirSync(env.DATA_DIR)
+  writeFileSync(file, '')
+  await (await serveInProcess(env)).stop()
+  assert.ok(readFileSync(file).length > 32)
+})
+
 test('a bad setting is refused by name', async () => {
   await assert.rejects(
     serveInProcess({ ...env, PORT: '70000' }),
@@ -57,4 +75,32 @@ test('a bad setting is refused by name', async () => {
     serveInProcess({ ...env, TLS_CERT: 'a.pem' }),
     /set together/
   )
+  await assert.rejects(
+    serveInProcess({ ...env, TRUST_PROXY: 'proxy.lan' }),
+    /Exit 1: TRUST_PROXY must be IP addresses/
+  )
+  await assert.rejects(
+    serveInProcess({ ...env, TLS_CERT: CLI, TLS_KEY: CLI }),
+    /Exit 1: TLS_CERT and TLS_KEY must name/
+  )
+})
+
+test('a mistyped command is named', async () => {
+  assert.match((await runCommand(['bakup'], env)).output, /Did you mean backup/)
+})
+
+test('a command neither makes nor upgrades a database', async () => {
+  const assertRefused = async (reason) => {
+    for (const args of [['pair'], ['reset-password', 'a@example.com']]) {
+      assert.match((await runCommand(args, env)).output, reason)
+    }
+  }
+  await assertRefused(/no Sitewave data/)
+  assert.ok(!existsSync(env.DATA_DIR))
+
+  await (await serveInProcess(env)).stop()
+  const db = await connect({ dataDir: env.DATA_DIR, databaseUrl: database.url })
+  await db('knex_migrations').whereLike('name', '042%').delete()
+  await db.destroy()
+  await assertRefused(/older Sitewave. Restart the server/)
 })

@@ -13,6 +13,7 @@ import { createLog } from './operations/log.js'
 import { createMetrics } from './operations/metrics.js'
 import { createSshConsole } from './ssh/console/service.js'
 import { createSeries } from './telemetry/index.js'
+import { HOUR } from './time.js'
 import { createTimeline } from './timeline/index.js'
 import { openAuthority } from './tls/authority.js'
 
@@ -58,6 +59,7 @@ export async function createServices(settings, { clock = Date, log } = {}) {
     await services.close()
     throw error
   }
+  services.jobs.every('clock', HOUR, services.clockWatch.remember)
   scheduleExpiry(services)
   keepScheduleLog(services)
   return services

@@ -25,6 +25,20 @@ const origin = (...scheme) =>
       'string.uriCustomScheme': `{#label} must be an address that starts with ${scheme.join(':// or ')}://`
     })
 
+const proxyList = Joi.array().items(
+  Joi.string()
+    .ip({ version: ['ipv4', 'ipv6'] })
+    .pattern(/\/0+$/, { invert: true }),
+  Joi.valid('loopback', 'linklocal', 'uniquelocal')
+)
+const proxies = Joi.string().custom((text, helpers) =>
+  proxyList.validate(text.split(/\s*,\s*/)).error
+    ? helpers.message(
+        '{#label} must be IP addresses or subnets, such as 10.0.0.5,10.1.0.0/16'
+      )
+    : text
+)
+
 /** Every setting: its environment variable, its rule and, unless it is secret, its flag's help. */
 export const SETTINGS = {
   dataDir: {
@@ -82,7 +96,7 @@ export const SETTINGS = {
   trustProxy: {
     env: 'TRUST_PROXY',
     help: 'addresses or subnets of reverse proxies, separated by commas',
-    rule: Joi.string().default('loopback')
+    rule: proxies.default('loopback')
   },
   logLevel: {
     env: 'LOG_LEVEL',

@@ -1,6 +1,6 @@
 import { recordAudit } from '#server/audit/record.js'
 import { newToken } from '#server/db/tokens.js'
-import { createServices } from '#server/services.js'
+import { inCommandTransaction } from '#server/operations/command-services.js'
 import { SetupError } from '#server/setup-error.js'
 import { accountsOf } from './access.js'
 import { replacePassword } from './password-resets.js'
@@ -30,14 +30,9 @@ export async function resetPassword(settings, typedEmail) {
   const email = typedEmail.trim().toLowerCase()
   const password = newToken(10).match(/.{4}/g).join('-')
   const passwordHash = await hashPassword(password)
-  const services = await createServices(settings)
-  try {
-    await services.db.transaction((db) =>
-      reset(services, db, email, passwordHash)
-    )
-  } finally {
-    await services.close()
-  }
+  await inCommandTransaction(settings, (services, db) =>
+    reset(services, db, email, passwordHash)
+  )
   console.log(`New password for ${email}: ${password}`)
   console.log(
     'Their sign-ins and API tokens have ended. They can change the password in Settings.'

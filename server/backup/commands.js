@@ -15,12 +15,22 @@ function showProgress() {
   }
 }
 
+/** Lets an interrupted backup take its unfinished file away. */
+function interruption() {
+  const controller = new AbortController()
+  for (const name of ['SIGINT', 'SIGTERM']) {
+    process.once(name, () => controller.abort())
+  }
+  return controller.signal
+}
+
 /** `sitewave backup [FILE]` */
 export async function backup(settings, given, flags) {
   const file = given ?? `sitewave-${fileTime()}.age`
   const { rows } = await writeBackup(settings, {
     file,
     passphrase: await newPassphrase(flags),
+    signal: interruption(),
     onProgress: showProgress()
   })
   console.log(`Wrote ${counted(rows)} rows to ${file}.`)
@@ -29,7 +39,7 @@ export async function backup(settings, given, flags) {
 
 /** `sitewave restore FILE` */
 export async function restore(settings, file, flags) {
-  const { rows, createdAt, copy } = await restoreBackup(settings, {
+  const { rows, createdAt, copy, leftOut } = await restoreBackup(settings, {
     file,
     replace: flags.replace,
     passphrase: await knownPassphrase(flags),
@@ -38,5 +48,8 @@ export async function restore(settings, file, flags) {
   console.log(
     `Restored ${counted(rows)} rows of ${createdAt} into ${databaseName(settings)}.`
   )
+  if (leftOut.length > 0) {
+    console.log(`Left out another program's tables: ${leftOut.join(', ')}.`)
+  }
   if (copy) console.log(`What was there before is in ${copy}.`)
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { readFileSync, readdirSync, statSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
+import { Readable } from 'node:stream'
 import { test } from 'node:test'
 import { emptyPlace, envOf, scratchFolder } from '#server/testing/place.js'
 import { runCommand } from '#server/testing/process.js'
@@ -37,7 +38,7 @@ test('backup, status and restore as an operator types them', async (t) => {
   const place = await emptyPlace(t)
   const env = { ...place.env, SECRET_KEY: 'another key '.repeat(3) }
   const passphraseFile = path.join(folder, 'passphrase')
-  writeFileSync(passphraseFile, `${passphrase}\n`)
+  writeFileSync(passphraseFile, `\ufeff${passphrase}\r\n\r\n`)
   const restore = ['restore', file, '--passphrase-file', passphraseFile]
   assert.match((await runCommand(restore, env)).output, /100% of.*Restored/s)
   const { code, output } = await runCommand(['status'], env)
@@ -52,6 +53,10 @@ test('backup refuses a missing or short passphrase, a taken name and the wrong f
     (await runCommand(['backup', file], { ...envOf(server), ...env })).output
   assert.match(await refusal(), /Give the passphrase with/)
   assert.match(await refusal({ BACKUP_PASSPHRASE: 'short' }), /at least 12/)
+  const utf16 = path.join(scratchFolder(t), 'passphrase')
+  writeFileSync(utf16, `\ufeff${passphrase}`, 'utf16le')
+  const fromFile = ['backup', file, '--passphrase-file', utf16]
+  assert.match((await runCommand(fromFile, envOf(server))).output, /utf-8/)
   const { settings } = await emptyPlace(t)
   await assert.rejects(
     writeBackup(settings, { file, passphrase }),
@@ -72,6 +77,50 @@ test('a backup is of one moment, and holds up no write', async (t) => {
   assert.ok((await owner.get('/sites')).total > 3)
   const { settings } = await emptyPlace(t)
   await restoreBackup(settings, { file, passphrase })
+  assert.equal((await contentsOf(settings)).sites.length, 1)
+})
+
+test('of two backups to one name, one is whole and the other refused', async (t) => {
+  const folder = scratchFolder(t)
+  const file = path.join(folder, 'backup.age')
+  let resume
+  async function* slowly() {
+    yield '"slow"\n'
+    await new Promise((resolve) => (resume = resolve))
+  }
+  const slow = writeEncrypted(file, passphrase, slowly())
+  await writeEncrypted(file, passphrase, ['"quick"\n'])
+  resume()
+  await assert.rejects(slow, /exists already/)
+  const lines = await Readable.from(readEncrypted(file, passphrase)).toArray()
+  assert.deepEqual(lines, ['quick'])
+  assert.deepEqual(readdirSync(folder), ['backup.age'])
+})
+
+test('an interrupted backup leaves no file', async (t) => {
+  const { server, folder, file } = await setUp(t)
+  const interruption = new AbortController()
+  await assert.rejects(
+    writeBackup(server.settings, {
+      file,
+      passphrase,
+      signal: interruption.signal,
+      onProgress: () => interruption.abort()
+    }),
+    /aborted/
+  )
+  assert.deepEqual(readdirSync(folder), [])
+})
+
+test('a table that another tool added does not spoil a backup', async (t) => {
+  const { server, file } = await setUp(t)
+  const { db } = server.services
+  await db.schema.createTable('_replica', (table) => table.integer('position'))
+  await db('_replica').insert({ position: 7 })
+  await writeBackup(server.settings, { file, passphrase })
+  const { settings } = await emptyPlace(t)
+  const { leftOut } = await restoreBackup(settings, { file, passphrase })
+  assert.deepEqual(leftOut, ['_replica'])
   assert.equal((await contentsOf(settings)).sites.length, 1)
 })
 
@@ -117,8 +166,10 @@ test('a restore that is refused changes nothing', async (t) => {
   const { value: header } = await lines.next()
   await lines.return()
   header.migrations.push('999-future.js')
-  await writeEncrypted(other, passphrase, [JSON.stringify(header)])
-  await assert.rejects(restore({ file: other }), /from a newer Sitewave/)
+  const newer = path.join(folder, 'newer.age')
+  await writeEncrypted(newer, passphrase, [JSON.stringify(header)])
+  await assert.rejects(restore({ file: newer }), /from a newer Sitewave/)
+  assert.doesNotMatch(readdirSync(server.settings.dataDir).join(), /before-/)
   assert.deepEqual(await contentsOf(server.settings), before)
 
   const { copy } = await restore()

@@ -68,7 +68,7 @@ export async function describe(db, settings) {
     format: FORMAT,
     version: VERSION,
     createdAt: new Date().toISOString(),
-    migrations: await appliedMigrations(db),
+    migrations: await appliedMigrations(db, settings),
     dataKey: await readDataKey(db, settings),
     tables
   }

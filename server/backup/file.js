@@ -1,6 +1,7 @@
 // A backup file is JSON lines, gzipped, then encrypted with age. So
 // `age -d FILE | gunzip` reads one without Sitewave.
-import { createReadStream, createWriteStream } from 'node:fs'
+import { randomUUID } from 'node:crypto'
+import { createReadStream, createWriteStream, existsSync } from 'node:fs'
 import { rename, rm } from 'node:fs/promises'
 import { createInterface } from 'node:readline'
 import { Readable, compose } from 'node:stream'
@@ -12,21 +13,29 @@ import { SetupError } from '#server/setup-error.js'
 // 128 MB of scrypt, which a small box at a site can still spare.
 const WORK_FACTOR = 17
 
-/** `file` appears only once all of `texts` is on disk. */
-export async function writeEncrypted(file, passphrase, texts) {
+function refuseTaken(file) {
+  if (existsSync(file)) throw new Error('it exists already. Name a new file.')
+}
+
+/** `file` appears only once all of `texts` is on disk, and replaces no other. */
+export async function writeEncrypted(file, passphrase, texts, signal) {
   const encrypter = new Encrypter()
   encrypter.setPassphrase(passphrase)
   encrypter.setScryptWorkFactor(WORK_FACTOR)
-  const partial = `${file}.partial`
+  // Of its own, since two backups in one file would ruin each other.
+  const partial = `${file}.${randomUUID().slice(0, 8)}.partial`
   try {
+    refuseTaken(file)
     await pipeline(
       texts,
       createGzip({ level: 1 }),
       async function* (packed) {
         yield* await encrypter.encrypt(ReadableStream.from(packed))
       },
-      createWriteStream(partial, { mode: 0o600, flush: true })
+      createWriteStream(partial, { mode: 0o600, flush: true }),
+      { signal }
     )
+    refuseTaken(file)
     await rename(partial, file)
   } catch (error) {
     await rm(partial, { force: true })

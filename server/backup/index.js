@@ -1,8 +1,7 @@
-import { existsSync, mkdirSync } from 'node:fs'
+import { mkdirSync, rmSync } from 'node:fs'
 import { withExistingDatabase } from '#server/db/existing.js'
 import { isInUse, lockDataFolder } from '#server/db/lock.js'
 import { connect, databaseName, isPostgres } from '#server/db/open.js'
-import { allTables } from '#server/db/schema.js'
 import {
   appliedMigrations,
   changingSchema,
@@ -26,14 +25,13 @@ function progressOf(header, onProgress) {
   return (rows) => onProgress?.((done += rows), total)
 }
 
-export async function writeBackup(settings, { file, passphrase, onProgress }) {
-  if (existsSync(file)) {
-    throw new SetupError(`${file} exists already. Name a new file.`)
-  }
+/** `options` holds file, passphrase, an abort signal and onProgress(done, total). */
+export async function writeBackup(settings, options) {
+  const { file, passphrase, signal, onProgress } = options
   async function write(snapshot) {
     const header = await describe(snapshot, settings)
     const texts = dump(snapshot, header, progressOf(header, onProgress))
-    await writeEncrypted(file, passphrase, texts)
+    await writeEncrypted(file, passphrase, texts, signal)
     return { rows: totalRows(header) }
   }
   return withExistingDatabase(settings, (db) => inSnapshot(db, write))
@@ -47,13 +45,8 @@ async function clearTheWay(db, settings, replace) {
       `Another Sitewave process is using ${database}. Stop every server first.`
     )
   }
-  const applied = await appliedMigrations(db)
-  if (applied.length === 0) {
-    if ((await allTables(db)).length === 0) return
-    throw new SetupError(
-      `${database} holds another program's tables. Give Sitewave a database of its own.`
-    )
-  }
+  const applied = await appliedMigrations(db, settings)
+  if (applied.length === 0) return
   refuseNewer(applied, database)
   if (!replace) {
     throw new SetupError(
@@ -66,14 +59,19 @@ async function clearTheWay(db, settings, replace) {
 
 async function restoreInto(db, settings, header, lines, options) {
   const copy = await clearTheWay(db, settings, options.replace)
-  await changingSchema(db, async (trx) => {
-    await load(trx, header, lines, progressOf(header, options.onProgress))
+  const onRows = progressOf(header, options.onProgress)
+  const leftOut = await changingSchema(db, async (trx) => {
+    const foreignTables = await load(trx, header, lines, onRows)
     await restartLinkedHistory(trx)
     await writeDataKey(trx, settings, header.dataKey)
+    return foreignTables
+  }).catch((error) => {
+    if (copy) rmSync(copy)
+    throw error
   })
   // Until it has looked, PostgreSQL plans for empty tables.
   if (isPostgres(db)) await db.raw('analyze')
-  return { rows: totalRows(header), createdAt: header.createdAt, copy }
+  return { rows: totalRows(header), createdAt: header.createdAt, copy, leftOut }
 }
 
 /** All or nothing. `options` holds file, passphrase, replace and onProgress(done, total). */

@@ -65,24 +65,26 @@ function rowOf(columns, values) {
   return row
 }
 
-async function insertAll(trx, { tables }, lines, onRows) {
+async function insertAll(trx, tables, lines, onRows) {
   let table
   const waiting = []
   async function flush() {
-    onRows?.(waiting.length)
+    onRows(waiting.length)
     await insertRows(trx, table, waiting.splice(0))
   }
   for await (const line of lines) {
     const isName = typeof line === 'string'
     if (isName || waiting.length === ROWS_PER_WRITE) await flush()
     if (isName) table = line
-    else waiting.push(rowOf(tables[table].columns, line))
+    else if (tables.has(table))
+      waiting.push(rowOf(tables.get(table).columns, line))
+    else onRows(1)
   }
   await flush()
 }
 
-async function checkCounts(trx, { tables }) {
-  for (const [table, { rows }] of Object.entries(tables)) {
+async function checkCounts(trx, tables) {
+  for (const [table, { rows }] of tables) {
     if ((await countRows(trx(table))) === rows) continue
     throw new SetupError(
       `The backup lacks rows of ${table}. Nothing was changed.`
@@ -90,17 +92,23 @@ async function checkCounts(trx, { tables }) {
   }
 }
 
-/** The rows go into tables of the backup's own release, which are then upgraded. */
+/**
+ * The rows go into tables of the backup's own release, which are then upgraded.
+ * Returns the names of tables that some other program had added, which are left out.
+ */
 export async function load(trx, header, lines, onRows) {
   await dropEverything(trx)
   await migrate(
     trx,
     MIGRATIONS.filter(({ name }) => header.migrations.includes(name))
   )
-  await withoutTriggers(trx, await dataTables(trx), () =>
-    insertAll(trx, header, lines, onRows)
+  const names = await dataTables(trx)
+  const tables = new Map(
+    Object.entries(header.tables).filter(([name]) => names.includes(name))
   )
-  await checkCounts(trx, header)
+  await withoutTriggers(trx, names, () => insertAll(trx, tables, lines, onRows))
+  await checkCounts(trx, tables)
   if (isPostgres(trx)) await advanceSequences(trx)
   await migrate(trx)
+  return Object.keys(header.tables).filter((name) => !tables.has(name))
 }

@@ -7,9 +7,14 @@ const SHORTEST = 12
 function givenPassphrase({ passphraseFile }) {
   if (!passphraseFile) return process.env.BACKUP_PASSPHRASE
   try {
-    return readFileSync(passphraseFile, 'utf8').replace(/\r?\n$/, '')
+    // Without what an editor adds unseen: a byte order mark, and line ends.
+    return new TextDecoder('utf-8', { fatal: true })
+      .decode(readFileSync(passphraseFile))
+      .replace(/[\r\n]+$/, '')
   } catch (error) {
-    throw new SetupError(`Cannot read the passphrase: ${error.message}`)
+    throw new SetupError(
+      `Cannot read the passphrase in ${passphraseFile}: ${error.message}`
+    )
   }
 }
 

@@ -13,7 +13,7 @@ export async function withExistingDatabase(settings, work) {
   }
   const db = await connect(settings)
   try {
-    if ((await appliedMigrations(db)).length === 0) throw missing
+    if ((await appliedMigrations(db, settings)).length === 0) throw missing
     return await work(db)
   } finally {
     await db.destroy()

@@ -1,3 +1,4 @@
+import { HOUR } from '#server/time.js'
 import { dataTables } from './schema.js'
 
 async function deleteExpired({ db, clock }) {
@@ -9,7 +10,7 @@ async function deleteExpired({ db, clock }) {
 
 /** In any table with an `expiresAt`. Readers already ignore expired rows; this only frees their space. */
 export function scheduleExpiry(services) {
-  services.jobs.every('expiry', 3_600_000, () => deleteExpired(services), {
+  services.jobs.every('expiry', HOUR, () => deleteExpired(services), {
     deletesByAge: true
   })
 }

@@ -2,6 +2,7 @@ import path from 'node:path'
 import knex from 'knex'
 import { LRUCache } from 'lru-cache'
 import { SetupError } from '#server/setup-error.js'
+import { causeOf } from './faults.js'
 
 const CONNECT_TIMEOUT_MS = 5000
 
@@ -104,7 +105,7 @@ export async function connect(settings, log) {
   } catch (error) {
     await db.destroy()
     throw new SetupError(
-      `Cannot open ${databaseName(settings)}: ${error.message || error.code}. Check ${databaseUrl ? 'DATABASE_URL, and that the database is running' : 'DATA_DIR'}.`
+      `Cannot open ${databaseName(settings)}: ${causeOf(error)}.${databaseUrl ? ' Check DATABASE_URL, and that the database is running.' : ''}`
     )
   }
 }

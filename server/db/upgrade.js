@@ -1,7 +1,9 @@
 import { readdirSync, renameSync, rmSync } from 'node:fs'
 import path from 'node:path'
 import { SetupError } from '#server/setup-error.js'
+import { causeOf } from './faults.js'
 import { connect, databaseName, isPostgres } from './open.js'
+import { allTables } from './schema.js'
 
 const FOLDER = new URL('migrations/', import.meta.url)
 
@@ -10,8 +12,15 @@ export const MIGRATIONS = readdirSync(FOLDER)
   .sort()
   .map((name) => ({ name, load: () => import(new URL(name, FOLDER)) }))
 
-export async function appliedMigrations(db) {
-  if (!(await db.schema.hasTable('knex_migrations'))) return []
+/** None, if the database is empty. Another program's is refused: we delete from any table. */
+export async function appliedMigrations(db, settings) {
+  const tables = await allTables(db)
+  if (tables.length === 0) return []
+  if (!tables.includes('server_values')) {
+    throw new SetupError(
+      `${databaseName(settings)} holds another program's tables, such as ${tables[0]}. Give Sitewave a database of its own.`
+    )
+  }
   return db('knex_migrations').orderBy('name').pluck('name')
 }
 
@@ -21,6 +30,12 @@ export function refuseNewer(applied, what, known = MIGRATIONS) {
   throw new SetupError(
     `${what} is from a newer Sitewave: this release does not know its migration ${unknown}. Nothing was changed. Install the newer release.`
   )
+}
+
+export async function isUpgradeDue(db, settings) {
+  const applied = await appliedMigrations(db, settings)
+  refuseNewer(applied, databaseName(settings))
+  return applied.length < MIGRATIONS.length
 }
 
 /**
@@ -60,14 +75,14 @@ export async function keepCopy(db, dataDir, name) {
   } catch (error) {
     rmSync(partial, { force: true })
     throw new SetupError(
-      `Cannot first copy the database to ${file}, so nothing was changed: ${error.message}`
+      `Cannot first copy the database to ${file}, so nothing was changed: ${causeOf(error)}`
     )
   }
 }
 
 async function upgrade(db, settings, log, migrations) {
   const database = databaseName(settings)
-  const applied = await appliedMigrations(db)
+  const applied = await appliedMigrations(db, settings)
   refuseNewer(applied, database, migrations)
   const next = migrations.find(({ name }) => !applied.includes(name))
   if (!next) return

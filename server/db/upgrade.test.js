@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict'
-import { readdirSync } from 'node:fs'
+import { readdirSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import { test } from 'node:test'
 import Database from 'better-sqlite3'
@@ -9,6 +9,7 @@ import { freePort } from '#server/testing/ports.js'
 import { serveInProcess } from '#server/testing/process.js'
 import { startTestServer } from '#server/testing/server.js'
 import { irreversible as down } from './columns.js'
+import { connect, sqliteFile } from './open.js'
 import { MIGRATIONS, openDatabase } from './upgrade.js'
 
 async function usedDatabase(t) {
@@ -71,6 +72,20 @@ test('a SQLite database is copied first, and the older release then refuses the 
     { name: 'Warehouse' }
   ])
   copy.close()
+})
+
+test("another program's database is refused", async (t) => {
+  const { settings } = await emptyPlace(t)
+  const db = await connect(settings)
+  await db.schema.createTable('orders', (table) => table.bigint('expiresAt'))
+  await db.destroy()
+  await assert.rejects(openDatabase(settings), /another program's.*orders/)
+})
+
+test('a damaged SQLite file is refused, with what to do', async (t) => {
+  const { settings } = await emptyPlace(t, { sqlite: true })
+  writeFileSync(sqliteFile(settings.dataDir), 'noise'.repeat(1000))
+  await assert.rejects(openDatabase(settings), /damaged.*restore a backup/)
 })
 
 test('an unreachable PostgreSQL is refused by address, without its password', async (t) => {

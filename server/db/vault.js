@@ -39,22 +39,25 @@ function createVault(secretKey) {
 const newKey = () => randomBytes(32).toString('base64url')
 const keyFile = (dataDir) => path.join(dataDir, 'secret.key')
 
+// A full disk or a power cut may have left the file empty, which is no key.
+const keyIn = (file) => existsSync(file) && readFileSync(file, 'utf8').trim()
+
 function outerVault({ secretKey, dataDir }) {
   if (secretKey) return createVault(secretKey)
   const file = keyFile(dataDir)
-  if (!existsSync(file)) {
+  if (!keyIn(file)) {
     writeFileSync(file, `${newKey()}\n`, { mode: 0o600, flush: true })
   }
-  return createVault(readFileSync(file, 'utf8').trim())
+  return createVault(keyIn(file))
 }
 
 /** Made on first use. Refuses a SECRET_KEY that is not this database's. */
 export async function readDataKey(db, settings) {
   const { secretKey, dataDir } = settings
   const file = keyFile(dataDir)
-  if (!secretKey && !existsSync(file) && (await readValue(db, DATA_KEY))) {
+  if (!secretKey && !keyIn(file) && (await readValue(db, DATA_KEY))) {
     throw new SetupError(
-      `The database is encrypted, but SECRET_KEY is not set and ${file} is missing.`
+      `The database is encrypted, but SECRET_KEY is not set and ${file} is missing or empty.`
     )
   }
   const outer = outerVault(settings)

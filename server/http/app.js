@@ -1,10 +1,9 @@
-import { readFileSync } from 'node:fs'
 import compress from '@fastify/compress'
 import cookie from '@fastify/cookie'
 import Fastify, { LogController } from 'fastify'
 import helmet from 'helmet'
 import { observeRequests } from '#server/operations/observe.js'
-import { SetupError } from '#server/setup-error.js'
+import { ownCertificate } from '#server/tls/own-certificate.js'
 import { notFound, sendError } from './errors.js'
 import { LIMITS, limitRate, limitUploads } from './limits.js'
 import { openApiRoute } from './openapi.js'
@@ -29,15 +28,6 @@ const securityHeaders = ({ sentryDsn }) => ({
   // It would bind every port of the host, the controller port's own authority too.
   strictTransportSecurity: false
 })
-
-function ownCertificate({ tlsCert, tlsKey }) {
-  if (!tlsCert) return undefined
-  try {
-    return { cert: readFileSync(tlsCert), key: readFileSync(tlsKey) }
-  } catch (error) {
-    throw new SetupError(`Cannot read TLS_CERT or TLS_KEY: ${error.message}`)
-  }
-}
 
 async function forPeople(app, { services, routes }) {
   // Fastify's own plugin for helmet works the headers out anew for each request.

@@ -1,5 +1,5 @@
 import { recordAudit } from '#server/audit/record.js'
-import { createServices } from '#server/services.js'
+import { inCommandTransaction } from '#server/operations/command-services.js'
 import { SetupError } from '#server/setup-error.js'
 import { operatorAccountId } from './linked-sites.js'
 import { CODE_LIFETIME_MS, createPairingCode } from './pairing.js'
@@ -18,21 +18,15 @@ async function createCode(services, db) {
 
 /** `sitewave pair` */
 export async function pair(settings) {
-  const services = await createServices(settings)
-  try {
-    const { code, fingerprint, link } = await services.db.transaction((db) =>
-      createCode(services, db)
-    )
-    console.log(`Pairing code: ${code}`)
-    console.log(`Fingerprint:  ${fingerprint}`)
-    console.log(
-      `\nAt the backend, choose "Add local controller" and give this machine's address and controller port (TLS_PORT).`
-    )
-    console.log(
-      `The code works once, for ${CODE_LIFETIME_MS / 60_000} minutes.`
-    )
-    if (link) console.log(`Using it ends the link with ${link.name}.`)
-  } finally {
-    await services.close()
-  }
+  const { code, fingerprint, link } = await inCommandTransaction(
+    settings,
+    createCode
+  )
+  console.log(`Pairing code: ${code}`)
+  console.log(`Fingerprint:  ${fingerprint}`)
+  console.log(
+    `\nAt the backend, choose "Add local controller" and give this machine's address and controller port (TLS_PORT).`
+  )
+  console.log(`The code works once, for ${CODE_LIFETIME_MS / 60_000} minutes.`)
+  if (link) console.log(`Using it ends the link with ${link.name}.`)
 }

@@ -1,28 +1,67 @@
-const JUMP_MS = 60_000
-const DOUBT_MS = 24 * 3_600_000
+import { readValue, writeValue } from '#server/db/values.js'
+import { SetupError } from '#server/setup-error.js'
+import { DAY, MINUTE, SECOND } from '#server/time.js'
+
+const EARLIEST = '2026-01-01'
+const LONGEST_DOUBT_MS = 7 * DAY
+const STORED = 'clock'
 
 /**
- * Notices when the clock is set, by comparing it with one that cannot be. A
- * clock that is years ahead makes all history look old enough to delete.
+ * A board without a clock of its own starts in 1970. Devices would take that time
+ * for their schedules, and a new authority would have expired in 2000.
  */
-export function createClockWatch({ clock, log }, steady = performance) {
+export function refuseUnsetClock(now) {
+  if (now >= Date.parse(EARLIEST)) return
+  throw new SetupError(
+    `This machine's clock says ${new Date(now).toISOString()}, so it has not been set. Start Sitewave again once NTP has set it.`
+  )
+}
+
+/**
+ * A clock that is years ahead makes all history look old enough to delete. So time
+ * that we did not see pass, in a jump or while stopped, is doubted for as long again.
+ */
+export async function createClockWatch(services, steady = performance) {
+  const { db, clock, log } = services
   const offsetNow = () => clock.now() - steady.now()
   let offset = offsetNow()
-  let jumpedAt = -Infinity
+  let doubtUntil = steady.now()
+
+  const doubtLeft = () => Math.max(0, doubtUntil - steady.now())
+  function doubt(ms) {
+    doubtUntil = steady.now() + Math.min(doubtLeft() + ms, LONGEST_DOUBT_MS)
+  }
+  const warn = (ms, message) =>
+    log.warn({ seconds: Math.round(ms / SECOND) }, message)
+
+  function isInDoubt() {
+    const jumpMs = offsetNow() - offset
+    offset += jumpMs
+    if (Math.abs(jumpMs) > MINUTE) {
+      doubt(jumpMs)
+      warn(jumpMs, 'The clock jumped. Check that it is right.')
+    }
+    return doubtLeft() > 0
+  }
+
+  const stored = await readValue(db, STORED)
+  if (stored) {
+    const { at, doubtMs } = JSON.parse(stored)
+    const gapMs = clock.now() - at
+    doubt(doubtMs + gapMs)
+    if (gapMs > DAY || gapMs < -MINUTE) {
+      const then = new Date(at).toISOString()
+      warn(gapMs, `It was ${then} in the last run. Check the clock.`)
+    }
+  }
 
   return {
-    /** Whether it has jumped within the last day. */
-    isInDoubt() {
-      const jumpMs = offsetNow() - offset
-      offset += jumpMs
-      if (Math.abs(jumpMs) > JUMP_MS) {
-        jumpedAt = steady.now()
-        log.warn(
-          { seconds: Math.round(jumpMs / 1000) },
-          'The clock jumped. Nothing is deleted for its age during the next day.'
-        )
-      }
-      return steady.now() - jumpedAt < DOUBT_MS
+    isInDoubt,
+    /** For the next start. */
+    remember() {
+      const doubtMs = isInDoubt() ? doubtLeft() : 0
+      const note = JSON.stringify({ at: clock.now(), doubtMs })
+      return writeValue(db, STORED, note)
     }
   }
 }

@@ -1,35 +1,82 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { createJobs } from '#server/db/jobs.js'
+import { emptyPlace } from '#server/testing/place.js'
+import { serveInProcess } from '#server/testing/process.js'
 import { manualClock, startTestServer } from '#server/testing/server.js'
+import { DAY, HOUR } from '#server/time.js'
 import { adoptSimulatedSite } from '../../simulator/adopt.js'
 import { createClockWatch } from './clock-watch.js'
+import { WITH_SHIFTED_CLOCK } from './testing/load.js'
 import { until } from '#server/testing/until.js'
 
-const HOUR = 3_600_000
-const DAY = 24 * HOUR
-
-test('after a jump, which is logged, nothing is deleted for its age for a day', async (t) => {
+/** Two clocks that `pass` together, and a watch for each start of a server. */
+async function watchedClock(t) {
   const server = await startTestServer()
   t.after(() => server.close())
   const [clock, steady] = [manualClock(), manualClock()]
   const warnings = []
   const log = { warn: ({ seconds }) => warnings.push(seconds) }
-  const clockWatch = createClockWatch({ clock, log }, steady)
+  const services = { ...server.services, clock, log }
+  return {
+    services,
+    clock,
+    warnings,
+    start: () => createClockWatch(services, steady),
+    pass: (ms) => [clock, steady].forEach((each) => each.advance(ms))
+  }
+}
+
+test('after a jump ahead, which is logged, nothing is deleted for its age for a week', async (t) => {
+  const { services, clock, warnings, start, pass } = await watchedClock(t)
+  const clockWatch = await start()
   assert.equal(clockWatch.isInDoubt(), false)
 
   clock.advance(1000 * DAY)
-  const jobs = createJobs({ ...server.services, clockWatch })
+  const jobs = createJobs({ ...services, clockWatch })
   const runs = { plain: 0, deleting: 0 }
   jobs.every('plain', 1, () => runs.plain++)
   jobs.every('deleting', 1, () => runs.deleting++, { deletesByAge: true })
   await until(() => runs.plain > 5)
   assert.equal(runs.deleting, 0)
 
-  for (const each of [clock, steady]) each.advance(DAY)
+  pass(7 * DAY)
   await until(() => runs.deleting > 0)
   await jobs.close()
   assert.deepEqual(warnings, [1000 * 86_400])
+})
+
+test('a clock that is already ahead at start is doubted, across restarts, until it is put right', async (t) => {
+  const { clock, warnings, start, pass } = await watchedClock(t)
+  await (await start()).remember()
+  clock.advance(1000 * DAY)
+  const first = await start()
+  assert.deepEqual(warnings, [1000 * 86_400])
+  pass(2 * DAY)
+  await first.remember()
+
+  const second = await start()
+  assert.equal(second.isInDoubt(), true)
+  clock.advance(-1000 * DAY)
+  assert.equal(second.isInDoubt(), false)
+})
+
+test('a nightly restart holds up deleting only for as long as it took', async (t) => {
+  const { warnings, start, pass } = await watchedClock(t)
+  await (await start()).remember()
+  pass(HOUR)
+  const clockWatch = await start()
+  pass(HOUR)
+  assert.equal(clockWatch.isInDoubt(), false)
+  assert.deepEqual(warnings, [])
+})
+
+test('a machine that starts in 1970 is told to wait for NTP', async (t) => {
+  const { env } = await emptyPlace(t)
+  await assert.rejects(
+    serveInProcess({ ...env, CLOCK_SHIFT_MS: -Date.now() }, WITH_SHIFTED_CLOCK),
+    /Exit 1: This machine's clock says 1970.*NTP/
+  )
 })
 
 const JUMPS = {

@@ -2,11 +2,7 @@ import { statfsSync } from 'node:fs'
 import { withExistingDatabase } from '#server/db/existing.js'
 import { isInUse } from '#server/db/lock.js'
 import { databaseName } from '#server/db/open.js'
-import {
-  MIGRATIONS,
-  appliedMigrations,
-  refuseNewer
-} from '#server/db/upgrade.js'
+import { isUpgradeDue } from '#server/db/upgrade.js'
 import { openVault } from '#server/db/vault.js'
 import { VERSION } from '#server/settings.js'
 import { openAuthority } from '#server/tls/authority.js'
@@ -24,9 +20,7 @@ function freeSpace({ dataDir, databaseUrl }) {
 }
 
 async function contentsOf(db, settings) {
-  const applied = await appliedMigrations(db)
-  refuseNewer(applied, databaseName(settings))
-  if (applied.length < MIGRATIONS.length) {
+  if (await isUpgradeDue(db, settings)) {
     return { Upgrade: 'due at the next start' }
   }
   const census = await takeCensus(db, Date.now())

@@ -7,16 +7,11 @@ import { countRows } from '#server/db/schema.js'
 import { endOf, startLinked } from '#server/drivers/sitewave/testing/linked.js'
 import { httpClient } from '#server/testing/http-client.js'
 import { emptyPlace, scratchFolder } from '#server/testing/place.js'
-import { CLI, serveInProcess } from '#server/testing/process.js'
+import { serveInProcess } from '#server/testing/process.js'
 import { adoptSimulatedSite } from '../../simulator/adopt.js'
+import { WITH_SHIFTED_CLOCK } from './testing/load.js'
 import { until } from '#server/testing/until.js'
 
-const SHIFTED = [
-  process.execPath,
-  '--import',
-  import.meta.resolve('./testing/shift-clock.js'),
-  CLI
-]
 const HANDOVER_MS = 30_000
 
 async function serve(t, env, command) {
@@ -87,12 +82,12 @@ if (process.env.TEST_DATABASE_URL) {
     t.after(() => obstacle.rollback().finally(() => db.destroy()))
     await obstacle('schedule_ledgers').where({ siteId }).forUpdate()
     await obstacle('series_inbox').where({ siteId }).forUpdate()
-    const first = await serve(t, env, SHIFTED)
+    const first = await serve(t, env, WITH_SHIFTED_CLOCK)
     await until(async () => (await blocked()) === 2)
     const { leaseHolder } = await controller()
 
     // Three more syncs span a turn of each job in the second process.
-    const second = await serve(t, env, SHIFTED)
+    const second = await serve(t, env, WITH_SHIFTED_CLOCK)
     const syncs = new Set()
     await until(async () => {
       const row = await controller()

@@ -2,10 +2,11 @@ import { KeyObject, X509Certificate, randomBytes } from 'node:crypto'
 import { isIP } from 'node:net'
 import * as x509 from '@peculiar/x509'
 import { valueOnce } from '#server/db/values.js'
+import { DAY } from '#server/time.js'
 
 const { subtle } = globalThis.crypto
 const ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' }
-const YEAR_MS = 365 * 86_400_000
+const YEAR_MS = 365 * DAY
 
 // A router without a clock starts in the past. Apple's 825-day limit spares
 // certificates that begin before July 2019.

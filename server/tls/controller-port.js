@@ -1,8 +1,9 @@
 import https from 'node:https'
 import { readValue, writeValue } from '#server/db/values.js'
+import { HOUR } from '#server/time.js'
 import { advertisedHosts, hostOf } from './addresses.js'
 
-const RENEW_EVERY_MS = 3_600_000
+const RENEW_EVERY_MS = HOUR
 
 // Longer than the pause between a backend's syncs, which then share one handshake.
 const KEEP_ALIVE_MS = 20_000

@@ -2,8 +2,16 @@ import assert from 'node:assert/strict'
 import { adoptedDevice } from '#server/drivers/openwrt/testing/caller.js'
 import { accessPoint, station } from '#server/drivers/openwrt/testing/output.js'
 import { httpClient } from '#server/testing/http-client.js'
-import { serveInProcess } from '#server/testing/process.js'
+import { CLI, serveInProcess } from '#server/testing/process.js'
 import { manualClock, peopleHelpers } from '#server/testing/server.js'
+
+/** The command for a server whose clock is off by CLOCK_SHIFT_MS. */
+export const WITH_SHIFTED_CLOCK = [
+  process.execPath,
+  '--import',
+  import.meta.resolve('./shift-clock.js'),
+  CLI
+]
 
 /** A server in a process of its own. `start()` brings it back, on new ports. */
 export async function restartableServer(t, env, command) {
