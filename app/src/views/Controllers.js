@@ -1,8 +1,8 @@
-import Plus from 'lucide-react-native/icons/plus'
 import Server from 'lucide-react-native/icons/server'
 import { useTranslation } from 'react-i18next'
 
 import { useControllers } from 'api'
+import { AddButton } from 'components/common'
 import {
   ControllerCard,
   ControllerName,
@@ -10,15 +10,7 @@ import {
 } from 'components/controllers/ControllerCells'
 import { useControllerActions } from 'components/controllers/useControllerActions'
 import { Table, useTableState } from 'components/table'
-import {
-  Button,
-  Card,
-  Empty,
-  formatAgo,
-  NOTHING,
-  Page,
-  Text
-} from 'components/ui'
+import { Card, Empty, formatAgo, NOTHING, Page, Text } from 'components/ui'
 
 const columnsOf = (t) => [
   {
@@ -68,9 +60,7 @@ export default function Controllers() {
   const controllers = useControllers(state.params)
   const { add, menuOf, dialog } = useControllerActions()
   const isEmpty = controllers.total === 0 && !state.isNarrowed
-  const addButton = (
-    <Button edits icon={Plus} label={t('titles.add')} onPress={add} />
-  )
+  const addButton = <AddButton label={t('titles.add')} onPress={add} />
 
   return (
     <Page

@@ -1,9 +1,8 @@
-import Plus from 'lucide-react-native/icons/plus'
 import Router from 'lucide-react-native/icons/router'
 import { useTranslation } from 'react-i18next'
 
 import { api, exportCsv, useDevices } from 'api'
-import { filterOf, TwoLines, useCan } from 'components/common'
+import { AddButton, filterOf, TwoLines, useCan } from 'components/common'
 import {
   DeviceCard,
   DeviceName,
@@ -82,12 +81,7 @@ export default function Devices() {
   const adding = mayManage && add
   const close = () => setParams({ add: undefined })
   const addButton = (label) => (
-    <Button
-      edits
-      icon={Plus}
-      label={label}
-      onPress={() => setParams({ add: 'line' })}
-    />
+    <AddButton label={label} onPress={() => setParams({ add: 'line' })} />
   )
   // The table lists the rest, and must keep its room.
   const announced = devices.items.filter(awaitsOwner).slice(0, isPhone ? 1 : 2)

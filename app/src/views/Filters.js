@@ -1,13 +1,13 @@
 import Funnel from 'lucide-react-native/icons/funnel'
 import List from 'lucide-react-native/icons/list'
 import Pencil from 'lucide-react-native/icons/pencil'
-import Plus from 'lucide-react-native/icons/plus'
 import Trash from 'lucide-react-native/icons/trash'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useFilters, useRemoveFilter, useSites } from 'api'
 import {
+  AddButton,
   confirmed,
   RouterStatus,
   useAction,
@@ -55,7 +55,7 @@ export default function Filters() {
   const mayEdit = (siteId) =>
     sites.some((one) => one.id === siteId && canOn(one, 'filters.edit'))
   const addButton = (label) =>
-    mayEdit(site.id) && <Button edits icon={Plus} label={label} onPress={add} />
+    mayEdit(site.id) && <AddButton label={label} onPress={add} />
 
   const actionsOf = ({ id, name }) => [
     {

@@ -1,13 +1,12 @@
 import Moon from 'lucide-react-native/icons/moon'
-import Plus from 'lucide-react-native/icons/plus'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { useSchedules } from 'api'
-import { useCan, useOpenItem } from 'components/common'
+import { AddButton, useCan, useOpenItem } from 'components/common'
 import { ScheduleCard } from 'components/schedules/ScheduleCard'
 import { ScheduleDialog } from 'components/schedules/ScheduleDialog'
-import { Button, Card, Empty, Grid, Page, QueryState } from 'components/ui'
+import { Card, Empty, Grid, Page, QueryState } from 'components/ui'
 import { useSite } from 'navigation'
 
 export default function Schedules() {
@@ -18,7 +17,7 @@ export default function Schedules() {
   const { item, add, edit, close } = useOpenItem('schedule', query.data?.items)
 
   const addButton = (label) =>
-    mayEdit && <Button edits icon={Plus} label={label} onPress={add} />
+    mayEdit && <AddButton label={label} onPress={add} />
   const empty = (
     <Card>
       <Empty

@@ -1,13 +1,12 @@
 import Building from 'lucide-react-native/icons/building-2'
 import Pencil from 'lucide-react-native/icons/pencil'
-import Plus from 'lucide-react-native/icons/plus'
 import Server from 'lucide-react-native/icons/server'
 import Trash from 'lucide-react-native/icons/trash'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useRemoveSite, useSites } from 'api'
-import { confirmed, filterOf, useAction } from 'components/common'
+import { AddButton, confirmed, filterOf, useAction } from 'components/common'
 import { canOn } from 'components/common/useCan'
 import { useControllerActions } from 'components/controllers/useControllerActions'
 import { boardRows } from 'components/sites/board'
@@ -15,8 +14,8 @@ import { totalsOf } from 'components/sites/health'
 import {
   SiteCard,
   SiteDevices,
-  SiteHealth,
   SiteName,
+  SiteStatus,
   SiteTraffic,
   SiteWan
 } from 'components/sites/SiteCells'
@@ -45,7 +44,7 @@ const columnsOf = (t) => [
     sort: 'health',
     width: 240,
     grow: 2,
-    render: (site) => <SiteHealth site={site} />
+    render: (site) => <SiteStatus site={site} />
   },
   {
     key: 'wan',
@@ -88,14 +87,7 @@ function NoSites({ onAdd }) {
         title={t('empty.title')}
         message={t(onAdd ? 'empty.message' : 'empty.notShared')}
         action={
-          onAdd && (
-            <Button
-              edits
-              icon={Plus}
-              label={t('empty.action')}
-              onPress={onAdd}
-            />
-          )
+          onAdd && <AddButton label={t('empty.action')} onPress={onAdd} />
         }
       />
     </Card>
@@ -156,9 +148,7 @@ export default function Sites() {
               label={t('controllers:titles.add')}
               onPress={controllers.add}
             />
-            {totals && (
-              <Button edits icon={Plus} label={t('add')} onPress={add} />
-            )}
+            {totals && <AddButton label={t('add')} onPress={add} />}
           </>
         )
       }

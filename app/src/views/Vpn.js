@@ -1,10 +1,9 @@
 import Lock from 'lucide-react-native/icons/lock'
-import Plus from 'lucide-react-native/icons/plus'
 import { useTranslation } from 'react-i18next'
 
 import { useVpnTunnels } from 'api'
-import { RouterStatus, useCan, useOpenItem } from 'components/common'
-import { Button, Card, Empty, Page, QueryState } from 'components/ui'
+import { AddButton, RouterStatus, useCan, useOpenItem } from 'components/common'
+import { Card, Empty, Page, QueryState } from 'components/ui'
 import { TunnelDialog } from 'components/vpn/TunnelDialog'
 import { TunnelRow } from 'components/vpn/TunnelRow'
 import { useSite } from 'navigation'
@@ -16,7 +15,7 @@ export default function Vpn() {
   const query = useVpnTunnels(id)
   const editor = useOpenItem('tunnel', query.data?.items)
   const addButton = (label) =>
-    mayEdit && <Button edits icon={Plus} label={label} onPress={editor.add} />
+    mayEdit && <AddButton label={label} onPress={editor.add} />
   return (
     <Page
       title={t('title')}

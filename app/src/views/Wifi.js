@@ -1,11 +1,10 @@
-import Plus from 'lucide-react-native/icons/plus'
 import WifiIcon from 'lucide-react-native/icons/wifi'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { useSsids } from 'api'
-import { useCan, useOpenItem } from 'components/common'
-import { Button, Card, Empty, Grid, Page, QueryState } from 'components/ui'
+import { AddButton, useCan, useOpenItem } from 'components/common'
+import { Card, Empty, Grid, Page, QueryState } from 'components/ui'
 import { PasswordFiles } from 'components/wifi/PasswordFiles'
 import { SsidCard } from 'components/wifi/SsidCard'
 import { SsidDialog } from 'components/wifi/SsidDialog'
@@ -22,7 +21,7 @@ export default function Wifi() {
 
   const { item, add, edit, close } = useOpenItem('ssid', query.data?.items)
   const addButton = (label) =>
-    mayEdit && <Button edits icon={Plus} label={label} onPress={add} />
+    mayEdit && <AddButton label={label} onPress={add} />
 
   return (
     <Page

@@ -1,9 +1,8 @@
 import Joi from 'joi'
-import { DateTime } from 'luxon'
 import { useTranslation } from 'react-i18next'
 
 import { FormDialog, TextField } from 'components/form'
-import { parseTime } from 'components/timeline/parseTime'
+import { endOfTime, parseTime } from 'components/timeline/parseTime'
 import { zoneName } from 'components/ui'
 import { periodBetween } from './period'
 
@@ -15,10 +14,7 @@ function schemaFor(t, zone) {
   function end(text, helpers) {
     const time = read(text)
     if (!time) return helpers.message(t('period.unreadable'))
-    // A day with no time means the whole of that day.
-    const at = time.hasTime
-      ? time.at
-      : DateTime.fromMillis(time.at, { zone }).plus({ days: 1 }).toMillis()
+    const at = endOfTime(time, zone)
     return at <= helpers.state.ancestors[0].from
       ? helpers.message(t('period.backwards'))
       : at

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useSites } from 'api'
 import { ListNote, ListRow } from 'components/common'
-import { SiteHealth } from 'components/sites/SiteCells'
+import { SiteStatus } from 'components/sites/SiteCells'
 import { Button, Card, Link, Row, Text } from 'components/ui'
 
 export function SitesCard({ controller, onImport }) {
@@ -33,7 +33,7 @@ export function SitesCard({ controller, onImport }) {
             <ListRow>
               <Row between wrap>
                 <Text variant="strong">{name}</Text>
-                {site && <SiteHealth site={site} />}
+                {site && <SiteStatus site={site} />}
               </Row>
             </ListRow>
           </Link>

@@ -1,11 +1,16 @@
 import Boxes from 'lucide-react-native/icons/boxes'
 import Hash from 'lucide-react-native/icons/hash'
-import Plus from 'lucide-react-native/icons/plus'
 import { useTranslation } from 'react-i18next'
 
 import { useRemoveFirewallGroup } from 'api'
-import { ItemRow, joined, useCan, useOpenItem } from 'components/common'
-import { Button, Card, Empty, Text } from 'components/ui'
+import {
+  AddButton,
+  ItemRow,
+  joined,
+  useCan,
+  useOpenItem
+} from 'components/common'
+import { Card, Empty, Text } from 'components/ui'
 import { GroupDialog } from './GroupDialog'
 
 const ICONS = { address: Boxes, port: Hash }
@@ -39,10 +44,8 @@ export function GroupsCard({ siteId, groups }) {
       title={t('group.title')}
       actions={
         mayEdit && (
-          <Button
-            edits
+          <AddButton
             variant="outline"
-            icon={Plus}
             label={t('group.add')}
             onPress={editor.add}
           />

@@ -1,12 +1,17 @@
 import Ban from 'lucide-react-native/icons/ban'
 import Check from 'lucide-react-native/icons/check'
-import Plus from 'lucide-react-native/icons/plus'
 import Shield from 'lucide-react-native/icons/shield'
 import { useTranslation } from 'react-i18next'
 
 import { useRemoveFirewallRule } from 'api'
-import { ItemRow, joined, useCan, useOpenItem } from 'components/common'
-import { Button, Card, Empty, Text } from 'components/ui'
+import {
+  AddButton,
+  ItemRow,
+  joined,
+  useCan,
+  useOpenItem
+} from 'components/common'
+import { Card, Empty, Text } from 'components/ui'
 import { RuleDialog } from './RuleDialog'
 
 const LOOKS = {
@@ -47,14 +52,7 @@ export function RulesCard({ siteId, rules, groups }) {
       flush
       title={t('rule.title')}
       actions={
-        mayEdit && (
-          <Button
-            edits
-            icon={Plus}
-            label={t('rule.add')}
-            onPress={editor.add}
-          />
-        )
+        mayEdit && <AddButton label={t('rule.add')} onPress={editor.add} />
       }
     >
       {rules.length === 0 && (

@@ -1,11 +1,10 @@
-import Plus from 'lucide-react-native/icons/plus'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { usePortLabels, useRemovePortLabel } from 'api'
-import { ItemControls } from 'components/common'
-import { Button, Dialog, QueryState, Row, Stack, Text } from 'components/ui'
+import { AddButton, ItemControls } from 'components/common'
+import { Dialog, QueryState, Row, Stack, Text } from 'components/ui'
 import { ColorLabel } from './ColorLabel'
 import { LabelDialog } from './LabelDialog'
 
@@ -38,12 +37,7 @@ export function LabelsDialog({ siteId, onClose }) {
       title={t('labels.title')}
       onClose={onClose}
       footer={
-        <Button
-          edits
-          icon={Plus}
-          label={t('label.add')}
-          onPress={() => setEdited({})}
-        />
+        <AddButton label={t('label.add')} onPress={() => setEdited({})} />
       }
     >
       <Text color="muted">{t('labels.help')}</Text>

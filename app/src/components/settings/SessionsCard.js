@@ -1,19 +1,18 @@
 import KeyRound from 'lucide-react-native/icons/key-round'
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone'
-import Plus from 'lucide-react-native/icons/plus'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useCreateToken, useRevokeSession, useSessions } from 'api'
 import {
   confirmed,
   Identity,
+  ListCard,
   ListRow,
   SecretDialog,
   useAction
 } from 'components/common'
 import { TextField } from 'components/form'
-import { Badge, Button, Card, formatAgo, QueryState } from 'components/ui'
+import { Badge, Button, formatAgo } from 'components/ui'
 
 const DAY_MS = 86_400_000
 
@@ -60,49 +59,44 @@ function Session({
   )
 }
 
-export function SessionsCard() {
+function TokenDialog({ onClose }) {
   const { t } = useTranslation('settings')
   const create = useCreateToken()
-  const [isCreating, setCreating] = useState(false)
   return (
-    <Card
-      flush
-      title={t('sessions.title')}
-      actions={
-        <Button
-          edits
-          small
-          variant="outline"
-          icon={Plus}
-          label={t('token.new')}
-          onPress={() => setCreating(true)}
-        />
-      }
+    <SecretDialog
+      title={t('token.new')}
+      submitLabel={t('token.create')}
+      secretName={t('token.name')}
+      advice={t('token.advice')}
+      schema={schema}
+      defaults={{ label: '' }}
+      onCreate={async (values) => (await create.mutateAsync(values)).token}
+      onClose={onClose}
     >
-      <QueryState query={useSessions()}>
-        {({ items }) =>
-          items.map((session) => <Session key={session.id} session={session} />)
-        }
-      </QueryState>
-      {isCreating && (
-        <SecretDialog
-          title={t('token.new')}
-          submitLabel={t('token.create')}
-          secretName={t('token.name')}
-          advice={t('token.advice')}
-          schema={schema}
-          defaults={{ label: '' }}
-          onCreate={async (values) => (await create.mutateAsync(values)).token}
-          onClose={() => setCreating(false)}
-        >
-          <TextField
-            name="label"
-            label={t('token.label')}
-            hint={t('token.labelHint')}
-            autoFocus
-          />
-        </SecretDialog>
-      )}
-    </Card>
+      <TextField
+        name="label"
+        label={t('token.label')}
+        hint={t('token.labelHint')}
+        autoFocus
+      />
+    </SecretDialog>
+  )
+}
+
+export function SessionsCard() {
+  const { t } = useTranslation('settings')
+  return (
+    <ListCard
+      title={t('sessions.title')}
+      query={useSessions()}
+      addLabel={t('token.new')}
+      addDialog={(close) => <TokenDialog onClose={close} />}
+    >
+      {(sessions) =>
+        sessions.map((session) => (
+          <Session key={session.id} session={session} />
+        ))
+      }
+    </ListCard>
   )
 }

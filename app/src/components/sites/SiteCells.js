@@ -43,7 +43,7 @@ export const SiteName = ({ site, children }) => (
 )
 
 /** What is wrong and since when, or that nothing is. */
-export function SiteHealth({ site }) {
+export function SiteStatus({ site }) {
   const { t } = useTranslation('sites')
   const tone = toneOfSite(site)
   const [worst, ...others] = site.problems
@@ -144,7 +144,7 @@ export function SiteCard({ site }) {
       <SiteName site={site}>
         <WanBadge site={site} />
       </SiteName>
-      <SiteHealth site={site} />
+      <SiteStatus site={site} />
       <Row between>
         <TwoLines
           top={joined(...deviceWords(t, site.deviceCounts, 'devicesOnline'))}

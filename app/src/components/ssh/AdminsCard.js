@@ -1,10 +1,8 @@
-import Plus from 'lucide-react-native/icons/plus'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useSshConsole, useSshKeys } from 'api'
-import { CopyBlock, ListNote, ListRow } from 'components/common'
-import { Button, Card, Notice, QueryState, Stack, Text } from 'components/ui'
+import { CopyBlock, ListCard, ListNote, ListRow } from 'components/common'
+import { Card, Notice, Stack, Text } from 'components/ui'
 import { AddKeyDialog } from './AddKeyDialog'
 import { KeyRow } from './KeyRow'
 
@@ -52,32 +50,17 @@ function Keys({ controller, keys }) {
 
 function SitewaveAdmins({ controller }) {
   const { t } = useTranslation('ssh')
-  const [isAdding, setAdding] = useState(false)
   return (
-    <Card
-      flush
+    <ListCard
       title={t('title')}
-      actions={
-        <Button
-          edits
-          small
-          variant="outline"
-          icon={Plus}
-          label={t('add.title')}
-          onPress={() => setAdding(true)}
-        />
-      }
-    >
-      <QueryState query={useSshKeys(controller.id)}>
-        {({ items }) => <Keys controller={controller} keys={items} />}
-      </QueryState>
-      {isAdding && (
-        <AddKeyDialog
-          controller={controller}
-          onClose={() => setAdding(false)}
-        />
+      query={useSshKeys(controller.id)}
+      addLabel={t('add.title')}
+      addDialog={(close) => (
+        <AddKeyDialog controller={controller} onClose={close} />
       )}
-    </Card>
+    >
+      {(keys) => <Keys controller={controller} keys={keys} />}
+    </ListCard>
   )
 }
 

@@ -53,3 +53,7 @@ export function parseTime(text, timezone, nowMs) {
   const passed = readings.filter(({ at }) => at <= nowMs)
   return greatest(passed, ({ at }) => at) ?? readings[0] ?? null
 }
+
+/** Where a parsed time ends. A date alone lasts until the next midnight in `zone`. */
+export const endOfTime = ({ at, hasTime }, zone) =>
+  hasTime ? at : DateTime.fromMillis(at, { zone }).plus({ days: 1 }).toMillis()
