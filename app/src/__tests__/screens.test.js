@@ -1,4 +1,4 @@
-import { writeFile } from '@dr.pogodin/react-native-fs'
+import { unlink, writeFile } from '@dr.pogodin/react-native-fs'
 import Clipboard from '@react-native-clipboard/clipboard'
 import { screen } from '@testing-library/react-native'
 import Share from 'react-native-share'
@@ -146,12 +146,16 @@ test('an invite link is made for chosen sites', async () => {
   ])
 })
 
-test('signing out empties the keychain', async () => {
+test('signing out empties the keychain, and exports outlive neither it nor a restart', async () => {
+  unlink.mockClear()
   await launchAt('Settings')
+  expect(unlink.mock.calls).toEqual([['/caches/exports']])
+
   await press('Sign out')
 
   await screen.findByRole('heading', { name: 'Sign in' })
   expect(await tokenStore.read()).toBeNull()
+  expect(unlink).toHaveBeenCalledTimes(2)
 })
 
 test('blocking a wired client says how far the block reaches', async () => {

@@ -1,6 +1,8 @@
 import {
   CachesDirectoryPath,
+  exists,
   mkdir,
+  unlink,
   writeFile
 } from '@dr.pogodin/react-native-fs'
 import Share from 'react-native-share'
@@ -14,4 +16,9 @@ export async function saveFile({ name, type, text }) {
   await mkdir(FOLDER)
   await writeFile(path, text, 'utf8')
   await Share.open({ url: `file://${path}`, type, failOnCancel: false })
+}
+
+/** An export may hold passwords. The app that it was shared with reads it late, so it cannot go at once. */
+export async function eraseSavedFiles() {
+  if (await exists(FOLDER)) await unlink(FOLDER)
 }

@@ -6,3 +6,6 @@ export async function saveFile({ name, type, text }) {
   link.click()
   setTimeout(() => URL.revokeObjectURL(link.href))
 }
+
+/** A download is the person's own to keep. */
+export async function eraseSavedFiles() {}

@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query'
 import { Platform } from 'react-native'
 
 import { api, http } from 'api'
+import { eraseSavedFiles } from 'platform/saveFile'
 import { tokenStore } from 'platform/tokenStore'
 import { ignoreStorageFailure, recall } from './remembered'
 import {
@@ -33,6 +34,7 @@ const enter =
 
 /** Trusts the remembered person at once, so that the app opens without the server. */
 export const resumeSession = () => async (dispatch) => {
+  eraseSavedFiles().catch(ignoreStorageFailure)
   const [saved, token] = await Promise.all([
     recall(),
     tokenStore.read().catch(ignoreStorageFailure)
@@ -76,7 +78,11 @@ export const endSession =
     if (getState().session.status !== 'signedIn') return
     dispatch(signedOut(reason))
     http.configure({ token: null })
-    await Promise.all([offlineCache.erase(), tokenStore.clear()])
+    await Promise.all([
+      offlineCache.erase(),
+      tokenStore.clear(),
+      eraseSavedFiles().catch(ignoreStorageFailure)
+    ])
   }
 
 export const signOut = () => async (dispatch) => {

@@ -19,6 +19,7 @@ jest.mock('react-native-app-auth', () => ({ authorize: jest.fn() }))
 jest.mock('react-native-share', () => ({ open: jest.fn() }))
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/caches',
+  exists: async () => true,
   mkdir: jest.fn(),
   readFile: jest.fn(),
   unlink: jest.fn(),
