@@ -97,7 +97,7 @@ test('a silent router among working access points leaves the WAN unobserved', as
 test("without a router an access point's probe speaks for the WAN, until one comes", async () => {
   const site = await world.addSite()
   const ap = await site.add('Hall')
-  const probe = { wan: wan({ latencyMs: 30, rxCounter: null }) }
+  const probe = { wan: wan({ latencyMs: 29.6, rxCounter: null }) }
   await ap.report(0, probe)
   assert.equal((await dashboard(site)).wan.latencyMs, 30)
   await (await site.add('Router', 'router')).report(10, { wan: wan() })

@@ -60,7 +60,9 @@ test('a port shows its label, which cannot be deleted meanwhile', async (t) => {
   await setPort('Switch', 'lan9', { colorLabelId: id })
   await owner.put(`/port-labels/${id}`, { name: 'Cameras' })
 
-  assert.deepEqual((await portOf('Switch', 'lan9')).colorLabel, {
+  const port = await portOf('Switch', 'lan9')
+  assert.equal(port.deviceId, site.device('Switch').id)
+  assert.deepEqual(port.colorLabel, {
     name: 'Cameras',
     color: '#ff0000'
   })

@@ -102,7 +102,7 @@ const presentSite = (
   revision: site.revision,
   wanStatus: state.wanStatus ?? null,
   publicIp: state.publicIp ?? null,
-  latencyMs: state.latencyMs ?? null,
+  latencyMs: state.latencyMs == null ? null : Math.round(state.latencyMs),
   deviceCounts: {
     total: devices.filter(({ adoption }) => adoption === 'adopted').length,
     online: devices.filter(hasStatus('online')).length,

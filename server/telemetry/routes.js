@@ -3,7 +3,7 @@ import { normalizeMac } from '#rules/mac.js'
 import { csvReply, formatParameter, zonedTime } from '#server/http/csv.js'
 import { notFound } from '#server/http/errors.js'
 import { rangeQuery, resolveRange } from '#server/http/range.js'
-import { figureNames, seriesSerializer } from './json.js'
+import { figureNames } from './figures.js'
 import { KINDS } from './kinds.js'
 import { DEFAULT_POINTS } from './read.js'
 
@@ -27,7 +27,6 @@ function asCsv(reply, kind, { points, timezone, stepS }) {
 
 /** `confirm` may refuse a subject that turned out to have no data. */
 function seriesRoute({ kind, path, on, keyOf, confirm }) {
-  const toJson = seriesSerializer(KINDS[kind])
   return {
     method: 'GET',
     path: `${path}/telemetry`,
@@ -37,17 +36,17 @@ function seriesRoute({ kind, path, on, keyOf, confirm }) {
     async read(call) {
       const { services, site, query, reply } = call
       const subject = { kind, key: keyOf(call) }
-      const series = await services.series.read({
+      const { json, isEmpty } = await services.series.read({
         ...resolveRange(call),
         siteId: site.id,
         subject,
         maxPoints: query.points,
         timezone: site.timezone
       })
-      if (series.points.length === 0) await confirm?.(call, subject.key)
-      if (query.format === 'csv') return asCsv(reply, kind, series)
+      if (isEmpty) await confirm?.(call, subject.key)
+      if (query.format === 'csv') return asCsv(reply, kind, JSON.parse(json))
       reply.type('application/json; charset=utf-8')
-      return toJson(series)
+      return json
     }
   }
 }

@@ -66,7 +66,10 @@ test("a device's chart has its own fields, and only its site's people may read i
   await append([{ sourceId: id, from: NOON - 10_000, to: NOON, device }])
 
   const viewer = await server.addMember(owner, 'viewer', [site.id])
-  const { points } = await viewer.get(`/devices/${id}/telemetry?range=1h`)
+  const { subjectId, points } = await viewer.get(
+    `/devices/${id}/telemetry?range=1h`
+  )
+  assert.equal(subjectId, id)
   assert.deepEqual(points, [
     {
       at: '2027-01-05T11:59:50.000Z',

@@ -18,6 +18,7 @@ export async function withSettings(db, deviceId, ports) {
     // A port may have become a WAN port since it was set.
     const vlanId = port.role === 'wan' ? null : row?.vlanId
     return {
+      deviceId,
       ...port,
       colorLabelId,
       colorLabel: colorLabelId && { name, color },
