@@ -4,7 +4,7 @@ import { test } from 'node:test'
 import fc from 'fast-check'
 import { fuzzRuns } from '#server/testing/fuzz.js'
 import { Model } from './testing/model.js'
-import { startSite } from './testing/site.js'
+import { startSite, storeOf } from './testing/site.js'
 
 const SLOT_MS = 10_000
 // Twenty minutes before midnight, so that every tier's window ends in the span.
@@ -75,7 +75,7 @@ const scenario = record({
   )
 })
 
-async function compare(series, model, siteId, { ends, maxPoints }) {
+async function compare(store, model, siteId, { ends, maxPoints }) {
   const from = timeOf(Math.min(...ends))
   const to = timeOf(Math.max(...ends) + 1)
   const subjects = [
@@ -84,7 +84,7 @@ async function compare(series, model, siteId, { ends, maxPoints }) {
     ...MACS.map((key) => ({ kind: 'client', key }))
   ]
   for (const subject of subjects) {
-    const chart = await series.read({ siteId, subject, from, to, maxPoints })
+    const chart = await store.read({ subject, from, to, maxPoints })
     assert.deepEqual(chart.points, model.points(subject, from, to, chart.stepS))
     assert.ok(chart.points.length <= maxPoints)
     const expected = model.summarize(subject, from, to)
@@ -97,7 +97,7 @@ async function compare(series, model, siteId, { ends, maxPoints }) {
       txBytes: txBytes ?? 0
     })
   }
-  const usage = await series.usage({ siteId, from, to })
+  const usage = await store.usage(from, to)
   assert.deepEqual(usage, model.usage(MACS, from, to))
 }
 
@@ -108,8 +108,9 @@ test('late, duplicate, overlapping and shuffled batches give what a plain model 
   async function run({ batches, commits, queries }) {
     const siteId = randomUUID()
     const model = new Model()
+    const store = storeOf(server.services, siteId)
     const check = async () => {
-      for (const query of queries) await compare(series, model, siteId, query)
+      for (const query of queries) await compare(store, model, siteId, query)
     }
     clock.set(ORIGIN)
     for (const { picks, foldAt } of commits) {

@@ -1,16 +1,9 @@
 import { groupBy } from '#server/collections.js'
 import { Buckets } from './buckets.js'
+import { bitsPerSecond } from './figures.js'
 import { KINDS, RX, TX } from './kinds.js'
 import { SUMS } from './summaries.js'
-import {
-  RAW,
-  SITE_KEY,
-  SLOT_S,
-  TIERS,
-  floorTo,
-  shardOf,
-  slotFrom
-} from './tiers.js'
+import { RAW, SITE_KEY, TIERS, floorTo, shardOf, slotFrom } from './tiers.js'
 
 const POINTS = 48
 
@@ -32,9 +25,7 @@ function meanRates({ table, columns }) {
       const slots = table[row + columns.known + field]
       if (slots) bytesPerSlot += table[row + SUMS + field] / slots
     }
-    return bytesPerSlot === null
-      ? null
-      : Math.round((bytesPerSlot * 8) / SLOT_S)
+    return bytesPerSlot === null ? null : bitsPerSecond(bytesPerSlot)
   })
 }
 

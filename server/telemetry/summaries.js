@@ -51,6 +51,20 @@ export class Summaries {
     return row
   }
 
+  isEmpty(row) {
+    return this.table[row + this.columns.resolution] === 0
+  }
+
+  /** A table whose one row sums up all of these. */
+  total() {
+    const total = new Summaries(this.kind)
+    total.addRow(0)
+    for (let row = 0; row < this.table.length; row += this.columns.width) {
+      total.addSummary(0, this.table, row)
+    }
+    return total
+  }
+
   raise(cell, value) {
     if (value > this.table[cell]) this.table[cell] = value
   }

@@ -22,8 +22,10 @@ export const phoneGets = (rxBytes, rssiDbm = -60) => ({
 
 /** Shorthands for one site's series on a running server. */
 export function storeOf({ db, series }, siteId) {
-  const read = (kind, key) => (from, to, options) =>
-    series.read({ siteId, subject: { kind, key }, from, to, ...options })
+  const read = async (query) =>
+    JSON.parse((await series.read({ siteId, ...query })).json)
+  const readerOf = (kind, key) => (from, to, options) =>
+    read({ subject: { kind, key }, from, to, ...options })
   return {
     append: (batches) =>
       db.transaction((trx) =>
@@ -33,8 +35,9 @@ export function storeOf({ db, series }, siteId) {
         )
       ),
     foldAll: series.foldAll,
-    readPhone: read('client', PHONE),
-    readSite: read('site', siteId),
+    read,
+    readPhone: readerOf('client', PHONE),
+    readSite: readerOf('site', siteId),
     usage: (from, to) => series.usage({ siteId, from, to })
   }
 }
