@@ -26,6 +26,7 @@ ban() {
 enforce_bans() {
   local macs object mac held renewing=
   macs=$(banned_macs)
+  enforce_cuts "$macs"
   [ -n "$macs" ] || return 0
   if [ $((NOW - BANS_RENEWED)) -ge "$BAN_RENEWAL_S" ]; then
     renewing=1 BANS_RENEWED=$NOW

@@ -71,10 +71,11 @@ firewall_complaint() {
 
 # stage_config TOKEN PACKAGE...: prepares the new files, or prints why not.
 stage_config() {
-  local token="$1" package part open_before section
+  local token="$1" package open_before section
   shift
   stage_originals "$@" 2>&1 || return
-  open_before=$(staged_open_networks)
+  # The owner may have added one on a radio that we switched on.
+  open_before=$(show_copy wireless | open_networks && uci -q -X show wireless | open_networks)
   echo "$token" >"$RAM/applied"
   for package in $(packages_in <"$RAM/batch"); do
     if [ ! -f "$CONFIG/$package" ]; then
@@ -83,13 +84,11 @@ stage_config() {
     fi
     derive_undo "$RAM/batch" "$package" >>"$RAM/applied"
   done
-  for part in files downtime keys; do
-    echo "@$part" && reply_section "$part"
-  done >>"$RAM/applied"
+  cat "$RAM/offer" >>"$RAM/applied"
   run_batch "$RAM/batch" || return
-  for section in $(staged_open_networks); do
+  for section in $(show_copy wireless | open_networks); do
     if ! echo "$open_before" | grep -qxF "$section"; then
-      echo "It would have started the open network $section"
+      echo "It would have started the open network $section. Give it a password or disable it on the device."
       return 1
     fi
   done
@@ -123,12 +122,29 @@ open_trial() {
   replace_file "$RAM/applied" "$TRIAL/applied"
 }
 
+# The reply's parts, with those in force in the place of each "@keep FEATURE".
+print_offer() {
+  awk -v applied="$FLASH/applied" '
+    /^@/ { inside = /^@(uci|files|downtime|keys)/ }
+    inside { print }
+    /^@keep / {
+      feature = $2
+      kept = 0
+      while ((getline <applied) > 0) {
+        if (/^@/) kept = $2 == feature
+        if (kept) print
+      }
+      close(applied)
+    }' "$RAM/reply"
+}
+
 # try_config TOKEN
 try_config() {
   local packages reason
   # The server offers it again once this trial is over, or a download has failed.
   ! on_trial || return 0
-  reply_section uci >"$RAM/batch"
+  print_offer >"$RAM/offer"
+  section_named uci <"$RAM/offer" >"$RAM/batch"
   reply_section files >"$RAM/wanted"
   [ ! -s "$RAM/wanted" ] || fetch_files "$RAM/wanted" || return 0
   # strongSwan does not bring a file of its own.

@@ -55,6 +55,31 @@ describe('deploying', needsProgram('busybox'), () => {
     assert.deepEqual([...device.everBroadcast], ['Shop'])
   })
 
+  it('leaves on the networks that the owner adds to a radio that it switched on', async (t) => {
+    const { device, owner, deploy } = await adoptedDevice(t)
+    const { path, progress } = await deploy({ bands: ['5'] })
+    await advanceUntil(device, hasState(progress, 'applied'))
+    for (const [ssid, encryption] of [
+      ['Mine', 'psk2'],
+      ['Cafe', 'none']
+    ]) {
+      const options = { device: 'radio1', mode: 'ap', ssid, encryption }
+      await device.run(`uci set wireless.${ssid}=wifi-iface`)
+      for (const [name, value] of Object.entries(options)) {
+        await device.run(`uci set wireless.${ssid}.${name}=${value}`)
+      }
+    }
+    await device.run('uci commit && wifi')
+    await device.advance(12)
+
+    await owner.put(path, { name: 'Renamed' })
+    await owner.post(`${path}/deploy`, {})
+    await advanceUntil(device, hasState(progress, 'applied'), 90)
+
+    assert.deepEqual(ssidsOnAir(device).sort(), ['Cafe', 'Mine', 'Renamed'])
+    assert.equal(device.everBroadcast.has('OpenWrt'), false)
+  })
+
   it('lets stock radios choose a channel, until the owner sets one', async (t) => {
     const { device, owner, deploy } = await adoptedDevice(t)
     const channels = () =>
@@ -81,8 +106,10 @@ describe('deploying', needsProgram('busybox'), () => {
     await device.advance(12)
 
     assert.match(sentTexts(device).join(''), /^@wireless\n{}$/m)
-    assert.match(sentTexts(device).at(-1), /^applied /m)
-    assert.doesNotMatch(sentTexts(device).join(''), /^(trying|failed) /m)
+    assert.doesNotMatch(
+      sentTexts(device).join(''),
+      /^(applied|trying|failed) /m
+    )
     assert.deepEqual(device.errors, [])
   })
 

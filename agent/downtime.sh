@@ -48,6 +48,7 @@ switch_networks() {
   local section option wanted status=1
   # shellcheck disable=SC2013 # A list of plain names.
   for section in $(awk '$1 == "network" && !seen[$2]++ { print $2 }' "$RAM/downtime" "$RAM/off"); do
+    uci -q get "wireless.$section" >/dev/null || continue
     option=wireless.$section.disabled wanted=
     ! grep -qxF "network $section" "$RAM/off.new" || wanted=1
     [ "$(uci -q get "$option")" != "$wanted" ] || continue

@@ -43,6 +43,7 @@ print_envelope() {
   echo "server $SERVER"
   describe_config
   field_from bans "$FLASH/bans"
+  field_from uncut "$RAM/uncut"
 }
 
 start_request() {
@@ -62,13 +63,13 @@ read_reply() {
   local name value within=fields
   REPLY_STATUS='' REPLY_MESSAGE='' REPLY_ACK='' REPLY_NEXT='' REPLY_PROBE=''
   REPLY_UPDATE='' REPLY_COMMAND='' REPLY_REFRESH='' REPLY_TIME='' REPLY_SERVER=''
-  REPLY_BANS='' REPLY_CONFIG='' REPLY_UNKNOWN_PART=''
+  REPLY_BANS='' REPLY_CONFIG='' REPLY_UNKNOWN_PART='' REPLY_RETURNING=''
   while read -r name value || [ -n "$name" ]; do
     case $within:$name in
       *:@end) return 0 ;;
       *:@bans) within=bans REPLY_BANS=$value ;;
       *:@config) within=config REPLY_CONFIG=$value ;;
-      config:@uci | config:@files | config:@downtime | config:@keys) ;;
+      config:@uci | config:@files | config:@downtime | config:@keys | config:@keep) ;;
       config:@*) REPLY_UNKNOWN_PART=$name ;;
       *:@*) within=other ;;
       fields:status) REPLY_STATUS=$value ;;
@@ -79,6 +80,7 @@ read_reply() {
       fields:time) REPLY_TIME=$value ;;
       fields:server) REPLY_SERVER=$value ;;
       fields:update) REPLY_UPDATE=$value ;;
+      fields:returning) REPLY_RETURNING=1 ;;
       fields:refresh) REPLY_REFRESH=1 ;;
       fields:restart | fields:uninstall) REPLY_COMMAND=$name ;;
     esac

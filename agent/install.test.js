@@ -93,13 +93,36 @@ describe('installing the agent', needsProgram('busybox'), () => {
     const { progress } = await deploy()
     await device.advance(45)
     const key = keyOf(device)
+    const applied = () => device.files.read('/etc/sitewave/applied')
+    const before = applied()
 
     assert.equal((await device.run(installLine)).code, 0)
+    assert.equal(applied(), before)
     await device.advance(60)
 
     assert.equal(keyOf(device), key)
     assert.equal((await owner.get(item)).status, 'online')
     assert.equal((await progress()).state, 'applied')
+    assert.deepEqual(device.errors, [])
+  })
+
+  it("drops a site's networks and passwords once it is adopted in another", async (t) => {
+    const { device, owner, deploy } = await adoptedDevice(t)
+    const before = settingsOf(device)
+    await deploy({ password: 'of the first site' })
+    await device.advance(45)
+
+    const other = `/sites/${(await owner.addSite({ name: 'Other' })).id}`
+    const { installLine } = await owner.post(`${other}/enrolment`, {})
+    await owner.post(`${other}/devices`, { serial: device.serial })
+    await device.run(installLine)
+    await device.advance(45)
+
+    assert.deepEqual(settingsOf(device), before)
+    assert.doesNotMatch(
+      Object.values(flashContents(device)).join(),
+      /of the first site/
+    )
     assert.deepEqual(device.errors, [])
   })
 

@@ -19,6 +19,7 @@ INTERVAL_S=10
 . ./queue.sh
 . ./exchange.sh
 . ./bans.sh
+. ./cuts.sh
 . ./uci.sh
 . ./files.sh
 . ./downtime.sh
@@ -61,6 +62,7 @@ show_status() {
   echo "Server: $SERVER"
   echo "Last contact: $(cat "$RAM/contact" 2>/dev/null || echo none)"
   describe_config
+  field_from "Clients on a cable are not cut off:" "$RAM/uncut"
   ! lacks_clock || echo "The time is unknown, so scheduled downtime is not enforced."
 }
 

@@ -63,8 +63,10 @@ describe('a router', needsProgram('busybox'), () => {
   it('fails a change of which fw4 would skip a part', async (t) => {
     const { device, deploy } = await router(t)
     const before = device.uci('firewall')
-    device.faults.firewallWarning =
-      "[!] Section @rule[3] has no target\n[!] Section sitewave_v20_rule (DNS) option 'src' is invalid\n"
+    device.faults.firewallWarnings = {
+      [Object.keys(before)[0]]: 'has no target',
+      sitewave_vlans_rule: "(DNS) option 'src' is invalid"
+    }
 
     const { progress } = await deploy({ vlanId: 20 })
     await device.advance(22)

@@ -66,12 +66,19 @@ write_keep_list() {
     /etc/hotplug.d/ntp/50-sitewave /usr/sbin/sitewave /lib/upgrade/keep.d/sitewave >"$KEEP_LIST"
 }
 
-# What a server told an earlier enrolment, apart from the way back to the originals.
+# What another site told the device, apart from the way back to the originals.
+# The token that is left tells the server that there is something to take back.
 forget_orders() {
   lift_bans
+  lift_cuts
+  rm -f "$FLASH/bans" "$FLASH/probe"
+  [ ! -f "$FLASH/applied" ] || { echo elsewhere && undo_commands; } | save applied
+}
+
+start_afresh() {
   ! on_trial || { roll_back "The agent was set up again" && reload_services; }
-  rm -f "$FLASH/bans" "$FLASH/failed" "$FLASH/probe"
-  [ ! -f "$FLASH/applied" ] || { echo && undo_commands; } | save applied
+  rm -f "$FLASH/failed"
+  [ -n "$REPLY_RETURNING" ] || forget_orders
 }
 
 # install_agent SERVER CODE FOLDER: the folder has the authority's certificate.
@@ -90,7 +97,7 @@ install_agent() {
   rm -f "$agent_ram/failed"
   chmod 755 "$0"
   if ! {
-    mkdir -p "$FLASH" && forget_orders &&
+    mkdir -p "$FLASH" && start_afresh &&
       echo "$SERIAL" | save serial &&
       echo "$SERVER $KEY" | save server &&
       save authority.crt <"$AUTHORITY" &&
@@ -113,6 +120,7 @@ uninstall_agent() {
   read_uptime
   roll_back "The agent was removed"
   lift_bans
+  lift_cuts
   # shellcheck disable=SC2046 # A list of plain names.
   if ! stage_originals $(undo_commands | packages_in) || ! install_staged; then
     die "Could not restore the original settings, so the agent is still installed."

@@ -1,7 +1,7 @@
 # shellcheck shell=dash
 # Working on copies of the device's configuration.
 # $FLASH/applied holds the token in force, then the commands that take it back,
-# then the configuration's other parts.
+# then the configuration's parts as the server sent them.
 
 CONFIG=$ROOT/etc/config
 # uci mixes anyone's uncommitted changes into a package of the same name,
@@ -144,6 +144,7 @@ enabled_networks() {
     }'
 }
 
-staged_open_networks() {
-  show_copy wireless | enabled_networks | awk '$1 !~ /^sitewave_/ && $4 ~ /^(none|open|owe)$/ { print $1 }'
+# From the same, the sections of the open networks that are not ours.
+open_networks() {
+  enabled_networks | awk '$1 !~ /^sitewave_/ && $4 ~ /^(none|open|owe)$/ { print $1 }'
 }

@@ -4,6 +4,7 @@ import os from 'node:os'
 import path from 'node:path'
 import { isDeepStrictEqual } from 'node:util'
 import { systemBoard } from './board.js'
+import { createFirewall } from './firewall.js'
 import {
   deviceFiles,
   installProgram,
@@ -54,7 +55,9 @@ export async function createDevice({
     cutOffBySsid: null, // the uplink is down while this network is on the air
     silentHost: null, // it answers no pings
     deadRadio: null,
-    firewallWarning: '', // what `fw4 check` prints
+    firewallWarnings: {}, // what `fw4 check` says of a section, by its name
+    offloading: false,
+    nftError: '',
     tunnelStatus: '', // what `swanctl --list-sas` prints
     radarS: 0, // how long 5 GHz networks listen before they start
     rewriteAnswer: null, // (path, text) => text
@@ -74,6 +77,7 @@ export async function createDevice({
   const wired = createWired({ files, router, time })
   const procd = createProcd({ start, time, errors })
   const readUci = (name) => liveSections(files, name)
+  const firewall = createFirewall({ files, faults, readUci, serviceCalls })
 
   function start(command) {
     writeUptime()
@@ -97,6 +101,7 @@ export async function createDevice({
     procd.forget()
     await processes.endAll()
     wifi.powerOff()
+    firewall.powerOff()
   }
 
   async function powerOn() {
@@ -133,21 +138,15 @@ export async function createDevice({
     ...wired.objects()
   })
 
-  const missingIncludes = () =>
-    Object.entries(readUci('firewall'))
-      .filter(([, { path }]) => path && !files.exists(path))
-      .map(([name]) => `[!] Section ${name} specifies unreachable path\n`)
-      .join('')
-
   const programs = {
     ...uplinkPrograms({ faults, requests, time, wifi }),
     ...wired.programs,
+    ...firewall.programs,
     ubus: (args) => ubus(ubusObjects(), args),
     uci: (args, { input }) => uci(files, args, input),
     procd: procd.command,
     reload_config: reloadConfig,
     wifi: () => wifi.reload(readUci('wireless')),
-    fw4: () => ({ stderr: faults.firewallWarning || missingIncludes() }),
     swanctl: () => ({ stdout: faults.tunnelStatus }),
     service: (args) => void serviceCalls.push(args.join(' ')),
     date: () => ({ stdout: `${Math.floor(deviceClock() / 1000)}\n` }),
@@ -193,6 +192,7 @@ export async function createDevice({
     agentIsRunning: procd.isRunning,
 
     uci: readUci,
+    nft: firewall,
     networks: wifi.networks,
     everBroadcast: wifi.everBroadcast,
     plugIn: wired.plugIn,

@@ -69,7 +69,9 @@ export function writeFirmware(files, hardware) {
   for (const folder of ['/etc/init.d', '/etc/rc.d', '/etc/dropbear']) {
     fs.mkdirSync(files.at(folder), { recursive: true })
   }
-  const routerPrograms = hardware.router ? ['fw4', 'firewall', 'dnsmasq'] : []
+  const routerPrograms = hardware.router
+    ? ['fw4', 'nft', 'firewall', 'dnsmasq']
+    : []
   const programs = ['dropbear', ...routerPrograms]
   for (const name of programs) installProgram(files, name)
   files.write('/etc/profile', shellFile('profile'))

@@ -40,7 +40,7 @@ const READS = {
       .map((name) => showSection(`${config}.${name}`, sections[name]))
       .join('')
   },
-  get(sections, { section, option }) {
+  get(sections, { section, option = '.type' }) {
     if (!sections[section]?.[option]) throw notFound()
     return `${[sections[section][option]].flat().join(' ')}\n`
   }

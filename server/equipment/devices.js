@@ -17,6 +17,7 @@ export const withState = (row, state) => ({
   ...row,
   name: deviceName(row),
   abilities: JSON.parse(row.abilities),
+  features: JSON.parse(row.features),
   status: statusOf(row, state),
   state
 })

@@ -73,7 +73,7 @@ function changesForNewKey(device, keyHash, identity, now) {
 export function adoptionChanges({ adoption, claimKeyHash }, now) {
   if (claimKeyHash) {
     // A reset device has lost its configuration, so it is sent again.
-    const unconfigured = { appliedVersion: 0, failedVersion: 0 }
+    const unconfigured = { appliedVersion: 0, failedVersion: 0, features: null }
     return { keyHash: claimKeyHash, claimKeyHash: null, ...unconfigured }
   }
   return adoption === 'pending' ? { adoption: 'adopted', adoptedAt: now } : null

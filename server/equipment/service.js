@@ -16,6 +16,8 @@ const deviceWithKey = fixedQuery((db, keyHash) =>
     .select('devices.*', 'configVersion', 'probeHost')
 )
 
+const textOf = (features) => (features ? JSON.stringify(features) : null)
+
 /** What drivers need of the inventory. */
 export function createEquipment({ db, clock, timeline }) {
   const deviceRow = (id, query = db) => query('devices').where({ id })
@@ -33,7 +35,7 @@ export function createEquipment({ db, clock, timeline }) {
     }
     const { configVersion, probeHost, ...device } = row
     return {
-      device,
+      device: { ...device, features: JSON.parse(device.features) },
       site: { id: device.siteId, configVersion, probeHost },
       approved: device.keyHash === keyHash
     }
@@ -50,17 +52,19 @@ export function createEquipment({ db, clock, timeline }) {
     await deviceRow(device.id).update({ updating })
   }
 
-  /** Stores how a device says it fared with the site configuration. */
+  /** Stores how a device says it fared with the site configuration. Resolves with whether that is news. */
   async function noteConfiguration(device, outcome) {
     const appliedVersion = outcome.appliedVersion ?? 0
     const failedVersion = outcome.failedVersion ?? 0
+    const features = textOf(outcome.features)
     const newlyFailed =
       failedVersion !== device.failedVersion && failedVersion > appliedVersion
     if (
       appliedVersion === device.appliedVersion &&
-      failedVersion === device.failedVersion
+      failedVersion === device.failedVersion &&
+      features === textOf(device.features)
     ) {
-      return
+      return false
     }
 
     const at = clock.now()
@@ -74,6 +78,7 @@ export function createEquipment({ db, clock, timeline }) {
         appliedVersion,
         failedVersion,
         failure,
+        features,
         ...(newlyFailed && { failedAt: at })
       })
       if (!newlyFailed && appliedVersion <= device.appliedVersion) return
@@ -88,6 +93,7 @@ export function createEquipment({ db, clock, timeline }) {
         }
       ])
     })
+    return true
   }
 
   /** The command waiting for a device, handed out once. */

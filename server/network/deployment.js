@@ -1,19 +1,23 @@
-function stateOn(device, version) {
-  if (device.appliedVersion >= version) return 'applied'
-  if (device.failedVersion >= version) return 'failed'
-  return device.status === 'online' ? 'deploying' : 'pending'
+function progressOn(device, { feature, version }) {
+  // Features are told apart only while one of them is behind.
+  const standing = device.features?.[feature] ?? device
+  if (standing.appliedVersion >= version) return { state: 'applied' }
+  if (standing.failedVersion >= version) {
+    return { state: 'failed', reason: standing.failure }
+  }
+  return { state: device.status === 'online' ? 'deploying' : 'pending' }
 }
 
 /**
- * How far each of `devices` has got with the site configuration `version`. One that
- * failed to apply `laterVersion` has failed too, though waiting for it does not count.
+ * How far each of `devices` has got with what is `needed`: `{ feature, version }`, one feature
+ * of that site configuration or else all of it. A device that failed to apply what is
+ * `alsoNeeded` has failed too, though waiting for that does not count.
  */
-export function deploymentOf(devices, version, laterVersion) {
+export function deploymentOf(devices, needed, alsoNeeded) {
   const entries = devices.map((device) => {
-    const failedLater =
-      laterVersion > version && stateOn(device, laterVersion) === 'failed'
-    const state = failedLater ? 'failed' : stateOn(device, version)
-    const reason = state === 'failed' ? device.failure : null
+    const other = alsoNeeded ? progressOn(device, alsoNeeded) : null
+    const { state, reason = null } =
+      other?.state === 'failed' ? other : progressOn(device, needed)
     return { id: device.id, name: device.name, state, reason }
   })
   return {

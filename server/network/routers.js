@@ -1,3 +1,4 @@
+import Joi from 'joi'
 import { devicesOf } from '#server/equipment/devices.js'
 import { deploymentOf } from './deployment.js'
 
@@ -10,13 +11,30 @@ export async function routersOf(call) {
   return devices.filter(isRouter)
 }
 
+/** A router cuts off a client on a schedule in the same way as a blocked one. */
+export const cutsOf = (site) => ({
+  feature: 'blocks',
+  version: site.configVersion
+})
+
+async function readDeployment(call) {
+  const { site, query } = call
+  return deploymentOf(
+    await routersOf(call),
+    { feature: query.feature, version: site.configVersion },
+    query.feature === 'schedules' && cutsOf(site)
+  )
+}
+
 export const routerRoutes = [
   {
     method: 'GET',
     path: '/sites/:id/router-deployment',
-    summary: "Whether a site's routers have applied all that was saved",
+    summary: "Whether a site's routers have applied one feature, or all",
     access: { can: 'site.read', on: 'sites' },
-    read: async (call) =>
-      deploymentOf(await routersOf(call), call.site.configVersion)
+    query: Joi.object({
+      feature: Joi.valid('firewall', 'filters', 'vpn', 'blocks', 'schedules')
+    }),
+    read: readDeployment
   }
 ]

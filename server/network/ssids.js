@@ -56,11 +56,12 @@ async function decorate(call, entries) {
   return entries.map(({ row, fields }) => {
     const deployed = deployedFields(call.services, row)
     const carriers = carriersFor(deployed ?? fields)
+    const scheduleVersion = versions.get(fields.scheduleProfileId)
     const deployment = deployed
       ? deploymentOf(
           carriers,
-          row.deployedVersion,
-          versions.get(fields.scheduleProfileId)
+          { feature: 'networks', version: row.deployedVersion },
+          scheduleVersion && { feature: 'schedules', version: scheduleVersion }
         )
       : { applied: 0, total: carriers.length, devices: [] }
     const isDraft = !isDeepStrictEqual(deployed, deployable(fields))

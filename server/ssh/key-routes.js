@@ -31,7 +31,8 @@ function installationOf(row, sites, adopted) {
     const own = adopted.filter(({ siteId }) => siteId === site.id)
     // A site that was imported later has held the key from the start.
     const version = versions[site.id] ?? Math.max(site.configVersion, 1)
-    return deploymentOf(own, version).devices.map((entry, index) => ({
+    const deployment = deploymentOf(own, { feature: 'keys', version })
+    return deployment.devices.map((entry, index) => ({
       ...entry,
       ...(own[index].abilities?.ssh === false && { state: 'unsupported' }),
       siteId: site.id,

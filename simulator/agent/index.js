@@ -3,7 +3,7 @@ import { originalConfig, reloadWifi, runBatch } from '../openwrt/uci.js'
 import { reachesInternet } from '../world/devices.js'
 import { restart, setBans } from '../world/networks.js'
 import { readDowntime } from './downtime.js'
-import { parseReply } from './reply.js'
+import { linesOf, parseReply } from './reply.js'
 import { createReporter, uptimeAt } from './reporter.js'
 
 const REPORTS_PER_REQUEST = 120
@@ -16,6 +16,7 @@ export function createAgent(world, device, { clock, existingSsid }) {
   let probeHost = null
   let installed = true
   let config = original
+  let parts = []
   let blockedMacs = []
   let offAt = readDowntime()
   let off = offAt(0)
@@ -49,7 +50,7 @@ export function createAgent(world, device, { clock, existingSsid }) {
   function enforce(wanted) {
     const switched = structuredClone(wanted)
     for (const section of off.sections)
-      switched.wireless[section].disabled = '1'
+      if (switched.wireless[section]) switched.wireless[section].disabled = '1'
     reloadWifi(world, device, switched)
     setBans(world, device, [...blockedMacs, ...off.macs])
     config = wanted
@@ -62,14 +63,20 @@ export function createAgent(world, device, { clock, existingSsid }) {
     enforce(config)
   }
 
-  function tryConfig(token, { uci, downtime }) {
+  function tryConfig(token, sections) {
+    const offered = sections.flatMap((section) =>
+      section.name === 'keep'
+        ? parts.filter(({ argument }) => argument === section.argument)
+        : section
+    )
     const before = { offAt, off }
     const { deployFailure } = device
     try {
       if (deployFailure) throw new Error(deployFailure)
-      offAt = readDowntime(downtime?.lines)
+      offAt = readDowntime(linesOf(offered, 'downtime'))
       off = offAt(world.now())
-      enforce(runBatch(original, uci?.lines ?? []))
+      enforce(runBatch(original, linesOf(offered, 'uci')))
+      parts = offered
       envelope.trying = token
     } catch (error) {
       offAt = before.offAt
@@ -85,20 +92,20 @@ export function createAgent(world, device, { clock, existingSsid }) {
   }
 
   function obey({ fields, sections }) {
+    const section = (wanted) => sections.find(({ name }) => name === wanted)
+    const [bans, offer] = [section('bans'), section('config')]
     if (fields.ack) reporter.acknowledge(Number(fields.ack))
     if ('refresh' in fields) reporter.refresh()
     if (fields.update) envelope.agent = fields.update
     if (fields.status === 'adopted') probeHost = fields.probe ?? null
     if (envelope.trying && device.networks.every(({ up }) => up))
       confirmConfig()
-    if (sections.bans) {
-      blockedMacs = sections.bans.lines
+    if (bans) {
+      blockedMacs = bans.lines
       setBans(world, device, [...blockedMacs, ...off.macs])
-      envelope.bans = sections.bans.token
+      envelope.bans = bans.argument
     }
-    if (sections.config) {
-      tryConfig(sections.config.token, sections)
-    }
+    if (offer) tryConfig(offer.argument, sections)
     if ('uninstall' in fields) {
       installed = false
       setBans(world, device, [])

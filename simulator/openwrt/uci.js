@@ -112,7 +112,7 @@ export function runBatch(original, lines) {
       !option &&
       name.startsWith('sitewave_')
     ) {
-      sections[name] = { '.type': unquote(text) }
+      sections[name] = { ...sections[name], '.type': unquote(text) }
       return
     }
     const section = sections?.[name]

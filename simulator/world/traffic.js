@@ -59,7 +59,8 @@ export function moveTraffic(world, from) {
     const { station } = client
     if (station) driftSignal(world, client)
     const device = station ? station.network.device : client.cable?.device
-    if (!reachesInternet(world, device)) continue
+    const isCutOff = world.router?.bans.has(client.mac)
+    if (isCutOff || !reachesInternet(world, device)) continue
 
     const since = Math.max(from, station ? station.since : client.arrivedAt)
     const download = downloadBetween(world, client, since, now, busy)

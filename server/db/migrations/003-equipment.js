@@ -33,6 +33,8 @@ export const up = (db) =>
       table.integer('failedVersion').notNullable().defaultTo(0)
       table.text('failure')
       table.bigint('failedAt')
+      // JSON: those versions and the failure for each feature, while any is behind.
+      table.text('features')
       table.text('command')
       table.bigint('commandAt')
       revisionColumn(table)

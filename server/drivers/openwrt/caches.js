@@ -1,6 +1,6 @@
 // What the report path would otherwise work out for every report. None of it has to
 // agree between processes: a version of a configuration never changes, the size is a hint,
-// and a device is known to be up to date only for the very same inputs.
+// and a device is known to need nothing only for the very same inputs.
 import { LRUCache } from 'lru-cache'
 import { siteConfiguration } from '#server/network/configuration.js'
 
@@ -21,7 +21,7 @@ function cachesOf(services) {
   if (!cachesByServer.has(services)) {
     cachesByServer.set(services, {
       configurations: new LRUCache({ max: MOST_SITES }),
-      upToDate: new LRUCache({ max: MOST_DEVICES }),
+      settled: new LRUCache({ max: MOST_DEVICES }),
       fleet: new LRUCache({
         max: 1,
         ttl: FLEET_SIZE_LIFETIME_MS,
@@ -42,6 +42,6 @@ export async function configurationOf(services, site) {
 }
 
 /** Device id to a digest of the inputs with which it last needed nothing. */
-export const upToDateDevices = (services) => cachesOf(services).upToDate
+export const settledDevices = (services) => cachesOf(services).settled
 
 export const fleetSize = (services) => cachesOf(services).fleet.fetch('size')

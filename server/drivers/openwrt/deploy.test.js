@@ -97,11 +97,9 @@ test('a block sends bans alone, and is confirmed once they are in force', async 
 })
 
 test('a switch confirms a deploy with nothing to change', async () => {
-  const { report, apply, isConfirmed } = await deployedSite({
-    sections: SWITCH
-  })
-  assert.deepEqual((await report()).uci.lines, [])
-  await apply()
+  const { report, isConfirmed } = await deployedSite({ sections: SWITCH })
+  assert.equal((await report()).config, undefined)
+  await report()
   assert.equal(await isConfirmed(), true)
 })
 
@@ -109,7 +107,9 @@ test('a removed SSID goes away', async () => {
   const { id, apply, report } = await deployedSite()
   await apply()
   await owner.delete(`/ssids/${id}`)
-  assert.deepEqual((await report()).uci.lines, [])
+  const { config, uci, keep } = await report()
+  assert.ok(config)
+  assert.deepEqual([uci, keep], [undefined, undefined])
 })
 
 test("a failure shows the device's reason, and only a new deploy tries again", async () => {

@@ -2,13 +2,17 @@
 import { program } from '#agent/bundle.js'
 import { normalizeMac } from '#rules/mac.js'
 import { invalid, notFound } from '#server/http/errors.js'
-import { configurationOf, fleetSize, upToDateDevices } from './caches.js'
-import { isInForce, progressOf, sectionsFor, wishFor } from './deploy.js'
+import { configurationOf, fleetSize, settledDevices } from './caches.js'
+import { planFor, progressOf } from './deploy.js'
 import { digest } from './names.js'
 import { secondsToNextReport } from './pacing.js'
 import { chooseProbeHost } from './probe.js'
-import { renderUci } from './render/index.js'
+import { FEATURES, renderFeature } from './render/index.js'
 import { isOvertaken, takeReports } from './reports.js'
+import { wishFor } from './wish.js'
+
+// The agent's token for what it was given by another site.
+const ELSEWHERE = 'elsewhere'
 
 const isAdopted = ({ device, approved }) =>
   approved && device.adoption === 'adopted'
@@ -35,6 +39,7 @@ export async function answerEnrolment(services, request, arrival) {
   const serial = normalizeMac(request.serial ?? '')
   if (!serial) throw invalid({ serial: 'This device names no MAC address' })
   const [observation] = takeReports(request, null, arrival).observations
+  const before = await services.equipment.identify(request.key)
   await services.equipment.enrol({
     code: request.code ?? '',
     key: request.key,
@@ -42,42 +47,44 @@ export async function answerEnrolment(services, request, arrival) {
     identity: observation?.identity
   })
   const known = await services.equipment.identify(request.key)
-  return { fields: { status: isAdopted(known) ? 'adopted' : 'pending' } }
+  return {
+    fields: {
+      status: isAdopted(known) ? 'adopted' : 'pending',
+      returning: before?.device?.id === known.device.id
+    }
+  }
 }
 
 /** Notes how far the device has got, and returns the sections that it still needs. */
 async function reconcile(services, { device, site }, request, allFacts) {
-  // Adoption alone changes nothing on a device.
-  if (site.configVersion === 0) return []
+  // Adoption alone changes nothing on a device, unless it comes from another site.
+  if (site.configVersion === 0 && request.applied !== ELSEWHERE) return []
   const facts = renderingFacts(allFacts)
 
   // Rendering costs more than reading a report, and nearly always has the same result.
-  const upToDate = upToDateDevices(services)
+  const settled = settledDevices(services)
   const inputs = digest(
     JSON.stringify([
-      site.configVersion,
-      device.appliedVersion,
-      request.applied,
-      request.bans,
-      facts
+      [site.configVersion, facts],
+      [device.appliedVersion, device.failedVersion, device.features],
+      [request.applied, request.trying, request.failed],
+      [request.bans, request.uncut]
     ])
   )
-  if (upToDate.get(device.id) === inputs) return []
+  if (settled.get(device.id) === inputs) return []
 
-  const configuration = await configurationOf(services, site)
-  const wish = wishFor(configuration, {
+  const wish = wishFor(await configurationOf(services, site), {
     deviceId: device.id,
     facts,
     now: services.clock.now()
   })
-  await services.equipment.noteConfiguration(
+  const { sections, outcomes } = planFor(wish, request, device.features)
+  const isNews = await services.equipment.noteConfiguration(
     device,
-    progressOf(wish, request, device)
+    progressOf(outcomes, wish.version, request, device)
   )
-  if (isInForce(wish, request) && device.appliedVersion === wish.version) {
-    upToDate.set(device.id, inputs)
-  }
-  return sectionsFor(wish, request)
+  if (!isNews && sections.length === 0) settled.set(device.id, inputs)
+  return sections
 }
 
 async function answerAdopted(services, known, request, arrival) {
@@ -108,7 +115,8 @@ async function answerAdopted(services, known, request, arrival) {
     : []
   await services.equipment.noteUpdating(
     device,
-    Boolean(request.trying) || sections.some(({ heading }) => heading === 'uci')
+    Boolean(request.trying) ||
+      sections.some(({ heading }) => heading.startsWith('config '))
   )
   fields.next = secondsToNextReport({
     deviceId: device.id,
@@ -147,11 +155,11 @@ export async function findFile(services, request) {
   if (!known?.device || !isAdopted(known)) throw notFound()
   const facts = await storedFacts(services, known.device)
   if (!facts) throw notFound()
-  const { files } = renderUci(await configurationOf(services, known.site), {
-    deviceId: known.device.id,
-    facts
-  })
-  const file = files?.find(({ sha256 }) => sha256 === request.file)
+  const configuration = await configurationOf(services, known.site)
+  const device = { deviceId: known.device.id, facts, now: services.clock.now() }
+  const file = FEATURES.flatMap(
+    (name) => renderFeature(name, configuration, device).files ?? []
+  ).find(({ sha256 }) => sha256 === request.file)
   if (!file) throw notFound()
   return file.text
 }

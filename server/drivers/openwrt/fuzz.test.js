@@ -5,7 +5,7 @@ import { fuzzRuns } from '#server/testing/fuzz.js'
 import { ApiError } from '#server/http/errors.js'
 import { readRequest } from './message.js'
 import { chooseProbeHost } from './probe.js'
-import { renderUci } from './render/index.js'
+import { renderAll } from './testing/rendered.js'
 import {
   link,
   log,
@@ -103,7 +103,7 @@ function assertSurvives(sections) {
   const { facts, probes } = device.stable()
   assertPlain([observation, device.next({}), facts])
   assert.match(chooseProbeHost(facts, probes) ?? 'none', /^\w[\w.:-]*$/)
-  for (const line of renderUci(SITE, { deviceId: 'hall', facts }).lines ?? []) {
+  for (const line of renderAll(SITE, { deviceId: 'hall', facts }).lines ?? []) {
     assert.match(
       line,
       /^(set|add_list|delete) wireless(\.\w+){1,2}(=wifi-iface|='([^'\n]|'\\'')*')?$/

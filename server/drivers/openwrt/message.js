@@ -54,6 +54,7 @@ function readEnvelope(text) {
     failed,
     failure: cleanText(failure, 200),
     bans: fields.get('bans'),
+    uncut: cleanText(fields.get('uncut'), 200),
     server: fields.get('server'),
     file: fields.get('file'),
     code: fields.get('code'),

@@ -6,7 +6,7 @@ import { describe, test } from 'node:test'
 import { readLog } from './parse/log.js'
 import { parseUciShow } from './parse/uci.js'
 import { chooseProbeHost, NO_PROBES } from './probe.js'
-import { renderUci } from './render/index.js'
+import { renderAll } from './testing/rendered.js'
 import {
   accessPoint,
   link,
@@ -98,7 +98,7 @@ function identityTests() {
       bands,
       sixGhzAllowedChannels: [9]
     }
-    const { lines } = renderUci(
+    const { lines } = renderAll(
       { country: 'DE', ssids: [ssid] },
       { deviceId: 'hall', facts: factsOf(sections) }
     )

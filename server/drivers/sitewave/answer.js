@@ -35,6 +35,14 @@ const json = (most, shape) =>
 
 // These reach lists that show other sites too, so a wrong shape must not be stored.
 const abilities = row({ bands: Joi.array().items(word).required() })
+const features = Joi.object().pattern(
+  word,
+  row({
+    appliedVersion: whole.required(),
+    failedVersion: whole,
+    failure: scalar
+  })
+)
 const equipment = row({
   ports: rows(1024),
   radios: rows(64),
@@ -53,7 +61,8 @@ const stateSchema = Joi.object({
     type: Joi.valid('ap', 'switch', 'router', null),
     adoption: Joi.valid('reserved', 'pending', 'adopted').required(),
     claimKeyHash: Joi.string().hex().max(64).allow(null),
-    abilities: json(4096, abilities).allow(null)
+    abilities: json(4096, abilities).allow(null),
+    features: json(8192, features).allow(null)
   }),
   parts: rows(MOST_DEVICES * SHOWN_PARTS.length, {
     name: Joi.valid(...SHOWN_PARTS).required(),

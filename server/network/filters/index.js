@@ -40,7 +40,10 @@ async function decorate(call, entries) {
         mac: one.mac,
         label: clientLabel(one)
       })),
-      deployment: deploymentOf(routers.get(siteId) ?? [], savedVersion)
+      deployment: deploymentOf(routers.get(siteId) ?? [], {
+        feature: 'filters',
+        version: savedVersion
+      })
     }
   })
 }

@@ -1,7 +1,7 @@
 // Rules and tunnels, from the API through the real agent to a BusyBox device.
 import assert from 'node:assert/strict'
 import { describe, it } from 'node:test'
-import { adoptedDevice, advanceUntil, LAPTOP } from '#agent/testing/site.js'
+import { adoptedDevice, advanceUntil } from '#agent/testing/site.js'
 import { needsProgram } from '#server/testing/programs.js'
 
 async function routerSite(t) {
@@ -26,39 +26,6 @@ async function routerSite(t) {
 }
 
 describe('a router', needsProgram('busybox'), () => {
-  it('fails the deploy when fw4 skips a rule', async (t) => {
-    const { device, outcome, blocks, addRule } = await routerSite(t)
-    device.faults.firewallWarning =
-      '[!] Section sitewave_rule1_0 (Sitewave rule 1) skipped due to invalid options'
-    await addRule()
-    const { state, reason } = await outcome()
-    assert.equal(state, 'failed')
-    assert.match(reason, /Sitewave rule 1/)
-    assert.deepEqual(blocks(), [])
-  })
-
-  it('cuts off a blocked client on a cable, until it is unblocked', async (t) => {
-    const { device, owner, site } = await routerSite(t)
-    const client = `${site}/clients/${LAPTOP}`
-    const rule = () => device.uci('firewall').sitewave_blocked
-    device.plugIn({ mac: LAPTOP, ip: '192.168.1.9', name: 'pc', port: 'lan2' })
-    await advanceUntil(
-      device,
-      async () => (await owner.request('GET', client)).status === 200,
-      120
-    )
-    await owner.put(client, { blocked: true })
-    await advanceUntil(device, rule)
-    const { src, dest, src_mac, target } = rule()
-    assert.deepEqual(
-      [src, dest, src_mac, target],
-      ['*', '*', [LAPTOP], 'REJECT']
-    )
-
-    await owner.put(client, { blocked: false })
-    await advanceUntil(device, () => !rule())
-  })
-
   it('applies rules without strongSwan, and the tunnel once it is installed', async (t) => {
     const { device, owner, site, outcome, blocks, addRule } =
       await routerSite(t)
@@ -73,7 +40,7 @@ describe('a router', needsProgram('busybox'), () => {
     assert.equal((await outcome()).state, 'applied')
     assert.deepEqual(
       blocks().map(({ src, dest_port, target }) => [src, dest_port, target]),
-      [['lan', ['554'], 'REJECT']]
+      ['lan', 'sitewave'].map((zone) => [zone, ['554'], 'REJECT'])
     )
     assert.ok(device.serviceCalls.includes('firewall reload'))
     assert.match(

@@ -4,6 +4,7 @@ import { STORED_AS, defineResource } from '#server/http/resource.js'
 import { groupBy } from '#server/collections.js'
 import { clientsByProfile, clientsUsing } from '../client-profiles.js'
 import { deploymentOf } from '../deployment.js'
+import { cutsOf, isRouter } from '../routers.js'
 import { logSwitches } from './log.js'
 
 const scheduledSsids = ({ db, site }) =>
@@ -20,13 +21,21 @@ async function decorate(call, entries) {
   const { db, site } = call
   const ssids = groupBy(await scheduledSsids(call), (s) => s.scheduleProfileId)
   const clients = await clientsByProfile(db, [site.id], 'scheduleProfileId')
-  const accessPoints = (await devicesOf(call, [site.id])).filter(isAccessPoint)
-  const carriersOf = ({ id }) =>
-    ssids.has(id) || clients.has(id) ? accessPoints : []
+  const devices = await devicesOf(call, [site.id])
+  const accessPoints = devices.filter(isAccessPoint)
+  const withRouters = devices.filter(
+    (one) => isAccessPoint(one) || isRouter(one)
+  )
+  function deploymentFor({ id, savedVersion }) {
+    const needed = { feature: 'schedules', version: savedVersion }
+    return clients.has(id)
+      ? deploymentOf(withRouters, needed, cutsOf(site))
+      : deploymentOf(ssids.has(id) ? accessPoints : [], needed)
+  }
   return entries.map(({ row }) => ({
     ssidNames: (ssids.get(row.id) ?? []).map(({ name }) => name),
     clientCount: clients.get(row.id)?.length ?? 0,
-    deployment: deploymentOf(carriersOf(row), row.savedVersion)
+    deployment: deploymentFor(row)
   }))
 }
 

@@ -46,3 +46,38 @@ test('a linked site follows its schedule and filter with the link cut, and logs 
   const [drop] = await here.events('range=1h&type=disconnect')
   assert.equal(drop.cause.text, 'The schedule Lunch switched this client off.')
 })
+
+test("a linked site's router cuts a wired client with the link cut, while another feature has failed", async (t) => {
+  const { owner, here, simulated, relay, run } = await startLinked(t)
+  const nas = simulated.addClient({ kind: 'nas' })
+  simulated.stage.join(nas)
+  await run(120)
+
+  const { id } = await owner.post(`${here.path}/schedules`, {
+    name: 'Lunch',
+    blocks: [{ day: 2, start: '13:05', end: '13:07' }]
+  })
+  await owner.put(`${here.path}/clients/${nas.mac}`, { scheduleProfileId: id })
+  await owner.post(`${here.path}/vpn-tunnels`, {
+    peer: '203.0.113.9',
+    psk: 'a shared secret',
+    remoteSubnets: [`${nas.ip}/32`]
+  })
+  await run(60)
+  const onRouter = async (feature) =>
+    (await here.read(`/router-deployment?feature=${feature}`)).devices[0]
+  assert.equal((await onRouter('schedules')).state, 'applied')
+  assert.match((await onRouter('vpn')).reason, /one of its own networks/)
+
+  relay.cut()
+  async function movesTraffic(afterS) {
+    await simulated.step(afterS)
+    const before = nas.total.rxBytes
+    await simulated.step(30)
+    return nas.total.rxBytes > before
+  }
+  // It is 13:03:30.
+  assert.equal(await movesTraffic(0), true)
+  assert.equal(await movesTraffic(80), false)
+  assert.equal(await movesTraffic(90), true)
+})

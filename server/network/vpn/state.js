@@ -10,9 +10,8 @@ function stateOn(router, { row, fields }) {
   if (!fields.dhGroups.every((group) => vpn.dhGroups.includes(group))) {
     return { state: 'unavailable', problem: vpn.advice }
   }
-  if (deploymentOf([router], row.savedVersion).applied === 0) {
-    return { state: 'pending' }
-  }
+  const needed = { feature: 'vpn', version: row.savedVersion }
+  if (deploymentOf([router], needed).applied === 0) return { state: 'pending' }
   const seen = vpn.tunnels.find(({ tunnelId }) => tunnelId === row.id)
   return { state: seen?.state ?? 'down' }
 }

@@ -2,13 +2,12 @@
 // the router, in front of the main one, and the firewall sends its clients' DNS there.
 import { digest, filePath } from '../names.js'
 import { RenderError } from './batch.js'
-import { insideZones } from './zones.js'
+import { oncePer } from './once.js'
+import { vlanZoneChange, zonesBySide } from './zones.js'
 
 const FIRST_PORT = 5401
 // Firefox leaves its own encrypted DNS off where this name does not exist.
 const FIREFOX_CANARY = 'use-application-dns.net'
-
-const files = new WeakMap()
 
 // One join, since a string for each line is slow with 200,000 of them.
 const serverLines = (domains, server) =>
@@ -17,18 +16,15 @@ const serverLines = (domains, server) =>
     : ''
 
 /** Named by its content, so that a change restarts the server that reads it. */
-function fileOf(filter) {
-  if (!files.has(filter)) {
-    const text =
-      serverLines([FIREFOX_CANARY], '') +
-      serverLines(filter.blocked, '') +
-      serverLines(filter.allowed, '#')
-    const sha256 = digest(text)
-    const file = `filter-${digest(filter.id + sha256).slice(0, 12)}`
-    files.set(filter, { file, text, sha256, service: 'dnsmasq' })
-  }
-  return files.get(filter)
-}
+const fileOf = oncePer((filter) => {
+  const text =
+    serverLines([FIREFOX_CANARY], '') +
+    serverLines(filter.blocked, '') +
+    serverLines(filter.allowed, '#')
+  const sha256 = digest(text)
+  const file = `filter-${digest(filter.id + sha256).slice(0, 12)}`
+  return { file, text, sha256, service: 'dnsmasq' }
+})
 
 const resolver = (section, port, file) => ({
   config: 'dhcp',
@@ -91,7 +87,7 @@ export function filterEntries(configuration, device) {
   const { filters = [], clientPolicies } = configuration
   const { facts } = device
   if (filters.length === 0 || !facts.layout?.wan) return []
-  const zones = insideZones(configuration, device)
+  const zones = zonesBySide(device).inside
   refuseUnable(facts, zones)
 
   const entries = filters.flatMap((filter, index) => {
@@ -109,5 +105,5 @@ export function filterEntries(configuration, device) {
       ...zones.map((zone, n) => redirect(`${section}_${n}`, port, zone, macs))
     ]
   })
-  return [...poolsKeptToMain(facts.ownConfig), ...entries]
+  return [vlanZoneChange(), ...poolsKeptToMain(facts.ownConfig), ...entries]
 }

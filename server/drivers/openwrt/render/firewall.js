@@ -1,28 +1,9 @@
 // A site's rules for fw4. They govern what passes through the router, never the way to it.
 import { sidesOf } from '#rules/firewall.js'
-import { unique } from '../parse/values.js'
 import { RenderError } from './batch.js'
-import { insideZones } from './zones.js'
+import { vlanZoneChange, zonesBySide } from './zones.js'
 
 const TARGETS = { allow: 'ACCEPT', block: 'REJECT' }
-
-/** The owner's own zones count as inside, unless they hold a WAN. */
-function zonesBySide(configuration, device) {
-  const { ownConfig, layout } = device.facts
-  const outside = ownConfig.zones
-    .filter(({ networks }) =>
-      networks.some((name) => layout.wan.names.includes(name))
-    )
-    .map(({ name }) => name)
-  const all = [
-    ...ownConfig.zones.map(({ name }) => name),
-    ...insideZones(configuration, device)
-  ]
-  return {
-    in: outside,
-    out: unique(all).filter((name) => name && !outside.includes(name))
-  }
-}
 
 // With "all", fw4 would ignore the ports and match everything.
 function protoOf({ protocol, ports }) {
@@ -59,8 +40,7 @@ function sectionsOf(rule, number, zones) {
   }))
 }
 
-export function firewallChanges(configuration, device) {
-  const { firewall = [] } = configuration
+export function firewallChanges({ firewall = [] }, device) {
   const { layout, installed } = device.facts
   if (firewall.length === 0 || !layout?.wan) return []
   if (!installed.includes('fw4')) {
@@ -68,26 +48,10 @@ export function firewallChanges(configuration, device) {
       'Firewall rules need the package firewall4. Install it on the router.'
     )
   }
-  const zones = zonesBySide(configuration, device)
-  return firewall.flatMap((rule, index) => sectionsOf(rule, index + 1, zones))
-}
-
-/**
- * Access points ban blocked clients. This also stops those on a cable, at the router.
- * It is from '*', so that no Allow comes first.
- */
-export function blockChanges({ blockedMacs = [] }, { facts }) {
-  const canBlock = facts.layout?.wan && facts.installed.includes('fw4')
-  if (blockedMacs.length === 0 || !canBlock) return []
-  const options = {
-    name: 'Sitewave blocked clients',
-    src: '*',
-    dest: '*',
-    proto: 'all',
-    src_mac: blockedMacs,
-    target: TARGETS.block
-  }
+  const { inside, outside } = zonesBySide(device)
+  const zones = { in: outside, out: inside }
   return [
-    { config: 'firewall', section: 'sitewave_blocked', type: 'rule', options }
+    vlanZoneChange(),
+    ...firewall.flatMap((rule, index) => sectionsOf(rule, index + 1, zones))
   ]
 }

@@ -38,7 +38,9 @@ const rules = (list, device = routerWith()) =>
   firewallChanges(
     { ssids: [], firewall: list.map((rule) => ({ ...RULE, ...rule })) },
     device
-  ).map(({ options }) => options)
+  )
+    .filter(({ type }) => type === 'rule')
+    .map(({ options }) => options)
 
 function tunnel(fields, device = routerWith()) {
   const changes = vpnChanges({ vpnTunnels: [{ ...TUNNEL, ...fields }] }, device)
@@ -67,7 +69,7 @@ test('every zone has the rules in their order', () => {
 test('allowing anyone lets the internet in only when the direction says so', () => {
   const zonesOf = (rule) =>
     rules([{ action: 'allow', ...rule }]).map(({ src }) => src)
-  assert.deepEqual(zonesOf({}), ['lan', 'guest'])
+  assert.deepEqual(zonesOf({}), ['lan', 'guest', 'sitewave'])
   assert.deepEqual(zonesOf({ direction: 'in' }), ['wan'])
 })
 

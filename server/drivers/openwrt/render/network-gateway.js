@@ -3,7 +3,7 @@ import ipaddr from 'ipaddr.js'
 import { familyOf, parseCidr } from '#rules/subnets.js'
 import { RenderError } from './batch.js'
 import { vlanInterface } from './vlans.js'
-import { vlanZone, wanZone } from './zones.js'
+import { VLAN_ZONE, vlanZoneChange, wanZone } from './zones.js'
 
 const PREFIX_LENGTH = 24
 
@@ -35,15 +35,8 @@ function chooseAddress(vlanId, inUse, remote) {
   return free.find(isClearOf(remote)) ?? free[0]
 }
 
-function changesFor(vlanId, { address, instance, wan }) {
+function vlanChanges(vlanId, address, instance) {
   const network = vlanInterface(vlanId)
-  const zone = vlanZone(vlanId)
-  const firewall = (type, options) => ({
-    config: 'firewall',
-    section: `${network}_${type}`,
-    type,
-    options
-  })
   return [
     {
       config: 'network',
@@ -61,18 +54,22 @@ function changesFor(vlanId, { address, instance, wan }) {
         limit: 240,
         leasetime: '12h'
       }
-    },
-    firewall('zone', {
-      name: zone,
-      network: [network],
-      input: 'REJECT',
-      output: 'ACCEPT',
-      forward: 'REJECT'
-    }),
-    firewall('forwarding', { src: zone, dest: wan }),
-    firewall('rule', {
-      name: `VLAN ${vlanId} DNS and DHCP`,
-      src: zone,
+    }
+  ]
+}
+
+function zoneChanges(vlanIds, wan) {
+  const fromZone = (type, options) => ({
+    config: 'firewall',
+    section: `sitewave_vlans_${type}`,
+    type,
+    options: { src: VLAN_ZONE, ...options }
+  })
+  return [
+    vlanZoneChange(vlanIds.map(vlanInterface)),
+    fromZone('forwarding', { dest: wan }),
+    fromZone('rule', {
+      name: 'VLAN DNS and DHCP',
       proto: 'tcp udp',
       dest_port: [53, 67],
       target: 'ACCEPT'
@@ -84,7 +81,7 @@ export function gatewayChanges(vlanIds, { vpnTunnels = [] }, device) {
   if (vlanIds.length === 0) return []
   const { ownConfig, layout } = device.facts
   const [instance] = ownConfig.dnsmasq
-  const wan = wanZone(device)?.name
+  const wan = wanZone(device)
   if (!instance || !wan) {
     const lacking = instance ? 'firewall zone for its WAN' : 'dnsmasq'
     throw new RenderError(
@@ -95,8 +92,10 @@ export function gatewayChanges(vlanIds, { vpnTunnels = [] }, device) {
   const remote = parseSubnets(
     vpnTunnels.flatMap((tunnel) => tunnel.remoteSubnets)
   )
-  return vlanIds.flatMap((vlanId) => {
-    const address = chooseAddress(vlanId, inUse, remote)
-    return changesFor(vlanId, { address, instance, wan })
-  })
+  return [
+    ...vlanIds.flatMap((vlanId) =>
+      vlanChanges(vlanId, chooseAddress(vlanId, inUse, remote), instance)
+    ),
+    ...zoneChanges(vlanIds, wan)
+  ]
 }

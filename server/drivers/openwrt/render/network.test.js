@@ -5,9 +5,9 @@ import { DateTime } from 'luxon'
 import { NO_FACTS } from '../facts.js'
 import { parseOwnConfig } from '../parse/uci.js'
 import { SHOP_ID, STOCK_WIRELESS, uciShow } from '../testing/output.js'
-import { renderUci } from './index.js'
+import { renderAll } from '../testing/rendered.js'
 import { networkChanges } from './network.js'
-import { downtimeLines } from './parts.js'
+import { offsetLines } from './offsets.js'
 
 const PLAIN_BRIDGE = {
   'network.cfg030f15=device': {
@@ -51,7 +51,7 @@ function render(
     hardware: { switchLinks },
     layout: { lanName: 'lan', subnets, wan: subnets && { names: ['wan'] } }
   }
-  return renderUci(
+  return renderAll(
     { country: 'DE', ssids: [GUESTS], ...configuration },
     { deviceId: 'hall', facts }
   )
@@ -125,7 +125,7 @@ test('a router serves the VLAN on a subnet that is in no other use', () => {
   const result = render(ROUTER, { subnets: [] })
   assert.equal(valueOf(result, 'dhcp.sitewave_v20.instance'), 'cfg01411c')
   assert.equal(
-    valueOf(result, 'firewall.sitewave_v20_forwarding.dest'),
+    valueOf(result, 'firewall.sitewave_vlans_forwarding.dest'),
     'outside'
   )
 })
@@ -185,13 +185,9 @@ test("the offsets give a site's wall clock for ten years", () => {
   const times = fc.integer({ min: now / 1000, max: now / 1000 + 3650 * 86_400 })
   fc.assert(
     fc.property(fc.constantFrom(...zones), times, (zone, seconds) => {
-      const [, , offset] = downtimeLines(
-        [{ mac: 'any', offAt: [[0, 1]] }],
-        zone,
-        now
-      )
+      const [, , offset] = offsetLines(zone, now)
         .map((line) => line.split(' '))
-        .findLast(([kind, from]) => kind === 'offset' && from <= seconds)
+        .findLast(([, from]) => from <= seconds)
       assert.equal(offset / 60, DateTime.fromSeconds(seconds, { zone }).offset)
     }),
     { seed: 1, numRuns: 500 }

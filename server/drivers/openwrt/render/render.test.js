@@ -14,7 +14,7 @@ import {
 } from '../testing/output.js'
 import { factsOf } from '../testing/requests.js'
 import { batchLines, RenderError } from './batch.js'
-import { renderUci } from './index.js'
+import { renderAll } from '../testing/rendered.js'
 
 const SHOP = {
   id: SHOP_ID,
@@ -34,7 +34,7 @@ function render(
   const facts = factsOf(
     accessPoint({ board: board(release), uci: uciShow(wireless) })
   )
-  return renderUci(
+  return renderAll(
     { country, ssids: ssids.map((ssid) => ({ ...SHOP, ...ssid })) },
     { deviceId, facts }
   )
@@ -105,14 +105,14 @@ test("adding or removing a network leaves another's lines as they were", () => {
 })
 
 test('a device that carries nothing is asked for nothing', () => {
-  assert.deepEqual(render([]), { lines: [], parts: [], files: [] })
+  assert.deepEqual(render([]), { lines: [], files: [] })
   assert.deepEqual(
     render([{}], { wireless: { 'network.lan=interface': {} } }),
-    { lines: [], parts: [], files: [] }
+    { lines: [], files: [] }
   )
 })
 
-test("the owner's networks stay as they were, on or off", () => {
+test("the owner's networks are left alone, also on a radio that was off", () => {
   const own = (device, more) => ({
     device,
     ssid: 'Mine',
@@ -130,7 +130,6 @@ test("the owner's networks stay as they were, on or off", () => {
   assert.deepEqual(
     result.lines.filter((line) => !line.includes('sitewave_')),
     [
-      "set wireless.cfg053579.disabled='1'",
       "set wireless.radio0.country='DE'",
       "set wireless.radio1.country='DE'",
       "set wireless.radio1.disabled='0'"

@@ -1,8 +1,8 @@
 // Which VLANs a device carries, and on which of its interfaces.
-import { groupBy } from '#server/collections.js'
+import { distinct, groupBy } from '#server/collections.js'
 import { splitVlan } from '../parse/interfaces.js'
-import { unique } from '../parse/values.js'
 import { RenderError } from './batch.js'
+import { oncePer } from './once.js'
 
 const DEFAULT_LAN_VLAN = 1
 
@@ -33,21 +33,10 @@ function neededVlans({ ssids }, { facts }, all, ownPorts) {
   return [...onAir, ...ownPorts].flatMap(({ vlanId }) => vlanId ?? [])
 }
 
-// Every device of a site asks about the same configuration, which never changes.
-const summaries = new WeakMap()
-
-function summaryOf(configuration) {
-  if (!summaries.has(configuration)) {
-    const { ssids, ports = [] } = configuration
-    summaries.set(configuration, {
-      vlanIds: unique(
-        [...ssids, ...ports].flatMap(({ vlanId }) => vlanId ?? [])
-      ),
-      portsByDevice: groupBy(ports, ({ deviceId }) => deviceId)
-    })
-  }
-  return summaries.get(configuration)
-}
+const summaryOf = oncePer(({ ssids, ports = [] }) => ({
+  vlanIds: distinct([...ssids, ...ports].map(({ vlanId }) => vlanId)),
+  portsByDevice: groupBy(ports, ({ deviceId }) => deviceId)
+}))
 
 export const portsOn = (configuration, { deviceId }) =>
   summaryOf(configuration).portsByDevice.get(deviceId) ?? []

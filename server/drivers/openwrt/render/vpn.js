@@ -124,7 +124,7 @@ function openings({ id, peer, local, remote }, { lan, wan }) {
 
 function tunnelChanges(tunnels, device) {
   if (tunnels.length === 0) return []
-  const zones = { lan: lanZone(device)?.name, wan: wanZone(device)?.name }
+  const zones = { lan: lanZone(device), wan: wanZone(device) }
   if (!zones.lan || !zones.wan) {
     throw new RenderError(
       'A tunnel needs a firewall zone for its LAN and one for its WAN'

@@ -45,17 +45,6 @@ function radioChange({ radio, ssids }, place, device) {
   })
 }
 
-/** Stock open networks, and the owner's that are off only because their radio was. */
-function networksToKeepOff({ enabledWifi }, plans) {
-  const switchedOn = plans
-    .filter(({ radio, ssids }) => radio.disabled && ssids.length > 0)
-    .map(({ radio }) => radio.name)
-  return enabledWifi.filter(
-    ({ isStock, radios }) =>
-      isStock || radios.some((name) => switchedOn.includes(name))
-  )
-}
-
 export function wirelessChanges(configuration, device) {
   const { ssids, country } = configuration
   const { deviceId, facts } = device
@@ -77,9 +66,9 @@ export function wirelessChanges(configuration, device) {
   )
   const networkOf = ({ vlanId }) => networks.get(vlanId) ?? layout.lanName
   return [
-    ...networksToKeepOff(ownConfig, plans).map(({ name }) =>
-      change(name, { disabled: 1 })
-    ),
+    ...ownConfig.enabledWifi
+      .filter(({ isStock }) => isStock)
+      .map(({ name }) => change(name, { disabled: 1 })),
     ...plans.map((plan) => radioChange(plan, place, device)),
     ...plans.flatMap((plan) =>
       plan.ssids.map((ssid) => ssidChange(ssid, plan.radio, networkOf(ssid)))

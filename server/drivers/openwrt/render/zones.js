@@ -1,24 +1,43 @@
 // A router's firewall zones.
-import { unique } from '../parse/values.js'
-import { vlansOn } from './vlans.js'
+import { distinct } from '#server/collections.js'
 
 /** A zone's name has at most 11 characters. */
-export const vlanZone = (vlanId) => `swv${vlanId}`
+export const VLAN_ZONE = 'sitewave'
+
+/**
+ * All our VLANs share one zone, which forwards nothing, not even from one to another. Every
+ * feature that names the zone also makes it. So rules and filters need no VLAN to exist,
+ * and govern a new one from its first packet.
+ */
+export const vlanZoneChange = (networks) => ({
+  config: 'firewall',
+  section: 'sitewave_vlans',
+  type: 'zone',
+  options: {
+    name: VLAN_ZONE,
+    network: networks,
+    input: 'REJECT',
+    output: 'ACCEPT',
+    forward: 'REJECT'
+  }
+})
 
 const zoneOf = ({ ownConfig }, network) =>
-  ownConfig.zones.find(({ networks }) => networks.includes(network))
+  ownConfig.zones.find(({ networks }) => networks.includes(network))?.name
 
 export const lanZone = ({ facts }) => zoneOf(facts, facts.layout.lanName)
 
 export const wanZone = ({ facts }) =>
   facts.layout.wan.names.map((name) => zoneOf(facts, name)).find(Boolean)
 
-/** The names of the zones that hold the LAN and the site's VLANs. */
-export function insideZones(configuration, device) {
-  const { facts } = device
-  const vlanZones = vlansOn(configuration, device).map(
-    ({ vlanId, network, isOurs }) =>
-      isOurs ? vlanZone(vlanId) : zoneOf(facts, network)?.name
-  )
-  return unique([lanZone(device)?.name, ...vlanZones].filter(Boolean))
+/** The names of the zones. The owner's own count as inside, unless they hold a WAN. */
+export function zonesBySide({ facts: { ownConfig, layout } }) {
+  const holdsWan = ({ networks }) =>
+    networks.some((name) => layout.wan.names.includes(name))
+  const namesOf = (zones) => distinct(zones.map(({ name }) => name))
+  const inside = ownConfig.zones.filter((zone) => !holdsWan(zone))
+  return {
+    outside: namesOf(ownConfig.zones.filter(holdsWan)),
+    inside: inside.length > 0 ? [...namesOf(inside), VLAN_ZONE] : []
+  }
 }

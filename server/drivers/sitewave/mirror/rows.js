@@ -3,7 +3,7 @@ import { rowCodec } from '#server/link/rows.js'
 const LONGEST_TEXT = 512
 
 // Their size is limited with their shape, and cutting them would break them.
-const JSON_COLUMNS = ['data', 'json', 'abilities']
+const JSON_COLUMNS = ['data', 'json', 'abilities', 'features']
 
 function clipped(row) {
   for (const [name, value] of Object.entries(row)) {

@@ -1,0 +1,46 @@
+// What a site wants of one device.
+import { digest } from './names.js'
+import { FEATURES, renderFeature } from './render/index.js'
+import { hasScheduledClients } from './render/schedules.js'
+
+/** The token of a feature that asks for nothing. */
+export const NOTHING = '0'
+
+const tokenOf = (...lists) =>
+  digest(lists.map((lines) => lines.join('\n')).join('\n@\n')).slice(0, 16)
+
+/**
+ * Tokens follow content, not the site's version, so a change that does not concern a device
+ * is confirmed with nothing sent. Deploying an SSID again changes its version, which gives
+ * networks that failed another try.
+ */
+function featureWish(name, configuration, device) {
+  const { parts, failure } = renderFeature(name, configuration, device)
+  if (failure) return { name, failure }
+  if (parts.length === 0) return { name, parts, token: NOTHING }
+  const deployed = name === 'networks' ? configuration.ssids : []
+  const token = tokenOf(
+    deployed.map(({ deployedVersion }) => deployedVersion),
+    ...parts.map(({ lines }) => lines)
+  )
+  return { name, parts, token }
+}
+
+/** Access points ban clients from Wi-Fi. A router `cuts` them off too, which holds on a cable. */
+function bansWish(configuration, { facts }) {
+  const lines = configuration.blockedMacs
+  const cuts =
+    Boolean(facts.layout?.wan) &&
+    (lines.length > 0 || hasScheduledClients(configuration))
+  const failure =
+    cuts && !facts.installed.includes('fw4')
+      ? 'Cutting off a client on a cable needs the package firewall4. Install it on the router.'
+      : null
+  return { token: tokenOf(lines), lines, cuts, failure }
+}
+
+export const wishFor = (configuration, device) => ({
+  version: configuration.version,
+  features: FEATURES.map((name) => featureWish(name, configuration, device)),
+  bans: bansWish(configuration, device)
+})
