@@ -1,3 +1,4 @@
+import { promisify } from 'node:util'
 import compress from '@fastify/compress'
 import cookie from '@fastify/cookie'
 import Fastify, { LogController } from 'fastify'
@@ -5,7 +6,7 @@ import helmet from 'helmet'
 import { observeRequests } from '#server/operations/observe.js'
 import { ownCertificate } from '#server/tls/own-certificate.js'
 import { notFound, sendError } from './errors.js'
-import { LIMITS, limitRate, limitUploads } from './limits.js'
+import { LIMITS, limitRate, limitUploads, refuseOversized } from './limits.js'
 import { openApiRoute } from './openapi.js'
 import { registerRoutes } from './routes.js'
 import { serveWebApp, webBuildId } from './web-app.js'
@@ -44,13 +45,16 @@ async function forPeople(app, { services, routes }) {
   })
 
   // JSON alone: a form on another site cannot send it. Actions may have no body.
-  const parseJson = app.getDefaultJsonParser('error', 'error')
+  const parseJson = promisify(app.getDefaultJsonParser('error', 'error'))
   app.removeAllContentTypeParsers()
   app.addContentTypeParser(
     'application/json',
     { parseAs: 'string' },
-    (request, text, done) =>
-      text ? parseJson(request, text, done) : done(null, undefined)
+    async (request, text) => {
+      if (!text) return undefined
+      refuseOversized(text, request.routeOptions.config.limits ?? LIMITS)
+      return parseJson(request, text)
+    }
   )
 
   services.webBuild = webBuildId(services.settings.webDir)

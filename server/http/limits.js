@@ -7,9 +7,13 @@ export const LIMITS = {
   bodyBytes: 2 ** 20,
   depth: 32,
   listLength: 10_000,
+  values: 200_000,
   rateWindowS: 10,
   uploadingBytes: 64 * 2 ** 20
 }
+
+// A site's configuration lists all its named clients.
+export const LINK_LIMITS = { listLength: Infinity, values: 2_000_000 }
 
 // Never counted, so that big uploads cannot crowd out reports and edits.
 const SMALL_BODY_BYTES = 16_384
@@ -63,15 +67,33 @@ export function limitUploads(app, { log }) {
   })
 }
 
-/** Checking a list costs far more than parsing it, so size is judged first. */
-export function refuseOversized(value, listLength, depth = 1) {
-  if (typeof value !== 'object' || value === null) return
-  if (depth > LIMITS.depth) {
-    throw new ApiError(413, `JSON may be nested at most ${LIMITS.depth} deep`)
+const tooLarge = (message) => new ApiError(413, message)
+
+function endOfString(text, start) {
+  let at = start + 1
+  while (at < text.length && text[at] !== '"') at += text[at] === '\\' ? 2 : 1
+  return at
+}
+
+/** Judges JSON before it is parsed, since `{}` takes twenty times as much memory then. */
+export function refuseOversized(text, { listLength, values }) {
+  const lengths = []
+  let total = 0
+  for (let at = 0; at < text.length; at++) {
+    const mark = text[at]
+    if (mark === '"') at = endOfString(text, at)
+    else if (mark === ']' || mark === '}') lengths.pop()
+    else if (mark === '[' || mark === '{' || mark === ',') {
+      lengths.push(mark === ',' ? (lengths.pop() ?? 0) + 1 : 1)
+      if (lengths.length > LIMITS.depth) {
+        throw tooLarge(`JSON may be nested at most ${LIMITS.depth} deep`)
+      }
+      if (lengths.at(-1) > listLength) {
+        throw tooLarge(`A list may hold at most ${listLength} items`)
+      }
+      if (++total > values) {
+        throw tooLarge(`JSON may hold at most ${values} values`)
+      }
+    }
   }
-  const items = Array.isArray(value) ? value : Object.values(value)
-  if (items.length > listLength) {
-    throw new ApiError(413, `A list may hold at most ${listLength} items`)
-  }
-  for (const item of items) refuseOversized(item, listLength, depth + 1)
 }

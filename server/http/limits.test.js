@@ -1,9 +1,11 @@
 // Against a real process whose heap is capped, so that a limit that leaks kills it.
 import assert from 'node:assert/strict'
 import { once } from 'node:events'
+import { readFileSync } from 'node:fs'
 import http from 'node:http'
 import { test } from 'node:test'
 import { gzipSync } from 'node:zlib'
+import fc from 'fast-check'
 import { LIMITS as DEVICE_LIMITS } from '#server/drivers/openwrt/limits.js'
 import {
   controllerClient,
@@ -12,13 +14,15 @@ import {
 } from '#server/drivers/openwrt/testing/caller.js'
 import { restartableServer } from '#server/operations/testing/load.js'
 import { until } from '#server/testing/until.js'
+import { fuzzRuns } from '#server/testing/fuzz.js'
 import { httpClient } from '#server/testing/http-client.js'
 import { emptyPlace } from '#server/testing/place.js'
 import { CLI } from '#server/testing/process.js'
 import { manualClock } from '#server/testing/server.js'
-import { LIMITS } from './limits.js'
+import { LIMITS, refuseOversized } from './limits.js'
 
 const CAPPED = [process.execPath, '--max-old-space-size=128', CLI]
+const MOST_MEMORY_MB = 512
 
 /** Announces a body of `bytes`, and leaves sending it to the caller. */
 function upload(url, bytes, token) {
@@ -71,6 +75,13 @@ test('limits', async (t) => {
     )
     assert.equal(status, 413)
     assert.match(body.message, /at most 10000 items/)
+  })
+
+  await t.test('JSON that would not fit in memory is not parsed', async () => {
+    const lists = `${server.url}/sites/${site.id}/category-lists`
+    const text = JSON.stringify(Array(1000).fill(Array(5000).fill({})))
+    const request = upload(lists, text.length, owner.token)
+    assert.equal(await answerTo(request.end(text)), 413)
   })
 
   await t.test(
@@ -152,5 +163,30 @@ test('limits', async (t) => {
     assert.match((await enrol(200)).message, /200 devices waiting/)
   })
 
+  // The cap on the heap leaves out buffers, which is where uploads and gunzip go.
+  if (process.platform === 'linux') {
+    const status = readFileSync(`/proc/${server.pid}/status`, 'utf8')
+    const peakMb = /VmHWM:\s+(\d+)/.exec(status)[1] / 1000
+    assert.ok(peakMb < MOST_MEMORY_MB, `It took ${peakMb} MB`)
+  }
   assert.equal(await server.stop(), 0)
+})
+
+test('JSON is judged by its own shape, not by the text in its strings', () => {
+  const longest = (value) =>
+    typeof value === 'object' && value
+      ? Math.max(
+          Object.keys(value).length,
+          ...Object.values(value).map(longest)
+        )
+      : 0
+  const marks = fc.string({ unit: fc.constantFrom(...'[]{},"\\a') })
+  const lists = fc.array(fc.oneof(marks, fc.jsonValue({ maxDepth: 3 })))
+  function isJudgedRightly(value) {
+    const judge = () =>
+      refuseOversized(JSON.stringify(value), { ...LIMITS, listLength: 5 })
+    if (longest(value) > 5) assert.throws(judge, /at most 5 items/)
+    else judge()
+  }
+  fc.assert(fc.property(lists, isJudgedRightly), fuzzRuns(300))
 })

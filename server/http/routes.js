@@ -4,7 +4,7 @@ import { recordAudit } from '#server/audit/record.js'
 import { authenticateLink } from '#server/link/pairing.js'
 import { notFound } from './errors.js'
 import { checked } from './input.js'
-import { LIMITS, refuseOversized } from './limits.js'
+import { LIMITS, LINK_LIMITS } from './limits.js'
 
 /*
  * A route is data:
@@ -84,11 +84,8 @@ async function run(route, call) {
   }
   if (route.access === 'link') {
     Object.assign(call, await authenticateLink(call))
-    // A site's configuration lists all its named clients.
-    refuseOversized(call.request.body, Infinity)
     return route.handle({ ...call, ...checkInput(route, call) })
   }
-  refuseOversized(call.request.body, LIMITS.listLength)
   if (route.preview) {
     await admit(route, call)
     if (call.query.preview) return route.preview(call)
@@ -122,6 +119,7 @@ function register(app, services, route) {
     method: route.method,
     url: route.path,
     bodyLimit: route.bodyLimit,
+    config: { limits: route.access === 'link' ? LINK_LIMITS : LIMITS },
     onRequest: knownCallersOnly(services, route),
     async handler(request, reply) {
       const call = newCall(services, request, reply)
