@@ -8,6 +8,10 @@ import {
   plainDriver,
   startPlainController
 } from './controllers/testing/plain-controller.js'
+import {
+  controllerClient,
+  testDevice
+} from './drivers/openwrt/testing/caller.js'
 import { asBackend, linkToken } from './link/testing/backend.js'
 import { routes } from './routes.js'
 import { storeSshKey } from './ssh/testing/keys.js'
@@ -17,9 +21,9 @@ import { manualClock, startTestServer } from './testing/server.js'
 
 const MAC = '00:00:5e:00:53:77'
 
-let server, stopController, owner, ids, callers
+let server, stopController, owner, ids, callers, clock
 before(async () => {
-  const clock = manualClock()
+  clock = manualClock()
   server = await startTestServer({ clock })
   owner = await server.signUp()
   const site = await owner.addSite()
@@ -147,30 +151,76 @@ test('no route of a site lets a viewer write', () => {
   )
 })
 
-for (const route of routes.filter(({ access }) => access !== 'public')) {
-  test(`${route.method} ${route.path} refuses whom it must`, async () => {
-    const body = route.method === 'GET' ? undefined : {}
-    const statusFor = async (caller) =>
-      (await caller.request(route.method, pathOf(route), body)).status
+// The controller port serves people too. `asBackend` only adds the link's header.
+const onBothPorts = (caller) => [caller, asBackend(server, caller.token)]
 
-    if (route.access === 'device') {
-      assert.equal(
-        await statusFor(owner),
-        404,
-        'is served on the controller port alone'
-      )
-      return
+function ask(caller, route, query = '') {
+  const body = route.method === 'GET' ? undefined : {}
+  return caller.request(route.method, pathOf(route) + query, body)
+}
+
+const statusFor = async (caller, route) => (await ask(caller, route)).status
+
+async function checkDeviceRoute(route) {
+  assert.equal(await statusFor(owner, route), 404, 'is on the controller port')
+  // These are the agent's program, which is no secret.
+  if (route.method === 'GET') return
+  const { device, ...others } = { ...callers, owner }
+  for (const [name, { token }] of Object.entries(others)) {
+    const impostor = testDevice(server, clock, '02:10:00:00:00:01')
+    const body = impostor.bodyOf([], {
+      key: token ?? impostor.envelope.key,
+      code: token,
+      serial: impostor.serial,
+      file: '0'.repeat(64)
+    })
+    const reply = await controllerClient(server).call(route.path, body)
+    assert.match(
+      reply.ok ? await reply.text() : `${reply.status}`,
+      /^(404$|status unknown\n@end|status error\nmessage .*expired)/,
+      name
+    )
+  }
+}
+
+async function checkLinkRoute(route) {
+  assert.equal(await statusFor(owner, route), 404, 'is on the controller port')
+  const { backend, ...others } = { ...callers, owner }
+  for (const [name, { token }] of Object.entries(others)) {
+    assert.equal(await statusFor(asBackend(server, token), route), 401, name)
+  }
+}
+
+/** What anyone may list must leave out what is not theirs. */
+async function checkListsNothingForeign(route) {
+  const query = route.query?.describe().keys.q ? '?q=a' : ''
+  const { accounts, ...withinAccount } = ids
+  for (const [name, foreign] of [
+    ['otherAccount', ids],
+    ['managerElsewhere', withinAccount]
+  ]) {
+    const { status, body } = await ask(callers[name], route, query)
+    assert.ok([200, 403].includes(status), `${name} got ${status}`)
+    for (const text of [...Object.values(foreign), MAC, 'Warehouse']) {
+      assert.ok(!JSON.stringify(body).includes(text), `${name} sees ${text}`)
     }
-    if (route.access === 'link') {
-      assert.equal(await statusFor(owner), 404, 'is on the controller port')
-      for (const { token } of [owner, callers.device, callers.stranger]) {
-        assert.equal(await statusFor(asBackend(server, token)), 401)
-      }
-      return
+  }
+}
+
+async function checkPeopleRoute(route) {
+  for (const [name, status] of Object.entries(refusalsOf(route))) {
+    for (const caller of onBothPorts(callers[name])) {
+      assert.equal(await statusFor(caller, route), status, name)
     }
-    for (const [name, status] of Object.entries(refusalsOf(route))) {
-      assert.equal(await statusFor(callers[name]), status, name)
-    }
-    if (route.method === 'GET') assert.equal(await statusFor(owner), 200)
-  })
+  }
+  if (route.method !== 'GET') return
+  assert.equal(await statusFor(owner, route), 200)
+  if (route.access === 'signedIn') await checkListsNothingForeign(route)
+}
+
+const CHECKS = { device: checkDeviceRoute, link: checkLinkRoute }
+
+for (const route of routes.filter(({ access }) => access !== 'public')) {
+  test(`${route.method} ${route.path} refuses whom it must`, () =>
+    (CHECKS[route.access] ?? checkPeopleRoute)(route))
 }

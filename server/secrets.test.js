@@ -9,18 +9,28 @@ import { readValue } from './db/values.js'
 import { readDataKey } from './db/vault.js'
 import { enrolmentCode, testDevice } from './drivers/openwrt/testing/caller.js'
 import { WIFI_PASSWORD as OWNERS_WIFI } from './drivers/openwrt/testing/output.js'
+import { anEstate } from './drivers/unifi/testing/estate.js'
 import { linkToken, pairingCredentials } from './link/testing/backend.js'
 import { VPN_KEY, WIFI_PASSWORD } from './network/testing/every-resource.js'
 import { createLog } from './operations/log.js'
 import { startInstallation } from './testing/installation.js'
 import { readablePaths } from './testing/readings.js'
 import { PASSWORD } from './testing/server.js'
+import { until } from './testing/until.js'
 
 const WRONG_PASSWORD = 'a password for somewhere else'
 const LINKED_WIFI = 'sent to the box on site'
+const UNIFI_WIFI = anEstate(1)[0].wlans[0].x_passphrase
+
+/** A line from the private part of its PEM. */
+async function hostKeyOf({ services: { db, vault } }) {
+  const sealed = await until(() => readValue(db, 'sshHostKey'))
+  return vault.open(sealed).split('\n')[4]
+}
 
 async function plantSecrets(installation) {
-  const { backend, owner, viewer, own, site, unifi, clock, run } = installation
+  const { backend, onSite, owner, viewer, own, site, unifi, clock, run } =
+    installation
   const { db, vault } = backend.services
   const account = `/accounts/${owner.accountId}`
   const tokenIn = ({ url }) => new URL(url).hash.slice(1)
@@ -47,6 +57,7 @@ async function plantSecrets(installation) {
     LINKED_WIFI,
     OWNERS_WIFI,
     VPN_KEY,
+    UNIFI_WIFI,
     signIn: owner.token,
     apiToken: (await owner.post('/me/tokens', { label: 'Script' })).token,
     invite: tokenIn(await owner.post(`${account}/invites`, { role: 'owner' })),
@@ -61,6 +72,7 @@ async function plantSecrets(installation) {
     pairingCode: (await pairingCredentials(owner)).pairingCode,
     authorityKey: JSON.parse(vault.open(await readValue(db, 'authority'))).key
       .d,
+    sshHostKey: await hostKeyOf(onSite),
     dataKey: await readDataKey(db, backend.settings),
     secretKey: readFileSync(
       path.join(backend.settings.dataDir, 'secret.key'),
@@ -102,7 +114,9 @@ async function provokeErrors({ backend, owner, own }) {
 async function repliesTo(api, db) {
   const replies = {}
   for (const url of await readablePaths(db)) {
-    replies[url] = (await api.request('GET', url)).body
+    for (const asked of [url, `${url}?format=csv`]) {
+      replies[asked] = (await api.request('GET', asked)).body
+    }
   }
   return replies
 }
@@ -153,7 +167,8 @@ test("no secret reaches a log, an audit row, a viewer, the app's offline cache o
   assert.deepEqual(leaksIn({ replies: JSON.stringify(toOwner) }, secrets), [
     'WIFI_PASSWORD in replies',
     'LINKED_WIFI in replies',
-    'VPN_KEY in replies'
+    'VPN_KEY in replies',
+    'UNIFI_WIFI in replies'
   ])
   assert.match(logged, /"level":"error".*Request failed/)
 
