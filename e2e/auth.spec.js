@@ -24,14 +24,12 @@ async function inviteTo(owner, role) {
   return pathname + hash
 }
 
-test('a new person signs up, stays signed in over a reload, and signs out', async ({
+test('a new server opens on sign-up, and its first person stays signed in over a reload, and signs out', async ({
   page,
   context
 }) => {
   await page.goto('/')
-  await expect(page).toHaveTitle('Sign in · Sitewave')
-  await expectAccessible(page)
-  await page.getByRole('link', { name: 'Create an account' }).click()
+  await expect(page).toHaveTitle('Create your account · Sitewave')
 
   await fillSignUp(page, 'seven77')
   await button(page, 'Create account').click()
@@ -50,12 +48,16 @@ test('a new person signs up, stays signed in over a reload, and signs out', asyn
 
   await chooseFromMenu(page, 'Account of Owner', 'Sign out')
   await expect(page).toHaveURL('/app/sign-in')
+  await expect(page).toHaveTitle('Sign in · Sitewave')
+  await expectAccessible(page)
   expect(await context.cookies()).toEqual([])
 })
 
 test('password managers find a real form with the standard hints', async ({
-  page
+  page,
+  server
 }) => {
+  await server.signUp()
   await page.goto('/app/sign-in')
   await expect(page.locator('form input[autocomplete=username]')).toBeVisible()
   await expect(

@@ -94,6 +94,21 @@ test('a device that was reset waits for approval', async ({
   expect((await reset.identify()).approved).toBe(true)
 })
 
+test('a new key that nobody expected is turned away', async ({
+  page,
+  server,
+  owner
+}) => {
+  const site = await owner.addSite()
+  await onlineDevice(server, owner, site, { hostname: 'Front' })
+  const stranger = await callingDevice(server, owner, site)
+  await page.goto(`/app/sites/${site.id}/devices`)
+  await button(page, 'I did not reset it').click()
+  await button(page, 'Turn away').click()
+  await expect(rowOf(page, 'Front')).toContainText('Online')
+  expect(await stranger.identify()).toEqual({ forgotten: true })
+})
+
 test('a device is renamed, restarted and forgotten from its page', async ({
   page,
   server,

@@ -35,7 +35,6 @@ test('sign up, add a site, adopt a device, watch it live and deploy a network', 
 
   await test.step('sign up and add Warehouse', async () => {
     await page.goto('/')
-    await page.getByRole('link', { name: /sign up|create an account/i }).click()
     await field(page, 'Name').fill('Site Owner')
     await field(page, 'Email').fill('owner@example.com')
     await field(page, 'Password').fill(PASSWORD)

@@ -8,6 +8,7 @@ test('the sign-in form needs at most 340 kB of gzipped JavaScript, all from this
   page,
   server
 }) => {
+  await server.signUp()
   const responses = []
   page.on('response', (response) => responses.push(response))
   await page.goto('/app/')

@@ -15,6 +15,7 @@ import { palettes } from 'theme/palettes'
 
 test('acceptance 1: a fresh account is asked to create its first site', async () => {
   await launchSignedOut()
+  await press('Create an account', 'link')
   await signUp({ name: 'Account Owner', email: 'Owner@Example.com ' })
 
   await expectText('Create your first site')

@@ -48,6 +48,11 @@ async function adoptIntoNewSite(email) {
   await launch()
   await fill({ 'Server address': address })
   await press('Connect')
+  await screen.findByLabelText('Email')
+  // A server with no accounts opens on sign-up.
+  if ((await api.server.describe()).hasAccounts) {
+    await press('Create an account', 'link')
+  }
   await signUp({ name: 'Account Owner', email })
   await addFirstSite('Warehouse')
   await press(/^Warehouse/, 'link')

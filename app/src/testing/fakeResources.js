@@ -124,6 +124,7 @@ export function fakeResources(data) {
       update: update('devices'),
       adopt: (id) =>
         update('devices')(id, { status: 'adopting', awaitingApproval: false }),
+      dismiss: (id) => update('devices')(id, { awaitingApproval: false }),
       restart: (id) => find('devices', id),
       forget: remove('devices')
     },
@@ -195,6 +196,7 @@ export function fakeResources(data) {
         version: '0.1.0',
         build: null,
         signUp: 'open',
+        hasAccounts: true,
         google: data.google ?? null,
         sentryDsn: data.sentryDsn ?? null,
         signedIn: false

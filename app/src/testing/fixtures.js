@@ -26,7 +26,7 @@ export const aUser = (fields) => ({
 export const aSite = (fields) => ({
   id: SITE_ID,
   accountId: ACCOUNT_ID,
-  controllerId: null,
+  controllerId: 'built-in',
   controller: null,
   limits: {},
   unserved: [],

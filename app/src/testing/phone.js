@@ -62,7 +62,6 @@ export async function fill(values) {
 }
 
 export async function signUp({ name, email }) {
-  await press('Create an account', 'link')
   await screen.findByRole('heading', { name: 'Create your account' })
   await fill({ Name: name, Email: email, Password: 'correct horse' })
   await press('Create account')

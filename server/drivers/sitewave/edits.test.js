@@ -134,7 +134,7 @@ test('edits wait while the link is down, and all arrive on its return', async (t
   )
 })
 
-test('devices are adopted, approved, restarted and forgotten through the controller', async (t) => {
+test('devices are adopted, approved, turned away, restarted and forgotten through the controller', async (t) => {
   const linked = await startLinked(t)
   const { here, there, owner, operator, onSite, simulated, sync, run } = linked
   const enrol = () =>
@@ -171,6 +171,12 @@ test('devices are adopted, approved, restarted and forgotten through the control
     await linked.backend.services.equipment.identify(later.key),
     null
   )
+
+  const stranger = await enrol()
+  await sync()
+  await owner.post(`/devices/${id}/dismiss`)
+  await sync()
+  assert.deepEqual(await stranger.identify(), { forgotten: true })
 
   await owner.delete(`/devices/${id}`)
   await owner.post(`/devices/${(await here.device('Back')).id}/restart`)

@@ -30,6 +30,7 @@ export const useUpdateDevice = () =>
   useWrite(({ id, ...values }) => api.devices.update(id, values), CHANGES)
 
 export const useAdoptDevice = () => useWrite(api.devices.adopt, CHANGES)
+export const useDismissKey = () => useWrite(api.devices.dismiss, CHANGES)
 export const useRestartDevice = () => useWrite(api.devices.restart, CHANGES)
 export const useForgetDevice = () =>
   useWrite(api.devices.forget, CHANGES, { removes: true })

@@ -10,6 +10,7 @@ export const devices = {
   get: (id) => http.get(route`/devices/${id}`),
   update: (id, values) => http.put(route`/devices/${id}`, values),
   adopt: (id) => http.post(route`/devices/${id}/adopt`),
+  dismiss: (id) => http.post(route`/devices/${id}/dismiss`),
   restart: (id) => http.post(route`/devices/${id}/restart`),
   forget: (id) => http.delete(route`/devices/${id}`)
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { Identity, joined } from 'components/common'
 import { Badge, formatDuration, Stack, Text } from 'components/ui'
-import { iconOfDevice, standingOf, toneOfDevice } from './status'
+import { iconOfDevice, isReporting, standingOf, toneOfDevice } from './status'
 
 export function DeviceName({ device, children }) {
   const { t } = useTranslation('devices')
@@ -56,7 +56,7 @@ export function DeviceStatus({ device }) {
 
 /** A figure from a device that has gone quiet is no longer true. */
 export const whileOnline = (device, value) =>
-  device.status === 'online' ? value : null
+  isReporting(device) ? value : null
 
 export const uptimeOf = (device) =>
   whileOnline(

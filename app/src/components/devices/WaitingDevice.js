@@ -1,9 +1,28 @@
 import { useTranslation } from 'react-i18next'
 
-import { useAdoptDevice } from 'api'
-import { joined, useCan } from 'components/common'
-import { Button, errorText, Notice, Text, useToast } from 'components/ui'
+import { useAdoptDevice, useDismissKey } from 'api'
+import { confirmed, joined, useAction, useCan } from 'components/common'
+import { Button, errorText, Notice, Row, Text, useToast } from 'components/ui'
 import { iconOfDevice } from './status'
+
+function Dismiss({ device: { id, name } }) {
+  const { t } = useTranslation('devices')
+  const act = useAction()
+  const dismiss = useDismissKey()
+  return (
+    <Row>
+      <Button
+        edits
+        small
+        variant="outline"
+        label={t('dismiss.action')}
+        onPress={() =>
+          act(() => dismiss.mutateAsync(id), confirmed(t, 'dismiss', { name }))
+        }
+      />
+    </Row>
+  )
+}
 
 /** A device that has called and waits for an owner, with what saying yes will do. */
 export function WaitingDevice({ device, onAdopted }) {
@@ -48,6 +67,7 @@ export function WaitingDevice({ device, onAdopted }) {
       <Text variant="small" color="text">
         {t(mayManage ? `${key}.message` : 'ownerMustAct')}
       </Text>
+      {mayManage && device.awaitingApproval && <Dismiss device={device} />}
       {adopt.error && (
         <Text role="alert" color="error">
           {errorText(adopt.error)}

@@ -9,6 +9,7 @@ const TONES = {
   online: 'success',
   offline: 'error',
   adopting: 'info',
+  updating: 'info',
   pending: 'info',
   reset: 'warning',
   reserved: 'neutral'
@@ -22,5 +23,7 @@ export function standingOf({ status, reserved, awaitingApproval }) {
 
 export const awaitsOwner = (device) =>
   ['pending', 'reset'].includes(standingOf(device))
+export const isReporting = ({ status }) =>
+  ['online', 'updating'].includes(status)
 export const toneOfDevice = (device) => TONES[standingOf(device)]
 export const iconOfDevice = (device) => ICONS[device.type] ?? CircleHelp

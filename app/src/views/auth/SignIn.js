@@ -1,24 +1,23 @@
 import { useTranslation } from 'react-i18next'
-import { Platform } from 'react-native'
-import { useDispatch } from 'react-redux'
 
+import { useServer } from 'api'
 import { Notice } from 'components/ui'
 import { AuthPage } from 'layouts/AuthPage'
 import { useParams } from 'navigation'
-import { chooseServer, useSession } from 'store'
+import { useSession } from 'store'
 import { Alternative } from './Alternative'
+import { ChangeServer, choosesServer } from './ChangeServer'
 import { SignInForm } from './credentialForms'
 import { ServerAddress } from './ServerAddress'
+import SignUp from './SignUp'
 
-// A browser's server is the one that served the page.
-const choosesServer = Platform.OS !== 'web'
-
-export default function SignIn() {
+function Entrance() {
   const { t } = useTranslation('auth')
-  const dispatch = useDispatch()
   const { next } = useParams()
-  const { serverUrl, hasExpired } = useSession()
-  if (choosesServer && !serverUrl) return <ServerAddress />
+  const { hasExpired } = useSession()
+  // The form does not wait for this answer: a server is new only once.
+  const isNewServer = useServer().data?.hasAccounts === false
+  if (isNewServer) return <SignUp footer={<ChangeServer />} />
 
   const footer = (
     <>
@@ -29,16 +28,8 @@ export default function SignIn() {
         params={{ next }}
       />
       <Alternative label={t('reset.forgot')} to="ResetPassword" />
-      {choosesServer && (
-        <>
-          <Alternative label={t('invite.have')} to="Invite" />
-          <Alternative
-            question={serverUrl}
-            label={t('server.change')}
-            onPress={() => dispatch(chooseServer(null))}
-          />
-        </>
-      )}
+      {choosesServer && <Alternative label={t('invite.have')} to="Invite" />}
+      <ChangeServer />
     </>
   )
   return (
@@ -47,4 +38,9 @@ export default function SignIn() {
       <SignInForm />
     </AuthPage>
   )
+}
+
+export default function SignIn() {
+  const { serverUrl } = useSession()
+  return choosesServer && !serverUrl ? <ServerAddress /> : <Entrance />
 }

@@ -7,7 +7,7 @@ import { useParams } from 'navigation'
 import { Alternative } from './Alternative'
 import { SignUpForm } from './credentialForms'
 
-export default function SignUp() {
+export default function SignUp({ footer }) {
   const { t } = useTranslation('auth')
   const { next } = useParams()
   const server = useServer({
@@ -18,12 +18,16 @@ export default function SignUp() {
       title={t('signUpTitle')}
       description={t('signUpDescription')}
       footer={
-        <Alternative
-          question={t('haveAccount')}
-          label={t('signIn')}
-          to="SignIn"
-          params={{ next }}
-        />
+        server.data?.hasAccounts === false ? (
+          footer
+        ) : (
+          <Alternative
+            question={t('haveAccount')}
+            label={t('signIn')}
+            to="SignIn"
+            params={{ next }}
+          />
+        )
       }
     >
       <QueryState query={server}>
