@@ -200,3 +200,6 @@ export const routes = [
 ]
 
 export const routeNamed = (name) => routes.find((route) => route.name === name)
+
+/** The permission that a screen's changes need. An item's screen goes by its list. */
+export const editsOf = (route) => route.edits ?? routeNamed(route.parent)?.edits

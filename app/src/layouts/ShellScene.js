@@ -6,9 +6,9 @@ import { View } from 'react-native'
 import { ScreenVisible, useSites } from 'api'
 import {
   isUnserved,
-  ManagedElsewhere,
-  SiteBanner
-} from 'components/controllers/SiteBanner'
+  ManagedElsewhere
+} from 'components/controllers/ManagedElsewhere'
+import { SiteBanner } from 'components/controllers/SiteBanner'
 import { Button, ErrorState, Loading, Page, QueryState } from 'components/ui'
 import { mayOpen, PageContext } from 'navigation'
 import { routeNamed } from 'routes'

@@ -21,13 +21,15 @@ export const bodyFont = Platform.select({
 const PHONE_BELOW = 768
 const WIDE_FROM = 1200
 
-/** Which layout the window calls for, and how tall a control is in it. */
+/** Which layout the window calls for, and how large a control is in it. */
 export function useLayout() {
   const { width } = useWindowDimensions()
   const isPhone = width < PHONE_BELOW
   return {
     isPhone,
     isWide: width >= WIDE_FROM,
-    controlSize: isPhone ? TOUCH_SIZE : 36
+    controlSize: isPhone ? TOUCH_SIZE : 36,
+    // Below 16 px a phone's browser zooms in on a field.
+    fieldFontSize: isPhone ? 16 : 14
   }
 }

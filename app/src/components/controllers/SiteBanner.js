@@ -2,29 +2,8 @@ import Lock from 'lucide-react-native/icons/lock'
 import { useTranslation } from 'react-i18next'
 
 import { can } from '#rules/roles.js'
-import { Banner, Button, Card, Empty, Page } from 'components/ui'
-import { routeNamed } from 'routes'
-
-const editsOf = (route) => route.edits ?? routeNamed(route.parent)?.edits
-
-export const isUnserved = (route, site) =>
-  Boolean(site?.unserved.includes(editsOf(route)))
-
-/** In place of a screen that the site's controller has nothing for. */
-export function ManagedElsewhere({ route, site }) {
-  const { t } = useTranslation('controllers')
-  return (
-    <Page>
-      <Card>
-        <Empty
-          icon={Lock}
-          title={t('managedIn', { context: site.controller.product })}
-          message={site.limits[editsOf(route)]}
-        />
-      </Card>
-    </Page>
-  )
-}
+import { Banner, Button } from 'components/ui'
+import { editsOf } from 'routes'
 
 /** Why a site's data is old, or else why this screen cannot change it. */
 export function SiteBanner({ route, site: { controller, limits, role } }) {

@@ -7,7 +7,12 @@ import { Form, FormDialog, TextField } from 'components/form'
 import { Button, Card, Facts, useToast } from 'components/ui'
 import { useUser } from 'store'
 
-const schemas = () => import('#rules/schemas/account.js')
+const passwordChangeSchema = () =>
+  import('#rules/schemas/account.js').then(
+    (rules) => rules.passwordChangeSchema
+  )
+const profileSchema = () =>
+  import('#rules/schemas/account.js').then((rules) => rules.profileSchema)
 
 function PasswordDialog({ onClose }) {
   const { t } = useTranslation('settings')
@@ -22,7 +27,7 @@ function PasswordDialog({ onClose }) {
   return (
     <FormDialog
       title={t('password.change')}
-      schema={async () => (await schemas()).passwordChangeSchema}
+      schema={passwordChangeSchema}
       defaults={{ currentPassword: '', password: '' }}
       onSubmit={submit}
       onClose={onClose}
@@ -79,7 +84,7 @@ export function ProfileCard() {
         ]}
       />
       <Form
-        schema={async () => (await schemas()).profileSchema}
+        schema={profileSchema}
         defaults={{ name: user.name }}
         onSubmit={submit}
       >

@@ -8,8 +8,8 @@ import { FormDialog, TextField } from 'components/form'
 import { Button, Notice, useToast } from 'components/ui'
 import { pasteText } from 'platform/clipboard'
 
-const schema = async () =>
-  (await import('#rules/schemas/ssh-key.js')).sshKeySchema
+const schema = () =>
+  import('#rules/schemas/ssh-key.js').then((rules) => rules.sshKeySchema)
 
 function PasteButton() {
   const { t } = useTranslation('ssh')

@@ -1,40 +1,21 @@
 import Download from 'lucide-react-native/icons/download'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
-import X from 'lucide-react-native/icons/x'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import {
   Button,
-  Checkbox,
   IconButton,
   Menu,
   Row,
   SearchInput,
   Select,
   Stack,
-  Text,
-  useToast
+  Text
 } from 'components/ui'
-import { useLayout } from 'theme'
-
-/** Runs one action at a time, and shows its failure. */
-function useAction() {
-  const toast = useToast()
-  const [running, setRunning] = useState(null)
-  async function run(name, action) {
-    setRunning(name)
-    try {
-      await action()
-    } catch (error) {
-      toast.error(error)
-    }
-    setRunning(null)
-  }
-  return { running, run }
-}
+import { useRunning } from './useRunning'
 
 const SearchBox = ({ label, state, style }) => (
   <SearchInput
@@ -88,7 +69,7 @@ function Total({ total }) {
 
 function WideToolbar({ searchLabel, state, filters, total, onExport }) {
   const { t } = useTranslation()
-  const { running, run } = useAction()
+  const { running, run } = useRunning()
   return (
     <Row wrap>
       {searchLabel ? (
@@ -123,7 +104,7 @@ function NarrowToolbar({
   onStartSelecting
 }) {
   const { t } = useTranslation()
-  const { run } = useAction()
+  const { run } = useRunning()
   const [isUnfolded, setUnfolded] = useState(
     filters.some(({ key }) => state.params[key])
   )
@@ -170,44 +151,6 @@ function NarrowToolbar({
 
 export const Toolbar = ({ isNarrow, ...props }) =>
   isNarrow ? <NarrowToolbar {...props} /> : <WideToolbar {...props} />
-
-export function BulkBar({ selection, actions, onDone }) {
-  const { t } = useTranslation()
-  const { isPhone } = useLayout()
-  const { running, run } = useAction()
-  const { chosen } = selection
-  async function apply(action) {
-    if ((await action.onPress(chosen)) !== false) onDone()
-  }
-  return (
-    <Row wrap>
-      {isPhone && (
-        <Checkbox
-          hideLabel
-          label={t('table.selectAll')}
-          value={selection.coverage}
-          onChange={selection.tickAll}
-        />
-      )}
-      <Text role="status" variant="strong">
-        {t('table.selected', { count: chosen.length })}
-      </Text>
-      {actions.map((action) => (
-        <Button
-          key={action.label}
-          edits
-          variant="outline"
-          label={action.label}
-          icon={action.icon}
-          disabled={chosen.length === 0}
-          busy={running === action.label}
-          onPress={() => run(action.label, () => apply(action))}
-        />
-      ))}
-      <IconButton label={t('table.clearSelection')} icon={X} onPress={onDone} />
-    </Row>
-  )
-}
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

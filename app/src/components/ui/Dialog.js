@@ -12,13 +12,7 @@ export function Dialog({ footer, children, ...frame }) {
   const [ask, question] = useQuestion()
   const [failure, setFailure] = useState(null)
   const toast = useMemo(
-    () => ({
-      success(text) {
-        setFailure(null)
-        pageToast.success(text)
-      },
-      error: setFailure
-    }),
+    () => ({ ...pageToast, error: setFailure }),
     [pageToast]
   )
   const ending = (failure || footer) && (
@@ -28,9 +22,14 @@ export function Dialog({ footer, children, ...frame }) {
     </Stack>
   )
 
+  function askAfresh(asked) {
+    setFailure(null)
+    return ask(asked)
+  }
+
   return (
     <ToastContext value={toast}>
-      <ConfirmContext value={ask}>
+      <ConfirmContext value={askAfresh}>
         <DialogFrame {...frame} footer={ending}>
           {children}
           {question}

@@ -11,9 +11,8 @@ const LONGEST_SEARCH = 100
 /** `label` is for screen readers; `after` sits inside the frame, at its end. */
 export function Input({ label, icon, after, invalid, style, ...props }) {
   const { colors } = useTheme()
-  const { isPhone, controlSize } = useLayout()
-  // Below 16 px a phone's browser zooms in on the field.
-  const size = { minHeight: controlSize - 2, fontSize: isPhone ? 16 : 14 }
+  const { controlSize, fieldFontSize } = useLayout()
+  const size = { minHeight: controlSize - 2, fontSize: fieldFontSize }
   return (
     <GluestackInput
       isInvalid={invalid}

@@ -60,7 +60,7 @@ function Wheel({ ref, ...choices }) {
 
 export function Select({ invalid, style, ...choices }) {
   const styles = useStyles()
-  const { controlSize } = useLayout()
+  const { controlSize, fieldFontSize } = useLayout()
   return (
     <View
       style={[
@@ -73,7 +73,11 @@ export function Select({ invalid, style, ...choices }) {
       {Platform.OS === 'ios' ? (
         <Wheel {...choices} />
       ) : (
-        <Choices {...choices} aria-invalid={invalid} style={styles.menu} />
+        <Choices
+          {...choices}
+          aria-invalid={invalid}
+          style={[styles.menu, { fontSize: fieldFontSize }]}
+        />
       )}
       {Platform.OS !== 'android' && (
         <View style={styles.arrow}>
@@ -115,7 +119,6 @@ const useStyles = makeStyles((colors) => ({
         paddingLeft: 10,
         paddingRight: 32,
         fontFamily: bodyFont,
-        fontSize: 14,
         textOverflow: 'ellipsis',
         cursor: 'pointer'
       }

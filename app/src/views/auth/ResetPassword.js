@@ -9,8 +9,8 @@ import { startSession } from 'store'
 import { Alternative } from './Alternative'
 import { LinkForm, useLink } from './links'
 
-const schema = async () =>
-  (await import('#rules/schemas/account.js')).passwordResetSchema
+const schema = () =>
+  import('#rules/schemas/account.js').then((rules) => rules.passwordResetSchema)
 
 export default function ResetPassword() {
   const { t } = useTranslation('auth')

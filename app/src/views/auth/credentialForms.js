@@ -7,7 +7,10 @@ import { startSession } from 'store'
 import { useLayout } from 'theme'
 import { GoogleButton } from './GoogleButton'
 
-const accountRules = () => import('#rules/schemas/account.js')
+const signInSchema = () =>
+  import('#rules/schemas/account.js').then((rules) => rules.signInSchema)
+const signUpSchema = () =>
+  import('#rules/schemas/account.js').then((rules) => rules.signUpSchema)
 
 function EntryForm({ enter, invite, onEntered, ...form }) {
   const dispatch = useDispatch()
@@ -28,7 +31,7 @@ export function SignInForm() {
   const { isPhone } = useLayout()
   return (
     <EntryForm
-      schema={async () => (await accountRules()).signInSchema}
+      schema={signInSchema}
       defaults={{ email: '', password: '' }}
       enter={api.auth.signIn}
       submitLabel={t('signIn')}
@@ -49,7 +52,7 @@ export function SignUpForm({ invite, needsSetupCode, onEntered }) {
   const { isPhone } = useLayout()
   return (
     <EntryForm
-      schema={async () => (await accountRules()).signUpSchema}
+      schema={signUpSchema}
       defaults={{ name: '', email: '', password: '', setupCode: '' }}
       enter={(values) => api.auth.signUp({ ...values, invite })}
       invite={invite}

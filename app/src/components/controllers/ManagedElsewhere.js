@@ -1,0 +1,24 @@
+import Lock from 'lucide-react-native/icons/lock'
+import { useTranslation } from 'react-i18next'
+
+import { Card, Empty, Page } from 'components/ui'
+import { editsOf } from 'routes'
+
+export const isUnserved = (route, site) =>
+  Boolean(site?.unserved.includes(editsOf(route)))
+
+/** In place of a screen that the site's controller has nothing for. */
+export function ManagedElsewhere({ route, site }) {
+  const { t } = useTranslation('controllers')
+  return (
+    <Page>
+      <Card>
+        <Empty
+          icon={Lock}
+          title={t('managedIn', { context: site.controller.product })}
+          message={site.limits[editsOf(route)]}
+        />
+      </Card>
+    </Page>
+  )
+}
