@@ -2,6 +2,7 @@ import path from 'node:path'
 import knex from 'knex'
 import { LRUCache } from 'lru-cache'
 import { SetupError } from '#server/setup-error.js'
+import { scheduleCheckpoints } from './checkpoints.js'
 import { causeOf } from './faults.js'
 
 const CONNECT_TIMEOUT_MS = 5000
@@ -16,7 +17,7 @@ export const APPLICATION_NAME = 'sitewave'
 export const sqliteFile = (dataDir) => path.join(dataDir, 'sitewave.db')
 
 /** Knex prepares every statement anew, which costs more than most take to run. */
-function reuseStatements(connection) {
+function reuseStatements(connection, beforeWrite) {
   const prepare = connection.prepare.bind(connection)
   const statements = new LRUCache({
     max: 500,
@@ -26,24 +27,25 @@ function reuseStatements(connection) {
     // SQLite plans a statement anew each time a bare LIMIT parameter is bound.
     memoMethod: (sql) => prepare(sql.replaceAll(' limit ?', ' limit 0 + ?'))
   })
-  // A transaction that reads first fails at once if a command writes meanwhile.
-  // One that takes the lock first waits for its turn instead.
-  connection.prepare = (sql) =>
-    statements.memo(sql === 'BEGIN;' ? 'BEGIN IMMEDIATE' : sql)
+  connection.prepare = (sql) => {
+    // A transaction that reads first fails at once if a command writes meanwhile.
+    // One that takes the lock first waits for its turn instead.
+    const statement = statements.memo(
+      sql === 'BEGIN;' ? 'BEGIN IMMEDIATE' : sql
+    )
+    if (!statement.readonly) beforeWrite()
+    return statement
+  }
 }
 
-function sqliteOptions(dataDir) {
+function sqliteOptions(dataDir, note) {
   const afterCreate = (connection, done) => {
     // Small pages keep each commit small, which spares SD cards. Must precede WAL.
     connection.pragma('page_size = 1024')
     connection.pragma('journal_mode = WAL')
     connection.pragma('synchronous = FULL')
-    // 4 MB, as with usual pages. Each checkpoint writes the busiest pages again.
-    connection.pragma('wal_autocheckpoint = 4000')
     connection.pragma('foreign_keys = ON')
-    // The log grows during a backup or a restore, and should shrink again.
-    connection.pragma('journal_size_limit = 16000000')
-    reuseStatements(connection)
+    reuseStatements(connection, scheduleCheckpoints(connection, note))
     done()
   }
   return {
@@ -94,7 +96,7 @@ export async function connect(settings, log) {
   const db = knex({
     ...(databaseUrl
       ? await postgresOptions(databaseUrl)
-      : sqliteOptions(dataDir)),
+      : sqliteOptions(dataDir, note)),
     // Otherwise a failed query puts its values, secrets too, in the error.
     compileSqlOnError: false,
     log: { warn: note, error: note }
