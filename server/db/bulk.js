@@ -1,3 +1,4 @@
+import { runStatement } from './fixed.js'
 import { isPostgres } from './open.js'
 
 // Knex writes a many-row SQLite insert as a UNION of at most 500 SELECTs, which
@@ -19,11 +20,13 @@ export async function insertRows(db, table, rows, suffix = '') {
   const columns = Object.keys(rows[0])
   const placeholders = `(${columns.map(() => '?')})`
   for (const chunk of chunksOf(rows)) {
-    await db.raw(
-      `insert into "${table}" (${quoted(columns)})
-       values ${chunk.map(() => placeholders)} ${suffix}`,
-      chunk.flatMap((row) => columns.map((name) => row[name] ?? null))
-    )
+    const bindings = []
+    for (const row of chunk) {
+      for (const name of columns) bindings.push(row[name] ?? null)
+    }
+    const sql = `insert into "${table}" (${quoted(columns)})
+      values ${chunk.map(() => placeholders)} ${suffix}`
+    await runStatement(db, { sql, bindings })
   }
 }
 

@@ -2,16 +2,21 @@
 // longer to build and dispatch a short query than SQLite takes to answer it.
 import { isPostgres } from './open.js'
 
-/** The rows of a SELECT, given as `{ sql, bindings }`. `db` may be a transaction. */
-export async function selectRows(db, statement) {
+/** Runs `{ sql, bindings }` and returns the driver's answer. `db` may be a transaction. */
+export async function runStatement(db, statement) {
   const { client } = db
   const connection = await client.acquireConnection()
   try {
-    const { response } = await client.query(connection, statement)
-    return isPostgres(db) ? response.rows : response
+    return (await client.query(connection, statement)).response
   } finally {
     await client.releaseConnection(connection)
   }
+}
+
+/** The rows of a SELECT. */
+export async function selectRows(db, statement) {
+  const response = await runStatement(db, statement)
+  return isPostgres(db) ? response.rows : response
 }
 
 function compile(db, build) {

@@ -1,6 +1,10 @@
+import { fixedQuery } from '#server/db/fixed.js'
+
 const CHECK_EVERY_MS = 1000
 
 const FAULTS = { EADDRINUSE: 'inUse', EACCES: 'notAllowed' }
+
+const storedKeys = fixedQuery((db) => db('console_keys').select('fingerprint'))
 
 /**
  * Keeps the SSH console in step with the stored keys: it listens only while there is one,
@@ -27,9 +31,8 @@ export function createSshConsole(services) {
   }
 
   async function follow() {
-    const fingerprints = isClosed
-      ? []
-      : await db('console_keys').pluck('fingerprint')
+    const keys = isClosed ? [] : await storedKeys(db)
+    const fingerprints = keys.map(({ fingerprint }) => fingerprint)
     listener?.keepOnly(fingerprints)
     if (fingerprints.length > 0) return listener ?? open()
     await listener?.close()
