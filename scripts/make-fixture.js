@@ -7,6 +7,7 @@ import { restoreBackup, writeBackup } from '#server/backup/index.js'
 import { withExistingDatabase } from '#server/db/existing.js'
 import { sqliteFile } from '#server/db/open.js'
 import { FIXTURES, FIXTURE_KEY, answersOf } from '#server/db/testing/fixture.js'
+import { FORMAT } from '#server/link/protocol.js'
 import { VERSION } from '#server/settings.js'
 import { startInstallation } from '#server/testing/installation.js'
 import { emptyPlace } from '#server/testing/place.js'
@@ -22,6 +23,7 @@ async function makeFixture(t) {
   await backend.stop()
   rmSync(folder, { recursive: true, force: true })
   mkdirSync(folder, { recursive: true })
+  writeFileSync(path.join(folder, 'link-format'), FORMAT)
   const backup = {
     file: path.join(folder, 'backup.age'),
     passphrase: FIXTURE_KEY

@@ -1,14 +1,18 @@
 // scripts/make-fixture.js writes the fixtures. A failure here means that an
 // upgrade would lose or change what people have.
 import assert from 'node:assert/strict'
-import { readFileSync, readdirSync, writeFileSync } from 'node:fs'
+import { readdirSync } from 'node:fs'
 import path from 'node:path'
 import { test } from 'node:test'
-import { gunzipSync } from 'node:zlib'
 import { restoreBackup } from '#server/backup/index.js'
 import { emptyPlace } from '#server/testing/place.js'
-import { sqliteFile } from './open.js'
-import { FIXTURES, FIXTURE_KEY, answersOf } from './testing/fixture.js'
+import {
+  FIXTURES,
+  FIXTURE_KEY,
+  answersOf,
+  placeOfFixture,
+  unpack
+} from './testing/fixture.js'
 
 /** Later releases may add fields to an answer. */
 function knownPart(value, recorded) {
@@ -25,11 +29,8 @@ function knownPart(value, recorded) {
 }
 
 for (const version of readdirSync(FIXTURES)) {
-  const fileOf = (name) => path.join(FIXTURES, version, name)
-  const unpack = (name) => gunzipSync(readFileSync(fileOf(`${name}.gz`)))
-
   async function assertWhole(settings) {
-    const { answers, ...asked } = JSON.parse(unpack('answers.json'))
+    const { answers, ...asked } = JSON.parse(unpack(version, 'answers.json'))
     const paths = Object.keys(answers)
     const given = await answersOf(settings, { ...asked, paths })
     for (const url of paths) {
@@ -41,16 +42,17 @@ for (const version of readdirSync(FIXTURES)) {
   }
 
   test(`the SQLite file of ${version} opens whole`, async (t) => {
-    const { settings } = await emptyPlace(t, { sqlite: true })
-    writeFileSync(sqliteFile(settings.dataDir), unpack('sitewave.db'))
-    await assertWhole(settings)
+    await assertWhole(await placeOfFixture(t, version))
   })
 
   test(`the backup of ${version} restores whole`, async (t) => {
     const { settings } = await emptyPlace(t)
     await restoreBackup(
       { ...settings, secretKey: FIXTURE_KEY },
-      { file: fileOf('backup.age'), passphrase: FIXTURE_KEY }
+      {
+        file: path.join(FIXTURES, version, 'backup.age'),
+        passphrase: FIXTURE_KEY
+      }
     )
     await assertWhole(settings)
   })

@@ -1,16 +1,15 @@
 // What both ends of a link agree on. docs/on-site.md describes the exchange.
 import { createHash } from 'node:crypto'
-import { readdirSync } from 'node:fs'
 import Joi from 'joi'
-
-const PROTOCOL = 1
-const MIGRATIONS = new URL('../db/migrations', import.meta.url)
 
 export const digestOf = (value) =>
   createHash('sha256').update(JSON.stringify(value)).digest('hex').slice(0, 20)
 
-/** Rows cross the link as they are stored, so both ends need the same tables. */
-export const FORMAT = `${PROTOCOL}-${digestOf(readdirSync(MIGRATIONS).sort())}`
+/**
+ * Releases of one format can link. Rows cross as they are stored, so raise it when a
+ * message, a table that crosses, or the encoding of its values changes.
+ */
+export const FORMAT = '1'
 export const FORMAT_HEADER = 'x-sitewave-link'
 export const OTHER_FORMAT_STATUS = 426
 
