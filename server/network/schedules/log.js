@@ -3,12 +3,14 @@
 // A site's ledger holds the plan as last seen and the time up to which it is logged.
 // It is written with the events, under the site's lock, so each is logged once, and
 // with its true time, however late the server or whichever process gets to it.
-import { SECOND } from '#server/time.js'
+import { DAY, SECOND } from '#server/time.js'
 import { schedulesInUse } from './configuration.js'
 import { advanceSpells, nextLooks } from './spells.js'
 import { nextSwitches, replay, takeOver } from './switches.js'
 
 const LOOK_EVERY_MS = 3 * SECOND
+// Schedules are weekly, so no switch is due later than this by a clock that is right.
+const LATEST_DUE_MS = 8 * DAY
 const NO_PLAN = { timezone: 'UTC', schedules: {}, subjects: [] }
 
 /** A linked controller logs its own sites, and a read-only one switches nothing. */
@@ -51,16 +53,29 @@ async function loadPlan(db, site, earlier) {
   }
 }
 
+/** Null if there is none, or if a clock that was far ahead has since been put right. */
+async function readLedger({ db, now }, siteId) {
+  const row = await db('schedule_ledgers').where({ siteId }).first()
+  const ledger = row ? JSON.parse(row.ledger) : null
+  if (!(ledger?.loggedUntil > now + DAY)) return ledger
+  await db('events')
+    .where({ siteId })
+    .where('at', '>', now)
+    .whereIn('type', ['scheduledOff', 'scheduledOn'])
+    .delete()
+  return null
+}
+
 /** Call this, holding the site's lock, after a change to what is scheduled. */
 export async function logSwitches(call) {
   const { services, db } = call
   const site = await db('sites').where({ id: call.site.id }).first()
-  const row = await db('schedule_ledgers').where({ siteId: site.id }).first()
   const isLogged = await isLoggedHere(call, site)
-  const ledger =
-    row && isLogged
-      ? JSON.parse(row.ledger)
-      : { plan: NO_PLAN, spells: [], loggedUntil: call.now }
+  const ledger = (isLogged && (await readLedger(call, site.id))) || {
+    plan: NO_PLAN,
+    spells: [],
+    loggedUntil: call.now
+  }
   // A clock that was set back must not repeat a switch.
   const now = Math.max(call.now, ledger.loggedUntil)
 
@@ -95,6 +110,7 @@ const dueSiteIds = (db, now) =>
   db('sites')
     .leftJoin('schedule_ledgers as ledgers', 'ledgers.siteId', 'sites.id')
     .where('dueAt', '<=', now)
+    .orWhere('dueAt', '>', now + LATEST_DUE_MS)
     .orWhereRaw('?? <> ??', ['ledgers.configVersion', 'sites.configVersion'])
     .orWhere((fresh) =>
       fresh

@@ -82,6 +82,18 @@ test('an SSID is off at 22:01, and each switch is logged once, with no clients t
   assert.deepEqual(await logged(), ['05T21:00 Off Guest', '05T23:00 On Guest'])
 })
 
+test('after a clock that was years ahead is put right, the timeline follows the schedule again', async (t) => {
+  const { owner, clock, scheduled, addSsid, at, logged } = await evening(t)
+  const { id } = await addSsid('Guest', scheduled)
+  clock.set('2029-01-05T12:00Z')
+  await at()
+  await at('05T21:10')
+  await at('05T22:30')
+  await owner.put(`/ssids/${id}`, { scheduleProfileId: null })
+  await at('07T12:00')
+  assert.deepEqual(await logged(), ['05T21:00 Off Guest', '05T21:30 On Guest'])
+})
+
 test('assigning a schedule applies on save, and leaves a deployed SSID deployed', async (t) => {
   const world = await evening(t)
   const { owner, scheduled, addSsid, at, logged } = world
