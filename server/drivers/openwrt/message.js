@@ -9,6 +9,9 @@ const ENVELOPE_BYTES = 4096
 const HEADING_BYTES = 512
 // Parsing holds up the server, so no further report is begun after this much text.
 const ENOUGH_TEXT_BYTES = LIMITS.reportBytes
+// More than any request that is read whole. Anyone can gzip millions into a few kB.
+const MOST_SECTIONS =
+  (LIMITS.reportsPerRequest + 1) * LIMITS.sectionsPerReport * 2
 const END = '\n@end'
 const REPORT_HEADING =
   /^(\d{1,15}) (\d{1,10}(?:\.\d+)?) (-?\d{1,12})( thinned)?/
@@ -64,7 +67,7 @@ function readEnvelope(text) {
 
 /** `from` and `to` are the offsets of the line breaks before the first section and `@end`. */
 function* sectionsOf(text, from, to) {
-  while (from < to) {
+  for (let count = 0; from < to && count < MOST_SECTIONS; count++) {
     const lineEnd = text.indexOf('\n', from + 1)
     const next = text.indexOf('\n@', lineEnd)
     const heading = text.slice(
