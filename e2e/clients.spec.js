@@ -39,6 +39,7 @@ async function openMixedClients({ page, server, owner }) {
   })
   await page.goto(`/app/sites/${site.id}/clients`)
   await expect(rowsOf(page)).toHaveCount(3)
+  return { site, router }
 }
 
 test('a site with no devices says where clients come from', async ({
@@ -154,4 +155,24 @@ test.describe(() => {
     await page.getByRole('link', { name: /till-1/ }).click()
     await expect(page.getByText(/has stopped reporting/)).toBeVisible()
   })
+})
+
+test('a wired client says when no router cuts it off', async ({
+  page,
+  server,
+  owner
+}) => {
+  const { site, router } = await openMixedClients({ page, server, owner })
+  const client = `/sites/${site.id}/clients/${PRINTER}`
+  await owner.put(client, { blocked: true })
+  await router.answerConfiguration('Its flash is full')
+  await page.goto(`/app${client}`)
+  await expect(page.getByRole('alert')).toContainText(
+    /The block is not enforced.*Counter.*Its flash is full/
+  )
+  await expectAccessible(page)
+
+  await server.services.db('devices').update({ type: 'switch' })
+  await page.reload()
+  await expect(page.getByText(/only a router can cut it off/)).toBeVisible()
 })

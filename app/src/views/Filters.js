@@ -94,6 +94,7 @@ export default function Filters() {
       }
     >
       <RouterStatus
+        feature="filters"
         hidesSuccess={!query.items.some((one) => one.siteId === site.id)}
       />
       <Row>

@@ -14,7 +14,10 @@ export default function Firewall() {
   const groupsQuery = useFirewallGroups(id)
   return (
     <Page title={t('title')} description={t('description')}>
-      <RouterStatus hidesSuccess={!rulesQuery.data?.items.length} />
+      <RouterStatus
+        feature="firewall"
+        hidesSuccess={!rulesQuery.data?.items.length}
+      />
       <QueryState query={rulesQuery}>
         {({ items: rules }) => (
           <QueryState query={groupsQuery}>

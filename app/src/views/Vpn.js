@@ -22,7 +22,7 @@ export default function Vpn() {
       description={t('description')}
       actions={addButton(t('add'))}
     >
-      <RouterStatus hidesSuccess />
+      <RouterStatus feature="vpn" hidesSuccess />
       <QueryState query={query}>
         {({ items }) => (
           <Card flush title={items.length > 0 ? t('tunnels') : undefined}>

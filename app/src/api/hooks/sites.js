@@ -41,8 +41,12 @@ export const useSaveSite = () =>
 export const useRemoveSite = () =>
   useWrite(api.sites.remove, ['sites', 'members'], { removes: true })
 
-export const useRouterDeployment = (id) =>
-  useRead(['deployment', id], () => api.sites.routerDeployment(id), {
-    refetchInterval: ({ state }) =>
-      isBeingApplied(state.data) ? DEPLOY_POLL_MS : POLL_MS
-  })
+export const useRouterDeployment = (id, feature) =>
+  useRead(
+    ['deployment', id, feature],
+    () => api.sites.routerDeployment(id, { feature }),
+    {
+      refetchInterval: ({ state }) =>
+        isBeingApplied(state.data) ? DEPLOY_POLL_MS : POLL_MS
+    }
+  )

@@ -6,6 +6,7 @@ export const sites = {
   update: (id, values) => http.put(route`/sites/${id}`, values),
   remove: (id) => http.delete(route`/sites/${id}`),
   dashboard: (id) => http.get(route`/sites/${id}/dashboard`),
-  routerDeployment: (id) => http.get(route`/sites/${id}/router-deployment`),
+  routerDeployment: (id, query) =>
+    http.get(route`/sites/${id}/router-deployment`, query),
   topClients: (id, query) => http.get(route`/sites/${id}/top-clients`, query)
 }

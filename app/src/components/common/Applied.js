@@ -69,12 +69,12 @@ export function Applied({ siteId, deployment, none }) {
 }
 
 /**
- * Whether the site's router has all that was saved, deletions included. `hidesSuccess` is
- * for a page that is empty, or whose items show their own state.
+ * Whether the site's router has all that was saved of a `feature`, deletions included.
+ * `hidesSuccess` is for a page that is empty, or whose items show their own state.
  */
-export function RouterStatus({ hidesSuccess }) {
+export function RouterStatus({ feature, hidesSuccess }) {
   const { id } = useSite()
-  const { data } = useRouterDeployment(id)
+  const { data } = useRouterDeployment(id, feature)
   if (!data) return null
   if (hidesSuccess && data.total > 0 && data.applied === data.total) return null
   return <Applied siteId={id} deployment={data} />
