@@ -12,6 +12,13 @@ export function groupBy(items, keyOf) {
 export const indexBy = (items, keyOf) =>
   new Map(items.map((item) => [keyOf(item), item]))
 
+/** A map's value for a key, made on first use. */
+export function entryOf(map, key, create) {
+  let value = map.get(key)
+  if (value === undefined) map.set(key, (value = create(key)))
+  return value
+}
+
 export const distinct = (values) =>
   [...new Set(values)].filter((value) => value != null)
 

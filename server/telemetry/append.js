@@ -1,6 +1,6 @@
+import { entryOf } from '#server/collections.js'
 import { insertRows } from '#server/db/bulk.js'
 import { CLIENTS, EQUIPMENT, encodePart } from './format/inbox.js'
-import { entryOf } from './support.js'
 import { DAY, RAW, SLOT_MS, floorTo, horizon } from './tiers.js'
 
 function slotsOf({ sourceId, from, to }) {

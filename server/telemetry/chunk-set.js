@@ -1,6 +1,6 @@
+import { entryOf } from '#server/collections.js'
 import { decodeChunk, encodeChunk } from './format/chunk.js'
-import { decodeTable, encodeTable } from './format/table.js'
-import { entryOf } from './support.js'
+import { decodeTable, emptyTable, encodeTable } from './format/table.js'
 import { shardOf } from './tiers.js'
 
 /** Some of a site's chunks in one tier, edited in memory during a fold. */
@@ -36,7 +36,7 @@ export class ChunkSet {
 
   read(start, key, layout) {
     const bytes = this.chunk(start, shardOf(this.tier, key)).entries.get(key)
-    if (!bytes) return []
+    if (!bytes) return emptyTable()
     return decodeTable(bytes, 0, layout, { start, step: this.tier.step })
   }
 

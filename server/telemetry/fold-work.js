@@ -1,68 +1,20 @@
 // The computing half of a fold. It reads the database but never writes to it
 // and holds no transaction, so it can pause for requests as often as it likes.
+import { entryOf } from '#server/collections.js'
 import { ChunkSet } from './chunk-set.js'
-import { CLIENTS, EQUIPMENT, firstCopies, readPart } from './format/inbox.js'
-import { TIMES } from './format/table.js'
-import { KINDS, numberToMac } from './kinds.js'
 import { layoutOf } from './layouts.js'
-import { mergeSamples, pushSample } from './samples.js'
+import { mergeSamples } from './samples.js'
 import { Summaries } from './summaries.js'
-import { entryOf } from './support.js'
 import { RAW, RECEIPTS, SITE_KEY, TIERS, floorTo } from './tiers.js'
+import { KeyIssuer, unpackWindow } from './unpack.js'
 
-const RECEIPT_LAYOUT = [TIMES]
+const SUBJECTS_PER_PAUSE = 64
 
-/** Looks up member keys, and numbers the subjects that have none yet. */
-class KeyIssuer {
-  issued = new Map()
-  newMembers = []
-
-  constructor(site) {
-    this.site = site
-  }
-
-  keyOf(kind, identity) {
-    const known = this.site.members.keys.get(identity)
-    if (known !== undefined) return known
-    return entryOf(this.issued, identity, () => {
-      const key = this.site.memberCount + 1 + this.newMembers.length
-      const name = kind === KINDS.client ? numberToMac(identity) : identity
-      this.newMembers.push({
-        siteKey: this.site.key,
-        key,
-        kind: kind.name,
-        name
-      })
-      return key
-    })
-  }
-}
-
-/** One window's samples by member key, without batches that came before. */
-async function unpackWindow({ keys, pause }, receipts, start, inboxRows) {
-  const subjects = new Map()
-  function visit(kind, identity, sample) {
-    const key = keys.keyOf(kind, identity)
-    if (!subjects.has(key)) subjects.set(key, { kind, table: [] })
-    pushSample(kind, subjects.get(key).table, sample)
-  }
-  const keyOf = (sourceId) => keys.keyOf(KINDS.device, sourceId)
-  const received = (sourceId) =>
-    receipts.read(start, keyOf(sourceId), RECEIPT_LAYOUT)
-
-  let copies
-  for (const part of [EQUIPMENT, CLIENTS]) {
-    copies = firstCopies(received)
-    for (const row of inboxRows) {
-      readPart(part, row[part.column], { isNew: copies.isNew, visit })
-      await pause()
-    }
-  }
-  for (const [sourceId, ends] of copies.endsBySource) {
-    const ascending = [...ends].sort((a, b) => a - b)
-    receipts.write(start, keyOf(sourceId), RECEIPT_LAYOUT, ascending)
-  }
-  return subjects
+function merged(tier, start, stored, change) {
+  if (tier !== RAW)
+    return stored.length > 0 ? change.over(stored) : change.table
+  const samples = stored.length > 0 ? stored.concat(change.table) : change.table
+  return mergeSamples(change.kind, samples, start)
 }
 
 /** Merges one subject's change into a tier, and notes what the next must redo. */
@@ -70,11 +22,7 @@ function applyChange(chunks, start, key, change, nextChanges) {
   const { tier } = chunks
   const { kind } = change
   const layout = layoutOf(tier, kind)
-  const stored = chunks.read(start, key, layout)
-  const table =
-    tier === RAW
-      ? mergeSamples(kind, stored.concat(change.table), start)
-      : change.over(stored)
+  const table = merged(tier, start, chunks.read(start, key, layout), change)
   chunks.write(start, key, layout, table)
 
   const next = TIERS[tier.level + 1]
@@ -86,7 +34,18 @@ function applyChange(chunks, start, key, change, nextChanges) {
   else summaries.rollUpSummaries(table, next.step)
 }
 
-const SUBJECTS_PER_PAUSE = 64
+/** `changes` maps a window's start to its subjects. Returns those of the next tier. */
+async function applyChanges(chunks, changes, pause) {
+  const nextChanges = new Map()
+  let done = 0
+  for (const [start, subjects] of changes) {
+    for (const [key, change] of subjects) {
+      applyChange(chunks, start, key, change, nextChanges)
+      if (++done % SUBJECTS_PER_PAUSE === 0) await pause()
+    }
+  }
+  return nextChanges
+}
 
 /**
  * Works out what some inbox windows (a map, in time order, from a window's
@@ -99,7 +58,7 @@ export async function computeFold(db, site, inboxWindows, pause) {
   await receipts.load(db, [...inboxWindows.keys()], [SITE_KEY])
   let changes = new Map()
   for (const [start, rows] of inboxWindows) {
-    const subjects = await unpackWindow({ keys, pause }, receipts, start, rows)
+    const subjects = await unpackWindow({ keys, receipts, pause }, start, rows)
     changes.set(start, subjects)
   }
 
@@ -109,16 +68,10 @@ export async function computeFold(db, site, inboxWindows, pause) {
   for (const tier of TIERS) {
     const chunks = new ChunkSet(site, tier)
     await chunks.load(db, [...changes.keys()], touched)
-    const nextChanges = new Map()
-    let done = 0
-    for (const [start, subjects] of changes) {
-      for (const [key, change] of subjects) {
-        applyChange(chunks, start, key, change, nextChanges)
-        if (++done % SUBJECTS_PER_PAUSE === 0) await pause()
-      }
-    }
+    await pause()
+    changes = await applyChanges(chunks, changes, pause)
     chunkRows.push(...chunks.changedRows())
-    changes = nextChanges
+    await pause()
   }
   return { chunkRows, memberRows: keys.newMembers }
 }

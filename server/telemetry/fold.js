@@ -1,8 +1,9 @@
 // Moves closed windows from the inbox into chunks, a bounded step at a time.
 import { chunksOf, insertRows, upsertRows } from '#server/db/bulk.js'
+import { fixedQuery } from '#server/db/fixed.js'
 import { groupBy } from '#server/collections.js'
+import { createPacer } from '#server/pacer.js'
 import { computeFold } from './fold-work.js'
-import { createPacer } from './support.js'
 import { RAW, SLOT_MS, shardOf } from './tiers.js'
 
 /** How long a window stays open for reports that are merely on their way. */
@@ -14,6 +15,18 @@ const STEP_INBOX_ROWS = 1000
 const STEP_CHUNKS = 200
 
 export const CHUNK_KEY = ['siteKey', 'level', 'start', 'shard']
+
+const sitesToFold = fixedQuery((db, lastDue) => {
+  // A linked site's rows are copies, which its controller folds.
+  const copied = db('sites')
+    .whereNotNull('controllerId')
+    .whereNotNull('mirroredAt')
+    .select('id')
+  return db('series_inbox')
+    .whereNotIn('siteId', copied)
+    .where('start', '<=', lastDue)
+    .distinct('siteId')
+})
 
 /** The start of the last window that the next step should take, or undefined. */
 async function lastWindowOfStep(db, site, lastDue) {
@@ -95,16 +108,7 @@ export async function foldDue(store, deadline = Infinity) {
   const { db, clock } = store
   const now = Math.floor(clock.now() / SLOT_MS)
   const lastDue = now - GRACE_SLOTS - RAW.window
-  // A linked site's rows are copies, which its controller folds.
-  const copied = db('sites')
-    .whereNotNull('controllerId')
-    .whereNotNull('mirroredAt')
-    .select('id')
-  const waiting = await db('series_inbox')
-    .whereNotIn('siteId', copied)
-    .where('start', '<=', lastDue)
-    .distinct()
-    .pluck('siteId')
+  const waiting = (await sitesToFold(db, lastDue)).map((row) => row.siteId)
   const pause = createPacer()
   const failures = []
   while (waiting.length > 0 && performance.now() < deadline) {

@@ -1,3 +1,4 @@
+import { TIMES } from './format/table.js'
 import { KINDS } from './kinds.js'
 import { sampleLayout } from './samples.js'
 import { summaryLayout } from './summaries.js'
@@ -8,6 +9,9 @@ const byKind = (layout) =>
 
 const SAMPLE_LAYOUTS = byKind(sampleLayout)
 const SUMMARY_LAYOUTS = byKind(summaryLayout)
+
+/** A source's receipts are the ends of its batches. */
+export const RECEIPT_LAYOUT = [TIMES]
 
 /** The columns of a kind's table in a tier. */
 export const layoutOf = (tier, kind) =>

@@ -1,4 +1,4 @@
-import { createPacer } from './support.js'
+import { createPacer } from '#server/pacer.js'
 import { HOUR, RECEIPTS, TIERS, horizon } from './tiers.js'
 
 const CHUNKS_PER_DELETE = 100

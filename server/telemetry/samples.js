@@ -1,6 +1,6 @@
 // The raw tier's table. A row is one sample: where it starts, how many slots it
 // covers, the resolution it was measured at, and then its kind's fields.
-import { AMOUNTS, LEVELS, TIMES } from './format/table.js'
+import { AMOUNTS, LEVELS, TIMES, emptyTable } from './format/table.js'
 import { FIRST_GAUGE } from './kinds.js'
 import { RAW } from './tiers.js'
 
@@ -83,7 +83,7 @@ export class SlotWindow {
   /** One sample for each slot that has data, in order. */
   toSamples() {
     const { cells, width } = this
-    const samples = []
+    const samples = emptyTable()
     for (let slot = 0; slot < RAW.window; slot++) {
       if (Number.isNaN(cells[slot * width + RESOLUTION])) continue
       samples.push(this.start + slot, 1)

@@ -2,7 +2,7 @@
 // holds its start, then per field a sum and the slots it was known for, the
 // busiest slot in each direction, and the coarsest resolution that went in.
 // All of these combine exactly, so it does not matter which tier answers.
-import { AMOUNTS, LEVELS, TIMES } from './format/table.js'
+import { AMOUNTS, LEVELS, TIMES, emptyTable } from './format/table.js'
 import { FIRST_GAUGE, RX, TX } from './kinds.js'
 import {
   FIELDS,
@@ -34,7 +34,7 @@ export const summaryLayout = (kind) => [
 ]
 
 export class Summaries {
-  table = []
+  table = emptyTable()
 
   constructor(kind) {
     this.kind = kind
@@ -126,7 +126,7 @@ export class Summaries {
   over(older) {
     const { table } = this
     const { width } = this.columns
-    const merged = []
+    const merged = emptyTable()
     let mine = 0
     let theirs = 0
     while (mine < table.length || theirs < older.length) {

@@ -1,3 +1,5 @@
+import { entryOf } from '#server/collections.js'
+import { createPacer } from '#server/pacer.js'
 import { eachEntry } from './format/chunk.js'
 import { CLIENTS, firstCopies, readPart } from './format/inbox.js'
 import { decodeTable } from './format/table.js'
@@ -6,7 +8,6 @@ import { layoutOf } from './layouts.js'
 import { FIELDS, SLOTS, START, bytesBetween } from './samples.js'
 import { scan } from './scan.js'
 import { SUMS } from './summaries.js'
-import { createPacer, entryOf } from './support.js'
 import { DAY, RAW, TIERS, floorTo, shardOf, toSlotRange } from './tiers.js'
 
 const COARSEST = TIERS.at(-1)

@@ -2,8 +2,8 @@
 import { ByteReader, ByteWriter } from '../format/bytes.js'
 import { eachEntry } from '../format/chunk.js'
 import { readPart } from '../format/inbox.js'
-import { TIMES, decodeTable } from '../format/table.js'
-import { layoutOf } from '../layouts.js'
+import { decodeTable } from '../format/table.js'
+import { RECEIPT_LAYOUT, layoutOf } from '../layouts.js'
 import { SLOTS, START } from '../samples.js'
 import { RAW, RECEIPTS, TIERS, shardOf } from '../tiers.js'
 
@@ -20,7 +20,7 @@ function checkSpan(tier, windowStart, start, slots) {
 }
 
 function checkTable(tier, start, kind, bytes) {
-  const layout = tier === RECEIPTS ? [TIMES] : layoutOf(tier, kind)
+  const layout = tier === RECEIPTS ? RECEIPT_LAYOUT : layoutOf(tier, kind)
   const table = decodeTable(bytes, 0, layout, { start, step: tier.step })
   if (tier === RECEIPTS) return
   let freeFrom = start

@@ -6,9 +6,9 @@
 //
 // In `equipment` the device's and the site's fields follow; in `clients`, each
 // client's MAC and fields.
+import { entryOf } from '#server/collections.js'
 import { FIRST_GAUGE, KINDS, macToNumber, storedValue } from '../kinds.js'
 import { FIELDS, RESOLUTION, SLOTS, START, bytesBetween } from '../samples.js'
-import { entryOf } from '../support.js'
 import { ByteReader, ByteWriter, unzigzag, zigzag } from './bytes.js'
 
 const UNKNOWN = 0

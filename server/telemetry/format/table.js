@@ -25,6 +25,9 @@ const UNKNOWNS = Array.from({ length: MAX_CELLS }, () => NaN)
 const codes = new Float64Array(MAX_CELLS)
 const knownRows = new Uint16Array(MAX_CELLS)
 
+/** Tables start from this, since code that meets only one type of array runs faster. */
+export const emptyTable = () => UNKNOWNS.slice(0, 0)
+
 function writeCodes(from, to) {
   if (from === to) return
   let zeros = 0

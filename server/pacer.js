@@ -1,13 +1,6 @@
-import { setImmediate } from 'node:timers/promises'
+import { setImmediate as nextTurn } from 'node:timers/promises'
 
 const TURN_MS = 8
-
-/** A map's value for a key, made on first use. */
-export function entryOf(map, key, create) {
-  let value = map.get(key)
-  if (value === undefined) map.set(key, (value = create(key)))
-  return value
-}
 
 /**
  * Returns a function to await often during long work. It lets waiting requests
@@ -17,7 +10,7 @@ export function createPacer() {
   let turnStart = performance.now()
   return async () => {
     if (performance.now() - turnStart < TURN_MS) return
-    await setImmediate()
+    await nextTurn()
     turnStart = performance.now()
   }
 }
