@@ -4,15 +4,12 @@ import {
   button,
   chooseFromMenu,
   field,
+  fillSignUp,
+  linkTo,
+  pathOf,
   signInByForm,
   titleOf
 } from './support/shell.js'
-
-async function fillSignUp(page, password = PASSWORD) {
-  await field(page, 'Name').fill('Owner')
-  await field(page, 'Email').fill(' Owner@Example.com ')
-  await field(page, 'Password').fill(password)
-}
 
 async function inviteTo(owner, role) {
   const site = await owner.addSite()
@@ -20,8 +17,7 @@ async function inviteTo(owner, role) {
     role,
     siteIds: [site.id]
   })
-  const { pathname, hash } = new URL(url)
-  return pathname + hash
+  return pathOf(url)
 }
 
 test('a new server opens on sign-up, and its first person stays signed in over a reload, and signs out', async ({
@@ -31,7 +27,7 @@ test('a new server opens on sign-up, and its first person stays signed in over a
   await page.goto('/')
   await expect(page).toHaveTitle('Create your account · Sitewave')
 
-  await fillSignUp(page, 'seven77')
+  await fillSignUp(page, { password: 'seven77' })
   await button(page, 'Create account').click()
   await expect(field(page, 'Password')).toBeFocused()
   await expect(field(page, 'Password')).toHaveAccessibleDescription(
@@ -143,9 +139,7 @@ test('an invite link signs a new person up, and works once', async ({
   await page.reload()
   await fillSignUp(page)
   await page.keyboard.press('Enter')
-  await expect(
-    page.getByRole('main').getByRole('link', { name: /Warehouse/ })
-  ).toBeVisible()
+  await expect(linkTo(page, /Warehouse/)).toBeVisible()
 
   await page.goto(link)
   await expect(page.getByRole('alert')).toContainText(/invite/i)
@@ -162,7 +156,5 @@ test('someone with an account signs in on the invite page and accepts', async ({
   await button(page, 'Sign in').click()
   await signInByForm(page, guest.email)
   await button(page, 'Accept invite').click()
-  await expect(
-    page.getByRole('main').getByRole('link', { name: /Warehouse/ })
-  ).toBeVisible()
+  await expect(linkTo(page, /Warehouse/)).toBeVisible()
 })

@@ -1,6 +1,11 @@
 import { onlineDevice, station } from '#server/testing/equipment.js'
 import { manualClock } from '#server/testing/server.js'
-import { expect, expectAccessible, signInAs, test } from './support/fixtures.js'
+import {
+  expect,
+  expectAccessible,
+  signInAsMember,
+  test
+} from './support/fixtures.js'
 import { confirmFromMenu, filterBy, rowOf, rowsOf } from './support/lists.js'
 import { addOffice, macOf } from './support/office.js'
 import { chooseFromMenu, field } from './support/shell.js'
@@ -120,11 +125,7 @@ test('a viewer opens a client, and can change nothing', async ({
 }) => {
   const owner = await server.signUp()
   const site = await addOffice(server, owner, { clients: 1 })
-  await signInAs(
-    page,
-    server,
-    await server.addMember(owner, 'viewer', [site.id])
-  )
+  await signInAsMember(page, server, owner, 'viewer', site)
   await page.goto(`${site.url}/clients`)
   await page.getByRole('link', { name: /till-1/ }).click()
 

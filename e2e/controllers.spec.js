@@ -10,13 +10,13 @@ import {
 import { freePort } from '#server/testing/ports.js'
 import {
   approveCertificate,
-  signIn,
+  signInToController,
   stepOf,
   testAddress
 } from './support/controllers.js'
 import { test as base, expect, expectAccessible } from './support/fixtures.js'
 import { dialogOf, rowOf, rowsOf } from './support/lists.js'
-import { button, field, openScreen } from './support/shell.js'
+import { button, field, linkTo, openScreen } from './support/shell.js'
 
 const test = base.extend({
   async plain({ server, consoleErrors }, use) {
@@ -70,11 +70,9 @@ test('acceptance 12: an unreachable controller shows the message, is kept offlin
   await field(page, 'Port').fill(String(plain.port))
   await button(page, 'Save').click()
   await approveCertificate(page)
-  await signIn(page, { 'API key': API_KEY })
+  await signInToController(page, { 'API key': API_KEY })
   await button(page, 'Import').click()
-  await expect(
-    page.getByRole('main').getByRole('link', { name: /Depot/ })
-  ).toBeVisible()
+  await expect(linkTo(page, /Depot/)).toBeVisible()
   expect((await owner.get('/controllers')).total).toBe(1)
 })
 
@@ -92,10 +90,10 @@ test('a pasted URL leads step by step to the sites, and more can be imported lat
   await expectAccessible(page)
   await approveCertificate(page)
 
-  await signIn(page, { 'API key': 'mistyped' })
+  await signInToController(page, { 'API key': 'mistyped' })
   await expect(dialogOf(page)).toContainText('The key was refused')
   await expectAccessible(page)
-  await signIn(page, { 'API key': API_KEY })
+  await signInToController(page, { 'API key': API_KEY })
   await page.getByRole('checkbox', { name: 'Depot' }).click()
   await expectAccessible(page)
   await button(page, 'Import').click()
@@ -108,9 +106,7 @@ test('a pasted URL leads step by step to the sites, and more can be imported lat
     page.getByRole('checkbox', { name: 'Shop (imported)' })
   ).toBeDisabled()
   await button(page, 'Import').click()
-  await expect(
-    page.getByRole('main').getByRole('link', { name: /Depot/ })
-  ).toBeVisible()
+  await expect(linkTo(page, /Depot/)).toBeVisible()
   await expectAccessible(page)
 })
 
@@ -124,7 +120,7 @@ test('a changed certificate and a refused key each have their repair', async ({
   await linked.sync()
   await page.goto('/app/sites')
   await expect(rowOf(page, 'Shop')).toContainText('Controller unauthorized')
-  await page.getByRole('main').getByRole('link', { name: /Shop/ }).click()
+  await linkTo(page, /Shop/).click()
   await page.getByRole('link', { name: 'Controller', exact: true }).click()
   await expect(button(page, 'Review certificate')).toBeVisible()
   await expectAccessible(page)
@@ -138,7 +134,7 @@ test('a changed certificate and a refused key each have their repair', async ({
   await page.reload()
   await expect(page.getByText('Sign-in refused')).toBeVisible()
   await button(page, 'Change sign-in').click()
-  await signIn(page, { 'API key': plain.apiKey })
+  await signInToController(page, { 'API key': plain.apiKey })
   await expect(page.getByText('Back office is online.')).toBeVisible()
 })
 

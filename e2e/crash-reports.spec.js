@@ -2,7 +2,7 @@ import { once } from 'node:events'
 import http from 'node:http'
 import { text } from 'node:stream/consumers'
 import { expect, PASSWORD, test } from './support/fixtures.js'
-import { button, field, titleOf } from './support/shell.js'
+import { field, signInByForm, titleOf } from './support/shell.js'
 
 const withSentry = test.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it
@@ -31,12 +31,6 @@ const throwInPage = (page, message) =>
     })
   }, message)
 
-async function signIn(page, { email }) {
-  await field(page, 'Email').fill(email)
-  await field(page, 'Password').fill(PASSWORD)
-  await button(page, 'Sign in').click()
-}
-
 withSentry(
   'errors arrive, with nothing that was typed or shown',
   async ({ page, server, sentry, consoleErrors }) => {
@@ -48,7 +42,7 @@ withSentry(
       route.fulfill({ json: { items: null } })
     )
     await page.goto('/app/settings?q=Warehouse')
-    await signIn(page, owner)
+    await signInByForm(page, owner.email)
     await expect.poll(() => sentry.received.length).toBe(1)
     await throwInPage(
       page,
@@ -91,7 +85,7 @@ withSentry(
     const failed = page.waitForEvent('requestfailed')
     await throwInPage(page, 'broken')
     expect((await failed).url()).toContain('/api/1/envelope/')
-    await signIn(page, owner)
+    await signInByForm(page, owner.email)
     await expect(titleOf(page)).toHaveText('Sites')
     await expect(page.getByRole('alert')).toHaveCount(0)
   }

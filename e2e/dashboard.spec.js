@@ -1,6 +1,7 @@
 import { callingDevice } from '#server/testing/equipment.js'
-import { expect, expectAccessible, signInAs } from './support/fixtures.js'
+import { expect, expectAccessible, signInAsMember } from './support/fixtures.js'
 import { MINUTE, test } from './support/history.js'
+import { radio, setVisibility } from './support/shell.js'
 
 test('a site with no devices says what to do next', async ({
   page,
@@ -20,11 +21,7 @@ test('a site with no devices says what to do next', async ({
   await page.getByRole('link', { name: 'Review devices' }).click()
   await expect(page).toHaveURL(/\/devices$/)
 
-  await signInAs(
-    page,
-    server,
-    await server.addMember(owner, 'viewer', [site.id])
-  )
+  await signInAsMember(page, server, owner, 'viewer', site)
   await page.goto(`/app/sites/${site.id}`)
   await expect(page.getByText(/once an owner adds a device/)).toBeVisible()
   await expect(page.getByRole('link', { name: 'Review devices' })).toBeHidden()
@@ -47,7 +44,7 @@ test('an outage is counted and listed, and opens on the chart', async ({
   await expect(wan.getByRole('img')).toHaveAccessibleName(
     /(79|80)(\.\d+)?% available/
   )
-  await expect(page.getByRole('radio', { name: '24 h' })).toBeChecked()
+  await expect(radio(page, '24 h')).toBeChecked()
   await expect(page.getByTestId('events')).toContainText('Internet went down')
   await expectAccessible(page)
 
@@ -103,12 +100,12 @@ test("top clients follow the chart's range, and keep it when opened", async ({
 
   const top = page.getByTestId('top-clients').getByRole('link')
   await expect(top).toHaveCount(2)
-  await page.getByRole('radio', { name: '1 h' }).click()
+  await radio(page, '1 h').click()
   await expect(top).toHaveText([/^Late/])
 
   await top.click()
   await expect(page.getByRole('heading', { name: 'Late' })).toBeVisible()
-  await expect(page.getByRole('radio', { name: '1 h' })).toBeChecked()
+  await expect(radio(page, '1 h')).toBeChecked()
 })
 
 test('a dashboard asks for nothing while its tab is hidden', async ({
@@ -116,17 +113,10 @@ test('a dashboard asks for nothing while its tab is hidden', async ({
   site
 }) => {
   await site.open()
-  const setVisibility = (value) =>
-    page.evaluate((state) => {
-      Object.defineProperty(document, 'visibilityState', {
-        value: state,
-        configurable: true
-      })
-      document.dispatchEvent(new Event('visibilitychange', { bubbles: true }))
-    }, value)
+
   await page.waitForLoadState('networkidle')
 
-  await setVisibility('hidden')
+  await setVisibility(page, 'hidden')
   const asked = []
   page.on('request', (request) => {
     if (request.resourceType() === 'fetch') asked.push(request.url())
@@ -135,7 +125,7 @@ test('a dashboard asks for nothing while its tab is hidden', async ({
   expect(asked).toEqual([])
 
   const poll = page.waitForRequest(/\/telemetry\?/)
-  await setVisibility('visible')
+  await setVisibility(page, 'visible')
   await page.clock.fastForward('00:10')
   await poll
 })

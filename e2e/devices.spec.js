@@ -1,10 +1,16 @@
 import { callingDevice, onlineDevice } from '#server/testing/equipment.js'
-import { expect, expectAccessible, signInAs, test } from './support/fixtures.js'
+import {
+  expect,
+  expectAccessible,
+  signInAsMember,
+  test
+} from './support/fixtures.js'
 import {
   confirmFromMenu,
   dialogOf,
   exportedCsv,
-  rowOf
+  rowOf,
+  selectRows
 } from './support/lists.js'
 import { button, chooseFromMenu, field, titleOf } from './support/shell.js'
 
@@ -185,11 +191,7 @@ test('a viewer is offered nothing to change', async ({ page, server }) => {
   const owner = await server.signUp()
   const site = await owner.addSite()
   await callingDevice(server, owner, site, { hostname: 'Front' })
-  await signInAs(
-    page,
-    server,
-    await server.addMember(owner, 'viewer', [site.id])
-  )
+  await signInAsMember(page, server, owner, 'viewer', site)
   await page.goto(`/app/sites/${site.id}/devices?add=line`)
 
   await expect(rowOf(page, 'Front')).toContainText('Pending')
@@ -202,8 +204,7 @@ test('a viewer is offered nothing to change', async ({ page, server }) => {
 test('several devices are adopted, restarted and forgotten at once', async ({
   page,
   server,
-  owner,
-  onPhone
+  owner
 }) => {
   const site = await owner.addSite()
   await onlineDevice(server, owner, site, { hostname: 'Hall' })
@@ -215,8 +216,7 @@ test('several devices are adopted, restarted and forgotten at once', async ({
   }
   await page.goto(`/app/sites/${site.id}/devices`)
   async function applyTo(names, action) {
-    if (onPhone) await chooseFromMenu(page, 'List actions', 'Select several')
-    for (const name of names) await field(page, `Select ${name}`).click()
+    await selectRows(page, names)
     const bar = page.getByText(`${names.length} selected`).locator('..')
     await button(bar, action).click()
     await button(dialogOf(page), action).click()

@@ -1,5 +1,16 @@
-import { expect, expectAccessible, signInAs, test } from './support/fixtures.js'
-import { confirmFromMenu, dialogOf, rowOf } from './support/lists.js'
+import { chooseFile } from './support/files.js'
+import {
+  expect,
+  expectAccessible,
+  signInAsMember,
+  test
+} from './support/fixtures.js'
+import {
+  confirmFromMenu,
+  dialogOf,
+  rowOf,
+  selectRows
+} from './support/lists.js'
 import { addOffice, macOf } from './support/office.js'
 import { button, chooseFromMenu, field } from './support/shell.js'
 
@@ -64,15 +75,11 @@ test('an owner adds a hosts file to a category', async ({ page, owner }) => {
   await page.goto(`/app/sites/${site.id}/filters`)
   await button(page, 'Categories').click()
   await field(page, 'Add a list to').selectOption({ label: 'Games' })
-  const choosing = page.waitForEvent('filechooser')
-  await button(page, 'Choose file').click()
-  await (
-    await choosing
-  ).setFiles({
+  const hosts = {
     name: 'hosts.txt',
-    mimeType: 'text/plain',
-    buffer: Buffer.from('\ufeff0.0.0.0 a.example\r\n0.0.0.0 b.example\r\nodd')
-  })
+    text: '\ufeff0.0.0.0 a.example\r\n0.0.0.0 b.example\r\nodd'
+  }
+  await chooseFile(page, hosts, () => button(page, 'Choose file').click())
   await expect(dialogOf(page)).toContainText('hosts.txt added 2 domains')
   await expect(dialogOf(page)).toContainText('“odd” on line 3')
   await expectAccessible(page)
@@ -101,9 +108,7 @@ test('clients get profiles from their page, and many at once', async ({
   await expect(page.getByRole('main').getByText('Filter profile')).toBeVisible()
 
   await page.goto(`${office.url}/clients`)
-  if (onPhone) await chooseFromMenu(page, 'List actions', 'Select several')
-  await tick(page, 'Select till-1')
-  await tick(page, 'Select till-2')
+  await selectRows(page, ['till-1', 'till-2'])
   await button(page, 'Assign profiles').click()
   await field(dialogOf(page), 'Schedule').selectOption({ label: 'Late' })
   await button(page, 'Save').click()
@@ -127,11 +132,7 @@ test('a viewer reads a profile and sees no way to edit it', async ({
     name: 'Staff',
     blockedDomains: ['bad.example']
   })
-  await signInAs(
-    page,
-    server,
-    await server.addMember(owner, 'viewer', [site.id])
-  )
+  await signInAsMember(page, server, owner, 'viewer', site)
   await page.goto(`/app/sites/${site.id}/filters`)
   await page.getByRole('button', { name: 'Staff' }).click()
   await expect(dialogOf(page)).toContainText('bad.example')

@@ -1,10 +1,7 @@
 import { onlineDevice } from '#server/testing/equipment.js'
 import { expect, expectAccessible, test } from './support/fixtures.js'
 import { dialogOf } from './support/lists.js'
-import { button, field } from './support/shell.js'
-
-const itemOf = (page, name) => page.getByRole('group', { name, exact: true })
-const radio = (page, name) => page.getByRole('radio', { name, exact: true })
+import { button, field, itemOf, radio } from './support/shell.js'
 
 async function openSite(page, owner, screen, prepare) {
   const site = await owner.addSite()

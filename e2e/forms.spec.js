@@ -1,8 +1,14 @@
-import { expect, expectAccessible, test } from './support/fixtures.js'
+import {
+  expect,
+  expectAccessible,
+  NO_SERVER,
+  test
+} from './support/fixtures.js'
 import {
   button,
   chooseFromMenu,
   field,
+  linkTo,
   openScreen,
   titleOf
 } from './support/shell.js'
@@ -37,9 +43,7 @@ test('an error sits at its field and takes the focus, and Enter saves', async ({
   await expect(page.getByRole('alert')).toHaveCount(0)
   await page.keyboard.press('Enter')
   await expect(page.getByRole('dialog')).toHaveCount(0)
-  await expect(
-    page.getByRole('main').getByRole('link', { name: /Depot/ })
-  ).toBeVisible()
+  await expect(linkTo(page, /Depot/)).toBeVisible()
 })
 
 test('a form that its address opens starts in its first field', async ({
@@ -149,7 +153,7 @@ test('a save that meets no server loses nothing, and works once it is back', asy
   owner,
   consoleErrors
 }) => {
-  consoleErrors.allow(/ERR_CONNECTION|ERR_EMPTY_RESPONSE/)
+  consoleErrors.allow(NO_SERVER)
   const site = await editSite(page, owner)
   await field(page, 'Name').fill('Depot')
   await server.stop()

@@ -2,9 +2,9 @@
 import { createDevice } from '#agent/testing/device.js'
 import { needsProgram } from '#server/testing/programs.js'
 import { manualClock } from '#server/testing/server.js'
-import { expect, PASSWORD, test as base } from './support/fixtures.js'
+import { expect, test as base } from './support/fixtures.js'
 import { rowOf, rowsOf } from './support/lists.js'
-import { button, field, openScreen } from './support/shell.js'
+import { button, field, fillSignUp, openScreen } from './support/shell.js'
 
 const SCANNER = '00:00:5e:00:53:42'
 const clock = manualClock(Date.now())
@@ -35,9 +35,7 @@ test('sign up, add a site, adopt a device, watch it live and deploy a network', 
 
   await test.step('sign up and add Warehouse', async () => {
     await page.goto('/')
-    await field(page, 'Name').fill('Site Owner')
-    await field(page, 'Email').fill('owner@example.com')
-    await field(page, 'Password').fill(PASSWORD)
+    await fillSignUp(page, { name: 'Site Owner' })
     await page.keyboard.press('Enter')
     await button(page, 'Create your first site').click()
     await field(page, 'Name').fill('Warehouse')

@@ -10,12 +10,12 @@ import { serveInProcess } from '#server/testing/process.js'
 import { adoptSimulatedSite } from '../simulator/adopt.js'
 import {
   approveCertificate,
-  signIn,
+  signInToController,
   testAddress
 } from './support/controllers.js'
 import { test as base, expect, PASSWORD } from './support/fixtures.js'
 import { dialogOf, rowOf } from './support/lists.js'
-import { button, field, openScreen } from './support/shell.js'
+import { button, field, linkTo, openScreen } from './support/shell.js'
 
 // A process of its own keeps real time, and its devices report every 10 s.
 const REPORTS = { timeout: 60_000 }
@@ -76,9 +76,6 @@ const test = base.extend({
   }
 })
 
-const linkTo = (page, name) =>
-  page.getByRole('main').getByRole('link', { name })
-
 async function openController(page) {
   await openScreen(page, 'Controllers')
   await linkTo(page, /Back room/).click()
@@ -108,7 +105,7 @@ test(
         new RegExp(fingerprint.replaceAll(':', ':\\s?'))
       )
       await approveCertificate(page)
-      await signIn(page, { 'Pairing code': pairingCode })
+      await signInToController(page, { 'Pairing code': pairingCode })
       await button(page, 'Import').click()
       await expect(rowOf(page, 'Bakery')).toContainText(
         /2 (devices )?online/,
@@ -178,7 +175,7 @@ test(
       await openScreen(page, 'Sites')
       await testAddress(page, { port: unifi.port, name: 'UniFi console' })
       await approveCertificate(page)
-      await signIn(page, { 'API key': unifi.apiKey })
+      await signInToController(page, { 'API key': unifi.apiKey })
       await page.getByRole('checkbox', { name: left }).click()
       await button(page, 'Import').click()
       await expect(rowOf(page, 'UniFi console')).toContainText(imported)

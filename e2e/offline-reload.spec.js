@@ -1,6 +1,6 @@
 import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
-import { expect, test } from './support/fixtures.js'
+import { expect, NO_SERVER, test } from './support/fixtures.js'
 import { addOffice } from './support/office.js'
 import { openScreen, titleOf } from './support/shell.js'
 
@@ -29,7 +29,7 @@ test('a reload without the server shows the saved dashboard, and recovers', asyn
   owner,
   consoleErrors
 }) => {
-  consoleErrors.allow(/ERR_CONNECTION|ERR_EMPTY_RESPONSE|ERR_FAILED/)
+  consoleErrors.allow(NO_SERVER)
   await openAndKeep({ page, server, owner })
 
   await server.stop()
@@ -51,7 +51,7 @@ test('the saved app holds no data, and never hides a newer build', async ({
   owner,
   consoleErrors
 }, testInfo) => {
-  consoleErrors.allow(/ERR_CONNECTION|ERR_EMPTY_RESPONSE/)
+  consoleErrors.allow(NO_SERVER)
   await openAndKeep({ page, server, owner })
 
   await server.stop()

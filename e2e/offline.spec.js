@@ -1,18 +1,25 @@
 import { appendFileSync, cpSync } from 'node:fs'
 import path from 'node:path'
-import { expect, expectAccessible, signInAs, test } from './support/fixtures.js'
+import {
+  expect,
+  expectAccessible,
+  NO_SERVER,
+  signInAs,
+  test
+} from './support/fixtures.js'
 import { addOffice } from './support/office.js'
 import {
   button,
   chooseFromMenu,
   clientLinks,
   field,
+  linkTo,
   openScreen,
+  setVisibility,
   signInByForm,
   titleOf
 } from './support/shell.js'
 
-const NO_SERVER = /ERR_CONNECTION|ERR_EMPTY_RESPONSE|ERR_FAILED/
 const POLL = '00:11'
 
 const banner = (page) =>
@@ -20,15 +27,6 @@ const banner = (page) =>
 const stored = (page) =>
   page.evaluate(() => JSON.stringify({ ...localStorage, ...sessionStorage }))
 const isApiCall = ({ pathname }) => !pathname.startsWith('/app')
-
-const setVisibility = (page, state) =>
-  page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', {
-      value,
-      configurable: true
-    })
-    document.dispatchEvent(new Event('visibilitychange', { bubbles: true }))
-  }, state)
 
 test('without the server the last data stays, edits are off, and it recovers by itself', async ({
   page,
@@ -45,17 +43,13 @@ test('without the server the last data stays, edits are off, and it recovers by 
   await server.stop()
   await page.clock.fastForward(POLL)
   await expect(banner(page)).toBeVisible()
-  await expect(
-    page.getByRole('main').getByRole('link', { name: /Warehouse/ })
-  ).toBeVisible()
+  await expect(linkTo(page, /Warehouse/)).toBeVisible()
   await expect(button(page, 'Add site')).toBeDisabled()
   await expectAccessible(page)
 
   await server.start()
   await owner.addSite({ name: 'Shop' })
-  await expect(
-    page.getByRole('main').getByRole('link', { name: /Shop/ })
-  ).toBeVisible()
+  await expect(linkTo(page, /Shop/)).toBeVisible()
   await expect(banner(page)).toBeHidden()
   await expect(button(page, 'Add site')).toBeEnabled()
 })

@@ -2,21 +2,15 @@ import {
   importSites,
   linkController
 } from '#server/controllers/testing/link.js'
-import { startTestServer } from '#server/testing/server.js'
 import { expect, expectAccessible, test } from './support/fixtures.js'
 import { dialogOf } from './support/lists.js'
 import { button } from './support/shell.js'
 
-let backend
-test.beforeEach(async () => {
-  backend = await startTestServer()
-})
-test.afterEach(() => backend.close())
-
 test('an operator pairs from Settings, sees who manages the site, and takes it back', async ({
   page,
   server,
-  owner
+  owner,
+  secondServer: backend
 }) => {
   const site = await owner.addSite({ name: 'Corner shop' })
   await page.goto('/app/settings')

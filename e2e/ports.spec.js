@@ -1,7 +1,7 @@
 import { expect, expectAccessible } from './support/fixtures.js'
 import { test } from './support/history.js'
 import { dialogOf } from './support/lists.js'
-import { button, field } from './support/shell.js'
+import { button, field, radio } from './support/shell.js'
 
 const portNamed = (page, name) =>
   page.getByRole('list', { name: 'Ports' }).getByRole('button', { name })
@@ -11,7 +11,7 @@ test('a port gets a named color and a VLAN', async ({ page, site }) => {
   await button(page, 'Labels').click()
   await button(page, 'Add label').click()
   await field(page, 'Name').fill('Cameras')
-  await page.getByRole('radio', { name: 'Yellow' }).click()
+  await radio(page, 'Yellow').click()
   await expectAccessible(page)
   await button(page, 'Save').click()
   await expect(button(page, 'Edit Cameras')).toBeVisible()

@@ -1,13 +1,17 @@
 import { manualClock } from '#server/testing/server.js'
-import { expect, expectAccessible, signInAs, test } from './support/fixtures.js'
+import {
+  expect,
+  expectAccessible,
+  signInAsMember,
+  test
+} from './support/fixtures.js'
 import { dialogOf } from './support/lists.js'
-import { button, field, openScreen } from './support/shell.js'
+import { button, field, itemOf, openScreen } from './support/shell.js'
 
 const clock = manualClock()
 test.use({ serverOptions: { clock } })
 test.beforeEach(() => clock.set('2027-01-05T21:00+01:00'))
 
-const cardOf = (page, name) => page.getByRole('group', { name, exact: true })
 const gridOf = (page) => page.getByRole('application', { name: 'Week grid' })
 
 async function openEditor(page, owner) {
@@ -34,7 +38,7 @@ test('acceptance 6: an SSID with a block of 22:00–24:00 is off at 22:01, and t
   await expectAccessible(page)
   await field(page, 'End').fill('24:00')
   await button(page, 'Save').click()
-  await expect(cardOf(page, 'Late')).toContainText('Every day 22:00–24:00')
+  await expect(itemOf(page, 'Late')).toContainText('Every day 22:00–24:00')
 
   await openScreen(page, 'Wi-Fi')
   await button(page, 'Create your first network').click()
@@ -42,15 +46,15 @@ test('acceptance 6: an SSID with a block of 22:00–24:00 is off at 22:01, and t
   await field(page, 'Password').fill('12345678')
   await field(dialogOf(page), 'Schedule').selectOption({ label: 'Late' })
   await button(page, 'Save').click()
-  await expect(cardOf(page, 'Guest')).toContainText('Late: on until Tue 22:00')
+  await expect(itemOf(page, 'Guest')).toContainText('Late: on until Tue 22:00')
 
   clock.set('2027-01-05T22:01+01:00')
   await server.services.jobs.run('schedules.log')
   await page.reload()
   await expect(
-    cardOf(page, 'Guest').getByText('Off', { exact: true })
+    itemOf(page, 'Guest').getByText('Off', { exact: true })
   ).toBeVisible()
-  await expect(cardOf(page, 'Guest')).toContainText('Late: off until Wed 00:00')
+  await expect(itemOf(page, 'Guest')).toContainText('Late: off until Wed 00:00')
   const events = await owner.get(`/sites/${site.id}/events?range=1h`)
   expect(events.items).toMatchObject([
     { type: 'scheduledOff', ssid: 'Guest', at: '2027-01-05T21:00:00.000Z' }
@@ -90,7 +94,7 @@ test('the week is painted by pointer and by keyboard', async ({
   await page.mouse.move(...(await middle('Sun', '12:00', -4)), { steps: 3 })
   await page.mouse.up()
   await button(page, 'Save').click()
-  await expect(cardOf(page, 'Late')).toContainText(
+  await expect(itemOf(page, 'Late')).toContainText(
     'Off: Sat and Sun 06:00–12:00; Mon 22:00–01:00'
   )
 })
@@ -102,13 +106,9 @@ test('a viewer reads schedules and sees no way to edit them', async ({
   const owner = await server.signUp()
   const site = await owner.addSite()
   await owner.post(`/sites/${site.id}/schedules`, { name: 'Late' })
-  await signInAs(
-    page,
-    server,
-    await server.addMember(owner, 'viewer', [site.id])
-  )
+  await signInAsMember(page, server, owner, 'viewer', site)
   await page.goto(`/app/sites/${site.id}/schedules?schedule=new`)
-  await expect(cardOf(page, 'Late')).toContainText('Never off')
+  await expect(itemOf(page, 'Late')).toContainText('Never off')
   await expect(
     page.getByRole('button', { name: /^(Add|Edit|Delete|Save)/ })
   ).toHaveCount(0)

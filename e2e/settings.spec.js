@@ -7,9 +7,13 @@ import {
   test
 } from './support/fixtures.js'
 import { confirmFromMenu, dialogOf } from './support/lists.js'
-import { button, chooseFromMenu, field, titleOf } from './support/shell.js'
-
-const radio = (page, name) => page.getByRole('radio', { name, exact: true })
+import {
+  button,
+  chooseFromMenu,
+  field,
+  radio,
+  titleOf
+} from './support/shell.js'
 
 test('name and password are changed, and the new password signs in', async ({
   page,

@@ -1,4 +1,9 @@
-import { expect, expectAccessible, signInAs, test } from './support/fixtures.js'
+import {
+  expect,
+  expectAccessible,
+  signInAsMember,
+  test
+} from './support/fixtures.js'
 import { addOffice } from './support/office.js'
 import {
   button,
@@ -6,6 +11,7 @@ import {
   clientLinks,
   mainMenu,
   openScreen,
+  radio,
   titleOf
 } from './support/shell.js'
 
@@ -129,7 +135,7 @@ test('dark mode follows the system until it is set', async ({
   await page.emulateMedia({ colorScheme: 'light' })
   if (onPhone) {
     await openScreen(page, 'Settings')
-    await page.getByRole('radio', { name: 'Dark' }).click()
+    await radio(page, 'Dark').click()
     await openScreen(page, 'Sites')
   } else {
     await chooseFromMenu(page, 'Appearance', 'Dark')
@@ -177,11 +183,7 @@ test('a viewer is not offered Members, and is refused at its address', async ({
 }) => {
   const owner = await server.signUp()
   const site = await owner.addSite()
-  await signInAs(
-    page,
-    server,
-    await server.addMember(owner, 'viewer', [site.id])
-  )
+  await signInAsMember(page, server, owner, 'viewer', site)
   await page.goto('/app/settings/members')
   await expect(page.getByText('Not allowed')).toBeVisible()
   const menu = await mainMenu(page)

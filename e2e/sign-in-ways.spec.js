@@ -1,8 +1,6 @@
 import { GOOGLE_PERSON, startGoogle } from '#server/accounts/testing/google.js'
 import { expect, expectAccessible, test } from './support/fixtures.js'
-import { button, field, titleOf } from './support/shell.js'
-
-const pathOf = (url) => url.slice(new URL(url).origin.length)
+import { button, field, pathOf, titleOf } from './support/shell.js'
 
 test("an owner's reset link sets a member's password, once", async ({
   page,

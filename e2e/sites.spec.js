@@ -3,8 +3,7 @@ import { manualClock } from '#server/testing/server.js'
 import {
   expect,
   expectAccessible,
-  PASSWORD,
-  signInAs,
+  signInAsMember,
   test
 } from './support/fixtures.js'
 import {
@@ -14,15 +13,13 @@ import {
   rowOf,
   rowsOf
 } from './support/lists.js'
-import { button, chooseFromMenu, field } from './support/shell.js'
+import { button, chooseFromMenu, field, fillSignUp } from './support/shell.js'
 
 test('acceptance 1 and acceptance 2: a fresh account creates its first site, which has 0 devices', async ({
   page
 }) => {
   await page.goto('/app/sign-up')
-  await field(page, 'Name').fill('Account Owner')
-  await field(page, 'Email').fill('owner@example.com')
-  await field(page, 'Password').fill(PASSWORD)
+  await fillSignUp(page)
   await page.keyboard.press('Enter')
   await expect(button(page, 'Create your first site')).toBeVisible()
   await expectAccessible(page)
@@ -118,11 +115,7 @@ test('a manager sees their sites, and cannot add, edit or remove one', async ({
   const owner = await server.signUp()
   const shared = await owner.addSite({ name: 'Shared' })
   await owner.addSite({ name: 'Private' })
-  await signInAs(
-    page,
-    server,
-    await server.addMember(owner, 'manager', [shared.id])
-  )
+  await signInAsMember(page, server, owner, 'manager', shared)
   await page.goto('/app/sites')
 
   await expect(rowsOf(page)).toHaveText([/Shared/])

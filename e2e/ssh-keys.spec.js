@@ -5,20 +5,16 @@ import {
 import { pairingCredentials } from '#server/link/testing/backend.js'
 import { newPublicKey } from '#server/ssh/testing/keys.js'
 import { onlineDevice } from '#server/testing/equipment.js'
-import { startTestServer } from '#server/testing/server.js'
 import { expect, expectAccessible, test } from './support/fixtures.js'
 import { dialogOf } from './support/lists.js'
 import { button, field } from './support/shell.js'
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] })
 
-let onSite
-test.beforeEach(async () => (onSite = await startTestServer()))
-test.afterEach(() => onSite.close())
-
 test('a key is pasted, shown where it is installed, and removed', async ({
   page,
-  owner
+  owner,
+  secondServer: onSite
 }) => {
   const operator = await onSite.signUp()
   const site = await operator.addSite()

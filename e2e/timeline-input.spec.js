@@ -6,6 +6,7 @@ import {
   test,
   windowOf
 } from './support/history.js'
+import { radio } from './support/shell.js'
 
 const ON_AXIS = 16
 const at = (clock) => Date.parse(`2027-01-05T${clock}Z`)
@@ -61,7 +62,7 @@ test('the mouse scrubs, zooms, pans and opens a cluster', async ({ page }) => {
   await page.keyboard.up('Control')
   await minutesShown(page).toBe(20)
 
-  await page.getByRole('radio', { name: '24 h' }).click()
+  await radio(page, '24 h').click()
   await expect(page.getByTestId('shown-range')).toContainText('4 Jan')
   await chartPoints(page)
   const cluster = await page.getByTestId('mark-disconnect').boundingBox()
@@ -99,7 +100,7 @@ test('the keyboard reads every event and zooms down to ten seconds', async ({
   await page.keyboard.press('Escape')
   await expect(page.getByTestId('pinned-time')).toBeHidden()
   await page.keyboard.press('0')
-  await expect(page.getByRole('radio', { name: '1 h' })).toBeChecked()
+  await expect(radio(page, '1 h')).toBeChecked()
 })
 
 test.describe(() => {

@@ -1,13 +1,14 @@
-import { readFile } from 'node:fs/promises'
 import { onlineDevice, station } from '#server/testing/equipment.js'
+import { downloadedBy } from './support/files.js'
 import { expect, expectAccessible } from './support/fixtures.js'
 import {
-  chooseFromMenu,
+  chooseFromChartMenu,
   jumpTo,
   MINUTE,
   test,
   windowOf
 } from './support/history.js'
+import { radio } from './support/shell.js'
 
 function joinTill(site) {
   const till = site.addClient({ kind: 'till', hostname: 'Till', near: 'Front' })
@@ -15,7 +16,7 @@ function joinTill(site) {
   return till
 }
 
-const rowsOf = (page) => page.getByTestId('events').getByRole('listitem')
+const eventsOf = (page) => page.getByTestId('events').getByRole('listitem')
 
 test.describe(() => {
   test.use({ startsAt: '2027-01-05T13:50:00Z' })
@@ -58,7 +59,7 @@ test.describe(() => {
     await page.reload()
     await expect(page.getByTestId('pinned-time')).toHaveText('5 Jan, 14:10:00')
     await page.goBack()
-    await expect(page.getByRole('radio', { name: '24 h' })).toBeChecked()
+    await expect(radio(page, '24 h')).toBeChecked()
   })
 })
 
@@ -69,7 +70,7 @@ test('a time that cannot be shown is explained, and the chart stays', async ({
   const till = joinTill(site)
   await site.skip(MINUTE)
   await site.open(`/clients/${till.mac}?range=soon&from=never&to=2027`)
-  await expect(page.getByRole('radio', { name: '24 h' })).toBeChecked()
+  await expect(radio(page, '24 h')).toBeChecked()
 
   for (const [text, problem] of [
     ['yesterdy 14:10', 'Type a time such as'],
@@ -80,7 +81,7 @@ test('a time that cannot be shown is explained, and the chart stays', async ({
     await expect(page.getByRole('alert')).toContainText(problem)
   }
 
-  await page.getByRole('radio', { name: 'Custom' }).click()
+  await radio(page, 'Custom').click()
   await page.getByLabel('From', { exact: true }).fill('today 9am')
   await page.getByLabel('To', { exact: true }).fill('today 8:30')
   await page.getByRole('button', { name: 'Show range' }).click()
@@ -115,11 +116,11 @@ test('the event list pages, filters, exports and finds an event on the chart', a
   await expect(page.getByTestId('summary-leftNormally')).toHaveText('1')
   await expect(page.getByTestId('summary-drops')).toHaveText('0')
 
-  await expect(rowsOf(page)).toHaveCount(30)
+  await expect(eventsOf(page)).toHaveCount(30)
   await page.getByRole('button', { name: 'Show older events' }).click()
-  await expect(rowsOf(page)).toHaveCount(36)
+  await expect(eventsOf(page)).toHaveCount(36)
 
-  await rowsOf(page).last().click()
+  await eventsOf(page).last().click()
   await expect(page.getByTestId('pinned-time')).toHaveText('5 Jan, 13:00:10')
   await expect(page.getByTestId('pinned-time')).toBeInViewport()
   await expect(page.getByTestId('spotlight')).toContainText(
@@ -127,15 +128,18 @@ test('the event list pages, filters, exports and finds an event on the chart', a
   )
 
   await page.getByLabel('Kind of event').selectOption('Roams')
-  await expect(rowsOf(page).first()).toContainText('Roamed from Back to Front')
+  await expect(eventsOf(page).first()).toContainText(
+    'Roamed from Back to Front'
+  )
 
   for (const [item, line] of [
     ['Export events as CSV', /,roam,/],
     ['Export series as CSV', /2027-01-05T13:05:00/]
   ]) {
-    const download = page.waitForEvent('download')
-    await chooseFromMenu(page, item)
-    expect(await readFile(await (await download).path(), 'utf8')).toMatch(line)
+    const { text } = await downloadedBy(page, () =>
+      chooseFromChartMenu(page, item)
+    )
+    expect(text).toMatch(line)
   }
 })
 
@@ -172,7 +176,7 @@ test("an access point's restart leads on to the client that it dropped", async (
   await expect(page.getByTestId('summary-restarts')).toHaveText('1')
   await expectAccessible(page)
 
-  await rowsOf(page)
+  await eventsOf(page)
     .filter({ hasText: 'Till · Disconnected' })
     .getByRole('link')
     .click()
@@ -216,7 +220,7 @@ test('a chart that cannot load says so, and comes back', async ({
   await page.route('**/telemetry?*', (route) =>
     route.fulfill({ status: 500, json: { message: 'The disk is full' } })
   )
-  await page.getByRole('radio', { name: '7 d' }).click()
+  await radio(page, '7 d').click()
   await expect(page.getByText('The disk is full')).toBeVisible()
   await page.unrouteAll()
   await page.clock.fastForward('00:10')
@@ -245,7 +249,7 @@ test('a partly filled hour is averaged over the time that has data', async ({
   await chart.press('Home')
   await expect(page.getByTestId('figure-rxBps')).toContainText('Not observed')
 
-  await chooseFromMenu(page, 'Show as a table')
+  await chooseFromChartMenu(page, 'Show as a table')
   await expect(
     page
       .getByRole('table', { name: /Figures/ })
@@ -278,7 +282,7 @@ test.describe(() => {
     await expect(page.getByTestId('pinned-time')).toHaveText('30 Jun, 22:30')
 
     const total = await page.getByTestId('summary-downloaded').textContent()
-    await chooseFromMenu(page, 'Show as a table')
+    await chooseFromChartMenu(page, 'Show as a table')
     await expect(page.getByRole('row', { name: /^30 Jun/ })).toContainText(
       total
     )

@@ -5,7 +5,7 @@ import {
 import { MACS } from '#server/drivers/unifi/testing/estate.js'
 import { startUnifi } from '#server/drivers/unifi/testing/stand-in.js'
 import { test as base, expect, expectAccessible } from './support/fixtures.js'
-import { button, field } from './support/shell.js'
+import { button, field, itemOf } from './support/shell.js'
 
 const test = base.extend({
   /** The stand-in's first site, imported. */
@@ -26,14 +26,12 @@ const test = base.extend({
   }
 })
 
-const card = (page, name) => page.getByRole('group', { name, exact: true })
-
 test('an imported UniFi site can be read, and says where it is managed', async ({
   page,
   cafe
 }) => {
   await page.goto(`${cafe.url}/wifi`)
-  await expect(card(page, 'Visitors')).toContainText('It is an open network')
+  await expect(itemOf(page, 'Visitors')).toContainText('It is an open network')
   await expect(page.getByText(/turn on changes/)).toBeVisible()
   await expect(button(page, 'Edit Staff')).toHaveCount(0)
   await expectAccessible(page)
@@ -56,7 +54,7 @@ test("with changes on, a deploy shows UniFi's refusal and then goes through", as
     await button(page, 'Deploy Staff').click()
   }
   await deployOnVlan('77')
-  await expect(card(page, 'Staff')).toContainText('no network with VLAN 77', {
+  await expect(itemOf(page, 'Staff')).toContainText('no network with VLAN 77', {
     timeout: 15_000
   })
   await expectAccessible(page)

@@ -1,6 +1,12 @@
 import { expect, expectAccessible, test } from './support/fixtures.js'
 import { addOffice, macOf } from './support/office.js'
-import { clientLinks, field, signInByForm, titleOf } from './support/shell.js'
+import {
+  clientLinks,
+  field,
+  linkTo,
+  signInByForm,
+  titleOf
+} from './support/shell.js'
 
 const SEARCH = 'Search name, IP or MAC'
 
@@ -66,13 +72,12 @@ test('a link opens in a new tab, and the two tabs keep their own sites', async (
   const home = await owner.addSite({ name: 'Home' })
   await owner.addSite({ name: 'Shop' })
   await page.goto('/app/sites')
-  const siteLink = (name) => page.getByRole('main').getByRole('link', { name })
 
   const opening = context.waitForEvent('page')
-  await siteLink(/Home/).click({ modifiers: ['ControlOrMeta'] })
+  await linkTo(page, /Home/).click({ modifiers: ['ControlOrMeta'] })
   const other = await opening
   await expect(page).toHaveURL('/app/sites')
-  await siteLink(/Shop/).click()
+  await linkTo(page, /Shop/).click()
   await expect(
     page.getByRole('button', { name: 'Current site: Shop' })
   ).toBeVisible()

@@ -1,5 +1,10 @@
-import { readFile } from 'node:fs/promises'
-import { expect, expectAccessible, signInAs, test } from './support/fixtures.js'
+import { chooseFile, downloadedBy } from './support/files.js'
+import {
+  expect,
+  expectAccessible,
+  signInAsMember,
+  test
+} from './support/fixtures.js'
 import { dialogOf } from './support/lists.js'
 import { button, chooseFromMenu } from './support/shell.js'
 
@@ -30,20 +35,18 @@ test('acceptance 5: an export warns first, and imports again as no changes', asy
   await openWifi(page, owner)
   await chooseFromMenu(page, MENU, 'Export passwords')
   await expect(dialogOf(page)).toContainText('in plain text')
-  const downloading = page.waitForEvent('download')
-  await button(dialogOf(page), 'Export').click()
-  const text = await readFile(await (await downloading).path(), 'utf8')
+  const { text } = await downloadedBy(page, () =>
+    button(dialogOf(page), 'Export').click()
+  )
   expect(JSON.parse(text)).toEqual({ version: 1, ssids: [STAFF] })
 
-  const choosing = page.waitForEvent('filechooser')
-  await chooseFromMenu(page, MENU, 'Import passwords')
-  await (
-    await choosing
-  ).setFiles({
+  const resaved = {
     name: 'saved on Windows.json',
-    mimeType: 'application/json',
-    buffer: Buffer.from(`\uFEFF${text.replaceAll('\n', '\r\n')}`)
-  })
+    text: `\uFEFF${text.replaceAll('\n', '\r\n')}`
+  }
+  await chooseFile(page, resaved, () =>
+    chooseFromMenu(page, MENU, 'Import passwords')
+  )
   await expect(dialogOf(page)).toContainText('No changes')
 })
 
@@ -75,11 +78,7 @@ test('a dropped file is previewed row by row', async ({ page, owner }) => {
 
 test('a viewer is offered neither', async ({ page, owner, server }) => {
   const site = await openWifi(page, owner)
-  await signInAs(
-    page,
-    server,
-    await server.addMember(owner, 'viewer', [site.id])
-  )
+  await signInAsMember(page, server, owner, 'viewer', site)
   await page.reload()
   await expect(page.getByRole('heading', { name: STAFF.name })).toBeVisible()
   await expect(button(page, MENU)).toHaveCount(0)

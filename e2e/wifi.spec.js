@@ -1,11 +1,15 @@
 import { onlineDevice } from '#server/testing/equipment.js'
-import { expect, expectAccessible, signInAs, test } from './support/fixtures.js'
+import {
+  expect,
+  expectAccessible,
+  signInAsMember,
+  test
+} from './support/fixtures.js'
 import { dialogOf } from './support/lists.js'
-import { button, field } from './support/shell.js'
+import { button, field, itemOf, radio } from './support/shell.js'
 
 const STAFF = { name: 'Staff', password: 'staff password' }
 
-const cardOf = (page, name) => page.getByRole('group', { name, exact: true })
 const choice = (page, role, name) => page.getByRole(role, { name, exact: true })
 
 async function openEditor(page, owner, siteDetails) {
@@ -37,7 +41,7 @@ test('acceptance 4: 6 GHz needs WPA3, and then takes a channel that is not PSC',
 }) => {
   const saved = await openEditor(page, owner)
   await field(page, 'Password').fill('12345678')
-  await choice(page, 'radio', 'WPA2').click()
+  await radio(page, 'WPA2').click()
   await choice(page, 'checkbox', '6 GHz').click()
   await expect(page.getByRole('alert')).toHaveText(
     'The 6 GHz band requires WPA3'
@@ -46,7 +50,7 @@ test('acceptance 4: 6 GHz needs WPA3, and then takes a channel that is not PSC',
   await expect(choice(page, 'checkbox', 'Channel 97')).toHaveCount(0)
   await expectAccessible(page)
 
-  await choice(page, 'radio', 'WPA3').click()
+  await radio(page, 'WPA3').click()
   await expect(page.getByRole('alert')).toHaveCount(0)
   await button(page, 'None').click()
   await button(page, 'Save').click()
@@ -56,7 +60,7 @@ test('acceptance 4: 6 GHz needs WPA3, and then takes a channel that is not PSC',
   await choice(page, 'checkbox', 'Channel 9').click()
   await button(page, 'Save').click()
 
-  await expect(cardOf(page, 'Staff')).toContainText('Nothing carries it yet')
+  await expect(itemOf(page, 'Staff')).toContainText('Nothing carries it yet')
   expect(await saved()).toMatchObject([
     { security: 'wpa3', sixGhzAllowedChannels: [9] }
   ])
@@ -86,7 +90,7 @@ test("a deploy shows each device's progress, and why one failed", async ({
   })
   await owner.post(`/sites/${site.id}/ssids`, STAFF)
   await page.goto(`/app/sites/${site.id}/wifi`)
-  const card = cardOf(page, 'Staff')
+  const card = itemOf(page, 'Staff')
   await expect(card).toContainText('Deploy sends it to 2 access points')
 
   await button(page, 'Deploy Staff').click()
@@ -118,9 +122,9 @@ test('a password shows on request, and a network is removed', async ({
   const site = await owner.addSite()
   await owner.post(`/sites/${site.id}/ssids`, STAFF)
   await page.goto(`/app/sites/${site.id}/wifi`)
-  await expect(cardOf(page, 'Staff')).not.toContainText(STAFF.password)
+  await expect(itemOf(page, 'Staff')).not.toContainText(STAFF.password)
   await button(page, 'Show the password of Staff').click()
-  await expect(cardOf(page, 'Staff')).toContainText(STAFF.password)
+  await expect(itemOf(page, 'Staff')).toContainText(STAFF.password)
 
   await button(page, 'Remove Staff').click()
   await button(dialogOf(page), 'Remove network').click()
@@ -135,14 +139,10 @@ test("a viewer gets no password and no controls, even at the editor's address", 
   const owner = await server.signUp()
   const site = await owner.addSite()
   const ssid = await owner.post(`/sites/${site.id}/ssids`, STAFF)
-  await signInAs(
-    page,
-    server,
-    await server.addMember(owner, 'viewer', [site.id])
-  )
+  await signInAsMember(page, server, owner, 'viewer', site)
   await page.goto(`/app/sites/${site.id}/wifi?ssid=${ssid.id}`)
 
-  await expect(cardOf(page, 'Staff')).toContainText('WPA2/WPA3')
+  await expect(itemOf(page, 'Staff')).toContainText('WPA2/WPA3')
   await expect(page.getByRole('main').getByRole('button')).toHaveCount(0)
   await expect(page.getByRole('dialog')).toHaveCount(0)
 })

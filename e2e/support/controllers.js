@@ -15,7 +15,7 @@ export async function approveCertificate(page) {
 }
 
 /** `fields` maps a label to what is typed there. */
-export async function signIn(page, fields) {
+export async function signInToController(page, fields) {
   for (const [label, text] of Object.entries(fields)) {
     await dialogOf(page)
       .getByRole('textbox', { name: label, exact: true })

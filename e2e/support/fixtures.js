@@ -1,8 +1,12 @@
 import AxeBuilder from '@axe-core/playwright'
 import { test as base, expect } from '@playwright/test'
 import { PASSWORD, startTestServer } from '#server/testing/server.js'
+import { isPhone } from './shell.js'
 
 export { expect, PASSWORD }
+
+/** What Chromium logs while the server is away. */
+export const NO_SERVER = /ERR_CONNECTION|ERR_EMPTY_RESPONSE|ERR_FAILED/
 
 /** Gives the page's browser the cookie of someone from `server.signUp()`. */
 export async function signInAs(page, server, person) {
@@ -10,6 +14,11 @@ export async function signInAs(page, server, person) {
     data: { email: person.email, password: PASSWORD, cookie: true }
   })
   expect(response.status()).toBe(200)
+}
+
+/** Signs the page in as a new member of the owner's account, with a role on one site. */
+export async function signInAsMember(page, server, owner, role, site) {
+  await signInAs(page, server, await server.addMember(owner, role, [site.id]))
 }
 
 /** Runs axe on the page as it is, in light and in dark. */
@@ -45,6 +54,14 @@ export const test = base.extend({
     await server.close()
   },
 
+  /** Another installation, to link with the first. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it
+  async secondServer({}, use) {
+    const server = await startTestServer()
+    await use(server)
+    await server.close()
+  },
+
   baseURL: ({ server }, use) => use(server.url),
 
   /** An API client of a new owner, as whom the page is signed in. */
@@ -54,7 +71,7 @@ export const test = base.extend({
     await use(owner)
   },
 
-  onPhone: ({ viewport }, use) => use(viewport.width < 768),
+  onPhone: ({ page }, use) => use(isPhone(page)),
 
   /** Any console error fails the test, unless it is first allowed: `consoleErrors.allow(/422/)`. */
   consoleErrors: [

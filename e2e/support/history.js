@@ -1,6 +1,7 @@
 import { manualClock } from '#server/testing/server.js'
 import { adoptSimulatedSite } from '../../simulator/adopt.js'
 import { test as base, expect } from './fixtures.js'
+import { chooseFromMenu } from './shell.js'
 
 export const MINUTE = 60
 
@@ -85,7 +86,5 @@ export async function jumpTo(page, text) {
   await page.keyboard.press('Enter')
 }
 
-export async function chooseFromMenu(page, name) {
-  await page.getByRole('button', { name: 'Table, export and help' }).click()
-  await page.getByRole('menuitem', { name }).click()
-}
+export const chooseFromChartMenu = (page, item) =>
+  chooseFromMenu(page, 'Table, export and help', item)

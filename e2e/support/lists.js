@@ -1,7 +1,5 @@
-import { readFile } from 'node:fs/promises'
-import { button, chooseFromMenu, field } from './shell.js'
-
-const isPhone = (page) => page.viewportSize().width < 768
+import { downloadedBy } from './files.js'
+import { button, chooseFromMenu, field, isPhone } from './shell.js'
 
 export const dialogOf = (page) => page.getByRole('dialog').last()
 
@@ -26,13 +24,16 @@ export async function filterBy(page, label, option) {
   await field(page, label).selectOption({ label: option })
 }
 
-export async function exportedCsv(page) {
-  const downloading = page.waitForEvent('download')
-  if (isPhone(page)) await chooseFromMenu(page, 'List actions', 'Export CSV')
-  else await button(page, 'Export CSV').click()
-  const download = await downloading
-  return {
-    name: download.suggestedFilename(),
-    text: await readFile(await download.path(), 'utf8')
-  }
+export const exportedCsv = (page) =>
+  downloadedBy(page, () =>
+    isPhone(page)
+      ? chooseFromMenu(page, 'List actions', 'Export CSV')
+      : button(page, 'Export CSV').click()
+  )
+
+/** Ticks the rows of those names, which a phone must first be asked to allow. */
+export async function selectRows(page, names) {
+  if (isPhone(page))
+    await chooseFromMenu(page, 'List actions', 'Select several')
+  for (const name of names) await field(page, `Select ${name}`).click()
 }

@@ -1,5 +1,5 @@
-import { readFile } from 'node:fs/promises'
 import { expect, expectAccessible, test } from './support/fixtures.js'
+import { exportedCsv } from './support/lists.js'
 import { addOffice } from './support/office.js'
 import { button, chooseFromMenu, clientLinks, field } from './support/shell.js'
 
@@ -91,16 +91,12 @@ test('several rows are blocked at once', async ({
 test('the export holds every matching row, loaded or not', async ({
   page,
   server,
-  owner,
-  onPhone
+  owner
 }) => {
   await openClients({ page, server, owner }, 220, '?q=till-1')
-  const downloading = page.waitForEvent('download')
-  if (onPhone) await chooseFromMenu(page, 'List actions', 'Export CSV')
-  else await button(page, 'Export CSV').click()
-  const csv = await readFile(await (await downloading).path(), 'utf8')
+  const { text } = await exportedCsv(page)
   // 1, 10 to 19 and 100 to 199, under a heading.
-  expect(csv.trim().split('\n')).toHaveLength(1 + 111)
+  expect(text.trim().split('\n')).toHaveLength(1 + 111)
 })
 
 test(
