@@ -2,12 +2,10 @@ import { randomUUID } from 'node:crypto'
 import { fixedQuery } from '#server/db/fixed.js'
 import { hashToken, newToken } from '#server/db/tokens.js'
 import { forbidden, unauthorized } from '#server/http/errors.js'
-
-const HOUR_MS = 3_600_000
-const DAY_MS = 24 * HOUR_MS
+import { DAY, HOUR, SECOND } from '#server/time.js'
 
 // A sign-in lasts from its last use, an API token from its creation.
-const LIFETIME_MS = { signIn: 30 * DAY_MS, apiToken: 365 * DAY_MS }
+const LIFETIME_MS = { signIn: 30 * DAY, apiToken: 365 * DAY }
 
 export async function createSession({ db, now }, userId, kind, label) {
   const token = newToken()
@@ -38,7 +36,10 @@ function cookieOf({ request, services }) {
 export function setSessionCookie(call, token) {
   const { name, options } = cookieOf(call)
   // The server decides when it ends; this is the longest that browsers allow.
-  call.reply.setCookie(name, token, { ...options, maxAge: 400 * 86_400 })
+  call.reply.setCookie(name, token, {
+    ...options,
+    maxAge: (400 * DAY) / SECOND
+  })
 }
 
 export function clearSessionCookie(call) {
@@ -81,7 +82,7 @@ export async function findCaller(call) {
 
   const { id, kind, userId, name, email } = row
   // Hourly at most, or every poll would be a write.
-  if (now - row.lastUsedAt > HOUR_MS) {
+  if (now - row.lastUsedAt > HOUR) {
     const expiresAt =
       kind === 'signIn' ? now + LIFETIME_MS.signIn : row.expiresAt
     await db('sessions').where({ id }).update({ lastUsedAt: now, expiresAt })

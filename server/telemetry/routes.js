@@ -1,7 +1,10 @@
 import Joi from 'joi'
-import { normalizeMac } from '#rules/mac.js'
+import {
+  clientLabels,
+  findClient,
+  macInPath
+} from '#server/equipment/clients.js'
 import { csvReply, formatParameter, zonedTime } from '#server/http/csv.js'
-import { notFound } from '#server/http/errors.js'
 import { rangeQuery, resolveRange } from '#server/http/range.js'
 import { figureNames } from './figures.js'
 import { KINDS } from './kinds.js'
@@ -43,25 +46,12 @@ function seriesRoute({ kind, path, on, keyOf, confirm }) {
         maxPoints: query.points,
         timezone: site.timezone
       })
-      if (isEmpty) await confirm?.(call, subject.key)
+      if (isEmpty) await confirm?.(call)
       if (query.format === 'csv') return asCsv(reply, kind, JSON.parse(json))
       reply.type('application/json; charset=utf-8')
       return json
     }
   }
-}
-
-const noSuchClient = () => notFound('This site has no such client')
-
-function macOf({ params }) {
-  const mac = normalizeMac(params.mac)
-  if (!mac) throw noSuchClient()
-  return mac
-}
-
-async function confirmClient({ db, site }, mac) {
-  const known = await db('clients').where({ siteId: site.id, mac }).first('mac')
-  if (!known) throw noSuchClient()
 }
 
 async function topClients(call) {
@@ -79,11 +69,7 @@ async function topClients(call) {
   const top = ranked.slice(0, query.limit)
 
   const macs = top.map(({ mac }) => mac)
-  const clients = await db('clients')
-    .select('mac', 'name', 'hostname')
-    .where('siteId', site.id)
-    .whereIn('mac', macs)
-  const names = new Map(clients.map((c) => [c.mac, c.name ?? c.hostname]))
+  const names = await clientLabels(db, site.id, macs)
   return {
     items: top.map(({ mac, rxBytes, txBytes }) => ({
       mac,
@@ -111,8 +97,8 @@ export const routes = [
     kind: 'client',
     path: '/sites/:id/clients/:mac',
     on: 'sites',
-    keyOf: macOf,
-    confirm: confirmClient
+    keyOf: macInPath,
+    confirm: findClient
   }),
   {
     method: 'GET',

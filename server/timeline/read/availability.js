@@ -7,9 +7,7 @@ import {
   wanChangesOf
 } from '../store/rows.js'
 import { loadSilences } from './contact.js'
-import { clip, extend, overlay, totalMs } from './intervals.js'
-
-const UNOBSERVED = { state: 'unobserved' }
+import { UNOBSERVED, clip, extend, overlay, totalMs } from './intervals.js'
 
 /** The WAN as its source device saw it, without regard to the site's silences. */
 export async function loadWanSpans(db, siteId, range, silences) {

@@ -1,4 +1,4 @@
-import { clientLabel } from '#server/equipment/clients.js'
+import { clientLabels } from '#server/equipment/clients.js'
 import { isoTime } from '#server/http/range.js'
 import { distinct } from '#server/collections.js'
 import {
@@ -57,14 +57,6 @@ async function loadPage(db, subject, request, silences) {
   return { events, next: found.length > limit ? events.at(-1) : null }
 }
 
-async function loadClientNames(db, siteId, events) {
-  const clients = await db('clients')
-    .where({ siteId })
-    .whereIn('mac', distinct(events.map((event) => event.mac)))
-    .select('mac', 'name', 'hostname')
-  return new Map(clients.map((client) => [client.mac, clientLabel(client)]))
-}
-
 function present(event, context) {
   const { words, clientNames } = context
   const { mac = null, ssid = null, previousDeviceId = null, data } = event
@@ -98,9 +90,10 @@ export async function readEvents({ db, site, now }, subject, request) {
   const silences = ongoingSilences(site.id, await loadContact(db, site.id), now)
   const { events, next } = await loadPage(db, subject, request, silences)
   const explained = events.filter(mayHaveCause)
+  const macs = distinct(events.map((event) => event.mac))
   const context = {
     words: await loadWording(db, site),
-    clientNames: await loadClientNames(db, site.id, events),
+    clientNames: await clientLabels(db, site.id, macs),
     around:
       explained.length > 0 &&
       (await loadCircumstances(db, site.id, explained, silences))

@@ -23,6 +23,9 @@ export function intersect(intervals, others) {
   return shared
 }
 
+/** The look of a time that nobody could have seen. */
+export const UNOBSERVED = { state: 'unobserved' }
+
 export const sameLook = (a, b) =>
   a.state === b.state && a.apId === b.apId && a.band === b.band
 

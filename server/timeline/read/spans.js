@@ -1,9 +1,5 @@
-import { WIRED } from '../store/rows.js'
-import { clip, extend, overlay, sameLook } from './intervals.js'
-
-export const MOVES = ['connect', 'roam', 'disconnect']
-
-const UNOBSERVED = { state: 'unobserved' }
+import { MOVES, WIRED } from '../store/rows.js'
+import { UNOBSERVED, clip, extend, overlay, sameLook } from './intervals.js'
 
 /** `deviceId` is whose silence would hide the client: the one that it is, or was last, on. */
 function spanAfter(move, from, to) {

@@ -1,6 +1,4 @@
-import { lastBefore, unpacked } from '../store/rows.js'
-
-const MOVES = ['connect', 'roam', 'disconnect']
+import { MOVES, lastBefore, unpacked } from '../store/rows.js'
 
 async function fromHistory(db, siteId, mac, at) {
   const moves = db('events').where({ siteId, mac }).whereIn('type', MOVES)

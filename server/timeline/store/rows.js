@@ -3,6 +3,9 @@
 /** The `band` of a client that the router sees and no access point does. */
 export const WIRED = 'wired'
 
+/** The types of event that say where a client is. */
+export const MOVES = ['connect', 'roam', 'disconnect']
+
 /** A fact as a row. Whatever has no column of its own goes in `data`. */
 export function rowOf(fact, kind = fact.kind, type = null) {
   const { siteId, at, mac, deviceId, band, ssid, ...rest } = fact
