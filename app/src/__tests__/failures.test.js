@@ -3,7 +3,15 @@ import { screen } from '@testing-library/react-native'
 import { api, POLL_MS } from 'api'
 import { tokenStore } from 'platform/tokenStore'
 import { aClient, aSite, anSsid } from 'testing/fixtures'
-import { expectText, fill, goTo, launchAt, press, wait } from 'testing/phone'
+import {
+  chooseFromMenu,
+  expectText,
+  fill,
+  goTo,
+  launchAt,
+  press,
+  wait
+} from 'testing/phone'
 
 test('a timeout keeps the last data, turns edits off, and mends by itself', async () => {
   const fake = await launchAt('Sites')
@@ -55,8 +63,7 @@ test('a 403 says "not allowed" and takes the edit controls away', async () => {
   })
   fake.fail('clients.updateMany', 403)
   fake.data.sites = [aSite({ role: 'viewer' })]
-  await press('Actions for till')
-  await press('Block', 'menuitem')
+  await chooseFromMenu('Actions for till', 'Block')
   await press('Block')
 
   await expectText(/^Not allowed/)

@@ -1,19 +1,10 @@
-import { Picker } from '@react-native-picker/picker'
-import { fireEventAsync, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import { api, ApiError } from 'api'
 import { aSite } from 'testing/fixtures'
-import { expectText, fill, goTo, launchAt, press } from 'testing/phone'
+import { expectText, fill, goTo, launchAt, pick, press } from 'testing/phone'
 
 const TUNNEL = { Peer: '203.0.113.9', 'Pre-shared key': 'a shared secret' }
-
-/** Turns the wheel of a picker to the option at `index`. */
-async function pick(label, index) {
-  await press(label)
-  const wheel = screen.UNSAFE_getByType(Picker)
-  await fireEventAsync(wheel, 'valueChange', null, index)
-  await press('Done')
-}
 
 test('acceptance 8: port 70000 is refused, port 554 saves, and its group then cannot be deleted', async () => {
   const fake = await launchAt('Firewall')
@@ -28,7 +19,7 @@ test('acceptance 8: port 70000 is refused, port 554 saves, and its group then ca
   await expectText(/"70000" is not a port from 1 to 65535/)
   expect(api.firewallRules.create).not.toHaveBeenCalled()
 
-  await pick('Destination', 1)
+  await pick('Destination', 'Cameras')
   await fill({ Port: '554' })
   await press('Save')
   await expectText('Block any to Cameras on port 554')
@@ -48,7 +39,7 @@ test('acceptance 9: remote subnet 0.0.0.0/0 is rejected, and 0.0.0.0/8 saves', a
   expect(api.vpnTunnels.create).not.toHaveBeenCalled()
 
   await fill({ 'Remote subnets': '0.0.0.0/8' })
-  await pick('DH group choice 1', 0)
+  await pick('DH group choice 1', 'Group 5 (modp1536), weak')
   await press('Save')
   await expectText('Weak DH group')
   expect(fake.data.vpnTunnels).toMatchObject([

@@ -1,19 +1,18 @@
-import { Picker } from '@react-native-picker/picker'
-import { fireEventAsync, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import { api } from 'api'
 import { aFilter, aSchedule } from 'testing/fakeProfiles'
 import { aClient, anSsid, aSite, idOf } from 'testing/fixtures'
-import { expectText, fill, goTo, launchAt, press, wait } from 'testing/phone'
-
-/** Turns the picker wheel of iOS to an option. */
-async function pick(label, index) {
-  await press(label)
-  await wait(0)
-  const wheel = screen.UNSAFE_getAllByType(Picker).at(-1)
-  await fireEventAsync(wheel, 'valueChange', undefined, index)
-  await press('Done')
-}
+import {
+  chooseFromMenu,
+  expectText,
+  fill,
+  goTo,
+  launchAt,
+  pick,
+  press,
+  wait
+} from 'testing/phone'
 
 test('acceptance 6: an SSID with a block of 22:00–24:00 shows as off at 22:01', async () => {
   const site = aSite({ timezone: 'Europe/Berlin' })
@@ -28,7 +27,7 @@ test('acceptance 6: an SSID with a block of 22:00–24:00 shows as off at 22:01'
 
   await goTo('Wifi', { siteId: site.id })
   await press(/^Edit /)
-  await pick('Schedule', 1)
+  await pick('Schedule', 'Late')
   await press('Save')
   await expectText('Late: on until Tue 22:00')
   expect(fake.data.ssids[0].scheduleProfileId).toBe(fake.data.schedules[0].id)
@@ -68,10 +67,9 @@ test('a client is given a schedule from its page', async () => {
     clients: [aClient()],
     schedules: [aSchedule({ id: idOf(60) })]
   })
-  await press(/^Actions for/)
-  await press('Assign profiles', 'menuitem')
+  await chooseFromMenu(/^Actions for/, 'Assign profiles')
   await screen.findByText('Profiles of till')
-  await pick('Schedule', 1)
+  await pick('Schedule', 'Night')
   await press('Save')
   expect(api.clients.updateMany).toHaveBeenCalledWith(siteId, {
     macs: [mac],

@@ -6,7 +6,14 @@ import Share from 'react-native-share'
 import { api } from 'api'
 import { tokenStore } from 'platform/tokenStore'
 import { aClient, aDevice, anSsid, aSite, aUser, idOf } from 'testing/fixtures'
-import { expectText, fill, goTo, launchAt, press, wait } from 'testing/phone'
+import {
+  chooseFromMenu,
+  expectText,
+  fill,
+  goTo,
+  launchAt,
+  press
+} from 'testing/phone'
 
 test('a site in trouble says what is wrong and since when, in its own time', async () => {
   const problems = [
@@ -40,8 +47,7 @@ test('a device is forgotten only after a yes', async () => {
   await launchAt('Devices', { devices: [aDevice()] })
   for (const answer of ['Cancel', 'Forget']) {
     expect(api.devices.forget).not.toHaveBeenCalled()
-    await press('Actions for Loading bay')
-    await press('Forget', 'menuitem')
+    await chooseFromMenu('Actions for Loading bay', 'Forget')
     await press(answer)
   }
   await expectText('No devices yet')
@@ -51,8 +57,7 @@ test("a client's new name is in the list on going back", async () => {
   await launchAt('Clients', { clients: [aClient()] })
   await press(/^till/, 'link')
   await screen.findByRole('heading', { name: 'till' })
-  await press('Actions for till')
-  await press('Rename', 'menuitem')
+  await chooseFromMenu('Actions for till', 'Rename')
   await fill({ Name: 'Front till' })
   await press('Save')
   await press('Back to Clients', 'link')
@@ -67,9 +72,7 @@ test('a CSV export reaches the share sheet, whatever the site is called', async 
     sites: [aSite({ name: 'Shop #1 / back' })],
     clients: [aClient()]
   })
-  await press('List actions')
-  await press('Export CSV', 'menuitem')
-  await wait(0)
+  await chooseFromMenu('List actions', 'Export CSV')
 
   const path = '/caches/exports/Shop-1-back-clients.csv'
   expect(writeFile).toHaveBeenCalledWith(
@@ -161,8 +164,7 @@ test('signing out empties the keychain, and exports outlive neither it nor a res
 test('blocking a wired client says how far the block reaches', async () => {
   const client = aClient({ wired: true })
   await launchAt('Client', { clients: [client], params: { mac: client.mac } })
-  await press('Actions for till')
-  await press('Block', 'menuitem')
+  await chooseFromMenu('Actions for till', 'Block')
 
   await expectText('Block till?')
   expect(

@@ -18,7 +18,7 @@ function stopAt(step, state, status, body) {
 }
 
 /** One UniFi controller answers, at `data.controllerPort`, with `data.offeredSites`. */
-export function fakeControllers(data) {
+export function fakeControllers(data, { remove }) {
   const find = (id) => data.controllers.find((item) => item.id === id)
 
   function keep(known, fields) {
@@ -72,9 +72,7 @@ export function fakeControllers(data) {
     add: (values) => ({ controller: connect(null, values) }),
     update: (id, values) => (values.host ? connect : keep)(find(id), values),
     retry: (id, answers) => ({ controller: connect(find(id), answers) }),
-    remove(id) {
-      data.controllers = data.controllers.filter((item) => item.id !== id)
-    },
+    remove: remove('controllers'),
     outages: () => listOf([]),
     sites: () => listOf(data.offeredSites),
     importSites

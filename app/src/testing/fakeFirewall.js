@@ -3,14 +3,7 @@ import { ApiError } from 'api'
 import { listOf } from './fixtures'
 
 /** Firewall and VPN. Like the server, it labels rules and keeps a group that one uses. */
-export function fakeFirewall(data, { add, update, remove }) {
-  const methodsOf = (list, fresh) => ({
-    list: () => listOf(data[list]),
-    create: (siteId, values) =>
-      add(list, { ...values, ...fresh, siteId, revision: 1 }),
-    update: update(list),
-    remove: remove(list)
-  })
+export function fakeFirewall(data, { remove, siteResource }) {
   const labelOf = (rule) =>
     describeRule(
       rule,
@@ -28,14 +21,18 @@ export function fakeFirewall(data, { add, update, remove }) {
   }
 
   return {
-    firewallGroups: { ...methodsOf('firewallGroups'), remove: removeGroup },
+    firewallGroups: { ...siteResource('firewallGroups'), remove: removeGroup },
     firewallRules: {
-      ...methodsOf('firewallRules'),
+      ...siteResource('firewallRules'),
       list: () =>
         listOf(
           data.firewallRules.map((rule) => ({ ...rule, label: labelOf(rule) }))
         )
     },
-    vpnTunnels: methodsOf('vpnTunnels', { state: 'pending', problem: null })
+    vpnTunnels: siteResource('vpnTunnels', (tunnel) => ({
+      ...tunnel,
+      state: 'pending',
+      problem: null
+    }))
   }
 }

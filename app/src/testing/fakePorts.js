@@ -1,5 +1,3 @@
-import { listOf } from './fixtures'
-
 export const aPort = (fields) => ({
   name: 'lan1',
   index: 1,
@@ -14,7 +12,7 @@ export const aPort = (fields) => ({
   ...fields
 })
 
-export function fakePorts(data, { add, update, remove }) {
+export function fakePorts(data, { siteResource }) {
   function showOnPort(setting) {
     const { id, deviceId, port, colorLabelId, vlanId } = setting
     const { ports } = data.devices.find((device) => device.id === deviceId)
@@ -29,15 +27,13 @@ export function fakePorts(data, { add, update, remove }) {
     )
     return setting
   }
-  const methodsOf = (list, afterSave = (item) => item) => ({
-    list: () => listOf(data[list]),
-    create: (siteId, values) =>
-      afterSave(add(list, { ...values, siteId, revision: 1 })),
-    update: (id, values) => afterSave(update(list)(id, values)),
-    remove: remove(list)
-  })
+  const settings = siteResource('portSettings')
   return {
-    portLabels: methodsOf('portLabels'),
-    portSettings: methodsOf('portSettings', showOnPort)
+    portLabels: siteResource('portLabels'),
+    portSettings: {
+      ...settings,
+      create: (...call) => showOnPort(settings.create(...call)),
+      update: (...call) => showOnPort(settings.update(...call))
+    }
   }
 }

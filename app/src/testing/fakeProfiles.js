@@ -46,22 +46,16 @@ export function withSchedule(data, item) {
   }
 }
 
-export function fakeProfiles(data, { add, update, remove }) {
-  const methodsOf = (list, anItem) => ({
-    list: (siteId) => listOf(data[list].filter((one) => one.siteId === siteId)),
-    create: (siteId, values) => add(list, anItem({ ...values, siteId })),
-    update: update(list),
-    remove: remove(list)
-  })
+export function fakeProfiles(data, { add, remove, siteResource }) {
   function categoryOf(id) {
     const lists = data.categoryLists.filter(({ category }) => category === id)
     const size = lists.reduce((sum, list) => sum + list.size, BUILT_IN_SIZE)
     return { id, size, builtInSize: BUILT_IN_SIZE, lists }
   }
   return {
-    schedules: methodsOf('schedules', aSchedule),
+    schedules: siteResource('schedules', aSchedule),
     filters: {
-      ...methodsOf('filters', aFilter),
+      ...siteResource('filters', aFilter),
       listAll: () => listOf(data.filters),
       categories: () => listOf(CATEGORIES.map(categoryOf)),
       addList: (_, { text, ...list }) => ({

@@ -1,4 +1,5 @@
 import { fakeControllers } from './fakeControllers'
+import { fakeLists } from './fakeLists'
 import { fakeSshKeys } from './fakeSshKeys'
 import { fakePorts } from './fakePorts'
 import { fakeProfiles, withSchedule } from './fakeProfiles'
@@ -9,7 +10,6 @@ import {
   anSsid,
   aSite,
   dashboardOf,
-  idOf,
   listOf,
   noTelemetry,
   noTimeline,
@@ -19,19 +19,10 @@ import {
 const csvOf = (items, field) =>
   [field, ...items.map((item) => item[field])].join('\r\n')
 
-/** The methods of the real client, over the lists in `data`. They keep what is written, and check nothing. */
+/** The methods of the real client, over the lists in `data`.  */
 export function fakeResources(data) {
-  let lastId = 100
-  const find = (list, id) =>
-    data[list].find((item) => (item.id ?? item.mac) === id)
-  const remove = (list) => (id) => {
-    data[list] = data[list].filter((item) => item.id !== id)
-  }
-  const update = (list) => (id, values) => Object.assign(find(list, id), values)
-  function add(list, item) {
-    data[list].push({ ...item, id: idOf(++lastId) })
-    return data[list].at(-1)
-  }
+  const lists = fakeLists(data)
+  const { find, add, update, remove } = lists
 
   function editSsid(id, { revision, ...values }) {
     const ssid = find('ssids', id)
@@ -44,7 +35,7 @@ export function fakeResources(data) {
     const detail = { changes: Object.fromEntries(changes) }
     data.audit.unshift(
       anAuditEvent({
-        id: String(++lastId),
+        id: String(data.audit.length + 1),
         action: 'ssid.update',
         target: values.name,
         detail
@@ -105,7 +96,7 @@ export function fakeResources(data) {
         return { changed: macs.length }
       }
     },
-    controllers: fakeControllers(data),
+    controllers: fakeControllers(data, lists),
     devices: {
       list: () => listOf(data.devices),
       csv: () => csvOf(data.devices, 'serial'),
@@ -128,7 +119,7 @@ export function fakeResources(data) {
       restart: (id) => find('devices', id),
       forget: remove('devices')
     },
-    ...fakeFirewall(data, { add, update, remove }),
+    ...fakeFirewall(data, lists),
     history: {
       telemetry: () => noTelemetry,
       timeline: () => noTimeline,
@@ -186,9 +177,9 @@ export function fakeResources(data) {
       }),
       remove: (_, id) => remove('members')(id)
     },
-    ...fakePorts(data, { add, update, remove }),
-    ...fakeProfiles(data, { add, update, remove }),
-    sshKeys: fakeSshKeys(data),
+    ...fakePorts(data, lists),
+    ...fakeProfiles(data, lists),
+    sshKeys: fakeSshKeys(data, lists),
     search: { find: () => listOf([]) },
     server: {
       describe: () => ({

@@ -3,7 +3,7 @@ import { idOf, listOf, NOW } from './fixtures'
 
 const fingerprintFor = (name) => `SHA256:${name.padEnd(43, 'x')}`
 
-export function fakeSshKeys(data) {
+export function fakeSshKeys(data, { remove }) {
   function create(controllerId, { publicKey, label }) {
     const { line, comment, kind, bits } = parsePublicKey(publicKey)
     const number = data.sshKeys.length
@@ -24,9 +24,7 @@ export function fakeSshKeys(data) {
   return {
     list: () => listOf(data.sshKeys),
     create,
-    remove(id) {
-      data.sshKeys = data.sshKeys.filter((key) => key.id !== id)
-    },
+    remove: remove('sshKeys'),
     console: () => ({
       available: true,
       port: 7022,

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import { Picker } from '@react-native-picker/picker'
 import {
   act,
   fireEventAsync,
@@ -59,6 +60,25 @@ export async function fill(values) {
   for (const [label, text] of Object.entries(values)) {
     await fireEventAsync.changeText(await screen.findByLabelText(label), text)
   }
+}
+
+/** Turns the picker wheel of iOS to the option labelled `option`. */
+export async function pick(label, option) {
+  await press(label)
+  await wait(0)
+  const wheel = screen.UNSAFE_getAllByType(Picker).at(-1)
+  const index = wheel.props.children.findIndex(
+    ({ props }) => props.label === option
+  )
+  await fireEventAsync(wheel, 'valueChange', undefined, index)
+  await press('Done')
+}
+
+export async function chooseFromMenu(menu, item) {
+  await press(menu)
+  await press(item, 'menuitem')
+  // The item acts once the menu is gone.
+  await wait(0)
 }
 
 export async function signUp({ name, email }) {

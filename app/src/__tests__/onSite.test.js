@@ -1,0 +1,66 @@
+import Clipboard from '@react-native-clipboard/clipboard'
+import { screen } from '@testing-library/react-native'
+
+import { api } from 'api'
+import { aController, aUser, NOW } from 'testing/fixtures'
+import { expectText, fill, launchAt, press } from 'testing/phone'
+
+const KEY = `ssh-ed25519 AAAAC3NzaC1lZDI1NTE5AAAAI${'A'.repeat(43)}`
+
+function launchAtController(product) {
+  const controller = aController({ product })
+  return launchAt('Controller', {
+    controllers: [controller],
+    params: { controllerId: controller.id }
+  })
+}
+
+test('an SSH key is added from the clipboard and removed; options are refused', async () => {
+  const fake = await launchAtController('sitewave')
+  await press('Add SSH key')
+  await fill({ 'Public key': `no-pty ${KEY}` })
+  await press('Add key')
+  await expectText(/Key options/)
+  expect(api.sshKeys.create).not.toHaveBeenCalled()
+
+  Clipboard.getString.mockResolvedValueOnce(`${KEY} admin@laptop\n`)
+  await press('Paste from clipboard')
+  await press('Add key')
+  await expectText('Opens the console')
+  expect(fake.data.sshKeys).toMatchObject([
+    { publicKey: KEY, label: 'admin@laptop' }
+  ])
+
+  await press('Remove key: admin@laptop')
+  await press('Remove key')
+  await expectText(/the SSH port is closed/)
+})
+
+test('a UniFi controller says that it takes no keys', async () => {
+  await launchAtController('unifi')
+  await expectText(/cannot install SSH keys on a UniFi/)
+  expect(screen.queryByRole('button', { name: 'Add SSH key' })).toBeNull()
+})
+
+const user = aUser({ isOperator: true })
+
+test('the operator gets a pairing code with the fingerprint', async () => {
+  await launchAt('Settings', { user })
+  await press('Create pairing code')
+  await expectText('ABCD-EFGH-JKLM')
+  await expectText('AB:CD')
+})
+
+test('a linked controller names its backend, and asks before it unlinks', async () => {
+  const sites = [{ id: 'shop', name: 'Corner shop' }]
+  const backend = { name: 'hq.test', since: NOW, lastContactAt: NOW, sites }
+  await launchAt('Settings', { user, backend })
+  await expectText('hq.test')
+  await expectText('Corner shop')
+
+  await press('Unlink and take over')
+  await expectText('Unlink from hq.test?')
+  expect(api.server.unlink).not.toHaveBeenCalled()
+  await press('Unlink')
+  await expectText('Unlinked. You manage these sites here now.')
+})
