@@ -6,7 +6,7 @@ import { runNodeTests } from './support/node-tests.js'
 import { withPostgres } from './support/postgres.js'
 import { ROOT, run } from './support/run.js'
 
-const NODE_FOLDERS = ['rules', 'server', 'agent', 'simulator', 'demo']
+const NODE_FOLDERS = ['rules', 'server', 'agent', 'simulator', 'demo', 'bench']
 
 function nodeTests(folders, env) {
   const files = folders

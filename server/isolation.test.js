@@ -17,6 +17,7 @@ import { routes } from './routes.js'
 import { storeSshKey } from './ssh/testing/keys.js'
 import { onlineDevice, station } from './testing/equipment.js'
 import { httpClient } from './testing/http-client.js'
+import { pathOf } from './testing/route-path.js'
 import { manualClock, startTestServer } from './testing/server.js'
 
 const MAC = '00:00:5e:00:53:77'
@@ -100,15 +101,6 @@ before(async () => {
 })
 after(() => Promise.all([server.close(), stopController()]))
 
-function pathOf({ path, access }) {
-  if (access.on)
-    assert.ok(ids[access.on], `Add one of ${access.on} to this test`)
-  return path
-    .replace(':id', ids[access.on] ?? ids.sites)
-    .replace(':userId', owner.user.id)
-    .replace(':mac', MAC)
-}
-
 /** The status that each caller who must be refused gets. */
 function refusalsOf({ access }) {
   const refusals = { stranger: 401, device: 401, backend: 401 }
@@ -156,7 +148,8 @@ const onBothPorts = (caller) => [caller, asBackend(server, caller.token)]
 
 function ask(caller, route, query = '') {
   const body = route.method === 'GET' ? undefined : {}
-  return caller.request(route.method, pathOf(route) + query, body)
+  const path = pathOf(route, { ...ids, userId: owner.user.id, mac: MAC })
+  return caller.request(route.method, path + query, body)
 }
 
 const statusFor = async (caller, route) => (await ask(caller, route)).status

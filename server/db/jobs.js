@@ -59,6 +59,7 @@ export function createJobs({ db, log, metrics, clockWatch }) {
       })
       schedule(name)
     },
+    names: () => [...jobs.keys()],
     run,
     async close() {
       closed = true
