@@ -53,6 +53,20 @@ test('acceptance 8: port 70000 is refused, port 554 saves, and its group then ca
   expect(await list('firewall-groups')).toHaveLength(1)
 })
 
+test('a rule that would cut the site off is saved only after a yes', async ({
+  page,
+  owner
+}) => {
+  const { list } = await openSite(page, owner, 'firewall')
+  await button(page, 'Add rule').click()
+  await button(page, 'Save').click()
+  await button(page, 'Cancel').click()
+  await button(page, 'Save').click()
+  expect(await list('firewall-rules')).toEqual([])
+  await button(page, 'Block all').click()
+  await expect(itemOf(page, 'Block any to any')).toBeVisible()
+})
+
 test('advanced mode sets protocol, direction and order, and simple mode takes them back', async ({
   page,
   owner,

@@ -35,6 +35,14 @@ export function sidesOf({ action, direction, hasSource }) {
   return action === 'allow' && !hasSource ? ['out'] : ['out', 'in']
 }
 
+/** Whether it stops every connection that starts in the site. */
+export const blocksEverything = (rule) =>
+  rule.enabled &&
+  rule.action === 'block' &&
+  rule.protocol === 'any' &&
+  rule.direction !== 'in' &&
+  ['dstPort', ...Object.keys(GROUP_FIELDS)].every((field) => !rule[field])
+
 /** A rule has no name, so it goes by what it does: "Block any to Cameras on port 554". */
 export function describeRule(rule, groups) {
   const nameOf = (id) => groups.get(id)?.name

@@ -2,9 +2,15 @@ import { useEffect } from 'react'
 import { useFormContext, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { ACTIONS, DIRECTIONS, MODES, PROTOCOLS } from '#rules/firewall.js'
+import {
+  ACTIONS,
+  blocksEverything,
+  DIRECTIONS,
+  MODES,
+  PROTOCOLS
+} from '#rules/firewall.js'
 import { useSaveFirewallRule } from 'api'
-import { namedOptions, optionsOf } from 'components/common'
+import { namedOptions, optionsOf, question } from 'components/common'
 import {
   ChoiceField,
   FormDialog,
@@ -115,6 +121,9 @@ export function RuleDialog({ siteId, rule, groups, onClose }) {
       schema={schema}
       defaults={defaultsOf(rule)}
       revision={rule.revision}
+      warningFor={(values) =>
+        blocksEverything(values) && question(t, 'rule.blockAll')
+      }
       onSubmit={({ order, ...values }) =>
         // In simple mode the rule keeps its place, wherever others have moved it meanwhile.
         save.mutateAsync({

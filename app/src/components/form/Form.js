@@ -48,6 +48,7 @@ function Ending({ editor, label, style }) {
  * context     what the schema's rules need to know, such as the site's country
  * defaults    a starting value for every field
  * revision    of the item being edited; it is sent along, and a 409 is explained
+ * warningFor  gets the cleaned values, and may return a question that saving needs a yes to
  * onSubmit    gets the cleaned values; a refusal that it throws is shown in the form
  * guarded     false where losing the typing needs no question
  */

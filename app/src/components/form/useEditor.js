@@ -44,7 +44,7 @@ function useDiscardGuard(hasEdits) {
     [ask, t]
   )
   useLeaveGuard(hasEdits, askToDiscard)
-  return { question, mayDiscard: async () => !hasEdits || askToDiscard() }
+  return { ask, question, mayDiscard: async () => !hasEdits || askToDiscard() }
 }
 
 /** The behaviour behind Form and FormDialog, which describes the options. */
@@ -53,6 +53,7 @@ export function useEditor({
   context,
   defaults,
   revision,
+  warningFor,
   onSubmit,
   onSaved,
   guarded = true
@@ -112,6 +113,8 @@ export function useEditor({
   }
 
   async function save(values) {
+    const warning = warningFor?.(values)
+    if (warning && !(await guard.ask(warning))) return
     let saved
     try {
       saved = await onSubmit(
