@@ -1,6 +1,6 @@
 export const BANDS = ['2.4', '5', '6']
 
-export const ALL_SIX_GHZ_CHANNELS = Array.from(
+const ALL_SIX_GHZ_CHANNELS = Array.from(
   { length: 59 },
   (_, index) => 1 + index * 4
 )

@@ -23,23 +23,17 @@ export const id = Joi.string().guid()
 /** A filter or schedule profile. Null is none. */
 export const profileId = id.allow(null)
 
-const VLAN_RANGE = 'VLAN must be a whole number from 1 to 4094'
+export const numberUpTo = (highest, noun) =>
+  Joi.number()
+    .integer()
+    .min(1)
+    .max(highest)
+    .messages({ '*': `${noun} must be a whole number from 1 to ${highest}` })
 
-export const vlanId = Joi.number()
-  .integer()
-  .min(1)
-  .max(4094)
+export const vlanId = numberUpTo(4094, 'VLAN')
   .empty(Joi.string().trim().valid(''))
   .allow(null)
   .default(null)
-  .messages(
-    Object.fromEntries(
-      ['base', 'integer', 'min', 'max', 'unsafe'].map((rule) => [
-        `number.${rule}`,
-        VLAN_RANGE
-      ])
-    )
-  )
 
 export const mac = Joi.string()
   .max(64)

@@ -1,30 +1,17 @@
 import Joi from 'joi'
 import { DEFAULT_PORT, parseAddress } from '../controller-address.js'
-import { displayName, exactText } from './common.js'
+import { displayName, exactText, numberUpTo } from './common.js'
 
-const PORT_ADVICE = 'Port must be a whole number from 1 to 65535'
 const HOST_ADVICE =
   'Enter a name or an IP address, such as unifi.example.com or 192.0.2.10'
 
-const port = Joi.number()
-  .integer()
-  .min(1)
-  .max(65535)
-  .empty('')
-  .default(DEFAULT_PORT)
-  .messages(
-    Object.fromEntries(
-      ['base', 'integer', 'min', 'max', 'unsafe'].map((rule) => [
-        `number.${rule}`,
-        PORT_ADVICE
-      ])
-    )
-  )
+const port = numberUpTo(65535, 'Port').empty('').default(DEFAULT_PORT)
 
 function readableAddress(text, helpers) {
   const address = parseAddress(text)
   if (!address) return helpers.message(HOST_ADVICE)
-  return port.validate(address.port).error ? helpers.message(PORT_ADVICE) : text
+  const { error } = port.validate(address.port)
+  return error ? helpers.message(error.message) : text
 }
 
 /** A port in the host, as in a pasted URL, wins over the port field. */

@@ -10,7 +10,12 @@ import { conflict, invalid } from '#server/http/errors.js'
 import { isoTime } from '#server/http/range.js'
 import { withSettings } from '#server/network/ports/read.js'
 import { deviceQuery, listDevices } from './device-list.js'
-import { deviceName, presentDevice, withState } from './devices.js'
+import {
+  deviceName,
+  presentDevice,
+  updateDevice,
+  withState
+} from './devices.js'
 import {
   adoptionChanges,
   createEnrolmentCode,
@@ -27,9 +32,6 @@ async function readDevice({ db, services }, id) {
     ports: await withSettings(db, id, state?.ports ?? [])
   }
 }
-
-const updateDevice = ({ db }, { id }, columns) =>
-  db('devices').where({ id }).update(columns)
 
 async function adopt(call, device) {
   const changes = adoptionChanges(device, call.now)

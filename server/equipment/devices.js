@@ -22,6 +22,9 @@ export const withState = (row, state) => ({
   state
 })
 
+export const updateDevice = ({ db }, { id }, columns) =>
+  db('devices').where({ id }).update(columns)
+
 export async function devicesOf({ db, services }, siteIds) {
   const rows = await db('devices')
     .whereIn('siteId', siteIds)

@@ -61,7 +61,7 @@ function codecFor({ schema, columns }) {
  *   decorate(call, entries)  more to show, for each `{ row, fields }`
  *   beforeSave(call, save)   may refuse, or return more columns to write
  *   afterSave(call, save)    `save` is `{ id, value, before, changes }`; `before` is null if new
- *   forAudit(call, fields, changes)  `{ target, changes }` in words, where ids would say nothing
+ *   auditTarget(call, fields)  its label for audit events, where that needs other rows
  *   usedBy(call)             phrases naming what uses `call.item`, which then cannot be deleted
  *   beforeDelete(call)       may refuse, or clean up
  */
@@ -69,6 +69,7 @@ export function defineResource(resource) {
   const { name, noun, table, path, schema, columns, editedWith } = resource
   const { labelOf = (item) => item.name, mostPerSite } = resource
   const sorts = { ...resource.sorts, name: labelOf }
+  const listParameters = listQuery(sorts)
   const { toColumns, fieldsOfRow } = codecFor(resource)
   const secrets = Object.keys(columns).filter(
     (field) => columns[field] === STORED_AS.secret
@@ -112,22 +113,17 @@ export function defineResource(resource) {
   }
 
   async function audit(call, verb, fields, changes) {
-    const worded = await resource.forAudit?.(call, fields, changes)
     await call.audit({
       action: `${name}.${verb}`,
-      target: worded?.target ?? labelOf(fields),
-      detail: {
-        changes:
-          worded?.changes ??
-          (await withNames(call, resource.references, changes))
-      }
+      target: (await resource.auditTarget?.(call, fields)) ?? labelOf(fields),
+      detail: { changes: await withNames(call, resource.references, changes) }
     })
   }
 
-  async function list(call) {
+  async function list(call, siteIds = [call.site.id]) {
     const { q, sort = Object.keys(sorts)[0] } = call.query
     const matches = q && matcherFor(q)
-    const rows = await call.db(table).where({ siteId: call.site.id })
+    const rows = await call.db(table).whereIn('siteId', siteIds)
     const found = rows.filter((row) => !matches || matches([labelOf(row)]))
     const page = pageOf(sortBy(found, sorts, sort), call.query)
     return { ...page, items: await presentAll(call, page.items) }
@@ -202,8 +198,8 @@ export function defineResource(resource) {
       path: inSite,
       summary: `List a site's ${noun}s`,
       access: { can: 'site.read', on: 'sites' },
-      query: listQuery(sorts),
-      read: list
+      query: listParameters,
+      read: (call) => list(call)
     },
     {
       method: 'POST',
@@ -241,8 +237,9 @@ export function defineResource(resource) {
     ...resource,
     secrets,
     routes,
+    list,
+    listParameters,
     present,
-    presentAll,
     create,
     update,
     fieldsOfRow,

@@ -1,6 +1,7 @@
 // What a backend asks of a site's devices, and its notes for the timeline.
 import Joi from 'joi'
 import { id, mac } from '#rules/schemas/common.js'
+import { updateDevice } from '#server/equipment/devices.js'
 import {
   adoptionChanges,
   dismissClaim,
@@ -17,9 +18,6 @@ export const claimOf = ({ claimKeyHash }) =>
 
 // An answer is for the key that the owner saw waiting, and no later one.
 const isSameClaim = (device, order) => claimOf(device) === (order.claim ?? null)
-
-const updateDevice = ({ db }, { id }, columns) =>
-  db('devices').where({ id }).update(columns)
 
 async function adopt(call, site, device, order) {
   if (!device) {

@@ -6,8 +6,6 @@ import { dedicatedPorts } from './ports/read.js'
 import { schedulesInUse } from './schedules/configuration.js'
 import { vpnTunnelsOf } from './vpn/index.js'
 
-export { advanceConfiguration } from './version.js'
-
 /** The SSIDs of a site as last deployed, with the schedule they have now, oldest first. */
 export async function deployedSsids({ vault }, db, siteId) {
   const rows = await db('ssids')

@@ -8,9 +8,10 @@ import { checked } from '#server/http/input.js'
 import { STORED_AS, defineResource } from '#server/http/resource.js'
 import { noteOnTimeline } from '#server/audit/timeline-notes.js'
 import { noteScheduled } from './assignments.js'
-import { advanceConfiguration, deployedSsids } from './configuration.js'
+import { deployedSsids } from './configuration.js'
 import { deployStateOf, deploymentOf } from './deployment.js'
 import { scheduleStates } from './schedules/configuration.js'
+import { advanceConfiguration } from './version.js'
 import { vlanSubnets } from './vlans.js'
 
 const deployedFields = ({ vault }, row) =>

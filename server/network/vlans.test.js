@@ -60,6 +60,7 @@ test('a port shows its label, which cannot be deleted meanwhile', async (t) => {
   await setPort('Switch', 'lan9', { colorLabelId: id })
   await owner.put(`/port-labels/${id}`, { name: 'Cameras' })
 
+  assert.equal((await owner.get('/audit')).items[1].target, 'lan9 of Switch')
   const port = await portOf('Switch', 'lan9')
   assert.equal(port.deviceId, site.device('Switch').id)
   assert.deepEqual(port.colorLabel, {

@@ -12,11 +12,9 @@ import { changesBetween, planEdit } from '#server/http/edits.js'
 import { forbidden, invalid } from '#server/http/errors.js'
 import { listQuery, matcherFor, pageOf, sortBy } from '#server/http/lists.js'
 import { isoTime } from '#server/http/range.js'
-import {
-  advanceConfiguration,
-  deployedSsids
-} from '#server/network/configuration.js'
+import { deployedSsids } from '#server/network/configuration.js'
 import { sixGhzClash } from '#server/network/ssids.js'
+import { advanceConfiguration } from '#server/network/version.js'
 import { healthOf, severityOf } from './health.js'
 
 const SORTS = { name: (site) => site.name, health: severityOf }

@@ -2,9 +2,8 @@ import { filterSchema } from '#rules/schemas/filter.js'
 import { visibleSites } from '#server/accounts/access.js'
 import { clientLabel } from '#server/equipment/clients.js'
 import { devicesOf } from '#server/equipment/devices.js'
-import { listQuery, matcherFor, pageOf, sortBy } from '#server/http/lists.js'
 import { STORED_AS, defineResource } from '#server/http/resource.js'
-import { groupBy, indexBy } from '#server/collections.js'
+import { distinct, groupBy, indexBy } from '#server/collections.js'
 import { noteFilterMembers } from '../assignments.js'
 import {
   clientsByProfile,
@@ -18,11 +17,8 @@ import { categoryRoutes } from './lists.js'
 
 export { categoryListResource } from './lists.js'
 
-const TABLE = 'filter_profiles'
-const SORTS = { name: (row) => row.name }
-
 async function decorate(call, entries) {
-  const siteIds = [...new Set(entries.map(({ row }) => row.siteId))]
+  const siteIds = distinct(entries.map(({ row }) => row.siteId))
   const clients = await clientsByProfile(call.db, siteIds, 'filterProfileId')
   const devices = await devicesOf(call, siteIds)
   const routers = groupBy(devices.filter(isRouter), ({ siteId }) => siteId)
@@ -70,7 +66,7 @@ async function assignClients(call, { id, value, before, changes }) {
 export const filterResource = defineResource({
   name: 'filter',
   noun: 'filter profile',
-  table: TABLE,
+  table: 'filter_profiles',
   path: 'filters',
   schema: filterSchema,
   columns: {
@@ -87,16 +83,11 @@ export const filterResource = defineResource({
 })
 
 async function listOfAllSites(call) {
-  const { db, user, query } = call
-  const matches = query.q && matcherFor(query.q)
-  const sites = await visibleSites(db, user.id)
-  const rows = await db(TABLE).whereIn(
-    'siteId',
+  const sites = await visibleSites(call.db, call.user.id)
+  return filterResource.list(
+    call,
     sites.map(({ id }) => id)
   )
-  const found = rows.filter((row) => !matches || matches([row.name]))
-  const page = pageOf(sortBy(found, SORTS, query.sort ?? 'name'), query)
-  return { ...page, items: await filterResource.presentAll(call, page.items) }
 }
 
 export const filterRoutes = [
@@ -107,7 +98,7 @@ export const filterRoutes = [
     path: '/filters',
     summary: 'List the filter profiles of all your sites',
     access: 'signedIn',
-    query: listQuery(SORTS),
+    query: filterResource.listParameters,
     read: listOfAllSites
   }
 ]

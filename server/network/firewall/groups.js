@@ -36,7 +36,6 @@ export const firewallGroupResource = defineResource({
   schema: firewallGroupSchema,
   columns: { members: STORED_AS.json },
   editedWith: 'firewall.edit',
-  secretsReadWith: 'site.read',
   mostPerSite: 1000,
   appliesOnSave: true,
   beforeSave: refuseBreakingRules,

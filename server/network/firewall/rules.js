@@ -50,18 +50,8 @@ async function beforeSave(call, save) {
   return { order: await takePlace(call, save) }
 }
 
-/** The trail keeps the groups' names, which outlive their ids. */
-async function forAudit({ db, site }, rule, changes) {
-  const groups = await groupsOf(db, site.id)
-  const nameOf = (id) => groups.get(id)?.name ?? null
-  const named = { ...changes }
-  for (const field of Object.keys(GROUP_FIELDS)) {
-    const change = changes[field]
-    if (change)
-      named[field] = { from: nameOf(change.from), to: nameOf(change.to) }
-  }
-  return { target: describeRule(rule, groups), changes: named }
-}
+const auditTarget = async ({ db, site }, rule) =>
+  describeRule(rule, await groupsOf(db, site.id, groupIdsOf(rule)))
 
 export const firewallRuleResource = defineResource({
   name: 'firewallRule',
@@ -71,7 +61,6 @@ export const firewallRuleResource = defineResource({
   schema: firewallRuleSchema,
   columns: { enabled: STORED_AS.boolean },
   editedWith: 'firewall.edit',
-  secretsReadWith: 'site.read',
   labelOf: (rule) => describeRule(rule, new Map()),
   sorts: { order: (rule) => rule.order },
   mostPerSite: 1000,
@@ -80,7 +69,7 @@ export const firewallRuleResource = defineResource({
   ),
   appliesOnSave: true,
   beforeSave,
-  forAudit,
+  auditTarget,
   async decorate({ db, site }, entries) {
     const groups = await groupsOf(db, site.id)
     return entries.map(({ row }) => ({ label: describeRule(row, groups) }))

@@ -14,7 +14,7 @@ export async function groupsOf(db, siteId, ids) {
 export const groupIdsOf = (rule) =>
   Object.keys(GROUP_FIELDS).flatMap((field) => rule[field] ?? [])
 
-export const rulesOf = (db, siteId) =>
+const rulesOf = (db, siteId) =>
   db('firewall_rules').where({ siteId }).orderBy(['order', 'id'])
 
 export const rulesUsing = (db, siteId, groupId) =>

@@ -1,4 +1,5 @@
 import { portSettingSchema } from '#rules/schemas/ports.js'
+import { deviceName } from '#server/equipment/devices.js'
 import { conflict, invalid } from '#server/http/errors.js'
 import { defineResource } from '#server/http/resource.js'
 
@@ -17,6 +18,11 @@ async function refuseUnfit({ db, services }, { id, value }) {
   if (other) throw conflict(`Port ${name} has settings already. Edit those.`)
 }
 
+async function auditTarget({ db }, { deviceId, port }) {
+  const device = await db('devices').where({ id: deviceId }).first()
+  return `${port} of ${deviceName(device)}`
+}
+
 export const portSettingResource = defineResource({
   name: 'port',
   noun: 'port setting',
@@ -26,6 +32,7 @@ export const portSettingResource = defineResource({
   columns: {},
   editedWith: 'ports.edit',
   labelOf: ({ port }) => port,
+  auditTarget,
   references: { deviceId: 'devices', colorLabelId: 'port_labels' },
   appliesOnSave: true,
   beforeSave: refuseUnfit
