@@ -60,9 +60,18 @@ export function readDomains(text) {
   return { domains: [...domains], unread, unreadCount }
 }
 
-/** Whether `domain` is one of the set `domains`, or a subdomain of one. */
-export function isWithin(domains, domain) {
-  if (domains.has(domain)) return true
-  const dot = domain.indexOf('.')
-  return dot >= 0 && isWithin(domains, domain.slice(dot + 1))
+/** A test of whether a domain is one of `domains`, or a subdomain of one. */
+export function within(domains) {
+  const known = new Set(domains)
+  // Cutting out and looking up every ending would be slow for 200,000 domains.
+  const lengths = new Set(domains.map(({ length }) => length))
+  return (domain) => {
+    let start = 0
+    do {
+      const mayBeOne = lengths.has(domain.length - start)
+      if (mayBeOne && known.has(domain.slice(start))) return true
+      start = domain.indexOf('.', start) + 1
+    } while (start > 0)
+    return false
+  }
 }

@@ -3,7 +3,7 @@ import { test } from 'node:test'
 import fc from 'fast-check'
 import { firewallGroupSchema, firewallRuleSchema } from './schemas/firewall.js'
 import { vpnTunnelSchema } from './schemas/vpn.js'
-import { contains, readSubnet, subnetWithout } from './subnets.js'
+import { contains, excluding, readSubnet } from './subnets.js'
 import { validate } from './validate.js'
 
 const GROUP_ID = '0b6f3a52-6d0e-4f0e-9c55-0d2f1f6e7a10'
@@ -181,7 +181,7 @@ test('a subnet with holes cut out holds exactly the other addresses', () => {
       const holds = (cidr) => contains(cidr, `10.0.0.${last}/32`)
       const expected = holds(whole) && !holes.some(holds)
       assert.equal(
-        subnetWithout(whole, holes).filter(holds).length,
+        excluding(holes)(whole).filter(holds).length,
         Number(expected)
       )
     }

@@ -51,13 +51,14 @@ export const parseCidr = (cidr) =>
 export const shareAFamily = (some, others) =>
   some.some((one) => others.some((other) => familyOf(one) === familyOf(other)))
 
+const holds = ([outerIp, outerLength], [innerIp, innerLength]) =>
+  outerIp.kind() === innerIp.kind() &&
+  outerLength <= innerLength &&
+  innerIp.match(outerIp, outerLength)
+
 /** Whether all of the CIDR `inner` lies in the CIDR `outer`. */
-export function contains(outer, inner) {
-  if (familyOf(outer) !== familyOf(inner)) return false
-  const [outerIp, outerLength] = parseCidr(outer)
-  const [innerIp, innerLength] = parseCidr(inner)
-  return outerLength <= innerLength && innerIp.match(outerIp, outerLength)
-}
+export const contains = (outer, inner) =>
+  holds(parseCidr(outer), parseCidr(inner))
 
 function halvesOf(cidr) {
   const [ip, length] = parseCidr(cidr)
@@ -65,9 +66,13 @@ function halvesOf(cidr) {
   return [ip, last].map((end) => `${networkOf(end, length + 1)}/${length + 1}`)
 }
 
-/** The fewest CIDRs that cover `cidr` except for the `holes`. */
-export function subnetWithout(cidr, holes) {
-  if (holes.some((hole) => contains(hole, cidr))) return []
-  if (!holes.some((hole) => contains(cidr, hole))) return [cidr]
-  return halvesOf(cidr).flatMap((half) => subnetWithout(half, holes))
+/** A function from a CIDR to the fewest CIDRs that cover it except for the `holes`. */
+export function excluding(holes) {
+  const parsedHoles = holes.map(parseCidr)
+  return function restOf(cidr) {
+    const whole = parseCidr(cidr)
+    if (parsedHoles.some((hole) => holds(hole, whole))) return []
+    if (!parsedHoles.some((hole) => holds(whole, hole))) return [cidr]
+    return halvesOf(cidr).flatMap(restOf)
+  }
 }

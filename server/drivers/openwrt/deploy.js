@@ -61,9 +61,9 @@ function offerOf(features, applied) {
     const { name, parts } = feature
     if (tokens[name] === NOTHING) return []
     if (!next.includes(feature)) return { heading: `keep ${name}` }
-    return parts.map(({ heading, lines }) => ({
+    return parts.map(({ heading, text }) => ({
       heading: `${heading} ${name}`,
-      lines
+      lines: [text]
     }))
   })
   return { token: joinTokens(tokens), sections }

@@ -3,7 +3,11 @@ import { createHash } from 'node:crypto'
 
 const SSID_SECTION = /^sitewave_([0-9a-f]{8}(?:_[0-9a-f]{4}){3}_[0-9a-f]{12})_/
 
-export const digest = (text) => createHash('sha256').update(text).digest('hex')
+export function digest(...texts) {
+  const hash = createHash('sha256')
+  for (const text of texts) hash.update(text)
+  return hash.digest('hex')
+}
 
 /** A steady number below `count` for a name, so that equal devices make different choices. */
 export const spread = (name, count) =>

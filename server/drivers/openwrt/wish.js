@@ -6,8 +6,7 @@ import { hasScheduledClients } from './render/schedules.js'
 /** The token of a feature that asks for nothing. */
 export const NOTHING = '0'
 
-const tokenOf = (...lists) =>
-  digest(lists.map((lines) => lines.join('\n')).join('\n@\n')).slice(0, 16)
+const tokenOf = (...texts) => digest(...texts).slice(0, 16)
 
 /**
  * Tokens follow content, not the site's version, so a change that does not concern a device
@@ -20,8 +19,8 @@ function featureWish(name, configuration, device) {
   if (parts.length === 0) return { name, parts, token: NOTHING }
   const deployed = name === 'networks' ? configuration.ssids : []
   const token = tokenOf(
-    deployed.map(({ deployedVersion }) => deployedVersion),
-    ...parts.map(({ lines }) => lines)
+    deployed.map(({ deployedVersion }) => deployedVersion).join(),
+    ...parts.map(({ text }) => text)
   )
   return { name, parts, token }
 }
@@ -36,7 +35,7 @@ function bansWish(configuration, { facts }) {
     cuts && !facts.installed.includes('fw4')
       ? 'Cutting off a client on a cable needs the package firewall4. Install it on the router.'
       : null
-  return { token: tokenOf(lines), lines, cuts, failure }
+  return { token: tokenOf(lines.join()), lines, cuts, failure }
 }
 
 export const wishFor = (configuration, device) => ({

@@ -12,18 +12,18 @@ export const BUILT_IN = Object.fromEntries(
   CATEGORIES.map((category) => [category, readList(category).domains])
 )
 
-/** Category to its domains in one site, with the lists added there. */
-export async function categoryDomains(db, siteId, categories) {
+/** Category to its lists in one site, built in and added: texts with one domain a line. */
+export async function categoryLists(db, siteId, categories) {
   const added = await db('category_lists')
     .where({ siteId })
     .whereIn('category', categories)
     .orderBy(['createdAt', 'id'])
     .select('category', 'domains')
-  const domainsOf = (category) =>
-    BUILT_IN[category].concat(
-      ...added
-        .filter((list) => list.category === category)
-        .map((list) => list.domains.split('\n'))
-    )
-  return new Map(categories.map((category) => [category, domainsOf(category)]))
+  const listsOf = (category) => [
+    BUILT_IN[category].join('\n'),
+    ...added
+      .filter((list) => list.category === category)
+      .map((list) => list.domains)
+  ]
+  return new Map(categories.map((category) => [category, listsOf(category)]))
 }

@@ -132,9 +132,9 @@ test('an added list joins its category, is replaced by its namesake, and can be 
       text
     })
   const added = async () =>
-    (await configuration()).filters[0].blocked.filter((one) =>
-      one.endsWith('.example')
-    )
+    (await configuration()).filters[0].blocked
+      .flatMap((list) => list.split('\n'))
+      .filter((one) => one.endsWith('.example'))
 
   const { body } = await upload('0.0.0.0 a.example\nodd\n0.0.0.0 b.example')
   assert.deepEqual([body.size, body.unread], [2, [{ line: 2, text: 'odd' }]])

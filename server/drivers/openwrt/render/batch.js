@@ -1,47 +1,45 @@
-// Lines for `uci batch`. Every name and value passes through here, so none can add a line.
+// Lines for `uci batch`. Sections and values come from devices and people, and none can add a line.
 
 const NAME = /^\w{1,128}$/
 const UNSAFE = /\p{Cc}|\p{Cs}/u
+const SPECIAL = /[^ -&(-~]/ // a quote, or anything but printable ASCII
 
 /** Why a configuration cannot be written for a device. The message is shown to people. */
 export class RenderError extends Error {}
 
-function checkedName(name) {
-  if (NAME.test(name)) return name
-  throw new RenderError('A section of its configuration has an unusable name')
-}
-
 function quoted(value, option) {
   const text = String(value)
+  if (!SPECIAL.test(text)) return `'${text}'`
   if (UNSAFE.test(text)) {
     throw new RenderError(`The value of "${option}" holds a control character`)
   }
   return `'${text.replaceAll("'", "'\\''")}'`
 }
 
-function addOption(lines, sectionPath, option, value) {
-  const path = `${sectionPath}.${checkedName(option)}`
+function optionText(path, option, value) {
   if (value !== null && !Array.isArray(value)) {
-    lines.push(`set ${path}=${quoted(value, option)}`)
-    return
+    return `set ${path}.${option}=${quoted(value, option)}`
   }
-  lines.push(`delete ${path}`)
-  for (const item of value ?? [])
-    lines.push(`add_list ${path}=${quoted(item, option)}`)
+  let text = `delete ${path}.${option}`
+  for (const item of value ?? []) {
+    text += `\nadd_list ${path}.${option}=${quoted(item, option)}`
+  }
+  return text
 }
 
 /**
- * Each change is `{ config, section, type, options }`. With a `type` it creates the section.
- * An option that is an array replaces a list, null deletes, and undefined is left alone.
+ * The lines of one change, as one text. With a `type` it creates the section. An option
+ * that is an array replaces a list, null deletes, and undefined is left alone.
  */
-export function batchLines(changes) {
-  const lines = []
-  for (const { config, section, type, options } of changes) {
-    const path = `${checkedName(config)}.${checkedName(section)}`
-    if (type) lines.push(`set ${path}=${type}`)
-    for (const [option, value] of Object.entries(options)) {
-      if (value !== undefined) addOption(lines, path, option, value)
-    }
+export function batchText({ config, section, type, options }) {
+  if (!NAME.test(section)) {
+    throw new RenderError('A section of its configuration has an unusable name')
   }
-  return lines
+  const path = `${config}.${section}`
+  const lines = type ? [`set ${path}=${type}`] : []
+  for (const option in options) {
+    const value = options[option]
+    if (value !== undefined) lines.push(optionText(path, option, value))
+  }
+  return lines.join('\n')
 }

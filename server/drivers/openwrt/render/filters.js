@@ -9,11 +9,12 @@ const FIRST_PORT = 5401
 // Firefox leaves its own encrypted DNS off where this name does not exist.
 const FIREFOX_CANARY = 'use-application-dns.net'
 
-// One join, since a string for each line is slow with 200,000 of them.
-const serverLines = (domains, server) =>
-  domains.length > 0
-    ? `server=/${domains.join(`/${server}\nserver=/`)}/${server}\n`
-    : ''
+/** Each of `lists` has one domain a line. `replaceAll` would take four times as long. */
+const serverLines = (lists, server) =>
+  lists
+    .map((list) => list.split('\n').join(`/${server}\nserver=/`))
+    .map((middle) => `server=/${middle}/${server}\n`)
+    .join('')
 
 /** Named by its content, so that a change restarts the server that reads it. */
 const fileOf = oncePer((filter) => {

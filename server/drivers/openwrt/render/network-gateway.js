@@ -21,10 +21,12 @@ function candidateAddresses(vlanId) {
 const parseSubnets = (subnets) =>
   subnets.filter((subnet) => familyOf(subnet) === 4).map(parseCidr)
 
-const isClearOf = (subnets) => (address) =>
-  !subnets.some(([other, length]) =>
-    ipaddr.IPv4.parse(address).match(other, Math.min(length, PREFIX_LENGTH))
+const isClearOf = (subnets) => (address) => {
+  const ip = ipaddr.IPv4.parse(address)
+  return !subnets.some(([other, length]) =>
+    ip.match(other, Math.min(length, PREFIX_LENGTH))
   )
+}
 
 function chooseAddress(vlanId, inUse, remote) {
   const free = candidateAddresses(vlanId).filter(isClearOf(inUse))

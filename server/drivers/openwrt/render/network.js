@@ -13,7 +13,7 @@ const change = (section, options, type) => ({
 })
 
 // A member of a VLAN is `lan1:t` (tagged), or `lan1:u*` or just `lan1` (untagged).
-const portOf = (member) => member.split(':')[0]
+const portOf = (member) => member.replace(/:.*/, '')
 const tagged = (port) => `${port}:t`
 const untagged = (port) => `${port}:u*`
 

@@ -13,7 +13,7 @@ import {
   uciShow
 } from '../testing/output.js'
 import { factsOf } from '../testing/requests.js'
-import { batchLines, RenderError } from './batch.js'
+import { batchText, RenderError } from './batch.js'
 import { renderAll } from '../testing/rendered.js'
 
 const SHOP = {
@@ -249,7 +249,7 @@ describe('6 GHz', () => {
 
 describe('the batch', () => {
   const linesFor = (section, value) =>
-    batchLines([{ config: 'wireless', section, options: { ssid: value } }])
+    batchText({ config: 'wireless', section, options: { ssid: value } })
   const AWKWARD = fc.string({
     unit: fc.constantFrom(...'\'"\\$`;#=@ (){}|&*aé☕'),
     minLength: 1

@@ -1,6 +1,6 @@
 // Site-to-site tunnels for OpenWrt's swanctl script, and the openings that they need.
 import { isIP } from 'node:net'
-import { contains, familyOf, subnetWithout } from '#rules/subnets.js'
+import { contains, excluding, familyOf } from '#rules/subnets.js'
 import { unique } from '../parse/values.js'
 import { DH_NAMES, tunnelSection, vpnAbilities } from '../strongswan.js'
 import { RenderError } from './batch.js'
@@ -24,25 +24,30 @@ const proposal = (group) => ({
   }
 })
 
-/** A wide remote subnet must not swallow the router's own networks. */
-function subnetsOf({ peer, remoteSubnets }, { layout }) {
-  const own = [...layout.subnets, ...layout.vlans.map(({ subnet }) => subnet)]
-  const remote = remoteSubnets.flatMap((subnet) => {
-    const rest = subnetWithout(subnet, own)
-    if (rest.length > 0) return rest
-    throw new RenderError(
-      `The tunnel to ${peer} leads to ${subnet}, which is one of its own networks. The two sites need different subnets.`
-    )
-  })
-  const lan = layout.subnets.find((subnet) =>
-    contains(subnet, `${layout.ip}/32`)
-  )
-  if (!lan)
+/** Gives each tunnel its `local` and `remote` subnets. */
+function withSubnets(tunnels, { ip, subnets, vlans }) {
+  const lan = subnets.find((subnet) => contains(subnet, `${ip}/32`))
+  if (!lan) {
     throw new RenderError('Its LAN has no IPv4 subnet to put in a tunnel')
-  const local = remote.map((subnet) =>
-    familyOf(subnet) === 4 ? lan : ANY_IPV6
-  )
-  return { local: unique(local), remote }
+  }
+  // A wide remote subnet must not swallow the router's own networks.
+  const withoutOwn = excluding([
+    ...subnets,
+    ...vlans.map(({ subnet }) => subnet)
+  ])
+  return tunnels.map((tunnel) => {
+    const remote = tunnel.remoteSubnets.flatMap((subnet) => {
+      const rest = withoutOwn(subnet)
+      if (rest.length > 0) return rest
+      throw new RenderError(
+        `The tunnel to ${tunnel.peer} leads to ${subnet}, which is one of its own networks. The two sites need different subnets.`
+      )
+    })
+    const local = remote.map((subnet) =>
+      familyOf(subnet) === 4 ? lan : ANY_IPV6
+    )
+    return { ...tunnel, local: unique(local), remote }
+  })
 }
 
 function ipsecChanges(tunnel) {
@@ -158,10 +163,7 @@ export function vpnChanges({ vpnTunnels = [] }, device) {
       'A tunnel needs the package firewall4. Install it on the router.'
     )
   }
-  const tunnels = vpnTunnels.map((tunnel) => ({
-    ...tunnel,
-    ...subnetsOf(tunnel, facts)
-  }))
+  const tunnels = withSubnets(vpnTunnels, facts.layout)
   const abilities = vpnAbilities(facts)
   const usable = tunnels.filter(({ dhGroups }) =>
     dhGroups.every((group) => abilities.dhGroups.includes(group))

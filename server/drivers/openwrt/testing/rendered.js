@@ -9,7 +9,9 @@ export function renderAll(configuration, device) {
     features.find(({ failure }) => failure) ?? {
       lines: features
         .flatMap(({ parts }) => parts)
-        .flatMap(({ heading, lines }) => (heading === 'uci' ? lines : [])),
+        .flatMap(({ heading, text }) =>
+          heading === 'uci' ? text.split('\n') : []
+        ),
       files: features.flatMap(({ files }) => files)
     }
   )
