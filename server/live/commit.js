@@ -37,7 +37,7 @@ function takeReport({ device, read }, earlier, { loaded, stale, now }) {
     result[part] = earlier?.[part].concat(result[part]) ?? result[part]
   }
   const { length: observationCount } = observations
-  const packed = packState(state)
+  const packed = packState(state, loaded.parts)
   return { id, siteId, loaded, state, packed, observationCount, ...result }
 }
 

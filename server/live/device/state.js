@@ -18,14 +18,16 @@ const EQUIPMENT_FIELDS = [
 
 // When a row keeps its length, SQLite writes only those of its pages that differ.
 const LENGTH_STEP = 256
+const MOST_PADDING = 1024
 
-function toPart(value) {
-  const json = JSON.stringify(value)
+function padded(json, earlier = '') {
+  const spare = earlier.length - json.length
+  if (spare >= 0 && spare < MOST_PADDING) return json.padEnd(earlier.length)
   return json.padEnd(Math.ceil(json.length / LENGTH_STEP) * LENGTH_STEP)
 }
 
 const toRows = (items, fields) =>
-  toPart(items.map((item) => fields.map((field) => item[field])))
+  items.map((item) => fields.map((field) => item[field]))
 
 const fromRows = (json = '[]', fields) =>
   JSON.parse(json).map((values) => {
@@ -53,7 +55,8 @@ const ofSteadyLength = (host) => ({ ...host, present: Number(host.present) })
 
 const isCount = (value) => Number.isSafeInteger(value) && value >= 0
 
-export function packState(state) {
+/** `earlierParts` are those that are stored now. */
+export function packState(state, earlierParts) {
   const { ports, wan, slot, cursor, poe } = state
   const listings = [...state.listings.values()]
   const countNames = Object.keys(cursor ?? {}).filter((name) =>
@@ -64,6 +67,20 @@ export function packState(state) {
     wan: wan && without(wan, WAN_READINGS)
   }
   for (const field of EQUIPMENT_FIELDS) equipment[field] = state[field]
+  const parts = {
+    equipment,
+    stations: toRows(listings, STATION_NAMES),
+    hosts: toRows([...state.hosts.values()].map(ofSteadyLength), HOST_FIELDS),
+    stable: { stable: cursor?.stable },
+    progress: {
+      cursor: cursor && without(cursor, ['stable', ...countNames]),
+      countNames,
+      owed: slot?.owed
+    }
+  }
+  for (const name in parts) {
+    parts[name] = padded(JSON.stringify(parts[name]), earlierParts[name])
+  }
   return {
     status: {
       firstAt: state.firstAt,
@@ -77,17 +94,7 @@ export function packState(state) {
       slotFilledAt: slot?.filledAt,
       readings: packReadings(readingGroups(state, listings, cursor, countNames))
     },
-    parts: {
-      equipment: toPart(equipment),
-      stations: toRows(listings, STATION_NAMES),
-      hosts: toRows([...state.hosts.values()].map(ofSteadyLength), HOST_FIELDS),
-      stable: toPart({ stable: cursor?.stable }),
-      progress: toPart({
-        cursor: cursor && without(cursor, ['stable', ...countNames]),
-        countNames,
-        owed: slot?.owed
-      })
-    }
+    parts
   }
 }
 
