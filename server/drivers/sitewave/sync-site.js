@@ -1,11 +1,10 @@
 // One exchange for one site: our edits go down, and a page of its changes comes up.
-import { setImmediate as nextTurn } from 'node:timers/promises'
 import { unreachable } from '#server/controllers/failures.js'
 import { DAY } from '#server/time.js'
 import { answerSchema } from './answer.js'
 import { unusable } from './client.js'
 import { idTranslators, newIdKey } from './ids.js'
-import { storeAnswer } from './mirror/index.js'
+import { prepareChanges, storeAnswer } from './mirror/index.js'
 import { setHistoryAside, startAgain } from './mirror/start-again.js'
 import { presentOrder } from './orders.js'
 import { lockSite, readPending } from './pending.js'
@@ -88,8 +87,9 @@ async function storePage(call, mirror, { answer, size, skewMs, ...page }) {
 
 /** Resolves with whether another exchange is due at once. */
 export async function syncSite(context, site) {
-  const { db, clock, series } = context.services
-  const mirror = await loadMirror(context.services, site)
+  const { services } = context
+  const { db, clock } = services
+  const mirror = await loadMirror(services, site)
   const pending = await readPending(context, site, mirror)
   const reply = await askForChanges(context, site, mirror, pending)
   const isLost = !reply
@@ -110,15 +110,8 @@ export async function syncSite(context, site) {
   }
   const skewMs = clock.now() - answer.now
   if (!mirror.cursor) await setHistoryAside(db, mirror)
-  const rename = mirror.ids.inward.id
-  const page = {
-    answer,
-    size,
-    skewMs,
-    pending,
-    series: await series.prepareCopy(site.id, answer.changes.series, rename)
-  }
-  // Checking and storing each take a while, so requests get a turn in between.
-  await nextTurn()
+  const { ids } = mirror
+  const changes = await prepareChanges(services, { site, ids }, answer.changes)
+  const page = { answer, size, skewMs, pending, changes }
   return commit(context, site, mirror, (call) => storePage(call, mirror, page))
 }

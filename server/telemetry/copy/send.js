@@ -2,7 +2,7 @@
 // chunks with the site's new version, so late data is found like any other.
 import { selectInChunks } from '#server/db/bulk.js'
 
-export const PAGE = { members: 2000, rows: 500, bytes: 400_000 }
+export const PAGE = { members: 2000, rows: 200, bytes: 200_000 }
 
 export const SERIES_START = {
   members: 0,

@@ -8,20 +8,32 @@ import { inSite, takeRows } from './rows.js'
 const MOST_CLIENTS = 150_000
 const CLIENT_KEY = ['siteId', 'mac']
 
-export async function storeClients(copy, { clients, presence }) {
-  const { db, site } = copy
-  if (clients.length === 0) return
-  const { names: edited } = await rowCodec(db, 'clients', [
+/** A page's clients and events as our rows. It needs no transaction. */
+export async function takeHistory(copy, changes) {
+  const take = async (...what) => inSite(copy, await takeRows(copy, ...what))
+  const { names: edited } = await rowCodec(copy.db, 'clients', [
     'mac',
     ...SEEN_OF_CLIENT
   ])
-  const seen = await takeRows(copy, 'clients', clients, edited)
-  await upsertRows(db, 'clients', inSite(copy, seen), CLIENT_KEY)
+  const clients = await take('clients', changes.clients, edited)
+  const macs = new Set(clients.map(({ mac }) => mac))
+  const presence = changes.presence.filter(({ mac }) => macs.has(mac))
+  const events = changes.events.map((event) => ({
+    ...event,
+    remoteId: event.id
+  }))
+  return {
+    clients,
+    presence: await take('client_presence', presence),
+    events: await take('events', events, ['id']),
+    removedEventIds: changes.removedEventIds
+  }
+}
 
-  const macs = new Set(seen.map(({ mac }) => mac))
-  const known = presence.filter(({ mac }) => macs.has(mac))
-  const places = await takeRows(copy, 'client_presence', known)
-  await upsertRows(db, 'client_presence', inSite(copy, places), CLIENT_KEY)
+export async function storeClients({ db, site }, { clients, presence }) {
+  if (clients.length === 0) return
+  await upsertRows(db, 'clients', clients, CLIENT_KEY)
+  await upsertRows(db, 'client_presence', presence, CLIENT_KEY)
 
   const [{ count }] = await db('clients')
     .where({ siteId: site.id })
@@ -32,8 +44,7 @@ export async function storeClients(copy, { clients, presence }) {
 }
 
 /** An event that changed keeps its id here, since links name events by it. */
-export async function storeEvents(copy, { events, removedEventIds }) {
-  const { db, site } = copy
+export async function storeEvents({ db, site }, { events, removedEventIds }) {
   if (removedEventIds.length > 0) {
     await db('events')
       .where({ siteId: site.id })
@@ -42,15 +53,13 @@ export async function storeEvents(copy, { events, removedEventIds }) {
       .delete()
   }
   if (events.length === 0) return
-  const sent = events.map((event) => ({ ...event, remoteId: event.id }))
-  const rows = await takeRows(copy, 'events', sent, ['id'])
-  const assignments = Object.keys(rows[0]).map(
+  const assignments = Object.keys(events[0]).map(
     (name) => `"${name}" = excluded."${name}"`
   )
   await insertRows(
     db,
     'events',
-    inSite(copy, rows),
+    events,
     `on conflict ("siteId", "remoteId") where "remoteId" is not null
      do update set ${assignments}`
   )

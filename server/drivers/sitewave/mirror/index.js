@@ -1,10 +1,25 @@
 // Stores one answer of a controller. Its cursor is committed with it, so a page
 // counts exactly once, whenever either end stops.
+import { setImmediate as nextTurn } from 'node:timers/promises'
 import { recordAudit } from '#server/audit/record.js'
 import { writeConfiguration } from '#server/link/configuration.js'
 import { storeCopy } from '#server/telemetry/copy/receive.js'
-import { storeClients, storeEvents } from './history.js'
+import { storeClients, storeEvents, takeHistory } from './history.js'
 import { storeState } from './state.js'
+
+/** Checks and converts the bulk of an answer, with a turn for requests between the steps. */
+export async function prepareChanges({ db, series }, { site, ids }, changes) {
+  await nextTurn()
+  const history = await takeHistory({ db, site, ids }, changes)
+  await nextTurn()
+  const copied = await series.prepareCopy(
+    site.id,
+    changes.series,
+    ids.inward.id
+  )
+  await nextTurn()
+  return { state: changes.state, history, series: copied }
+}
 
 async function importConfiguration(copy, configuration) {
   const { db, site, controller, ids, now } = copy
@@ -32,18 +47,19 @@ async function settleOrders({ db, site }, answer, sentOrders) {
 
 /**
  * `copy` is `{ services, db, now, site, controller, ids, skewMs }`, in a transaction
- * with the site's lock. Returns the `cursor` to store, and whether it is `behind`.
+ * with the site's lock, and `changes` are from `prepareChanges`. Returns the `cursor`
+ * to store, and whether it is `behind`.
  */
-export async function storeAnswer(copy, answer, { series, pending, cursor }) {
+export async function storeAnswer(copy, answer, { changes, pending, cursor }) {
   const { db, site } = copy
-  const { changes, configuration, configVersion } = answer
+  const { configuration, configVersion } = answer
   const hasOrders = await settleOrders(copy, answer, pending.orders)
   const isUntaken = pending.edits && pending.edits.mark !== answer.editMark
   // The controller's list would undo, for a moment, what an order is yet to do.
   if (!hasOrders) await storeState(copy, changes.state)
-  await storeClients(copy, changes)
-  await storeEvents(copy, changes)
-  await storeCopy(db, series)
+  await storeClients(copy, changes.history)
+  await storeEvents(copy, changes.history)
+  await storeCopy(db, changes.series)
 
   const wasRestored = !configuration && configVersion > site.configVersion
   if (configuration) await importConfiguration(copy, configuration)
