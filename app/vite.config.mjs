@@ -4,6 +4,7 @@ import react from '@vitejs/plugin-react'
 import { defineConfig } from 'vite'
 
 import {
+  compileEagerly,
   jsxInJs,
   listFilesInWorker,
   precompress,
@@ -44,6 +45,19 @@ const moduleSideEffects = [
   { test: /[\\/]app[\\/]src[\\/]/, sideEffects: false }
 ]
 
+/*
+ * Over HTTP/1.1 a browser fetches six files at a time, so what the first screens
+ * need comes in a few large files. A group also takes in what its modules
+ * import, unless an earlier group has.
+ */
+const groups = [
+  { name: 'index', tags: ['$initial'] },
+  { name: 'parts', test: /lucide|src.api.|components.ui.(?!format|index)/ },
+  { name: 'shell', test: /layouts.Shell/ },
+  { name: 'forms', test: /components.form.(Form|TextField)/ },
+  { name: 'timeline', test: /timeline.SubjectTimeline/ }
+]
+
 export default defineConfig(({ mode }) => {
   const define = {
     __DEV__: String(mode !== 'production'),
@@ -56,6 +70,7 @@ export default defineConfig(({ mode }) => {
       jsxInJs,
       withoutReanimated,
       react(),
+      compileEagerly(groups.map(({ name }) => name)),
       listFilesInWorker,
       precompress
     ],
@@ -82,7 +97,8 @@ export default defineConfig(({ mode }) => {
       chunkSizeWarningLimit: 1000,
       rolldownOptions: {
         moduleTypes: { '.js': 'jsx' },
-        treeshake: { moduleSideEffects }
+        treeshake: { moduleSideEffects },
+        output: { codeSplitting: { groups } }
       }
     }
   }

@@ -8,7 +8,8 @@ import { useSession } from 'store'
 /** The server says where crash reports go, if anywhere. */
 export function CrashReports() {
   const { status, serverUrl } = useSession()
-  const server = Platform.OS === 'web' || (status !== 'starting' && serverUrl)
+  // Starting asks the same question, and a browser would queue it behind this one.
+  const server = status !== 'starting' && (Platform.OS === 'web' || serverUrl)
 
   useEffect(() => {
     if (!server) return undefined

@@ -1,21 +1,19 @@
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { RANGES } from '#rules/ranges.js'
-import { WAN_TONES } from 'components/sites/health'
 import { stretchOf } from 'components/timeline/history'
 import { Row, Stack, Text } from 'components/ui'
-import { makeStyles, useLayout, useTheme } from 'theme'
+import { makeStyles, useLayout } from 'theme'
 import { availabilityText, endOf, segmentsOf } from './availability'
 
 // Half hours on a phone, and quarter hours where there is room.
 const SEGMENTS = { phone: 48, wide: 96 }
 
-// Trouble stands taller as well as changing colour.
-const HEIGHTS = { unobserved: 14, up: 14, degraded: 20, down: 26 }
-
-export function AvailabilityStrip({ availability }) {
+export const AvailabilityStrip = memo(function AvailabilityStrip({
+  availability
+}) {
   const { t } = useTranslation('dashboard')
-  const { colors } = useTheme()
   const { isPhone } = useLayout()
   const styles = useStyles()
   const spans = availability.spans.map(stretchOf)
@@ -26,11 +24,6 @@ export function AvailabilityStrip({ availability }) {
     isPhone ? SEGMENTS.phone : SEGMENTS.wide
   )
   const percent = availabilityText(availability.uptimePct)
-
-  const lookOf = (state) => ({
-    height: HEIGHTS[state],
-    backgroundColor: colors[`${WAN_TONES[state]}Mark`] ?? colors.selected
-  })
   return (
     <Stack gap={6}>
       <View
@@ -43,7 +36,7 @@ export function AvailabilityStrip({ availability }) {
           <View
             key={index}
             testID={`availability-${state}`}
-            style={[styles.segment, lookOf(state)]}
+            style={[styles.segment, styles[state]]}
           />
         ))}
       </View>
@@ -58,14 +51,14 @@ export function AvailabilityStrip({ availability }) {
       </Row>
     </Stack>
   )
-}
+})
 
-const useStyles = makeStyles(() => ({
-  strip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 3,
-    height: HEIGHTS.down
-  },
-  segment: { flex: 1, borderRadius: 2 }
+const useStyles = makeStyles((colors) => ({
+  strip: { flexDirection: 'row', alignItems: 'center', gap: 3, height: 26 },
+  segment: { flex: 1, borderRadius: 2 },
+  // Trouble stands taller as well as changing colour.
+  unobserved: { height: 14, backgroundColor: colors.selected },
+  up: { height: 14, backgroundColor: colors.successMark },
+  degraded: { height: 20, backgroundColor: colors.warningMark },
+  down: { height: '100%', backgroundColor: colors.errorMark }
 }))

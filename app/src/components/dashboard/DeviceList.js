@@ -1,4 +1,5 @@
 import { sort } from 'd3-array'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ListRow } from 'components/common'
 import { DeviceBadge, DeviceName } from 'components/devices/DeviceCells'
@@ -7,7 +8,7 @@ import { Button, Card, Link } from 'components/ui'
 const MOST_SHOWN = 5
 
 /** The devices that need attention come first. */
-export function DeviceList({ siteId, devices }) {
+export const DeviceList = memo(function DeviceList({ siteId, devices }) {
   const { t } = useTranslation('dashboard')
   const shown = sort(
     devices,
@@ -39,4 +40,4 @@ export function DeviceList({ siteId, devices }) {
       ))}
     </Card>
   )
-}
+})

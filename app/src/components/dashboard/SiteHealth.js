@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native'
 import { framing } from 'components/charts/timeWindow'
-import { SubjectTimeline } from 'components/timeline'
 import { pinParams } from 'components/timeline/address'
 import { Stack } from 'components/ui'
 import { useLayout } from 'theme'
@@ -12,40 +11,36 @@ import { WanCard } from './WanCard'
 const AROUND_AN_OUTAGE_MS = 15 * 60_000
 
 /** Two columns at 7:3 where they fit, and one where they do not. */
-export function SiteHealth({ dashboard }) {
+export function SiteHealth({ dashboard, timeline }) {
   const { isWide } = useLayout()
   const siteId = dashboard.site.id
+  const { view, chart, events, revealChart } = timeline
 
-  function arrange({ view, chart, events, revealChart }) {
-    function showOutage(outage) {
-      view.showWindow(framing(outage, AROUND_AN_OUTAGE_MS), {
-        pin: pinParams(outage.from)
-      })
-      revealChart()
-    }
-    const devices = <DeviceList siteId={siteId} devices={dashboard.devices} />
-    return (
-      <Stack>
-        <Tiles dashboard={dashboard} />
-        <View style={[styles.columns, isWide && styles.beside]}>
-          <Stack style={isWide && styles.main}>
-            <WanCard dashboard={dashboard} onChooseOutage={showOutage} />
-            {chart}
-            {isWide && events}
-          </Stack>
-          <Stack style={isWide && styles.side}>
-            {isWide && devices}
-            <TopClients view={view} />
-            {!isWide && devices}
-            {!isWide && events}
-          </Stack>
-        </View>
-      </Stack>
-    )
+  function showOutage(outage) {
+    view.showWindow(framing(outage, AROUND_AN_OUTAGE_MS), {
+      pin: pinParams(outage.from)
+    })
+    revealChart()
   }
 
+  const devices = <DeviceList siteId={siteId} devices={dashboard.devices} />
   return (
-    <SubjectTimeline subject={{ kind: 'site', siteId }} arrange={arrange} />
+    <Stack>
+      <Tiles dashboard={dashboard} />
+      <View style={[styles.columns, isWide && styles.beside]}>
+        <Stack style={isWide && styles.main}>
+          <WanCard dashboard={dashboard} onChooseOutage={showOutage} />
+          {chart}
+          {isWide && events}
+        </Stack>
+        <Stack style={isWide && styles.side}>
+          {isWide && devices}
+          <TopClients view={view} />
+          {!isWide && devices}
+          {!isWide && events}
+        </Stack>
+      </View>
+    </Stack>
   )
 }
 

@@ -2,12 +2,13 @@ import Activity from 'lucide-react-native/icons/activity'
 import Laptop from 'lucide-react-native/icons/laptop'
 import Router from 'lucide-react-native/icons/router'
 import Timer from 'lucide-react-native/icons/timer'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { WAN_TONES } from 'components/sites/health'
 import { Grid, StatTile } from 'components/ui'
 import { availabilityText } from './availability'
 
-export function Tiles({ dashboard }) {
+export const Tiles = memo(function Tiles({ dashboard }) {
   const { t } = useTranslation('dashboard')
   const { wan, availability, site, clientCount } = dashboard
   const { online, offline, total } = site.deviceCounts
@@ -33,4 +34,4 @@ export function Tiles({ dashboard }) {
       <StatTile icon={Laptop} label={t('tiles.clients')} value={clientCount} />
     </Grid>
   )
-}
+})

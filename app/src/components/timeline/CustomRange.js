@@ -3,7 +3,7 @@ import { FormDialog, TextField } from 'components/form'
 import { Text } from 'components/ui'
 import { t } from './words'
 
-export function CustomRange({ view, onClose }) {
+export default function CustomRange({ view, onClose }) {
   const { window, timezone: zone } = view
   const written = (at) =>
     DateTime.fromMillis(at, { zone }).toFormat('yyyy-LL-dd HH:mm:ss')

@@ -6,17 +6,21 @@ import { StyleSheet } from 'react-native'
 import { RANGES } from '#rules/ranges.js'
 import { api, exportCsv } from 'api'
 import { Menu, Row, Segmented, useToast } from 'components/ui'
-
+import { Lazy } from 'layouts/Lazy'
 import { timeText } from './address'
 import { ChartHelp } from './ChartHelp'
-
-import { CustomRange } from './CustomRange'
 import { JumpToTime } from './JumpToTime'
 import { SeriesTable } from './SeriesTable'
 import { t } from './words'
 
 // The most that the server gives: every 10 s sample of a day.
 const EXPORTED_POINTS = 10_000
+
+// The form library is large, and a chart is usually read without it.
+const loadCustomRange = () => import('./CustomRange')
+const CustomRange = (props) => (
+  <Lazy load={loadCustomRange} fallback={null} {...props} />
+)
 
 const DIALOGS = { custom: CustomRange, table: SeriesTable, help: ChartHelp }
 
