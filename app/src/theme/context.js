@@ -21,3 +21,16 @@ export function makeStyles(describe) {
     return sheets[name]
   }
 }
+
+/**
+ * Turns `(value) => style` into the same for a few values, each made once. In a
+ * browser, a style that is made anew with each render costs several times as much.
+ */
+export function styleEach(describe) {
+  const made = new Map()
+  return (value) => {
+    if (!made.has(value))
+      made.set(value, StyleSheet.create({ style: describe(value) }).style)
+    return made.get(value)
+  }
+}

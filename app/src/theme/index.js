@@ -1,3 +1,3 @@
-export { makeStyles, useTheme } from './context'
+export { makeStyles, styleEach, useTheme } from './context'
 export * from './metrics'
 export { ThemeProvider } from './ThemeProvider'

@@ -43,7 +43,7 @@ export function useRead(about, read, options = {}) {
   return useQuery({ ...useReadOptions(about, options), queryFn: read })
 }
 
-/** A list that the server pages. Adds `items` (all pages so far), `total` and `loadMore`. */
+/** A list that the server pages. A query's result with `items` (all pages so far), `total` and `loadMore`. */
 export function usePages(about, readPage, options) {
   const result = useInfiniteQuery({
     ...useReadOptions(about, options),
@@ -60,7 +60,21 @@ export function usePages(about, readPage, options) {
   const loadMore = () => {
     if (result.hasNextPage && !result.isFetchingNextPage) result.fetchNextPage()
   }
-  return { ...result, items, total: pages?.[0].total, loadMore }
+  // Each field that is read redraws the list when it changes, so not all are.
+  return {
+    data: result.data,
+    error: result.error,
+    refetch: result.refetch,
+    dataUpdatedAt: result.dataUpdatedAt,
+    fetchStatus: result.isPaused ? 'paused' : 'idle',
+    isPaused: result.isPaused,
+    isPlaceholderData: result.isPlaceholderData,
+    hasNextPage: result.hasNextPage,
+    isFetchingNextPage: result.isFetchingNextPage,
+    items,
+    total: pages?.[0].total,
+    loadMore
+  }
 }
 
 /**

@@ -1,3 +1,5 @@
+import { styleEach } from 'theme'
+
 export const ROW_HEIGHT = 52
 export const CONTROL_COLUMN = 44
 const USUAL_WIDTH = 120
@@ -13,12 +15,17 @@ export function columnsThatFit(columns, room) {
   })
 }
 
-export const cellLayout = (column) => ({
-  flexBasis: widthOf(column),
-  flexGrow: column.grow ?? 1,
-  flexShrink: 1,
-  alignItems: column.align === 'right' ? 'flex-end' : 'stretch'
-})
+const based = styleEach((flexBasis) => ({ flexBasis, flexShrink: 1 }))
+const growing = styleEach((flexGrow) => ({ flexGrow }))
+const aligned = styleEach((align) => ({
+  alignItems: align === 'right' ? 'flex-end' : 'stretch'
+}))
+
+export const cellLayout = (column) => [
+  based(widthOf(column)),
+  growing(column.grow ?? 1),
+  aligned(column.align)
+]
 
 /** 'ascending' or 'descending' when the list is sorted by this column. */
 export function directionOf(column, sort) {

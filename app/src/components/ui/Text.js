@@ -1,7 +1,7 @@
 import { memo } from 'react'
 import { Text as NativeText, StyleSheet } from 'react-native'
 
-import { bodyFont, monoFont, useTheme } from 'theme'
+import { bodyFont, monoFont, styleEach, useTheme } from 'theme'
 
 const looks = StyleSheet.create({
   body: { fontFamily: bodyFont, fontSize: 14, lineHeight: 20 },
@@ -39,6 +39,8 @@ const usualColors = {
   figure: 'heading'
 }
 
+const inked = styleEach((color) => ({ color }))
+
 export const Text = memo(function Text({
   variant = 'body',
   color,
@@ -47,7 +49,7 @@ export const Text = memo(function Text({
   ...props
 }) {
   const { colors } = useTheme()
-  const tint = { color: colors[color ?? usualColors[variant] ?? 'text'] }
+  const tint = inked(colors[color ?? usualColors[variant] ?? 'text'])
   return (
     <NativeText
       numberOfLines={lines}

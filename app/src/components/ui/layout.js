@@ -1,10 +1,12 @@
 import { Children, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { useLayout } from 'theme'
+import { styleEach, useLayout } from 'theme'
+
+const spaced = styleEach((gap) => ({ gap }))
 
 export const Stack = ({ gap = 12, style, ...props }) => (
-  <View style={[{ gap }, style]} {...props} />
+  <View style={[spaced(gap), style]} {...props} />
 )
 
 export const Row = ({ gap = 8, wrap, between, style, ...props }) => (
@@ -13,7 +15,7 @@ export const Row = ({ gap = 8, wrap, between, style, ...props }) => (
       styles.row,
       wrap && styles.wrap,
       between && styles.between,
-      { gap },
+      spaced(gap),
       style
     ]}
     {...props}
