@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { useSchedules } from 'api'
-import { AddButton, useCan, useOpenItem } from 'components/common'
+import {
+  AddButton,
+  FIRST_CARDS,
+  ShowMore,
+  useCan,
+  useOpenItem
+} from 'components/common'
 import { ScheduleCard } from 'components/schedules/ScheduleCard'
 import { ScheduleDialog } from 'components/schedules/ScheduleDialog'
 import { Card, Empty, Grid, Page, QueryState } from 'components/ui'
@@ -29,15 +35,19 @@ export default function Schedules() {
     </Card>
   )
   const cards = (schedules) => (
-    <Grid minWidth={340} style={schedules.length === 1 && styles.alone}>
-      {schedules.map((schedule) => (
-        <ScheduleCard
-          key={schedule.id}
-          schedule={schedule}
-          onEdit={mayEdit && (() => edit(schedule))}
-        />
-      ))}
-    </Grid>
+    <ShowMore items={schedules} first={FIRST_CARDS}>
+      {(shown) => (
+        <Grid minWidth={340} style={schedules.length === 1 && styles.alone}>
+          {shown.map((schedule) => (
+            <ScheduleCard
+              key={schedule.id}
+              schedule={schedule}
+              onEdit={mayEdit && (() => edit(schedule))}
+            />
+          ))}
+        </Grid>
+      )}
+    </ShowMore>
   )
 
   return (

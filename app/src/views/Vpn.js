@@ -2,7 +2,13 @@ import Lock from 'lucide-react-native/icons/lock'
 import { useTranslation } from 'react-i18next'
 
 import { useVpnTunnels } from 'api'
-import { AddButton, RouterStatus, useCan, useOpenItem } from 'components/common'
+import {
+  AddButton,
+  RouterStatus,
+  ShowMore,
+  useCan,
+  useOpenItem
+} from 'components/common'
 import { Card, Empty, Page, QueryState } from 'components/ui'
 import { TunnelDialog } from 'components/vpn/TunnelDialog'
 import { TunnelRow } from 'components/vpn/TunnelRow'
@@ -34,13 +40,17 @@ export default function Vpn() {
                 action={addButton(t('empty.action'))}
               />
             )}
-            {items.map((tunnel) => (
-              <TunnelRow
-                key={tunnel.id}
-                tunnel={tunnel}
-                onEdit={mayEdit && (() => editor.edit(tunnel))}
-              />
-            ))}
+            <ShowMore items={items}>
+              {(shown) =>
+                shown.map((tunnel) => (
+                  <TunnelRow
+                    key={tunnel.id}
+                    tunnel={tunnel}
+                    onEdit={mayEdit && (() => editor.edit(tunnel))}
+                  />
+                ))
+              }
+            </ShowMore>
           </Card>
         )}
       </QueryState>

@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { useSsids } from 'api'
-import { AddButton, useCan, useOpenItem } from 'components/common'
+import {
+  AddButton,
+  FIRST_CARDS,
+  ShowMore,
+  useCan,
+  useOpenItem
+} from 'components/common'
 import { Card, Empty, Grid, Page, QueryState } from 'components/ui'
 import { PasswordFiles } from 'components/wifi/PasswordFiles'
 import { SsidCard } from 'components/wifi/SsidCard'
@@ -48,18 +54,22 @@ export default function Wifi() {
               />
             </Card>
           ) : (
-            <Grid
-              minWidth={CARD_WIDTH.least}
-              style={items.length === 1 && styles.alone}
-            >
-              {items.map((ssid) => (
-                <SsidCard
-                  key={ssid.id}
-                  ssid={ssid}
-                  onEdit={mayEdit && (() => edit(ssid))}
-                />
-              ))}
-            </Grid>
+            <ShowMore items={items} first={FIRST_CARDS}>
+              {(shown) => (
+                <Grid
+                  minWidth={CARD_WIDTH.least}
+                  style={items.length === 1 && styles.alone}
+                >
+                  {shown.map((ssid) => (
+                    <SsidCard
+                      key={ssid.id}
+                      ssid={ssid}
+                      onEdit={mayEdit && (() => edit(ssid))}
+                    />
+                  ))}
+                </Grid>
+              )}
+            </ShowMore>
           )
         }
       </QueryState>

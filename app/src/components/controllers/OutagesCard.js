@@ -1,17 +1,8 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 
 import { useControllerOutages } from 'api'
-import { ListNote, ListRow, TwoLines } from 'components/common'
-import {
-  Badge,
-  Button,
-  Card,
-  formatDuration,
-  QueryState,
-  Text
-} from 'components/ui'
+import { ListNote, ListRow, ShowMore, TwoLines } from 'components/common'
+import { Badge, Card, formatDuration, QueryState, Text } from 'components/ui'
 import { timeWords } from './words'
 
 const SHOWN_OUTAGES = 8
@@ -36,33 +27,26 @@ function Outage({ outage: { from, to, kind } }) {
 
 export function OutagesCard({ controller }) {
   const { t } = useTranslation('controllers')
-  const [limit, setLimit] = useState(SHOWN_OUTAGES)
   return (
     <Card flush title={t('outages.title')}>
       <QueryState query={useControllerOutages(controller.id)}>
         {({ items }) => (
           <>
             {items.length === 0 && <ListNote>{t('outages.none')}</ListNote>}
-            {items.slice(0, limit).map((outage, index) => (
-              <Outage key={index} outage={outage} />
-            ))}
-            {items.length > limit && (
-              <View style={styles.more}>
-                <Button
-                  small
-                  variant="outline"
-                  label={t('outages.older')}
-                  onPress={() => setLimit(items.length)}
-                />
-              </View>
-            )}
+            <ShowMore
+              items={items}
+              first={SHOWN_OUTAGES}
+              keyOf={({ from }) => from}
+            >
+              {(shown) =>
+                shown.map((outage, index) => (
+                  <Outage key={index} outage={outage} />
+                ))
+              }
+            </ShowMore>
           </>
         )}
       </QueryState>
     </Card>
   )
 }
-
-const styles = StyleSheet.create({
-  more: { paddingHorizontal: 16, paddingBottom: 16 }
-})

@@ -2,10 +2,17 @@ import { useDeferredValue, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useClients } from 'api'
-import { joined } from 'components/common'
+import { joined, ShowMore } from 'components/common'
 import { Checkbox, SearchInput, Stack, Text } from 'components/ui'
 
 const SHOWN = 6
+
+const macOf = ({ mac }) => mac
+
+function among(clients) {
+  const macs = new Set(clients.map(macOf))
+  return (client) => macs.has(client.mac)
+}
 
 /** Ticks clients, found by search. Those `assigned` at the start, or ticked since, stay in view. */
 export function ClientChoices({
@@ -21,13 +28,18 @@ export function ClientChoices({
   const q = useDeferredValue(search.trim())
   const { items, total } = useClients(siteId, { q, limit: SHOWN })
 
-  const isIn = (list, { mac }) => list.some((other) => other.mac === mac)
+  const [wasAssigned, isFound, isKept] = [assigned, items, kept].map(among)
   // What was assigned stays first, and what the search found stays in its order.
-  const above = kept.filter((one) => isIn(assigned, one) || !isIn(items, one))
-  const shown = [...above, ...items.filter((one) => !isIn(above, one))]
+  const below = (above) => {
+    const isAbove = among(above)
+    return [
+      ...kept.filter((one) => !wasAssigned(one) && !isFound(one)),
+      ...items.filter((one) => !isAbove(one))
+    ]
+  }
 
   function toggle(client, isTicked) {
-    if (!isIn(kept, client)) setKept([...kept, client])
+    if (!isKept(client)) setKept([...kept, client])
     const others = macs.filter((mac) => mac !== client.mac)
     onChange(isTicked ? [...others, client.mac] : others)
   }
@@ -36,9 +48,17 @@ export function ClientChoices({
       client.label,
       client.label !== client.mac && client.mac,
       client.filter &&
-        !isIn(assigned, client) &&
+        !wasAssigned(client) &&
         t('form.nowIn', { name: client.filter.name })
     )
+  const choice = (client) => (
+    <Checkbox
+      key={client.mac}
+      label={labelOf(client)}
+      value={macs.includes(client.mac)}
+      onChange={(isTicked) => toggle(client, isTicked)}
+    />
+  )
 
   return (
     <Stack gap={4}>
@@ -49,14 +69,9 @@ export function ClientChoices({
         onChangeText={setSearch}
       />
       <Stack gap={0}>
-        {shown.map((client) => (
-          <Checkbox
-            key={client.mac}
-            label={labelOf(client)}
-            value={macs.includes(client.mac)}
-            onChange={(isTicked) => toggle(client, isTicked)}
-          />
-        ))}
+        <ShowMore items={assigned} keyOf={macOf}>
+          {(shown) => [...shown, ...below(shown)].map(choice)}
+        </ShowMore>
       </Stack>
       {total === 0 && (
         <Text variant="small">{t(q ? 'form.noMatch' : 'form.noClients')}</Text>

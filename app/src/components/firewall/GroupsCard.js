@@ -7,6 +7,7 @@ import {
   AddButton,
   ItemRow,
   joined,
+  ShowMore,
   useCan,
   useOpenItem
 } from 'components/common'
@@ -59,13 +60,17 @@ export function GroupsCard({ siteId, groups }) {
           message={t(mayEdit ? 'group.emptyHelp' : 'ownersOnly')}
         />
       )}
-      {groups.map((group) => (
-        <Group
-          key={group.id}
-          group={group}
-          onEdit={mayEdit && (() => editor.edit(group))}
-        />
-      ))}
+      <ShowMore items={groups}>
+        {(shown) =>
+          shown.map((group) => (
+            <Group
+              key={group.id}
+              group={group}
+              onEdit={mayEdit && (() => editor.edit(group))}
+            />
+          ))
+        }
+      </ShowMore>
       {mayEdit && editor.item && (
         <GroupDialog
           key={editor.item.id}

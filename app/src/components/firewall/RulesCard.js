@@ -8,6 +8,7 @@ import {
   AddButton,
   ItemRow,
   joined,
+  ShowMore,
   useCan,
   useOpenItem
 } from 'components/common'
@@ -62,14 +63,18 @@ export function RulesCard({ siteId, rules, groups }) {
           message={t(mayEdit ? 'rule.emptyHelp' : 'ownersOnly')}
         />
       )}
-      {rules.map((rule) => (
-        <Rule
-          key={rule.id}
-          rule={rule}
-          showsOrder={showsOrder}
-          onEdit={mayEdit && (() => editor.edit(rule))}
-        />
-      ))}
+      <ShowMore items={rules}>
+        {(shown) =>
+          shown.map((rule) => (
+            <Rule
+              key={rule.id}
+              rule={rule}
+              showsOrder={showsOrder}
+              onEdit={mayEdit && (() => editor.edit(rule))}
+            />
+          ))
+        }
+      </ShowMore>
       {mayEdit && editor.item && (
         <RuleDialog
           key={editor.item.id}

@@ -7,6 +7,7 @@ import {
   joined,
   ListNote,
   ListRow,
+  ShowMore,
   useAction
 } from 'components/common'
 import { Button, Card, formatTime, QueryState } from 'components/ui'
@@ -52,9 +53,13 @@ export function InvitesCard({ accountId, sites }) {
           items.length === 0 ? (
             <ListNote>{t('invite.none')}</ListNote>
           ) : (
-            items.map((invite) => (
-              <Invite key={invite.id} invite={invite} sites={sites} />
-            ))
+            <ShowMore items={items}>
+              {(shown) =>
+                shown.map((invite) => (
+                  <Invite key={invite.id} invite={invite} sites={sites} />
+                ))
+              }
+            </ShowMore>
           )
         }
       </QueryState>

@@ -7,9 +7,16 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { useMembers, useRemoveMember, useUpdateMember } from 'api'
-import { confirmed, Identity, ListRow, useAction } from 'components/common'
+import {
+  confirmed,
+  Identity,
+  ListRow,
+  NameChips,
+  ShowMore,
+  useAction
+} from 'components/common'
 import { FormDialog } from 'components/form'
-import { Badge, Card, Chip, Menu, QueryState, Row } from 'components/ui'
+import { Badge, Card, Menu, QueryState, Row } from 'components/ui'
 import { useUser } from 'store'
 import { GrantFields, grantOf, grantSchema } from './GrantFields'
 import { ResetDialog } from './ResetDialog'
@@ -21,6 +28,10 @@ function Member({ member, menu }) {
   const { t } = useTranslation('members')
   const { name, email, sites } = member
   const role = roleOf(member)
+  const nameOf = (site) =>
+    site.role === role
+      ? site.siteName
+      : `${site.siteName}: ${t(`roles.${site.role}`)}`
   return (
     <ListRow
       after={
@@ -40,16 +51,7 @@ function Member({ member, menu }) {
       />
       {sites.length > 0 && (
         <Row wrap gap={6} style={styles.underName}>
-          {sites.map((site) => (
-            <Chip
-              key={site.siteId}
-              label={
-                site.role === role
-                  ? site.siteName
-                  : `${site.siteName}: ${t(`roles.${site.role}`)}`
-              }
-            />
-          ))}
+          <NameChips names={sites.map(nameOf)} />
         </Row>
       )}
     </ListRow>
@@ -94,11 +96,15 @@ export function MembersCard({ accountId, sites }) {
   return (
     <Card flush title={t('people')}>
       <QueryState query={useMembers(accountId)}>
-        {({ items }) =>
-          items.map((member) => (
-            <Member key={member.id} member={member} menu={menuOf(member)} />
-          ))
-        }
+        {({ items }) => (
+          <ShowMore items={items}>
+            {(shown) =>
+              shown.map((member) => (
+                <Member key={member.id} member={member} menu={menuOf(member)} />
+              ))
+            }
+          </ShowMore>
+        )}
       </QueryState>
       {resetting && (
         <ResetDialog

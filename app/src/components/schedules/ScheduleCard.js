@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { rangesOf } from '#rules/schedule.js'
 import { useRemoveSchedule } from 'api'
-import { Applied, ItemControls } from 'components/common'
+import { Applied, ItemControls, NameChips } from 'components/common'
 import {
   Card,
   Chip,
@@ -38,9 +38,7 @@ function Users({ schedule: { siteId, ssidNames, clientCount, deployment } }) {
   return (
     <>
       <Row wrap gap={6}>
-        {ssidNames.map((name) => (
-          <Chip key={name} icon={Wifi} label={name} />
-        ))}
+        <NameChips names={ssidNames} icon={Wifi} />
         {clientCount > 0 && (
           <Chip label={t('clients', { count: clientCount })} />
         )}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import Svg, { G, Line, Rect } from 'react-native-svg'
+import Svg, { G, Path, Rect } from 'react-native-svg'
 
 import { DAY_MINUTES, timeOf } from '#rules/schedule.js'
 import { ChartLabel } from 'components/charts/ChartLabel'
@@ -39,6 +39,8 @@ export function WeekGrid({ ranges, width, rowHeight, cursor }) {
     width: xOf(to) - xOf(from),
     height: rowHeight - ROW_GAP
   })
+  const linesAt = (hours) =>
+    hours.map((hour) => `M${xOf(hour * 60)} ${AXIS_HEIGHT}V${height}`).join('')
 
   if (!width) return <View style={{ height }} />
   return (
@@ -65,17 +67,12 @@ export function WeekGrid({ ranges, width, rowHeight, cursor }) {
             ))}
           </G>
         ))}
-        {INNER_HOURS.map((hour) => (
-          <Line
-            key={hour}
-            x1={xOf(hour * 60)}
-            x2={xOf(hour * 60)}
-            y1={AXIS_HEIGHT}
-            y2={height}
-            stroke={colors.card}
-            strokeWidth={hour % 6 === 0 ? 2 : 1}
-          />
-        ))}
+        <Path d={linesAt(INNER_HOURS)} stroke={colors.card} />
+        <Path
+          d={linesAt(LABELLED_HOURS.slice(1, -1))}
+          stroke={colors.card}
+          strokeWidth={2}
+        />
         {cursor && (
           <Rect
             {...box(cursor.row, cursor.hour * 60, (cursor.hour + 1) * 60)}

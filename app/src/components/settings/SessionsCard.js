@@ -9,6 +9,7 @@ import {
   ListCard,
   ListRow,
   SecretDialog,
+  ShowMore,
   useAction
 } from 'components/common'
 import { TextField } from 'components/form'
@@ -92,11 +93,15 @@ export function SessionsCard() {
       addLabel={t('token.new')}
       addDialog={(close) => <TokenDialog onClose={close} />}
     >
-      {(sessions) =>
-        sessions.map((session) => (
-          <Session key={session.id} session={session} />
-        ))
-      }
+      {(sessions) => (
+        <ShowMore items={sessions}>
+          {(shown) =>
+            shown.map((session) => (
+              <Session key={session.id} session={session} />
+            ))
+          }
+        </ShowMore>
+      )}
     </ListCard>
   )
 }

@@ -1,0 +1,52 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import { Button, Row, Text } from 'components/ui'
+
+const FIRST_ROWS = 20
+/** Whole rows of two, three or four. */
+export const FIRST_CARDS = 12
+
+const idOf = ({ id }) => id
+
+/**
+ * Draws the `first` items with `children(shown)`, and as many again at each
+ * press, since a thousand at once would freeze the screen. An item that was
+ * added meanwhile is drawn wherever it stands, so that a save always shows.
+ */
+export function ShowMore({
+  items,
+  first = FIRST_ROWS,
+  keyOf = idOf,
+  children
+}) {
+  const { t } = useTranslation('parts')
+  const [limit, setLimit] = useState(first)
+  const [known] = useState(() => new Set(items.map(keyOf)))
+  const added = items.slice(limit).filter((item) => !known.has(keyOf(item)))
+  const shown = [...items.slice(0, limit), ...added.slice(-first)]
+  const left = items.length - shown.length
+  return (
+    <>
+      {children(shown)}
+      {left > 0 && (
+        <Row wrap gap={12} style={styles.foot}>
+          <Text variant="small">
+            {t('shownOf', { shown: shown.length, total: items.length })}
+          </Text>
+          <Button
+            small
+            variant="outline"
+            label={t('showMore')}
+            onPress={() => setLimit(limit * 2)}
+          />
+        </Row>
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  foot: { justifyContent: 'center', padding: 12 }
+})
