@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
 import { useAdoptDevice, useDismissKey } from 'api'
 import { confirmed, joined, useAction, useCan } from 'components/common'
@@ -10,7 +11,7 @@ function Dismiss({ device: { id, name } }) {
   const act = useAction()
   const dismiss = useDismissKey()
   return (
-    <Row>
+    <Row style={styles.apart}>
       <Button
         edits
         small
@@ -76,3 +77,5 @@ export function WaitingDevice({ device, onAdopted }) {
     </Notice>
   )
 }
+
+const styles = StyleSheet.create({ apart: { marginTop: 6 } })
