@@ -40,7 +40,7 @@ test('each category comes with 100 domains or more, its best known among them', 
   )
   await add({ categories: ['Social', 'video'], clientMacs: [PHONE] })
   const [{ blocked }] = (await configuration()).filters
-  const has = (domain) => blocked.includes(domain)
+  const has = (domain) => blocked.join('\n').split('\n').includes(domain)
   assert.deepEqual(['instagram.com', 'youtube.com', 'roblox.com'].map(has), [
     true,
     true,
