@@ -43,28 +43,36 @@ export class BitWriter {
   }
 }
 
+const endsTooEarly = () =>
+  new RangeError('Stored telemetry is damaged: it ends too early')
+
+/** The 32 bits from a position on, with zeros past the buffer's end. */
+function wordAt(buffer, position) {
+  const at = position >>> 3
+  if (at + 5 > buffer.length) return lastWordAt(buffer, position)
+  const used = position & 7
+  const word =
+    (buffer[at] << 24) |
+    (buffer[at + 1] << 16) |
+    (buffer[at + 2] << 8) |
+    buffer[at + 3]
+  return (word << used) | (buffer[at + 4] >>> (8 - used))
+}
+
+function lastWordAt(buffer, position) {
+  const at = position >>> 3
+  if (at >= buffer.length) throw endsTooEarly()
+  let word = 0
+  for (let index = at; index < buffer.length; index++) {
+    word |= buffer[index] << (24 - 8 * (index - at))
+  }
+  return word << (position & 7)
+}
+
 export class BitReader {
   constructor(buffer, offset) {
     this.buffer = buffer
     this.position = offset * 8
-  }
-
-  /** The next bits, left-aligned; at least WORD_BITS of them are valid. */
-  peek() {
-    const { buffer, position } = this
-    const at = position >>> 3
-    let word = 0
-    if (at + 4 <= buffer.length) {
-      word = (buffer[at] << 24) | (buffer[at + 1] << 16)
-      word |= (buffer[at + 2] << 8) | buffer[at + 3]
-    } else if (at < buffer.length) {
-      for (let index = at; index < buffer.length; index++) {
-        word |= buffer[index] << (24 - 8 * (index - at))
-      }
-    } else {
-      throw new RangeError('Stored telemetry is damaged: it ends too early')
-    }
-    return word << (position & 7)
   }
 
   /** Reads one bit or more. */
@@ -72,19 +80,20 @@ export class BitReader {
     if (count > WORD_BITS) {
       return this.bits(count - WORD_BITS) * WORD + this.bits(WORD_BITS)
     }
-    const value = this.peek() >>> (32 - count)
+    const value = wordAt(this.buffer, this.position) >>> (32 - count)
     this.position += count
     return value
   }
 
   golomb(order) {
-    const word = this.peek()
-    const zeros = Math.clz32(word)
-    const length = 2 * zeros + order + 1
-    if (length <= WORD_BITS) {
-      this.position += length
-      return (word >>> (32 - length)) - (1 << order)
-    }
+    const word = wordAt(this.buffer, this.position)
+    const length = 2 * Math.clz32(word) + order + 1
+    if (length >= 32) return this.longGolomb(order, Math.clz32(word))
+    this.position += length
+    return (word >>> (32 - length)) - (1 << order)
+  }
+
+  longGolomb(order, zeros) {
     // A longer run of zeros reads like a code of a higher order after them.
     const skipped = Math.min(zeros, WORD_BITS)
     this.position += skipped
@@ -93,5 +102,12 @@ export class BitReader {
         ? this.bits(zeros + order + 1)
         : this.golomb(order + skipped) + POWERS_OF_TWO[order + skipped]
     return shifted - POWERS_OF_TWO[order]
+  }
+
+  bit() {
+    const { buffer, position } = this
+    if (position >>> 3 >= buffer.length) throw endsTooEarly()
+    this.position = position + 1
+    return (buffer[position >>> 3] >>> (7 - (position & 7))) & 1
   }
 }

@@ -21,9 +21,11 @@ const writer = new BitWriter()
 const MAX_CELLS = 2 ** 14
 // Copying this is the quickest way to get an array of unboxed numbers.
 const UNKNOWNS = Array.from({ length: MAX_CELLS }, () => NaN)
-// Scratch space for one column.
-const codes = new Float64Array(MAX_CELLS)
-const knownRows = new Uint16Array(MAX_CELLS)
+
+/** Room for any one column. */
+export const newColumn = () => new Float64Array(MAX_CELLS)
+const codes = newColumn()
+const knownRows = new Uint8Array(MAX_CELLS)
 
 /** Tables start from this, since code that meets only one type of array runs faster. */
 export const emptyTable = () => UNKNOWNS.slice(0, 0)
@@ -58,21 +60,6 @@ function writeCodes(from, to) {
   }
 }
 
-function readCodes(reader, from, to) {
-  if (from === to) return
-  const shape = reader.golomb(0)
-  if (shape === Shape.CONSTANT) {
-    const code = reader.golomb(SMALL)
-    for (let index = from; index < to; index++) codes[index] = code
-    return
-  }
-  const order = reader.bits(ORDER_BITS)
-  for (let index = from; index < to; index++) {
-    const isZero = shape === Shape.OFTEN_ZERO && reader.bits(1) === 0
-    codes[index] = isZero ? 0 : reader.golomb(order)
-  }
-}
-
 /** Writes which rows have a value, and leaves those values in `codes`. */
 function writeKnown(table, column, width) {
   let count = 0
@@ -90,16 +77,6 @@ function writeKnown(table, column, width) {
   return count
 }
 
-/** Leaves the rows that have a value in `knownRows`, and counts them. */
-function readKnown(reader, rows) {
-  const known = reader.golomb(0)
-  let count = 0
-  for (let row = 0; row < rows && known !== Known.NONE; row++) {
-    if (known === Known.ALL || reader.bits(1)) knownRows[count++] = row
-  }
-  return count
-}
-
 function writeValues(coding, count, grid) {
   if (coding === AMOUNTS) return writeCodes(0, count)
   const isTime = coding === TIMES
@@ -110,18 +87,6 @@ function writeValues(coding, count, grid) {
   const first = isTime ? (codes[0] - grid.start) / grid.step : zigzag(codes[0])
   writer.golomb(first, isTime ? 0 : 3 * SMALL)
   writeCodes(1, count)
-}
-
-function readValues(reader, coding, count, grid) {
-  if (coding === AMOUNTS) return readCodes(reader, 0, count)
-  const isTime = coding === TIMES
-  const first = reader.golomb(isTime ? 0 : 3 * SMALL)
-  codes[0] = isTime ? grid.start + first * grid.step : unzigzag(first)
-  readCodes(reader, 1, count)
-  for (let index = 1; index < count; index++) {
-    const change = isTime ? codes[index] * grid.step : unzigzag(codes[index])
-    codes[index] = codes[index - 1] + change
-  }
 }
 
 /** `layout` names each column's coding; `grid` is `{ start, step }` for times. */
@@ -135,20 +100,77 @@ export function encodeTable(table, layout, grid) {
   return writer.take()
 }
 
-/** A layout that is cut short reads only the first columns. */
-export function decodeTable(buffer, offset, layout, grid) {
-  const reader = new BitReader(buffer, offset)
-  const width = layout.length
-  const rows = reader.golomb(SMALL)
-  if (!(rows * width <= MAX_CELLS)) {
-    throw new RangeError('Stored telemetry is damaged: a table is too long')
+function readCodes(reader, values, from, to) {
+  if (from === to) return
+  const shape = reader.golomb(0)
+  if (shape === Shape.CONSTANT) {
+    const code = reader.golomb(SMALL)
+    for (let index = from; index < to; index++) values[index] = code
+    return
   }
+  const order = reader.bits(ORDER_BITS)
+  for (let index = from; index < to; index++) {
+    const isZero = shape === Shape.OFTEN_ZERO && reader.bit() === 0
+    values[index] = isZero ? 0 : reader.golomb(order)
+  }
+}
+
+function readValues(reader, values, coding, count, { start, step }) {
+  if (count === 0) return
+  if (coding === AMOUNTS) return readCodes(reader, values, 0, count)
+  const isTime = coding === TIMES
+  const first = reader.golomb(isTime ? 0 : 3 * SMALL)
+  let value = isTime ? start + first * step : unzigzag(first)
+  values[0] = value
+  readCodes(reader, values, 1, count)
+  for (let index = 1; index < count; index++) {
+    value += isTime ? values[index] * step : unzigzag(values[index])
+    values[index] = value
+  }
+}
+
+/** Reads a stored table's columns in turn, from the first. */
+export class ColumnReader {
+  constructor(buffer, offset, layout, grid) {
+    this.reader = new BitReader(buffer, offset)
+    this.layout = layout
+    this.grid = grid
+    this.column = 0
+    this.rows = this.reader.golomb(SMALL)
+    if (!(this.rows * layout.length <= MAX_CELLS)) {
+      throw new RangeError('Stored telemetry is damaged: a table is too long')
+    }
+  }
+
+  /** Leaves the next column in the first `rows` of `values`. */
+  next(values) {
+    const { reader, rows, grid } = this
+    const coding = this.layout[this.column++]
+    const known = reader.golomb(0)
+    if (known === Known.ALL) {
+      return readValues(reader, values, coding, rows, grid)
+    }
+    let count = 0
+    for (let row = 0; row < rows; row++) {
+      knownRows[row] = known === Known.NONE ? 0 : reader.bit()
+      count += knownRows[row]
+    }
+    readValues(reader, values, coding, count, grid)
+    for (let row = rows - 1; row >= 0; row--) {
+      values[row] = knownRows[row] ? values[--count] : NaN
+    }
+  }
+}
+
+export function decodeTable(buffer, offset, layout, grid) {
+  const columns = new ColumnReader(buffer, offset, layout, grid)
+  const { rows } = columns
+  const width = layout.length
   const table = UNKNOWNS.slice(0, rows * width)
   for (let column = 0; column < width; column++) {
-    const count = readKnown(reader, rows)
-    if (count > 0) readValues(reader, layout[column], count, grid)
-    for (let index = 0; index < count; index++) {
-      table[knownRows[index] * width + column] = codes[index]
+    columns.next(codes)
+    for (let row = 0; row < rows; row++) {
+      table[row * width + column] = codes[row]
     }
   }
   return table
