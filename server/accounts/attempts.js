@@ -1,6 +1,6 @@
 import { hashToken } from '#server/db/tokens.js'
 import { ApiError } from '#server/http/errors.js'
-import { networkOf } from '#server/tls/addresses.js'
+import { networkOf } from '#server/ip.js'
 
 // Counted in the database, so that every process and restart sees the same tally.
 const WINDOW_MS = 15 * 60_000

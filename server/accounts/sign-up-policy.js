@@ -1,7 +1,7 @@
 import { hashToken, newToken } from '#server/db/tokens.js'
 import { readValue, valueOnce } from '#server/db/values.js'
 import { forbidden, invalid } from '#server/http/errors.js'
-import { isLocalAddress, rangeOf } from '#server/tls/addresses.js'
+import { isLocalAddress, rangeOf } from '#server/ip.js'
 
 const PROXY_HEADERS = ['forwarded', 'x-forwarded-for', 'x-real-ip', 'via']
 

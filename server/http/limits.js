@@ -1,6 +1,6 @@
 // What any one caller may ask of the server. docs/security.md lists these.
 import RateLimiterMemory from 'rate-limiter-flexible/lib/RateLimiterMemory.js'
-import { networkOf, rangeOf } from '#server/tls/addresses.js'
+import { networkOf, rangeOf } from '#server/ip.js'
 import { ApiError } from './errors.js'
 
 export const LIMITS = {

@@ -1,18 +1,12 @@
+// The addresses at which this server is reached.
 import { isIPv6 } from 'node:net'
 import os from 'node:os'
-import ipaddr from 'ipaddr.js'
+import { rangeOf } from '#server/ip.js'
 
 const WILDCARDS = [undefined, '0.0.0.0', '::']
 
 // Container and tunnel interfaces are seldom where the devices are.
 const VIRTUAL_INTERFACE = /^(docker|br-|veth|virbr|tun|utun|wg|tailscale)/
-
-/** ipaddr.js's name for an address's range, such as 'loopback'. Null for other text. */
-export const rangeOf = (address) =>
-  ipaddr.isValid(address) ? ipaddr.process(address).range() : null
-
-export const isLocalAddress = (address) =>
-  ['loopback', 'private', 'uniqueLocal'].includes(rangeOf(address))
 
 export const hostOf = (url) => new URL(url).hostname.replace(/^\[|\]$/g, '')
 
@@ -49,13 +43,4 @@ export function advertisedHosts({ publicUrl, deviceUrl, tlsHost }) {
     'localhost'
   ]
   return [...new Set(hosts)]
-}
-
-/** One IPv6 user holds a whole /64. */
-export function networkOf(address) {
-  if (!ipaddr.isValid(address)) return address
-  const parsed = ipaddr.process(address)
-  return parsed.kind() === 'ipv6'
-    ? parsed.parts.slice(0, 4).join(':')
-    : parsed.toString()
 }
