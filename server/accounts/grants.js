@@ -1,3 +1,4 @@
+import { insertRows, upsertRows } from '#server/db/bulk.js'
 import { invalid } from '#server/http/errors.js'
 
 // A grant is `{ role, siteIds }`: what an invite offers, or a member holds.
@@ -27,12 +28,12 @@ export async function addGrant({ db, now }, userId, accountId, grant) {
   await (isOwner ? member.merge(['isOwner']) : member.ignore())
   if (isOwner) return
 
-  for (const site of await sitesOfGrant(db, accountId, grant)) {
-    const membership = db('memberships')
-      .insert({ userId, siteId: site.id, role: grant.role })
-      .onConflict(['userId', 'siteId'])
-    await (grant.role === 'manager' ? membership.merge() : membership.ignore())
-  }
+  const { role } = grant
+  const sites = await sitesOfGrant(db, accountId, grant)
+  const rows = sites.map(({ id }) => ({ userId, siteId: id, role }))
+  if (role === 'manager') {
+    await upsertRows(db, 'memberships', rows, ['userId', 'siteId'])
+  } else await insertRows(db, 'memberships', rows, 'on conflict do nothing')
 }
 
 export async function removeGrants(db, userId, accountId) {

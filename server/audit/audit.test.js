@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict'
 import { after, before, test } from 'node:test'
+import { queriesDuring } from '#server/live/testing/site.js'
+import { testOnSqlite } from '#server/testing/engines.js'
 import { manualClock, startTestServer } from '#server/testing/server.js'
+import { recordAudit } from './record.js'
 
 let server, owner, viewer, shop
 before(async () => {
@@ -95,4 +98,56 @@ test("the export is in each site's time, and holds no password", async () => {
   const csv = await owner.get('/audit?format=csv')
   assert.match(csv, /\+05:30,Owner,Shop,ssid\.update,Crew/)
   assert.doesNotMatch(csv, /(first|second) secret/)
+})
+
+test('someone who owns one account and views a site of another gets one trail, in order', async () => {
+  const both = await server.signUp()
+  const invite = await owner.post(`/accounts/${owner.accountId}/invites`, {
+    role: 'viewer',
+    siteIds: [shop.id]
+  })
+  await both.addSite()
+  await both.post('/invites/accept', {
+    invite: new URL(invite.url).hash.slice(1)
+  })
+  await owner.put(`/sites/${shop.id}`, { name: 'Store' })
+
+  const first = await both.get('/audit?limit=2&action=site')
+  const rest = await both.get(`/audit?action=site&cursor=${first.next}`)
+  assert.deepEqual(
+    [...first.items, ...rest.items].map(({ target }) => target),
+    ['Store', 'Warehouse', 'Shop']
+  )
+  assert.deepEqual([first.total, rest.next], [3, null])
+})
+
+test('a long export has one header and every event once', async () => {
+  const { db, clock } = server.services
+  const person = await server.signUp()
+  const call = { ...person, now: clock.now() }
+  const targets = Array.from({ length: 1100 }, (_, index) => `item ${index}`)
+  await db.transaction(async (trx) => {
+    for (const target of targets) {
+      await recordAudit({ ...call, db: trx }, { action: 'a.b', target })
+    }
+  })
+  const csv = await person.get('/audit?format=csv&action=a.b&sort=at')
+  const lines = csv.trimEnd().split('\r\n')
+  assert.deepEqual(
+    lines.map((line) => line.split(',')[4]),
+    ['target', ...targets]
+  )
+})
+
+testOnSqlite('a page sorts nothing, however long the trail', async () => {
+  const { db } = server.services
+  for (const query of ['', `siteId=${shop.id}`, `actorId=${owner.user.id}`]) {
+    const asked = await queriesDuring(db, () => owner.get(`/audit?${query}`))
+    const reads = asked.filter(({ sql }) => sql.includes('audit_events'))
+    assert.ok(reads.length > 0)
+    for (const { sql, bindings } of reads) {
+      const plan = await db.raw(`explain query plan ${sql}`, bindings)
+      assert.doesNotMatch(JSON.stringify(plan), /SCAN|TEMP B-TREE/, sql)
+    }
+  }
 })

@@ -1,16 +1,22 @@
 import Joi from 'joi'
 import { id } from '#rules/schemas/common.js'
-import { ownedAccountIds, visibleSites } from '#server/accounts/access.js'
+import { visibleSites } from '#server/accounts/access.js'
+import { distinct } from '#server/collections.js'
+import { countRows } from '#server/db/schema.js'
 import { csvReply, formatParameter, zonedTime } from '#server/http/csv.js'
 import { invalid } from '#server/http/errors.js'
 import {
   foldText,
   limitParameter,
-  searchParameter
+  searchParameter,
+  sortBy
 } from '#server/http/lists.js'
 import { isoTime, parseTime, timeParameter } from '#server/http/range.js'
+import { createPacer } from '#server/pacer.js'
+import { visibleEvents } from './visibility.js'
 
 const MOST_CSV_ROWS = 50_000
+const CSV_PAGE = 500
 const CSV_COLUMNS = [
   'at',
   'actorName',
@@ -36,19 +42,6 @@ const auditQuery = Joi.object({
   format: formatParameter
 })
 
-/** Owners see their accounts whole; others see their sites and their own sign-ins. */
-async function visibilityOf({ db, user }) {
-  const accountIds = await ownedAccountIds(db, user.id)
-  const siteIds = await db('memberships')
-    .where({ userId: user.id })
-    .pluck('siteId')
-  return (events) =>
-    events
-      .whereIn('accountId', accountIds)
-      .orWhereIn('siteId', siteIds)
-      .orWhere({ actorId: user.id, accountId: null })
-}
-
 const escapeLike = (text) => text.replace(/[!%_]/g, '!$&')
 const whereLike = (events, column, pattern) =>
   events.whereRaw("?? like ? escape '!'", [column, pattern])
@@ -72,7 +65,25 @@ const presentEvent = ({ accountId, searchText, ...event }) => ({
   detail: JSON.parse(event.detail)
 })
 
-async function exportEvents({ db, user, reply }, events, total) {
+/** Asks each of `parts`, and joins the answers. */
+async function ofAll(parts, ask) {
+  const answers = []
+  for (const part of parts) answers.push(await ask(part.clone()))
+  return answers.flat()
+}
+
+async function readPage(parts, { sort, cursor, limit }) {
+  const newestFirst = sort === '-at'
+  const found = await ofAll(parts, (events) => {
+    if (cursor) events.where('id', newestFirst ? '<' : '>', cursor)
+    return events.orderBy('id', newestFirst ? 'desc' : 'asc').limit(limit + 1)
+  })
+  found.sort((a, b) => (newestFirst ? b.id - a.id : a.id - b.id))
+  const rows = found.slice(0, limit)
+  return { rows, next: found.length > limit ? String(rows.at(-1).id) : null }
+}
+
+async function exportEvents({ db, user, query, reply }, parts, total) {
   if (total > MOST_CSV_ROWS) {
     throw invalid({
       from: `An export holds at most ${MOST_CSV_ROWS} events. Choose a shorter time.`
@@ -80,44 +91,46 @@ async function exportEvents({ db, user, reply }, events, total) {
   }
   const sites = await visibleSites(db, user.id)
   const zones = new Map(sites.map(({ id, timezone }) => [id, timezone]))
-  const rows = (await events).map((event) => ({
+  const inSiteTime = (event) => ({
     ...event,
     at: zonedTime(event.at, zones.get(event.siteId) ?? 'UTC')
-  }))
-  return csvReply(reply, 'audit', CSV_COLUMNS, rows)
+  })
+  const pause = createPacer()
+  const rows = []
+  let cursor
+  do {
+    const page = await readPage(parts, { ...query, cursor, limit: CSV_PAGE })
+    rows.push(...page.rows)
+    cursor = page.next
+    await pause()
+  } while (cursor)
+  return csvReply(reply, 'audit', CSV_COLUMNS, rows, inSiteTime)
 }
 
 async function listEvents(call) {
-  const { db, query } = call
-  const { limit, cursor, sort } = query
-  const events = db('audit_events')
-    .where(await visibilityOf(call))
-    .modify(applyFilters, query)
-  const [{ total }] = await events.clone().count({ total: '*' })
+  const { query } = call
+  const parts = await visibleEvents(call)
+  for (const events of parts) applyFilters(events, query)
+  const counts = await ofAll(parts, countRows)
+  const total = counts.reduce((sum, count) => sum + count)
+  if (query.format === 'csv') return exportEvents(call, parts, total)
 
-  const newestFirst = sort === '-at'
-  events.orderBy('id', newestFirst ? 'desc' : 'asc')
-  if (query.format === 'csv') return exportEvents(call, events, total)
-
-  if (cursor) events.where('id', newestFirst ? '<' : '>', cursor)
-  const rows = await events.limit(limit + 1)
-  const items = rows.slice(0, limit).map(presentEvent)
-  return { items, next: rows.length > limit ? items.at(-1).id : null, total }
+  const { rows, next } = await readPage(parts, query)
+  return { items: rows.map(presentEvent), next, total }
 }
 
 async function listFacets(call) {
-  const pairs = await call
-    .db('audit_events')
-    .where(await visibilityOf(call))
-    .distinct('actorId', 'actorName', 'action')
-    .orderBy('actorName')
-  const actors = new Map(
+  const pairs = await ofAll(await visibleEvents(call), (events) =>
+    events.distinct('actorId', 'actorName', 'action')
+  )
+  const names = new Map(
     pairs.map(({ actorId, actorName }) => [actorId, actorName])
   )
-  actors.delete(null)
+  names.delete(null)
+  const actors = [...names].map(([id, name]) => ({ id, name }))
   return {
-    actors: [...actors].map(([id, name]) => ({ id, name })),
-    actions: [...new Set(pairs.map(({ action }) => action))].sort()
+    actors: sortBy(actors, { name: (actor) => actor.name }, 'name'),
+    actions: distinct(pairs.map(({ action }) => action)).sort()
   }
 }
 

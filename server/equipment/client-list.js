@@ -72,22 +72,25 @@ function filterFor({ q, status, kind, apId }) {
 }
 
 // Choosing and ordering reads every client of a site, so it takes only these
-// columns, presence, and the one detail that a sort or a status may add.
+// columns, and the details that the query needs.
 const FINDING_COLUMNS = ['mac', 'name', 'hostname', 'ip', 'blocked']
+const SORTS_OF_THE_ROW = ['name', 'mac', 'maker', 'ip']
 const DETAIL_FOR = { rssiDbm: 'signal', usage: 'usage', flagged: 'flag' }
+
+function detailsFor({ q, status, kind, apId }, sort) {
+  const key = sort.replace(/^-/, '')
+  const isFiltered = q || status || kind || apId
+  if (!isFiltered && SORTS_OF_THE_ROW.includes(key)) return []
+  return ['presence', DETAIL_FOR[key], DETAIL_FOR[status]]
+}
 
 const siteClients = ({ db, site }) => db('clients').where({ siteId: site.id })
 
-async function findClients(call) {
-  const { sort = 'name', status } = call.query
+async function findClients(call, sort) {
   const rows = await selectMany(siteClients(call), FINDING_COLUMNS)
   rows.sort((a, b) => (a.mac < b.mac ? -1 : 1))
-  const clients = await clientsOf(call, rows, [
-    'presence',
-    DETAIL_FOR[sort.replace(/^-/, '')],
-    DETAIL_FOR[status]
-  ])
-  return sortBy(clients.filter(filterFor(call.query)), SORTS, sort)
+  const clients = await clientsOf(call, rows, detailsFor(call.query, sort))
+  return clients.filter(filterFor(call.query))
 }
 
 async function inFull(call, found) {
@@ -102,14 +105,16 @@ async function inFull(call, found) {
 
 export async function listClients(call) {
   const { site, query, reply } = call
-  const found = await findClients(call)
+  const { sort = 'name', cursor, limit } = query
+  const found = await findClients(call, sort)
   if (query.format === 'csv') {
-    const clients = (await inFull(call, found)).map((client) => ({
+    const clients = await inFull(call, sortBy(found, SORTS, sort))
+    return csvReply(reply, 'clients', CSV_COLUMNS, clients, (client) => ({
       ...client,
       lastSeenAt: zonedTime(client.lastSeenAt, site.timezone)
     }))
-    return csvReply(reply, 'clients', CSV_COLUMNS, clients)
   }
-  const page = pageOf(found, query)
+  const first = sortBy(found, SORTS, sort, cursor + limit)
+  const page = pageOf(first, query, found.length)
   return { ...page, items: (await inFull(call, page.items)).map(presentClient) }
 }

@@ -5,7 +5,7 @@ import { isoTime } from '#server/http/range.js'
 import { scheduleStates } from '#server/network/schedules/configuration.js'
 import { distinct } from '#server/collections.js'
 import { deviceName } from './devices.js'
-import { makerOf } from './makers.js'
+import { loadMakers } from './makers.js'
 
 export const clientLabel = ({ name, hostname, mac }) => name ?? hostname ?? mac
 
@@ -60,7 +60,9 @@ const NEVER_SEEN = {
 const DETAILS = {
   async presence({ db, site, services }, clients) {
     const places = await services.live.presence(db, site.id, macsIfFew(clients))
-    const devices = await db('devices').where({ siteId: site.id })
+    const devices = await db('devices')
+      .where({ siteId: site.id })
+      .select('id', 'name', 'hostname', 'model', 'serial')
     const apNames = new Map(devices.map((row) => [row.id, deviceName(row)]))
     for (const client of clients) {
       Object.assign(client, places.get(client.mac) ?? NEVER_SEEN)
@@ -113,7 +115,7 @@ const DETAILS = {
   }
 }
 
-const clientOf = (row) => ({
+const clientOf = (row, makerOf) => ({
   mac: row.mac,
   siteId: row.siteId,
   name: row.name,
@@ -131,7 +133,8 @@ const clientOf = (row) => ({
 
 /** Each row with the named details: by default where the client is now, and its last 24 hours. */
 export async function clientsOf(call, rows, details = Object.keys(DETAILS)) {
-  const clients = rows.map(clientOf)
+  const makerOf = await loadMakers()
+  const clients = rows.map((row) => clientOf(row, makerOf))
   for (const [name, fillIn] of Object.entries(DETAILS)) {
     if (details.includes(name)) await fillIn(call, clients)
   }

@@ -25,9 +25,11 @@ export const withState = (row, state) => ({
 export const updateDevice = ({ db }, { id }, columns) =>
   db('devices').where({ id }).update(columns)
 
-export async function devicesOf({ db, services }, siteIds) {
+/** All the sites' devices, or `only` those with the given column values. */
+export async function devicesOf({ db, services }, siteIds, only = {}) {
   const rows = await db('devices')
     .whereIn('siteId', siteIds)
+    .where(only)
     .orderBy(['createdAt', 'id'])
   const states = await services.live.devices(db, siteIds)
   return rows.map((row) => withState(row, states.get(row.id)))

@@ -1,6 +1,8 @@
 import { stringify } from 'csv-stringify/sync'
 import Joi from 'joi'
 import { DateTime } from 'luxon'
+import { chunksOf } from '#server/db/bulk.js'
+import { createPacer } from '#server/pacer.js'
 
 export const formatParameter = Joi.string().valid('json', 'csv').insensitive()
 
@@ -12,24 +14,38 @@ export const zonedTime = (time, zone) =>
         suppressMilliseconds: true
       })
 
+const ROWS_AT_ONCE = 200
+
+// Text that a spreadsheet would run as a formula is escaped.
+const FORMAT = {
+  record_delimiter: 'windows',
+  quoted_match: /[\r\n;]/,
+  escape_formulas: true,
+  cast: {
+    boolean: String,
+    number: (value) => ({ value: String(value), escape_formulas: false })
+  }
+}
+
 /**
- * Answers with a CSV download. Text that a spreadsheet would run as a formula
- * is escaped, and the byte order mark makes Excel read UTF-8.
+ * Answers with a CSV download, with turns for other requests meanwhile. The byte
+ * order mark makes Excel read UTF-8.
  */
-export function csvReply(reply, name, columns, rows) {
+export async function csvReply(
+  reply,
+  name,
+  columns,
+  items,
+  rowOf = (item) => item
+) {
+  const pause = createPacer()
+  let text = stringify([], { ...FORMAT, columns, header: true, bom: true })
+  for (const some of chunksOf(items, ROWS_AT_ONCE)) {
+    text += stringify(some.map(rowOf), { ...FORMAT, columns })
+    await pause()
+  }
   reply
     .type('text/csv; charset=utf-8')
     .header('content-disposition', `attachment; filename="${name}.csv"`)
-  return stringify(rows, {
-    columns,
-    header: true,
-    bom: true,
-    record_delimiter: 'windows',
-    quoted_match: /[\r\n;]/,
-    escape_formulas: true,
-    cast: {
-      boolean: String,
-      number: (value) => ({ value: String(value), escape_formulas: false })
-    }
-  })
+  return text
 }

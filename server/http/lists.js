@@ -20,9 +20,11 @@ export const listQuery = (sorts = {}) =>
     cursor: Joi.number().integer().min(0).empty('').default(0)
   })
 
+const withoutAccents = (text) =>
+  /\P{ASCII}/u.test(text) ? text.normalize('NFKD').replace(/\p{M}/gu, '') : text
+
 /** Lower case and without accents, so that "cafe" finds "Café". */
-export const foldText = (text) =>
-  text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase()
+export const foldText = (text) => withoutAccents(text).toLowerCase()
 
 /** Tests whether an item's texts hold every word of `q`, or its MAC holds `q` in any spelling. */
 export function matcherFor(q) {
@@ -40,33 +42,46 @@ export function matcherFor(q) {
 const compare = (a, b) =>
   typeof a === 'string' ? collator.compare(a, b) : a - b
 
+/** The first `count` of a stable sort. Most items are compared just once. */
+function leading(items, order, count) {
+  let kept = []
+  let last
+  for (const item of items) {
+    if (last && order(item, last) >= 0) continue
+    if (kept.push(item) < 2 * count) continue
+    kept = kept.sort(order).slice(0, count)
+    last = kept.at(-1)
+  }
+  return kept.sort(order).slice(0, count)
+}
+
 /**
  * `sorts` maps a sort key to an item's value. Items without one go last either
- * way, and ties go by name.
+ * way, and ties go by name. Only the first `count` are returned.
  */
-export function sortBy(items, sorts, sort) {
+export function sortBy(items, sorts, sort, count = Infinity) {
   const direction = sort.startsWith('-') ? -1 : 1
   const valueOf = sorts[sort.replace(/^-/, '')]
   const byValue = (a, b) =>
     a == null || b == null
       ? (a == null) - (b == null)
       : direction * compare(a, b)
-  return items
-    .map((item) => ({
-      item,
-      value: valueOf(item),
-      name: sorts.name(item) ?? ''
-    }))
-    .sort((a, b) => byValue(a.value, b.value) || compare(a.name, b.name))
-    .map(({ item }) => item)
+  const keyed = items.map((item) => ({
+    item,
+    value: valueOf(item),
+    name: sorts.name(item) ?? ''
+  }))
+  const order = (a, b) => byValue(a.value, b.value) || compare(a.name, b.name)
+  return leading(keyed, order, count).map(({ item }) => item)
 }
 
-export function pageOf(items, { cursor, limit }) {
+/** With a `total`, `items` need only reach to the end of the page. */
+export function pageOf(items, { cursor, limit }, total = items.length) {
   const end = cursor + limit
   return {
     items: items.slice(cursor, end),
-    next: end < items.length ? String(end) : null,
-    total: items.length
+    next: end < total ? String(end) : null,
+    total
   }
 }
 

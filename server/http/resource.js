@@ -139,7 +139,7 @@ export function defineResource(resource) {
     }
   }
 
-  /** What creating and editing share. `store` writes the columns. */
+  /** What creating and editing share. `store` writes the columns. Returns the id. */
   async function saveWith(call, save, store) {
     const { id, value, before, changes } = save
     await refuseTakenName(call, id, value)
@@ -154,10 +154,10 @@ export function defineResource(resource) {
     await store(row)
     await resource.afterSave?.(call, save)
     await audit(call, before ? 'update' : 'create', value, changes)
-    return present(call, id)
+    return id
   }
 
-  async function create(call) {
+  async function add(call) {
     const { db, body: value, site, now } = call
     const id = randomUUID()
     await refuseOneTooMany(call)
@@ -167,9 +167,9 @@ export function defineResource(resource) {
     )
   }
 
-  async function update(call) {
+  /** `before` holds the item's fields and revision. */
+  async function edit(call, before) {
     const { id } = call.item
-    const before = await present(call, id)
     const { value, changes, revision } = planEdit(call, schema, before, secrets)
     return saveWith(call, { id, value, before, changes }, (row) =>
       call
@@ -177,6 +177,13 @@ export function defineResource(resource) {
         .where({ id })
         .update({ ...row, revision })
     )
+  }
+
+  const create = async (call) => present(call, await add(call))
+
+  async function update(call) {
+    const before = await present(call, call.item.id)
+    return present(call, await edit(call, before))
   }
 
   async function remove(call) {
@@ -240,8 +247,8 @@ export function defineResource(resource) {
     list,
     listParameters,
     present,
-    create,
-    update,
+    add,
+    edit,
     fieldsOfRow,
     toColumns
   }

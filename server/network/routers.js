@@ -6,8 +6,8 @@ export const isRouter = ({ adoption, type }) =>
   adoption === 'adopted' && type === 'router'
 
 /** The devices that enforce a site's filters, firewall and tunnels. */
-export async function routersOf(call) {
-  const devices = await devicesOf(call, [call.site.id])
+export async function routersOf(call, siteIds = [call.site.id]) {
+  const devices = await devicesOf(call, siteIds, { type: 'router' })
   return devices.filter(isRouter)
 }
 

@@ -95,8 +95,7 @@ async function planImport(call) {
     if (reason) {
       const shownName = typeof name === 'string' ? name.slice(0, 64) : null
       plan.rejected.push({ row: index + 1, name: shownName, reason })
-    } else if (existing)
-      plan.changed.set(name, { ...entry, item: existing.row })
+    } else if (existing) plan.changed.set(name, { ...entry, ...existing })
     else plan.added.set(name, entry)
   })
   return plan
@@ -113,12 +112,13 @@ const summaryOf = ({ changed, added, rejected }) => ({
 async function importPasswords(call) {
   const plan = await planImport(call)
   const { changed, added, rejected } = plan
-  for (const { item, password } of changed.values()) {
-    await ssidResource.update({ ...call, item, body: { password } })
+  for (const { row, fields, password } of changed.values()) {
+    const before = { ...fields, revision: row.revision }
+    await ssidResource.edit({ ...call, item: row, body: { password } }, before)
   }
   for (const entry of added.values()) {
     const { value } = validate(ssidSchema, entry, call.site)
-    await ssidResource.create({ ...call, body: value })
+    await ssidResource.add({ ...call, body: value })
   }
   await call.audit({
     action: 'ssid.import',

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict'
 import { after, before, test } from 'node:test'
+import { queriesDuring } from '#server/live/testing/site.js'
 import { startTestServer } from '#server/testing/server.js'
 
 const STAFF = { name: ' Café "1" ', password: ' back\\slash é ' }
@@ -101,4 +102,15 @@ test('a file of another shape is refused whole, with the cause', async () => {
     assert.equal(status, 422)
     assert.match(body.message, message)
   }
+})
+
+test("an import does not read the site's devices for each of its rows", async () => {
+  const site = await siteWithStaff()
+  const rows = [STAFF.name, 'Guests'].map((name) => ({
+    name,
+    password: 'another one'
+  }))
+  const asked = await queriesDuring(server.services.db, () => site.apply(rows))
+  assert.ok(asked.some(({ sql }) => /update .ssids/.test(sql)))
+  assert.ok(!asked.some(({ sql }) => /from .devices/.test(sql)))
 })

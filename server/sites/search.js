@@ -1,5 +1,7 @@
 import Joi from 'joi'
 import { visibleSites } from '#server/accounts/access.js'
+import { distinct } from '#server/collections.js'
+import { chunksOf, selectMany } from '#server/db/bulk.js'
 import { clientLabel } from '#server/equipment/clients.js'
 import { deviceName } from '#server/equipment/devices.js'
 import {
@@ -8,46 +10,46 @@ import {
   searchParameter,
   wholeList
 } from '#server/http/lists.js'
+import { createPacer } from '#server/pacer.js'
 
 const MOST_PER_KIND = 8
+const SITES_AT_ONCE = 20
 
 const joined = (...parts) => parts.filter(Boolean).join(' · ') || null
 
-/** For each kind: its table, the columns to read, and what a row is found by. */
-const KINDS = {
-  device: {
+const BY_NAME = {
+  texts: ['name'],
+  id: 'id',
+  describe: ({ name }) => ({ label: name, detail: null })
+}
+const SITE = { name: 'site', ...BY_NAME }
+
+/** For each kind: its table, the columns that a row is found and known by, and how it is shown. */
+const KINDS = [
+  {
+    name: 'device',
     table: 'devices',
-    columns: ['id', 'name', 'hostname', 'model', 'ip', 'serial'],
+    texts: ['name', 'hostname', 'model', 'ip'],
+    mac: 'serial',
+    id: 'id',
     describe: (row) => ({
-      id: row.id,
       label: deviceName(row),
-      detail: joined(row.ip, row.serial),
-      texts: [row.name, row.hostname, row.model, row.ip],
-      mac: row.serial
+      detail: joined(row.ip, row.serial)
     })
   },
-  ssid: {
-    table: 'ssids',
-    columns: ['id', 'name'],
-    describe: ({ id, name }) => ({
-      id,
-      label: name,
-      detail: null,
-      texts: [name]
-    })
-  },
-  client: {
+  { name: 'ssid', table: 'ssids', ...BY_NAME },
+  {
+    name: 'client',
     table: 'clients',
-    columns: ['mac', 'name', 'hostname', 'ip'],
+    texts: ['name', 'hostname', 'ip'],
+    mac: 'mac',
+    id: 'mac',
     describe: (row) => ({
-      id: row.mac,
       label: clientLabel(row),
-      detail: joined(row.ip, row.mac),
-      texts: [row.name, row.hostname, row.ip],
-      mac: row.mac
+      detail: joined(row.ip, row.mac)
     })
   }
-}
+]
 
 /** Whole texts first, then beginnings, so that 10.0.0.1 comes before 10.0.0.10. */
 function rankOf(texts, q) {
@@ -56,52 +58,54 @@ function rankOf(texts, q) {
   return folded.some((text) => text.startsWith(q)) ? 1 : 2
 }
 
+const byRank = (a, b) => a.rank - b.rank
+const bestOf = (hits) => hits.sort(byRank).slice(0, MOST_PER_KIND)
+
+/** Returns `find(kind, rows)`, which gives the best hits for `q` among the rows. */
+function finderFor(q) {
+  const matches = matcherFor(q)
+  const folded = foldText(q)
+  return (kind, rows) => {
+    const textsOf = (row) => kind.texts.map((column) => row[column])
+    const hits = rows
+      .filter((row) => matches(textsOf(row), row[kind.mac]))
+      .map((row) => ({ kind, row, rank: rankOf(textsOf(row), folded) }))
+    return bestOf(hits)
+  }
+}
+
+/** Any part of a text may match, so every row is read: a few sites at a time. */
+async function findStored(db, siteIds, kind, find) {
+  const columns = distinct(['siteId', kind.id, kind.mac, ...kind.texts])
+  const pause = createPacer()
+  const hits = []
+  for (const some of chunksOf(siteIds, SITES_AT_ONCE)) {
+    const ofSites = db(kind.table).whereIn('siteId', some)
+    hits.push(...find(kind, await selectMany(ofSites, columns)))
+    await pause()
+  }
+  return bestOf(hits)
+}
+
 async function search({ db, user, query }) {
   if (!query.q) return wholeList([])
   const sites = await visibleSites(db, user.id)
   const siteNames = new Map(sites.map(({ id, name }) => [id, name]))
-  const matches = matcherFor(query.q)
-  const q = foldText(query.q)
+  const find = finderFor(query.q)
 
-  const bestOf = (kind, candidates) =>
-    candidates
-      .filter(({ texts, mac }) => matches(texts, mac))
-      .map((candidate) => ({
-        ...candidate,
-        kind,
-        rank: rankOf(candidate.texts, q)
-      }))
-      .sort((a, b) => a.rank - b.rank)
-      .slice(0, MOST_PER_KIND)
-
-  const found = bestOf(
-    'site',
-    sites.map(({ id, name }) => ({
-      id,
-      siteId: id,
-      label: name,
-      detail: null,
-      texts: [name]
-    }))
-  )
-  for (const [kind, { table, columns, describe }] of Object.entries(KINDS)) {
-    const rows = await db(table)
-      .whereIn('siteId', [...siteNames.keys()])
-      .select('siteId', ...columns)
-    found.push(
-      ...bestOf(
-        kind,
-        rows.map((row) => ({ siteId: row.siteId, ...describe(row) }))
-      )
-    )
+  const siteRows = sites.map(({ id, name }) => ({ id, siteId: id, name }))
+  const hits = find(SITE, siteRows)
+  for (const kind of KINDS) {
+    hits.push(...(await findStored(db, [...siteNames.keys()], kind, find)))
   }
   return wholeList(
-    found
-      .sort((a, b) => a.rank - b.rank)
-      .map(({ texts, mac, rank, ...hit }) => ({
-        ...hit,
-        siteName: siteNames.get(hit.siteId)
-      }))
+    hits.sort(byRank).map(({ kind, row }) => ({
+      kind: kind.name,
+      id: row[kind.id],
+      siteId: row.siteId,
+      siteName: siteNames.get(row.siteId),
+      ...kind.describe(row)
+    }))
   )
 }
 

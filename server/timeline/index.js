@@ -1,8 +1,9 @@
 import { readAvailability } from './read/availability.js'
 import { readFlags } from './read/flags.js'
 import { recordFacts } from './store/record.js'
+import { clearRemovedSites } from './store/removed-sites.js'
 import { expireHistory } from './store/retention.js'
-import { HOUR } from '#server/time.js'
+import { HOUR, MINUTE } from '#server/time.js'
 
 export { routes } from './routes.js'
 
@@ -12,6 +13,7 @@ export function createTimeline(services) {
   jobs.every('timeline.expire', HOUR, () => expireHistory(services), {
     deletesByAge: true
   })
+  jobs.every('timeline.clear', MINUTE, () => clearRemovedSites(services))
   return {
     record: recordFacts,
     flags: (db, siteId) => readFlags(db, siteId, clock.now()),

@@ -64,9 +64,13 @@ export const up = (db) =>
       table.text('target').notNullable()
       table.text('detail').notNullable()
       table.text('searchText').notNullable()
-      table.index(['accountId', 'id'])
-      table.index(['siteId', 'id'])
-      table.index(['actorId', 'id'])
+      // The columns after `id` let counts and the list of filters read no rows.
+      table.index(['accountId', 'id', 'at', 'action'])
+      table.index(['accountId', 'siteId', 'id'])
+      table.index(
+        ['accountId', 'actorId', 'id', 'actorName', 'action'],
+        'audit_events_of_actor'
+      )
     })
 
 export { irreversible as down } from '../columns.js'

@@ -6,7 +6,8 @@ export const up = (db) =>
     // columns after it are derived, and change when an earlier fact arrives late.
     .createTable('events', (table) => {
       table.bigIncrements('id')
-      parentColumn(table, 'siteId', 'sites')
+      // No reference: a removed site's events are cleared in small steps.
+      table.string('siteId', 36).notNullable()
       table.bigint('at').notNullable()
       // joined, left, refused, wan or note
       table.text('kind').notNullable()

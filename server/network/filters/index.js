@@ -1,7 +1,6 @@
 import { filterSchema } from '#rules/schemas/filter.js'
 import { visibleSites } from '#server/accounts/access.js'
 import { clientLabel } from '#server/equipment/clients.js'
-import { devicesOf } from '#server/equipment/devices.js'
 import { STORED_AS, defineResource } from '#server/http/resource.js'
 import { distinct, groupBy, indexBy } from '#server/collections.js'
 import { noteFilterMembers } from '../assignments.js'
@@ -12,7 +11,7 @@ import {
   updateClients
 } from '../client-profiles.js'
 import { deploymentOf } from '../deployment.js'
-import { isRouter } from '../routers.js'
+import { routersOf } from '../routers.js'
 import { categoryRoutes } from './lists.js'
 
 export { categoryListResource } from './lists.js'
@@ -20,8 +19,10 @@ export { categoryListResource } from './lists.js'
 async function decorate(call, entries) {
   const siteIds = distinct(entries.map(({ row }) => row.siteId))
   const clients = await clientsByProfile(call.db, siteIds, 'filterProfileId')
-  const devices = await devicesOf(call, siteIds)
-  const routers = groupBy(devices.filter(isRouter), ({ siteId }) => siteId)
+  const routers = groupBy(
+    await routersOf(call, siteIds),
+    ({ siteId }) => siteId
+  )
   const sites = await call
     .db('sites')
     .whereIn('id', siteIds)

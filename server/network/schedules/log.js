@@ -3,6 +3,7 @@
 // A site's ledger holds the plan as last seen and the time up to which it is logged.
 // It is written with the events, under the site's lock, so each is logged once, and
 // with its true time, however late the server or whichever process gets to it.
+import { createPacer } from '#server/pacer.js'
 import { DAY, SECOND } from '#server/time.js'
 import { schedulesInUse } from './configuration.js'
 import { advanceSpells, nextLooks } from './spells.js'
@@ -130,7 +131,9 @@ async function logSite(services, id) {
 export function keepScheduleLog(services) {
   const { jobs, db, clock, log } = services
   jobs.every('schedules.log', LOOK_EVERY_MS, async () => {
+    const pause = createPacer()
     for (const siteId of await dueSiteIds(db, clock.now())) {
+      await pause()
       await logSite(services, siteId).catch((err) =>
         log.error({ err, siteId }, 'Scheduled switches could not be logged')
       )
