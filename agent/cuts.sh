@@ -13,7 +13,7 @@ addresses_of() {
 # print_refusal MATCH: the rules for the values on standard input, if there are any.
 print_refusal() {
   local values
-  values=$(sort -u | tr '\n' ,)
+  values=$(grep . | sort -u | tr '\n' ,)
   [ -n "$values" ] || return 0
   echo "$1 { $values } meta l4proto tcp reject with tcp reset"
   echo "$1 { $values } reject"
@@ -66,6 +66,7 @@ enforce_cuts() {
   if errors=$({ nft -f "$RAM/cuts" && recall_offloaded; } 2>&1); then
     rm -f "$RAM/uncut"
   else
+    errors=${errors#*Error: }
     printf '%.200s\n' "${errors:-no reason given}" | head -n 1 >"$RAM/uncut"
   fi
 }

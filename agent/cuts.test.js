@@ -115,6 +115,16 @@ const FIREWALL = `table inet fw4 {
   }
 }`
 
+const AGENT = fileURLToPath(new URL('.', import.meta.url))
+
+// One turn of the agent, with a MAC that is blocked and one that is in its downtime.
+const ENFORCE = `cd "$1"; . ./bans.sh; . ./cuts.sh; . ./downtime.sh
+  RAM=/run FLASH=/run NOW=0
+  has_program() { :; }; access_points() { :; }
+  printf 'token\\n%s\\n' "$2" >/run/bans
+  echo "\${3:+client $3}" >/run/off
+  enforce_bans`
+
 describe('real packets', needsProgram('busybox', ...LAB_PROGRAMS), () => {
   it('stop for one client, on open connections too, both ways and in both families', async (t) => {
     const lab = await startLab(t)
@@ -122,13 +132,8 @@ describe('real packets', needsProgram('busybox', ...LAB_PROGRAMS), () => {
     const laptop = await lab.plugIn(LAPTOP)
     const phone = await lab.plugIn(PHONE)
     lab.run(['nft', FIREWALL])
-    const agent = fileURLToPath(new URL('.', import.meta.url))
-    const cut = (macs) =>
-      lab.run([
-        ...['busybox', 'ash', '-c'],
-        `cd "$1"; . ./cuts.sh; has_program() { :; }; RAM=/run; enforce_cuts "$2"`,
-        ...['ash', agent, macs]
-      ])
+    const cut = (blocked, resting) =>
+      lab.run(['busybox', 'ash', '-c', ENFORCE, 'ash', AGENT, blocked, resting])
 
     /** Opens connections. The function that it returns says a word over each. */
     async function connect(host, protocols, addresses) {
@@ -152,7 +157,7 @@ describe('real packets', needsProgram('busybox', ...LAB_PROGRAMS), () => {
     assert.deepEqual(await fromLaptop(), answered(4))
     assert.deepEqual(await toLaptop(), answered(2))
 
-    cut(`02:00:00:00:00:09\n${LAPTOP}`)
+    cut('', LAPTOP)
     const [RESET, REFUSED] = ['ECONNRESET', 'ECONNREFUSED']
     assert.deepEqual(await fromLaptop(), [RESET, RESET, REFUSED, REFUSED])
     assert.deepEqual(await toLaptop(), [REFUSED, REFUSED])
@@ -160,11 +165,15 @@ describe('real packets', needsProgram('busybox', ...LAB_PROGRAMS), () => {
 
     // Stopping OpenWrt's firewall does this.
     lab.run(['nft', 'flush ruleset'])
-    cut(`02:00:00:00:00:09\n${LAPTOP}`)
+    cut('', LAPTOP)
     assert.equal(await laptop.call('open', 'tcp', INTERNET[0]), REFUSED)
 
-    cut('')
+    cut(PHONE, '')
+    assert.deepEqual(await fromPhone(), [RESET, RESET, REFUSED, REFUSED])
     const again = await connect(laptop, BOTH, INTERNET)
     assert.deepEqual(await again(), answered(4))
+
+    cut('', '')
+    assert.equal(lab.run(['nft', 'list tables']), '')
   })
 })
