@@ -6,8 +6,9 @@ import { KINDS, RX, TX } from './kinds.js'
 import { START } from './samples.js'
 import { SLOT_MS, SLOT_S } from './tiers.js'
 
-const FIRST_POINT = Buffer.from('{"at":')
-const NEXT_POINT = Buffer.from('},{"at":')
+const FIRST_POINT = Buffer.from('{"at":"')
+const NEXT_POINT = Buffer.from('},{"at":"')
+const QUOTE = Buffer.from('"')
 const KEYS = new Map(
   Object.values(KINDS).map((kind) => [
     kind,
@@ -16,6 +17,8 @@ const KEYS = new Map(
 )
 
 const writer = new JsonWriter()
+
+const timeOf = (slot) => isoTime(slot * SLOT_MS)
 
 function writePoints(buckets, stepS) {
   const { table, columns } = buckets
@@ -26,7 +29,8 @@ function writePoints(buckets, stepS) {
     if (buckets.isEmpty(row)) continue
     describe(buckets, row, figures)
     writer.raw(opening)
-    writer.time(table[row + START] * SLOT_MS)
+    writer.ascii(timeOf(table[row + START]))
+    writer.raw(QUOTE)
     for (let index = 0; index < keys.length; index++) {
       if (index === RESOLUTION && figures[index] <= stepS) continue
       writer.raw(keys[index])
@@ -52,8 +56,8 @@ export function seriesJson({ subject, range, step, timezone, buckets, total }) {
   const { resolutionS, ...totals } = totalsOf(total)
   const head = JSON.stringify({
     subjectId: subject.key,
-    from: isoTime(range.from * SLOT_MS),
-    to: isoTime(range.to * SLOT_MS),
+    from: timeOf(range.from),
+    to: timeOf(range.to),
     stepS,
     resolutionS: Math.max(resolutionS, range.finest.step * SLOT_S),
     timezone
