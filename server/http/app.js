@@ -40,6 +40,8 @@ async function forPeople(app, { services, routes }) {
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: 4096,
+    // About a millisecond of work, which is what handing it to a thread costs.
+    syncThreshold: 128 * 1024,
     zlibOptions: { level: 1 },
     globalDecompression: false
   })
