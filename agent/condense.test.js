@@ -35,7 +35,7 @@ describe('condensing ubus output', needsProgram('busybox'), () => {
   async function condense(json) {
     device.files.write('/tmp/input', `@devices\n${json}`)
     const { stdout } = await device.run(
-      `${using('report.sh')}; condense <tmp/input`
+      `${using('condense.sh')}; condense <tmp/input`
     )
     const [, line, ...rest] = stdout.trimEnd().split('\n')
     assert.deepEqual(rest, [])

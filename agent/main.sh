@@ -15,6 +15,7 @@ AUTHORITY=$FLASH/authority.crt
 INTERVAL_S=10
 
 . ./common.sh
+. ./condense.sh
 . ./report.sh
 . ./queue.sh
 . ./exchange.sh
@@ -24,6 +25,7 @@ INTERVAL_S=10
 . ./files.sh
 . ./downtime.sh
 . ./config.sh
+. ./trial.sh
 . ./update.sh
 . ./setup.sh
 

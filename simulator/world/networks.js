@@ -4,7 +4,7 @@ import { logNetwork, removeStation, retryJoins } from './wifi.js'
 
 const RELOAD_MS = 4 * SECOND
 
-export function stopNetwork(world, network) {
+function stopNetwork(world, network) {
   if (!network.up) return
   for (const station of network.stations.values()) removeStation(world, station)
   network.up = false

@@ -2,7 +2,7 @@ import { writeLog } from './devices.js'
 import { SECOND } from './time.js'
 
 // hostapd lists a silent station for this long before it gives up on it.
-export const INACTIVITY_MS = 300 * SECOND
+const INACTIVITY_MS = 300 * SECOND
 const NEAR_DBM = { 2.4: -50, 5: -55, 6: -58 }
 const OTHER_ROOM_DB = 14
 

@@ -3,10 +3,11 @@
 // and a device is known to need nothing only for the very same inputs.
 import { LRUCache } from 'lru-cache'
 import { siteConfiguration } from '#server/network/configuration.js'
+import { MINUTE } from '#server/time.js'
 
 const MOST_SITES = 2000
 const MOST_DEVICES = 20_000
-const FLEET_SIZE_LIFETIME_MS = 60_000
+const FLEET_SIZE_LIFETIME_MS = MINUTE
 
 const cachesByServer = new WeakMap()
 

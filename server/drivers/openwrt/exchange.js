@@ -2,32 +2,15 @@
 import { program } from '#agent/bundle.js'
 import { normalizeMac } from '#rules/mac.js'
 import { invalid, notFound } from '#server/http/errors.js'
-import { configurationOf, fleetSize, settledDevices } from './caches.js'
-import { planFor, progressOf } from './deploy.js'
-import { digest } from './names.js'
+import { SECOND } from '#server/time.js'
+import { fleetSize } from './caches.js'
+import { fileOf, reconcile } from './configure.js'
 import { secondsToNextReport } from './pacing.js'
 import { chooseProbeHost } from './probe.js'
-import { FEATURES, renderFeature } from './render/index.js'
 import { isOvertaken, takeReports } from './reports.js'
-import { wishFor } from './wish.js'
-
-// The agent's token for what it was given by another site.
-const ELSEWHERE = 'elsewhere'
 
 const isAdopted = ({ device, approved }) =>
   approved && device.adoption === 'adopted'
-
-const renderingFacts = (facts) => ({
-  board: facts.board,
-  hardware: facts.hardware,
-  layout: facts.layout,
-  ownConfig: facts.ownConfig,
-  installed: facts.installed,
-  radios: facts.radios?.map(({ name, channelSetting }) => ({
-    name,
-    channelSetting
-  }))
-})
 
 /** Only an address that the operator set is worth moving to. */
 function newAddress({ settings, urls }, request) {
@@ -55,38 +38,6 @@ export async function answerEnrolment(services, request, arrival) {
   }
 }
 
-/** Notes how far the device has got, and returns the sections that it still needs. */
-async function reconcile(services, { device, site }, request, allFacts) {
-  // Adoption alone changes nothing on a device, unless it comes from another site.
-  if (site.configVersion === 0 && request.applied !== ELSEWHERE) return []
-  const facts = renderingFacts(allFacts)
-
-  // Rendering costs more than reading a report, and nearly always has the same result.
-  const settled = settledDevices(services)
-  const inputs = digest(
-    JSON.stringify([
-      [site.configVersion, facts],
-      [device.appliedVersion, device.failedVersion, device.features],
-      [request.applied, request.trying, request.failed],
-      [request.bans, request.uncut]
-    ])
-  )
-  if (settled.get(device.id) === inputs) return []
-
-  const wish = wishFor(await configurationOf(services, site), {
-    deviceId: device.id,
-    facts,
-    now: services.clock.now()
-  })
-  const { sections, outcomes } = planFor(wish, request, device.features)
-  const isNews = await services.equipment.noteConfiguration(
-    device,
-    progressOf(outcomes, wish.version, request, device)
-  )
-  if (!isNews && sections.length === 0) settled.set(device.id, inputs)
-  return sections
-}
-
 async function answerAdopted(services, known, request, arrival) {
   const { device, site } = known
   const context = { ...arrival, siteHost: site.probeHost }
@@ -100,7 +51,7 @@ async function answerAdopted(services, known, request, arrival) {
   const fields = {
     status: 'adopted',
     ack: request.reports.at(-1)?.sequence,
-    time: Math.floor(services.clock.now() / 1000),
+    time: Math.floor(services.clock.now() / SECOND),
     server: newAddress(services, request),
     refresh: !stable?.factsAreCurrent,
     probe:
@@ -142,24 +93,11 @@ export async function answerReport(services, request, arrival) {
   return { fields: { status: 'pending', ack, refresh: true } }
 }
 
-/** What rendering needs to know of a device, as it last reported it. */
-export async function storedFacts({ live }, device) {
-  const keep = (cursor) => ({ observations: [], cursor })
-  const cursor = await live.record(device, keep, { urgent: true })
-  return cursor && renderingFacts(cursor.stable.facts)
-}
-
 /** The text of a file in the caller's own configuration. */
 export async function findFile(services, request) {
   const known = await services.equipment.identify(request.key)
   if (!known?.device || !isAdopted(known)) throw notFound()
-  const facts = await storedFacts(services, known.device)
-  if (!facts) throw notFound()
-  const configuration = await configurationOf(services, known.site)
-  const device = { deviceId: known.device.id, facts, now: services.clock.now() }
-  const file = FEATURES.flatMap(
-    (name) => renderFeature(name, configuration, device).files ?? []
-  ).find(({ sha256 }) => sha256 === request.file)
+  const file = await fileOf(services, known, request.file)
   if (!file) throw notFound()
   return file.text
 }

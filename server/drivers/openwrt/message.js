@@ -1,6 +1,7 @@
 // The framing of docs/agent-protocol.md: fields, then sections, then `@end`.
 import { gunzipSync } from 'node:zlib'
 import { ApiError } from '#server/http/errors.js'
+import { SECOND } from '#server/time.js'
 import { LIMITS } from './limits.js'
 import { cleanText } from './parse/values.js'
 
@@ -50,7 +51,7 @@ function readEnvelope(text) {
   return {
     key: required('key', /^[0-9a-f]{64}$/),
     bootId: required('boot', /^[\w.-]{1,64}$/),
-    uptimeMs: Math.round(required('uptime', /^\d{1,10}(\.\d+)?$/) * 1000),
+    uptimeMs: Math.round(required('uptime', /^\d{1,10}(\.\d+)?$/) * SECOND),
     agent: fields.get('agent'),
     applied: fields.get('applied'),
     trying: fields.get('trying'),
@@ -85,8 +86,8 @@ function startReport(heading) {
   if (!match) return null
   return {
     sequence: Number(match[1]),
-    uptimeMs: Math.round(match[2] * 1000),
-    clockMs: match[3] * 1000,
+    uptimeMs: Math.round(match[2] * SECOND),
+    clockMs: match[3] * SECOND,
     thinned: Boolean(match[4]),
     sections: [],
     bytes: 0

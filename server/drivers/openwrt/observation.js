@@ -1,4 +1,5 @@
 // One report, in the terms that the rest of the server uses.
+import { MINUTE, SECOND } from '#server/time.js'
 import { describeIdentity, sectionNamed, sectionsNamed } from './facts.js'
 import { LIMITS } from './limits.js'
 import { describeHosts, parseAnswering } from './parse/hosts.js'
@@ -11,7 +12,7 @@ import { describeVpn } from './strongswan.js'
 import { timeLogLines } from './time.js'
 
 // Every boot begins without the time.
-const CLOCK_GRACE_MS = 120_000
+const CLOCK_GRACE_MS = 2 * MINUTE
 const UNKNOWN_NETWORK = { band: null, ssid: null, ssidId: null }
 const UNKNOWN_HARDWARE = { lanPorts: [], wanPorts: [], switchLinks: [] }
 
@@ -166,7 +167,7 @@ export function observe(report, context) {
     observation: {
       at,
       bootId,
-      uptimeS: Math.floor(report.uptimeMs / 1000),
+      uptimeS: Math.floor(report.uptimeMs / SECOND),
       identity: describeIdentity(facts, { hasPoeService }),
       radios: facts.radios?.map(describeRadio) ?? null,
       stations,

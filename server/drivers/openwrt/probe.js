@@ -1,9 +1,10 @@
 // Which host a router pings to learn whether the internet answers. Unless the site names
 // one, it is a host that the router talks to anyway. Some of those ignore pings, so
 // silence counts only once one has answered, or all have been tried.
+import { distinct } from '#server/collections.js'
 import { addressOf, publicAddress } from './parse/addresses.js'
 import { parsePing } from './parse/ping.js'
-import { cleanText, unique } from './parse/values.js'
+import { cleanText } from './parse/values.js'
 
 const PUBLIC_NAME =
   /^[a-z0-9][a-z0-9.-]*\.(?!(lan|local|internal|arpa)$)[a-z]+$/i
@@ -24,7 +25,7 @@ function candidatesOf({ layout, ownConfig }) {
 function hostsToTry(facts, { proven }) {
   const candidates = candidatesOf(facts)
   const isStillUsed = candidates.includes(proven?.host)
-  return unique(isStillUsed ? [proven.address, ...candidates] : candidates)
+  return distinct(isStillUsed ? [proven.address, ...candidates] : candidates)
 }
 
 export function chooseProbeHost(facts, probes, siteHost) {

@@ -1,16 +1,17 @@
 // Takes each report once and in order. Pure: all that is remembered is in the cursor,
 // which is committed together with the observations. What seldom changes is under
 // `cursor.stable`, which is written to disk only when it does.
+import { MINUTE, SECOND } from '#server/time.js'
 import { hasEveryFact, NO_FACTS, updateFacts } from './facts.js'
 import { observe } from './observation.js'
+import { INTERVAL_MS } from './pacing.js'
 import { publicAddress } from './parse/addresses.js'
 import { NO_PROBES } from './probe.js'
 import { estimateBoot, reportTime } from './time.js'
 
-const INTERVAL_S = 10
 const REMEMBERED_BOOTS = 4
 // A boot that still calls after its successor has been silent this long is the real one.
-const SUCCESSOR_SILENCE_MS = 600_000
+const SUCCESSOR_SILENCE_MS = 10 * MINUTE
 
 const ifSameBoot = (cursor, { bootId }) =>
   cursor?.stable.bootId === bootId ? cursor : null
@@ -55,8 +56,8 @@ function takeReport(report, cursor, context) {
   const follows = report.sequence === previous?.sequence + 1
   if (previous && !follows && !observation.lostEvents) {
     // The agent thinned its buffer, but was watching all along.
-    const sincePrevious = Math.round((at - previous.at) / 1000)
-    observation.intervalS = Math.max(INTERVAL_S, sincePrevious)
+    const intervalMs = Math.max(INTERVAL_MS, at - previous.at)
+    observation.intervalS = Math.round(intervalMs / SECOND)
   }
   return {
     observation,

@@ -1,4 +1,5 @@
 // What strongSwan calls things, what it can do on a router, and how its tunnels are.
+import { readSectionName } from './names.js'
 
 export const DH_NAMES = {
   5: 'modp1536',
@@ -7,13 +8,6 @@ export const DH_NAMES = {
   20: 'ecp384',
   21: 'ecp521'
 }
-
-const SECTION =
-  /^sitewave_([0-9a-f]{8}(?:_[0-9a-f]{4}){3}_[0-9a-f]{12})_(ike|esp)$/
-
-/** `part` is 'ike' for the connection, and 'esp' for its child that carries the traffic. */
-export const tunnelSection = (tunnelId, part) =>
-  `sitewave_${tunnelId.replaceAll('-', '_')}_${part}`
 
 /** The DH groups that a router can use, and what to install for the others. */
 export function vpnAbilities({ installed }) {
@@ -34,18 +28,15 @@ export function vpnAbilities({ installed }) {
   return { dhGroups: Object.keys(DH_NAMES).map(Number), advice: null }
 }
 
-/** A connection with no child, as when the ends disagree on subnets, carries nothing. */
+/** A connection ('ike') with no child ('esp'), as when the ends disagree on subnets, carries nothing. */
 function describeTunnels(associations) {
   const states = new Map()
   for (const { name, state } of associations) {
-    const [, id, part] = SECTION.exec(name) ?? []
+    const { id, part } = readSectionName(name)
     if (part === 'esp' && state === 'INSTALLED') states.set(id, 'up')
     else if (id && !states.has(id)) states.set(id, 'connecting')
   }
-  return [...states].map(([id, state]) => ({
-    tunnelId: id.replaceAll('_', '-'),
-    state
-  }))
+  return [...states].map(([tunnelId, state]) => ({ tunnelId, state }))
 }
 
 /** The observation's `vpn`. A tunnel that is not listed is down. */

@@ -1,10 +1,11 @@
 // A device's clock may be years off, but its uptime is steady. Every time is therefore
 // the moment of its boot, on the server's clock, plus an uptime.
+import { MINUTE, SECOND } from '#server/time.js'
 
 // Crystals drift by less than this.
 const MAX_DRIFT = 0.0002
 // No request is this long on its way, so the server's clock was set or the device slept.
-const MAX_DELAY_MS = 60_000
+const MAX_DELAY_MS = MINUTE
 
 const clamp = (value, min, max) => Math.min(Math.max(value, min), max)
 
@@ -23,9 +24,9 @@ export const reportTime = (report, { bootAt, previousAt, receivedAt }) =>
   clamp(bootAt + report.uptimeMs, (previousAt ?? -Infinity) + 1, receivedAt)
 
 // The report's clock has whole seconds, so a line may seem up to this much newer than it.
-const CLOCK_STEP_MS = 1000
+const CLOCK_STEP_MS = SECOND
 // The log is read last, and a slow device takes a while to get there.
-const READING_MS = 3000
+const READING_MS = 3 * SECOND
 
 /**
  * Gives each log line an `at` between `since` and the report's own, in order. If the clock

@@ -1,11 +1,11 @@
+import { distinct } from '#server/collections.js'
 import { LIMITS } from '../limits.js'
 import {
   cleanText,
   cleanTexts,
   entriesOf,
   jsonObject,
-  listOf,
-  unique
+  listOf
 } from './values.js'
 import { bandNamed } from './wireless.js'
 
@@ -47,7 +47,7 @@ export function parseHardware(text) {
       switchPorts.map((port) => port?.device),
       LIMITS.ports
     ),
-    bands: unique(bands.map(([name]) => bandNamed(name)).filter(Boolean)),
+    bands: distinct(bands.map(([name]) => bandNamed(name))),
     standards: STANDARDS.filter((standard) =>
       bands.some(([, band]) => band?.[standard] === true)
     ),

@@ -1,6 +1,7 @@
 import ipaddr from 'ipaddr.js'
+import { distinct } from '#server/collections.js'
 import { addressOf, publicAddress } from './addresses.js'
-import { cleanText, integerIn, jsonObject, listOf, unique } from './values.js'
+import { cleanText, integerIn, jsonObject, listOf } from './values.js'
 
 const MAX_INTERFACES = 128
 const TUNNEL = /^(wireguard|openconnect|openfortivpn|vpnc|vti|xfrm|gre|vxlan)/
@@ -13,6 +14,9 @@ export function splitVlan(device) {
     ? { base: match[1], vlanId: Number(match[2]) }
     : { base: device, vlanId: null }
 }
+
+/** A member of a VLAN is `lan1:t` (tagged), or `lan1:u*` or just `lan1` (untagged). */
+export const portOf = (member) => member.split(':')[0]
 
 function subnetOf(entry) {
   const cidr = `${addressOf(entry?.address)}/${integerIn(entry?.mask, 1, 32)}`
@@ -120,7 +124,7 @@ export function describeLayout(interfaces, { earlier, servesDhcp }) {
       .filter(({ vlanId, subnet }) => vlanId && subnet),
     wan: {
       names: wans.map(({ name }) => name),
-      devices: unique(devices.filter(Boolean)),
+      devices: distinct(devices),
       up: wans[0].hasDefaultRoute,
       address: wans[0].address,
       publicAddress: publicAddress(wans[0].address),

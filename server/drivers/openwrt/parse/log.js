@@ -1,4 +1,5 @@
 // hostapd's log lines, as client events.
+import { SECOND } from '#server/time.js'
 import { LIMITS } from '../limits.js'
 import { cleanText, jsonObject, listOf, macOf } from './values.js'
 
@@ -6,10 +7,10 @@ const LINE = /^hostapd(?:\[\d+\])?: (?:([\w.-]{1,32}): )?(.*)/
 const MAC = /[0-9a-f]{2}(?::[0-9a-f]{2}){5}/i
 
 // A cause follows AP-STA-DISCONNECTED at once, except for a local request: 5 s later.
-const CAUSE_WITHIN_MS = 7000
-const RADIO_DOWN_WITHIN_MS = 2000
+const CAUSE_WITHIN_MS = 7 * SECOND
+const RADIO_DOWN_WITHIN_MS = 2 * SECOND
 // One attempt with a wrong password logs about four lines, a second apart.
-const SAME_ATTEMPT_WITHIN_MS = 3000
+const SAME_ATTEMPT_WITHIN_MS = 3 * SECOND
 const MAX_REMEMBERED = 512
 
 // "deauthenticated due to inactivity (timer DEAUTH/REMOVE)" is only clean-up, and not listed.

@@ -1,5 +1,6 @@
+import { distinct } from '#server/collections.js'
 import { LIMITS } from '../limits.js'
-import { splitVlan } from './interfaces.js'
+import { portOf, splitVlan } from './interfaces.js'
 import {
   cleanText,
   cleanTexts,
@@ -8,8 +9,7 @@ import {
   integerIn,
   jsonObject,
   listOf,
-  numberIn,
-  unique
+  numberIn
 } from './values.js'
 
 const MAX_DEVICES = 1024
@@ -22,8 +22,7 @@ function parseBridgeVlans(vlans) {
     .slice(0, 4094)
     .map(({ id, ports }) => ({
       id,
-      // `lan1:t` is tagged and `lan1:*` is the port's own VLAN.
-      ports: cleanTexts(ports, LIMITS.ports).map((port) => port.split(':')[0])
+      ports: cleanTexts(ports, LIMITS.ports).map(portOf)
     }))
 }
 
@@ -120,7 +119,7 @@ function portNames(links, { lanPorts, wanPorts, switchLinks }, wanDevices) {
   const others = inUse.filter(
     (name) => SOCKET.test(name) && !switchLinks.includes(name)
   )
-  const names = unique([...lanPorts, ...wanPorts, ...others.sort()])
+  const names = distinct([...lanPorts, ...wanPorts, ...others.sort()])
   return names.slice(0, LIMITS.ports)
 }
 
@@ -141,7 +140,7 @@ export function describePorts(links, { hardware, wanDevices, poe, soleMacs }) {
       role: isWan ? 'wan' : 'lan',
       up: link.up,
       speedMbps: isBehindSwitch ? null : link.speedMbps,
-      vlanIds: unique(vlanIds).sort((a, b) => a - b),
+      vlanIds: distinct(vlanIds).sort((a, b) => a - b),
       poeW: poe?.wattsByPort.get(name) ?? null,
       clientMac: isWan ? null : (macs.get(name) ?? null),
       rxCounter: link.rxCounter,

@@ -22,8 +22,6 @@ export const entriesOf = (value) =>
 
 export const listOf = (value) => (Array.isArray(value) ? value : [])
 
-export const unique = (values) => [...new Set(values)]
-
 export function cleanText(value, maxLength = 64) {
   if (typeof value !== 'string') return null
   const text = value.slice(0, maxLength).replace(CONTROL_CHARACTERS, ' ')

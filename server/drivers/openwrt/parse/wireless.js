@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits.js'
-import { ssidIdOfSection } from '../names.js'
+import { readSectionName } from '../names.js'
 import {
   cleanText,
   entriesOf,
@@ -62,7 +62,7 @@ function networksOf(radio, statuses) {
         ...status,
         ifname: cleanText(entry.ifname),
         ssid: status.ssid ?? cleanText(entry.config?.ssid),
-        ssidId: ssidIdOfSection(cleanText(entry.section, 128))
+        ssidId: readSectionName(cleanText(entry.section, 128)).id
       }
     })
 }

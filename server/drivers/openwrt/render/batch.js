@@ -7,6 +7,14 @@ const SPECIAL = /[^ -&(-~]/ // a quote, or anything but printable ASCII
 /** Why a configuration cannot be written for a device. The message is shown to people. */
 export class RenderError extends Error {}
 
+/** Makes changes to one package, for `batchText`. */
+export const changesIn = (config) => (section, options, type) => ({
+  config,
+  section,
+  type,
+  options
+})
+
 function quoted(value, option) {
   const text = String(value)
   if (!SPECIAL.test(text)) return `'${text}'`

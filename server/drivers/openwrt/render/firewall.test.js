@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { describeVpn, tunnelSection } from '../strongswan.js'
+import { sectionName } from '../names.js'
+import { describeVpn } from '../strongswan.js'
 import { accessPoint, router, SHOP_ID, uciShow } from '../testing/output.js'
 import { factsOf } from '../testing/requests.js'
 import { firewallChanges } from './firewall.js'
@@ -185,7 +186,7 @@ test('a tunnel that the router lacks a package for is left out, and the package 
 })
 
 test('a tunnel is up only once its child is installed', () => {
-  const [ike, esp] = ['ike', 'esp'].map((part) => tunnelSection(SHOP_ID, part))
+  const [ike, esp] = ['ike', 'esp'].map((part) => sectionName(SHOP_ID, part))
   const seen = (...lines) =>
     describeVpn(routerWith(undefined, { tunnels: lines.join('\n') }).facts)
       .tunnels

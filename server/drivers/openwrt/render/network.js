@@ -1,19 +1,12 @@
 // Carries the site's VLANs through a device's LAN bridge.
-import { splitVlan } from '../parse/interfaces.js'
-import { unique } from '../parse/values.js'
-import { RenderError } from './batch.js'
+import { distinct } from '#server/collections.js'
+import { portOf, splitVlan } from '../parse/interfaces.js'
+import { changesIn, RenderError } from './batch.js'
 import { gatewayChanges } from './network-gateway.js'
 import { lanBridge, portsOn, vlanInterface, vlansOn } from './vlans.js'
 
-const change = (section, options, type) => ({
-  config: 'network',
-  section,
-  type,
-  options
-})
+const change = changesIn('network')
 
-// A member of a VLAN is `lan1:t` (tagged), or `lan1:u*` or just `lan1` (untagged).
-const portOf = (member) => member.replace(/:.*/, '')
 const tagged = (port) => `${port}:t`
 const untagged = (port) => `${port}:u*`
 
@@ -22,7 +15,7 @@ function implicitVlans(bridge, interfaces) {
   const onTop = interfaces
     .map(({ device }) => splitVlan(device ?? ''))
     .filter(({ base, vlanId }) => base === bridge.name && vlanId)
-  return unique([bridge.lanVlanId, ...onTop.map(({ vlanId }) => vlanId)]).map(
+  return distinct([bridge.lanVlanId, ...onTop.map(({ vlanId }) => vlanId)]).map(
     (id) => ({
       id,
       members: bridge.ports.map(id === bridge.lanVlanId ? untagged : tagged)

@@ -4,7 +4,7 @@ import { describe, test } from 'node:test'
 import fc from 'fast-check'
 import { fuzzRuns } from '#server/testing/fuzz.js'
 import { sixGhzChannels } from '#rules/channels.js'
-import { ssidSection } from '../names.js'
+import { sectionName } from '../names.js'
 import {
   accessPoint,
   board,
@@ -53,9 +53,9 @@ function optionsOf({ lines }, section) {
 }
 
 test('a first deploy to a stock device', () => {
-  const section = `wireless.${ssidSection(SHOP_ID, 'radio0')}`
+  const section = `wireless.${sectionName(SHOP_ID, 'radio0')}`
   const { lines } = render([{}])
-  const ifname = optionsOf({ lines }, ssidSection(SHOP_ID, 'radio0')).ifname
+  const ifname = optionsOf({ lines }, sectionName(SHOP_ID, 'radio0')).ifname
   assert.match(ifname, /^[\w-]{1,15}$/)
   assert.deepEqual(lines, [
     "set wireless.default_radio0.disabled='1'",
@@ -82,7 +82,7 @@ test('security and hidden', () => {
     [{ security: 'wpa2wpa3', hidden: true }, ['sae-mixed', '1', '1']]
   ]
   for (const [ssid, expected] of cases) {
-    const options = optionsOf(render([ssid]), ssidSection(SHOP_ID, 'radio0'))
+    const options = optionsOf(render([ssid]), sectionName(SHOP_ID, 'radio0'))
     assert.deepEqual(
       [options.encryption, options.ieee80211w, options.hidden],
       expected
@@ -96,7 +96,7 @@ test("adding or removing a network leaves another's lines as they were", () => {
     { id: OTHER_ID, name: 'Guests' },
     { bands: ['2.4', '5'] }
   ]).lines
-  const others = ssidSection(OTHER_ID, 'radio0')
+  const others = sectionName(OTHER_ID, 'radio0')
   assert.deepEqual(
     together.filter((line) => !line.includes(others)),
     alone

@@ -1,5 +1,5 @@
 // Downtime of SSIDs and clients, which access points and routers switch by themselves.
-import { ssidSection } from '../names.js'
+import { sectionName } from '../names.js'
 import { offsetLines } from './offsets.js'
 import { oncePer } from './once.js'
 
@@ -32,7 +32,7 @@ export function scheduleEntries(configuration, { facts, now }) {
   const { ssids, clients } = subjectsOf(configuration)
   const lines = [
     ...ssids.flatMap(({ id, ranges }) =>
-      radios.map(({ name }) => `network ${ssidSection(id, name)} ${ranges}`)
+      radios.map(({ name }) => `network ${sectionName(id, name)} ${ranges}`)
     ),
     ...clients.map(({ mac, ranges }) => `client ${mac} ${ranges}`)
   ]

@@ -1,8 +1,8 @@
 // Keeps a tunnel's traffic from crossing the router unencrypted. strongSwan sees to that only
 // while it runs, and fw4's rules cannot ask about IPsec, so this is a chain in nft's own words.
 import { familyOf } from '#rules/subnets.js'
+import { distinct } from '#server/collections.js'
 import { filePath } from '../names.js'
-import { unique } from '../parse/values.js'
 
 const FILE = 'tunnels.nft'
 // Clear of the bits that mwan3, pbr and Tailscale use.
@@ -14,7 +14,7 @@ export const ENCRYPTED = `${BIT}/${BIT}`
 
 function rulesFor(family, ends) {
   const [local, remote] = ['local', 'remote'].map((end) =>
-    unique(ends.flatMap((subnets) => subnets[end])).filter(
+    distinct(ends.flatMap((subnets) => subnets[end])).filter(
       (subnet) => familyOf(subnet) === Number(family)
     )
   )

@@ -1,8 +1,9 @@
 // Site-to-site tunnels for OpenWrt's swanctl script, and the openings that they need.
 import { isIP } from 'node:net'
 import { contains, excluding, familyOf } from '#rules/subnets.js'
-import { unique } from '../parse/values.js'
-import { DH_NAMES, tunnelSection, vpnAbilities } from '../strongswan.js'
+import { distinct } from '#server/collections.js'
+import { sectionName } from '../names.js'
+import { DH_NAMES, vpnAbilities } from '../strongswan.js'
 import { RenderError } from './batch.js'
 import { ENCRYPTED, guardEntries } from './vpn-guard.js'
 import { lanZone, wanZone } from './zones.js'
@@ -46,17 +47,17 @@ function withSubnets(tunnels, { ip, subnets, vlans }) {
     const local = remote.map((subnet) =>
       familyOf(subnet) === 4 ? lan : ANY_IPV6
     )
-    return { ...tunnel, local: unique(local), remote }
+    return { ...tunnel, local: distinct(local), remote }
   })
 }
 
 function ipsecChanges(tunnel) {
   const proposals = tunnel.dhGroups.map(proposalSection)
-  const child = tunnelSection(tunnel.id, 'esp')
+  const child = sectionName(tunnel.id, 'esp')
   return [
     {
       config: 'ipsec',
-      section: tunnelSection(tunnel.id, 'ike'),
+      section: sectionName(tunnel.id, 'ike'),
       type: 'remote',
       options: {
         enabled: 1,
@@ -93,7 +94,7 @@ function ipsecChanges(tunnel) {
 function openings({ id, peer, local, remote }, { lan, wan }) {
   const section = (part, type, options) => ({
     config: 'firewall',
-    section: tunnelSection(id, part),
+    section: sectionName(id, part),
     type,
     options: { name: `Sitewave tunnel ${part}`, target: 'ACCEPT', ...options }
   })
@@ -143,7 +144,7 @@ function tunnelChanges(tunnels, device) {
   }
   return [
     ...(device.facts.ownConfig.hasIpsecSection ? [] : [general]),
-    ...unique(tunnels.flatMap(({ dhGroups }) => dhGroups)).map(proposal),
+    ...distinct(tunnels.flatMap(({ dhGroups }) => dhGroups)).map(proposal),
     ...tunnels.flatMap((tunnel) => [
       ...ipsecChanges(tunnel),
       ...openings(tunnel, zones)

@@ -1,5 +1,5 @@
-import { ssidInterface, ssidSection } from '../names.js'
-import { RenderError } from './batch.js'
+import { sectionName, ssidInterface } from '../names.js'
+import { changesIn, RenderError } from './batch.js'
 import { channelOptions } from './channels.js'
 import { sixGhzOptions } from './six-ghz.js'
 import { vlansOn } from './vlans.js'
@@ -10,12 +10,7 @@ const SECURITY = {
   wpa2wpa3: { encryption: 'sae-mixed', ieee80211w: 1 }
 }
 
-const change = (section, options, type) => ({
-  config: 'wireless',
-  section,
-  type,
-  options
-})
+const change = changesIn('wireless')
 
 function ssidChange(ssid, radio, network) {
   const options = {
@@ -28,7 +23,7 @@ function ssidChange(ssid, radio, network) {
     key: ssid.password,
     hidden: ssid.hidden ? 1 : undefined
   }
-  return change(ssidSection(ssid.id, radio.name), options, 'wifi-iface')
+  return change(sectionName(ssid.id, radio.name), options, 'wifi-iface')
 }
 
 function radioChange({ radio, ssids }, place, device) {

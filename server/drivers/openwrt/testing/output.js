@@ -1,5 +1,5 @@
 // Program output in the shapes that OpenWrt prints, for tests.
-import { ssidSection } from '../names.js'
+import { sectionName } from '../names.js'
 
 export const PHONE = '02:00:00:00:00:01'
 export const LAPTOP = '02:00:00:00:00:02'
@@ -100,7 +100,7 @@ export const accessPoint = (changes) => ({
       config: { band: '5g', channel: 'auto', htmode: 'HE80' },
       interfaces: [
         {
-          section: ssidSection(SHOP_ID, 'radio1'),
+          section: sectionName(SHOP_ID, 'radio1'),
           ifname: 'phy1-ap0',
           config: { mode: 'ap', ssid: 'Shop', key: WIFI_PASSWORD }
         }

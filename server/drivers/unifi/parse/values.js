@@ -4,11 +4,10 @@ import {
   cleanText,
   listOf,
   macOf,
-  numberIn,
-  unique
+  numberIn
 } from '#server/drivers/openwrt/parse/values.js'
 
-export { listOf, macOf, unique }
+export { listOf, macOf }
 
 const BANDS = new Map([
   ['ng', '2.4'],

@@ -11,7 +11,8 @@ const NO_REASON = 'The device gave no reason'
 // A configuration's token is those of its features, so it says what the device has of each.
 const joinTokens = (tokens) => FEATURES.map((name) => tokens[name]).join('.')
 
-function splitToken(token = '') {
+/** Null for a token that this server did not make. */
+export function splitToken(token = '') {
   const tokens = token.split('.')
   if (tokens.length !== FEATURES.length) return null
   return Object.fromEntries(FEATURES.map((name, at) => [name, tokens[at]]))
@@ -114,35 +115,4 @@ export function planFor(wish, request, standings) {
     sections.push({ heading: `config ${offer.token}` }, ...offer.sections)
   }
   return { sections, outcomes: [...features, blocksOf(bans, request)] }
-}
-
-function standingOf({ isInForce, failure }, version, before, request) {
-  if (isInForce) return { appliedVersion: version }
-  // A device that was reset has lost whatever it once confirmed.
-  const appliedVersion = splitToken(request.applied) ? before.appliedVersion : 0
-  if (!failure) {
-    const { failedVersion, failure: lastFailure } = before
-    return { appliedVersion, failedVersion, failure: lastFailure }
-  }
-  return {
-    appliedVersion: Math.max(Math.min(appliedVersion, version - 1), 0),
-    failedVersion: version,
-    failure
-  }
-}
-
-/** How far the device has got, as the inventory stores it. `features` only while they differ. */
-export function progressOf(outcomes, version, request, device) {
-  const whole = {
-    isInForce: outcomes.every(({ isInForce }) => isInForce),
-    failure: outcomes.find(({ failure }) => failure)?.failure
-  }
-  const progress = standingOf(whole, version, device, request)
-  if (whole.isInForce) return progress
-  const features = outcomes.map((outcome) => {
-    const { name, setback } = outcome
-    const before = device.features?.[name] ?? device
-    return [name, { ...standingOf(outcome, version, before, request), setback }]
-  })
-  return { ...progress, features: Object.fromEntries(features) }
 }

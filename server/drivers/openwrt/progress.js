@@ -1,0 +1,33 @@
+// Turns the outcomes of a plan into site versions, which is how the rest of the server counts.
+import { splitToken } from './plan.js'
+
+function standingOf({ isInForce, failure }, version, before, request) {
+  if (isInForce) return { appliedVersion: version }
+  // A device that was reset has lost whatever it once confirmed.
+  const appliedVersion = splitToken(request.applied) ? before.appliedVersion : 0
+  if (!failure) {
+    const { failedVersion, failure: lastFailure } = before
+    return { appliedVersion, failedVersion, failure: lastFailure }
+  }
+  return {
+    appliedVersion: Math.max(Math.min(appliedVersion, version - 1), 0),
+    failedVersion: version,
+    failure
+  }
+}
+
+/** How far the device has got, as the inventory stores it. `features` only while they differ. */
+export function progressOf(outcomes, version, request, device) {
+  const whole = {
+    isInForce: outcomes.every(({ isInForce }) => isInForce),
+    failure: outcomes.find(({ failure }) => failure)?.failure
+  }
+  const progress = standingOf(whole, version, device, request)
+  if (whole.isInForce) return progress
+  const features = outcomes.map((outcome) => {
+    const { name, setback } = outcome
+    const before = device.features?.[name] ?? device
+    return [name, { ...standingOf(outcome, version, before, request), setback }]
+  })
+  return { ...progress, features: Object.fromEntries(features) }
+}
