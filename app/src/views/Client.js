@@ -59,9 +59,7 @@ export default function Client() {
           <>
             <CutNotice client={client} />
             <ClientFacts client={client} />
-            <SubjectTimeline
-              subject={{ kind: 'client', siteId, id: client.mac }}
-            />
+            <SubjectTimeline kind="client" siteId={siteId} id={client.mac} />
           </>
         )}
       </QueryState>

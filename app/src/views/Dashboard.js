@@ -25,7 +25,8 @@ export default function Dashboard() {
   return (
     <Page>
       <SubjectTimeline
-        subject={{ kind: 'site', siteId }}
+        kind="site"
+        siteId={siteId}
         arrange={(timeline) => <Content timeline={timeline} />}
       />
     </Page>

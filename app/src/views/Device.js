@@ -107,9 +107,7 @@ export default function Device() {
             {device.status !== 'pending' && (
               <>
                 <Hardware device={device} />
-                <SubjectTimeline
-                  subject={{ kind: 'device', siteId, id: deviceId }}
-                />
+                <SubjectTimeline kind="device" siteId={siteId} id={deviceId} />
               </>
             )}
           </>

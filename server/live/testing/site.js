@@ -63,7 +63,12 @@ async function addDevice({ services, clock }, siteId, name, type) {
     at: ms(seconds),
     bootId: boot.id,
     uptimeS: Math.floor(seconds - boot.atS),
-    identity: { type, model: 'Test model', firmware: '24.10.0', abilities: {} },
+    identity: {
+      type,
+      model: 'Test model',
+      firmware: '24.10.0',
+      abilities: { bands: [] }
+    },
     radios: null,
     stations: type === 'ap' ? [] : null,
     hosts: null,

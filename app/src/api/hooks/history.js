@@ -24,10 +24,17 @@ export const useTelemetry = (subject, query, options) =>
     following(query, options)
   )
 
-export const useTimeline = (subject, query, options) =>
+/** `{ telemetry, timeline }` as one answer, so that a chart is drawn once for both. */
+export const useChartData = (subject, query, options) =>
   useRead(
-    about('timeline', subject),
-    ({ signal }) => api.history.timeline(subject, query, { signal }),
+    about('chart', subject),
+    async ({ signal }) => {
+      const [telemetry, timeline] = await Promise.all([
+        api.history.telemetry(subject, query, { signal }),
+        api.history.timeline(subject, query, { signal })
+      ])
+      return { telemetry, timeline }
+    },
     following(query, options)
   )
 

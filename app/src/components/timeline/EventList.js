@@ -1,6 +1,7 @@
 import { groups } from 'd3-array'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { DateTime } from 'luxon'
+import { memo } from 'react'
 import { View } from 'react-native'
 import { useEvents } from 'api'
 import {
@@ -60,9 +61,14 @@ function EventRow(props) {
   )
 }
 
-function Days({ events, view, onChoose }) {
+const Days = memo(function Days({
+  events,
+  subject,
+  timezone,
+  chosenId,
+  onChoose
+}) {
   const styles = useStyles()
-  const { subject, timezone } = view
   return groups(events, ({ at }) => dayOf(at, timezone)).map(([day, ofDay]) => (
     <View key={day}>
       <Heading level={3} variant="eyebrow" style={styles.day}>
@@ -73,13 +79,13 @@ function Days({ events, view, onChoose }) {
           <EventRow
             key={event.id}
             {...{ event, subject, timezone, onChoose }}
-            isChosen={event.id === view.eventId}
+            isChosen={event.id === chosenId}
           />
         ))}
       </View>
     </View>
   ))
-}
+})
 
 /** The events of the range on screen, newest first, by the site's days. */
 export function EventList({ view, title, pageSize, onChoose }) {
@@ -115,7 +121,13 @@ export function EventList({ view, title, pageSize, onChoose }) {
       <QueryState query={events}>
         {() =>
           events.items.length > 0 ? (
-            <Days events={events.items} view={view} onChoose={onChoose} />
+            <Days
+              events={events.items}
+              subject={view.subject}
+              timezone={view.timezone}
+              chosenId={view.eventId}
+              onChoose={onChoose}
+            />
           ) : (
             <Empty message={t(type ? 'filter.nothing' : 'quiet')} />
           )

@@ -1,5 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { NOTHING } from 'components/ui'
 import { ReadoutText } from './Lane'
@@ -10,6 +11,12 @@ const ARROWS = { down: ArrowDown, up: ArrowUp }
 // In a narrower chart an arrow stands for the name, and the peak goes underneath.
 const ONE_LINE_WIDTH = 600
 
+const Arrow = memo(({ as: Glyph, color }) => (
+  <View aria-hidden style={styles.arrow}>
+    <Glyph size={13} color={color} strokeWidth={3} />
+  </View>
+))
+
 /** One series' value under the cursor, or its average over the range. */
 export function Figure({ chart, format, series, moment }) {
   const figures = moment ? moment.sample : chart.history.totals
@@ -18,17 +25,13 @@ export function Figure({ chart, format, series, moment }) {
   )
   const missing = moment?.gap ? t(`states.${moment.gap.state}`) : NOTHING
   const isRoomy = chart.scale.width >= ONE_LINE_WIDTH
-  const Arrow = ARROWS[series.name]
+  const glyph = ARROWS[series.name]
   return (
-    <View style={[styles.row, Arrow && styles.column]}>
-      {Arrow && (
-        <View aria-hidden style={styles.arrow}>
-          <Arrow size={13} color={series.color} strokeWidth={3} />
-        </View>
-      )}
+    <View style={[styles.row, glyph && styles.column]}>
+      {glyph && <Arrow as={glyph} color={series.color} />}
       <View style={[styles.words, isRoomy && styles.oneLine]}>
         <ReadoutText testID={`figure-${series.key}`}>
-          {Arrow && isRoomy && `${t(`measures.${series.name}`)} `}
+          {glyph && isRoomy && `${t(`measures.${series.name}`)} `}
           <ReadoutText color="heading">{value ?? missing}</ReadoutText>
           {!moment && value && ` ${t('average')}`}
         </ReadoutText>

@@ -1,10 +1,10 @@
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useCursor } from 'components/charts/cursor'
 import { GUTTER } from 'components/charts/metrics'
 import { ownLayer } from 'components/charts/ownLayer'
 import { contains } from 'components/charts/timeWindow'
 import { Text } from 'components/ui'
-
 import { momentOf } from './words'
 
 /** Only what this renders follows the cursor; the paths around it stay as they are. */
@@ -34,9 +34,9 @@ export function Lane({ chart, title, readout, children, ...props }) {
   )
 }
 
-export const ReadoutText = ({ style, ...props }) => (
+export const ReadoutText = memo(({ style, ...props }) => (
   <Text variant="small" lines={1} style={[styles.words, style]} {...props} />
-)
+))
 
 export const inPlot = { marginLeft: GUTTER }
 

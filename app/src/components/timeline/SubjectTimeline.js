@@ -1,4 +1,4 @@
-import { useMemo, useRef } from 'react'
+import { memo, useCallback, useMemo, useRef } from 'react'
 import { View } from 'react-native'
 import { Stack, useReveal } from 'components/ui'
 import { EventList } from './EventList'
@@ -14,11 +14,13 @@ const stacked = ({ chart, events }) => (
 )
 
 /**
- * The history of a client, a device or a site: { kind, siteId, id }. Its range
+ * The history of a client, a device or a site, as `kind` says. Its range
  * lives in the URL. `arrange({ chart, events, view, revealChart })` lays the cards out.
  */
-export function SubjectTimeline({
-  subject: { kind, siteId, id },
+export const SubjectTimeline = memo(function SubjectTimeline({
+  kind,
+  siteId,
+  id,
   arrange = stacked
 }) {
   const subject = useMemo(() => ({ kind, siteId, id }), [kind, siteId, id])
@@ -27,10 +29,14 @@ export function SubjectTimeline({
   const reveal = useReveal()
   const revealChart = () => reveal(card)
 
-  function findOnChart(at, eventId) {
-    view.pin(at, eventId)
-    revealChart()
-  }
+  const { pin } = view
+  const findOnChart = useCallback(
+    (at, eventId) => {
+      pin(at, eventId)
+      reveal(card)
+    },
+    [pin, reveal]
+  )
 
   const isSite = kind === 'site'
   return arrange({
@@ -50,4 +56,4 @@ export function SubjectTimeline({
       />
     )
   })
-}
+})

@@ -79,7 +79,7 @@ export const restatesBand = (kind, { type }) =>
 export function readHistory(telemetry, timeline, now) {
   const samples = samplesOf(telemetry)
   const spans = timeline.spans.map(stretchOf)
-  // The two answers arrive apart, and nothing is known outside either one.
+  // The two answers are made apart, and nothing is known outside either one.
   const [measured, narrated] = [telemetry, timeline].map(stretchOf)
   const to = Math.min(measured.to, narrated.to, now)
   const known = {

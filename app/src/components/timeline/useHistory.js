@@ -1,6 +1,6 @@
 import { useMemo, useRef } from 'react'
 import { RANGES } from '#rules/ranges.js'
-import { useTelemetry, useTimeline } from 'api'
+import { useChartData } from 'api'
 import { fit } from 'components/charts/timeWindow'
 import { setParams, useParams, useSite } from 'navigation'
 import {
@@ -14,6 +14,8 @@ import { readHistory } from './history'
 
 // Late reports still fill in a window that ended this recently.
 const STILL_CHANGING_MS = 5 * 60_000
+
+const pin = (at, eventId) => setParams(pinParams(at, eventId))
 
 /** One subject's history over the range in the URL: all that a timeline's parts share. */
 export function useHistory(subject) {
@@ -29,30 +31,32 @@ export function useHistory(subject) {
     ? { from: timeText(fixed.from), to: timeText(fixed.to) }
     : { range }
   const live = !fixed || fixed.to > now() - STILL_CHANGING_MS
-  const telemetry = useTelemetry(subject, query, { live })
-  const timeline = useTimeline(subject, query, { live })
+  const {
+    data,
+    dataUpdatedAt,
+    error,
+    refetch,
+    isPaused,
+    isPlaceholderData: isStale
+  } = useChartData(subject, query, { live })
 
   let liveEnd = now()
-  if (!fixed && timeline.data && !timeline.isPlaceholderData) {
-    liveEnd = Date.parse(timeline.data.to)
-    clockError.current = timeline.dataUpdatedAt - liveEnd
+  if (!fixed && data && !isStale) {
+    liveEnd = Date.parse(data.timeline.to)
+    clockError.current = dataUpdatedAt - liveEnd
   }
 
   const history = useMemo(
     () =>
-      telemetry.data &&
-      timeline.data &&
+      data &&
       readHistory(
-        telemetry.data,
-        timeline.data,
+        data.telemetry,
+        data.timeline,
         Date.now() - clockError.current
       ),
-    [telemetry.data, timeline.data]
+    [data]
   )
 
-  const answers = [telemetry, timeline]
-  const isStale = answers.some((answer) => answer.isPlaceholderData)
-  const isPaused = answers.some((answer) => answer.isPaused)
   return {
     ...address,
     subject,
@@ -63,23 +67,23 @@ export function useHistory(subject) {
     now,
     window: fixed ?? { from: liveEnd - RANGES[range], to: liveEnd },
 
-    /** Both answers as one query, for QueryState. */
+    /** The history as a query's result, for QueryState. */
     result: {
       // Offline, another range's figures must not pass for this one's.
       data: isStale && isPaused ? undefined : history,
-      error: telemetry.error ?? timeline.error,
+      error,
       fetchStatus: isPaused ? 'paused' : 'idle',
-      refetch: () => answers.forEach((answer) => answer.refetch())
+      refetch
     },
 
     showRange: (name) =>
       setParams({ ...rangeParams(name), ...pinParams() }, { push: true }),
-    showWindow(window, { pin, push = true } = {}) {
+    showWindow(window, { pin: pinned, push = true } = {}) {
       setParams(
-        { ...windowParams(fit(window, now()), now()), ...pin },
+        { ...windowParams(fit(window, now()), now()), ...pinned },
         { push }
       )
     },
-    pin: (at, eventId) => setParams(pinParams(at, eventId))
+    pin
   }
 }

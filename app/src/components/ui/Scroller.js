@@ -1,4 +1,4 @@
-import { createContext, useContext, useRef, useState } from 'react'
+import { createContext, useCallback, useContext, useRef, useState } from 'react'
 import { ScrollView, View } from 'react-native'
 
 const MARGIN = 12
@@ -25,9 +25,12 @@ export function Scroller({ contentStyle, children }) {
 /** `reveal(viewRef)` scrolls the enclosing Page until that view is at its top. */
 export function useReveal() {
   const page = useContext(ScrollerContext)
-  return (view) =>
-    page &&
-    view.current?.measureLayout(page.content.current, (_, y) =>
-      page.scroller.current?.scrollTo({ y: Math.max(0, y - MARGIN) })
-    )
+  return useCallback(
+    (view) =>
+      page &&
+      view.current?.measureLayout(page.content.current, (_, y) =>
+        page.scroller.current?.scrollTo({ y: Math.max(0, y - MARGIN) })
+      ),
+    [page]
+  )
 }

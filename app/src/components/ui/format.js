@@ -22,7 +22,7 @@ const orUnknown =
     value == null || Number.isNaN(value) ? NOTHING : format(value, ...rest)
 
 const inZone = (at, zone) =>
-  DateTime.fromJSDate(new Date(at), { zone }).setLocale(i18n.language)
+  DateTime.fromJSDate(new Date(at), { zone, locale: i18n.language })
 
 export const formatBytes = orUnknown((bytes) => prettyBytes(Math.round(bytes)))
 
