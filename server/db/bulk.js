@@ -30,13 +30,17 @@ export async function insertRows(db, table, rows, suffix = '') {
   }
 }
 
+/** The end of an ON CONFLICT clause that takes the new values of `columns`. */
+export const overwriting = (columns) =>
+  `do update set ${columns.map((name) => `"${name}" = excluded."${name}"`)}`
+
 /** Inserts rows, or overwrites `columns` (by default, all) of those whose `key` is taken. */
 export async function upsertRows(db, table, rows, key, columns) {
   if (rows.length === 0) return
-  const assignments = (columns ?? Object.keys(rows[0]))
-    .filter((name) => !key.includes(name))
-    .map((name) => `"${name}" = excluded."${name}"`)
-  const onConflict = `on conflict (${quoted(key)}) do update set ${assignments}`
+  const changing = (columns ?? Object.keys(rows[0])).filter(
+    (name) => !key.includes(name)
+  )
+  const onConflict = `on conflict (${quoted(key)}) ${overwriting(changing)}`
   await insertRows(db, table, rows, onConflict)
 }
 

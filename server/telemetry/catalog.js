@@ -22,7 +22,7 @@ class Members {
   }
 }
 
-const NEVER_FOLDED = { key: 0, version: 0, foldedTo: 0, memberCount: 0 }
+export const NEVER_FOLDED = { key: 0, version: 0, foldedTo: 0, memberCount: 0 }
 
 /**
  * Remembers each site's row of series_sites and its members. Members never

@@ -47,20 +47,14 @@ export class ChunkSet {
     chunk.changed = true
   }
 
-  /** The changed chunks, as rows of series_chunks. */
+  /** The changed chunks, for `writeFolded`. */
   changedRows() {
     const rows = []
     for (const [start, shards] of this.windows) {
       for (const [shard, { entries, changed }] of shards) {
         if (!changed) continue
-        const data = encodeChunk(entries)
-        rows.push({
-          siteKey: this.site.key,
-          level: this.tier.level,
-          start,
-          shard,
-          data
-        })
+        const { level } = this.tier
+        rows.push({ level, start, shard, data: encodeChunk(entries) })
       }
     }
     return rows

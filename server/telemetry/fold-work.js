@@ -73,5 +73,5 @@ export async function computeFold(db, site, inboxWindows, pause) {
     chunkRows.push(...chunks.changedRows())
     await pause()
   }
-  return { chunkRows, memberRows: keys.newMembers }
+  return { members: keys.newMembers, chunks: chunkRows }
 }

@@ -1,9 +1,11 @@
 // Moves closed windows from the inbox into chunks, a bounded step at a time.
-import { chunksOf, insertRows, upsertRows } from '#server/db/bulk.js'
+import { chunksOf } from '#server/db/bulk.js'
 import { fixedQuery } from '#server/db/fixed.js'
 import { groupBy } from '#server/collections.js'
 import { createPacer } from '#server/pacer.js'
 import { computeFold } from './fold-work.js'
+import { enrolSite, writeFolded } from './folded.js'
+import { ROW_BYTES } from './format/inbox.js'
 import { RAW, SLOT_MS, shardOf } from './tiers.js'
 
 /** How long a window stays open for reports that are merely on their way. */
@@ -13,8 +15,6 @@ const GRACE_SLOTS = 3
 const STEP_BYTES = 200_000
 const STEP_INBOX_ROWS = 1000
 const STEP_CHUNKS = 200
-
-export const CHUNK_KEY = ['siteKey', 'level', 'start', 'shard']
 
 const sitesToFold = fixedQuery((db, lastDue) => {
   // A linked site's rows are copies, which its controller folds.
@@ -31,10 +31,7 @@ const sitesToFold = fixedQuery((db, lastDue) => {
 /** The start of the last window that the next step should take, or undefined. */
 async function lastWindowOfStep(db, site, lastDue) {
   const sizes = await db('series_inbox')
-    .select(
-      'start',
-      db.raw('length("equipment") + length("clients") as "bytes"')
-    )
+    .select('start', db.raw(`${ROW_BYTES} as "bytes"`))
     .where('siteId', site.siteId)
     .where('start', '<=', lastDue)
     .orderBy('start')
@@ -55,22 +52,20 @@ async function lastWindowOfStep(db, site, lastDue) {
 }
 
 /** Writes a step, unless another process has folded this site meanwhile. */
-async function commit(trx, site, inboxRows, { chunkRows, memberRows }) {
+async function commit(trx, site, inboxRows, { members, chunks }) {
   const version = site.version + 1
   const won = await trx('series_sites')
     .where({ key: site.key, version: site.version })
     .update({
       version,
       foldedTo: Math.max(site.foldedTo, inboxRows.at(-1).start + RAW.window),
-      memberCount: site.memberCount + memberRows.length
+      memberCount: site.memberCount + members.length
     })
   if (!won) return
   for (const ids of chunksOf(inboxRows.map((row) => row.id))) {
     await trx('series_inbox').whereIn('id', ids).del()
   }
-  await insertRows(trx, 'series_members', memberRows)
-  const stamped = chunkRows.map((row) => ({ ...row, version }))
-  await upsertRows(trx, 'series_chunks', stamped, CHUNK_KEY)
+  await writeFolded(trx, { key: site.key, version }, members, chunks)
 }
 
 /** Returns whether the site may have more to fold. */
@@ -79,7 +74,7 @@ async function foldStep({ db, catalog }, siteId, lastDue, pause) {
   const last = await lastWindowOfStep(db, site, lastDue)
   if (last === undefined) return false
   if (!site.key) {
-    await db('series_sites').insert({ siteId }).onConflict('siteId').ignore()
+    await enrolSite(db, siteId)
     return true
   }
   const inboxRows = await db('series_inbox')

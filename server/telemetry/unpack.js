@@ -21,7 +21,7 @@ export class KeyIssuer {
     const key = this.site.memberCount + 1 + this.newMembers.length
     const name = kind === KINDS.client ? numberToMac(identity) : identity
     this.issued.set(identity, key)
-    this.newMembers.push({ siteKey: this.site.key, key, kind: kind.name, name })
+    this.newMembers.push({ key, kind: kind.name, name })
     return key
   }
 }

@@ -5,7 +5,7 @@ import { STORED_AS } from '#server/http/resource.js'
 import { SHOWN_PARTS, cursorSchema } from '#server/link/changes.js'
 import { MESSAGE_BYTES, PAGE, editMarkSchema } from '#server/link/protocol.js'
 import { resources } from '#server/network/index.js'
-import { seriesChangesSchema } from '#server/telemetry/copy/receive.js'
+import { seriesChangesSchema } from '#server/telemetry/copy/schema.js'
 
 const MOST_DEVICES = 2000
 const MOST_EVENTS = PAGE.events + PAGE.journal

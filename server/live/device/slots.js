@@ -1,9 +1,7 @@
-import { SECOND } from '#server/time.js'
+import { SLOT_MS, floorTo } from '#server/telemetry/tiers.js'
 import { addTraffic } from './counters.js'
 
-const SLOT_MS = 10 * SECOND
-
-const slotBefore = (at) => Math.floor(at / SLOT_MS) * SLOT_MS
+const slotBefore = (at) => floorTo(at, SLOT_MS)
 
 /**
  * Counts slots by the time elapsed, so that jitter around a boundary does not

@@ -1,7 +1,6 @@
 // Readers trust stored rows, so a row from another server is decoded in full first.
-import { ByteReader, ByteWriter } from '../format/bytes.js'
 import { eachEntry } from '../format/chunk.js'
-import { readPart } from '../format/inbox.js'
+import { readPart, renameSources } from '../format/inbox.js'
 import { decodeTable } from '../format/table.js'
 import { RECEIPT_LAYOUT, layoutOf } from '../layouts.js'
 import { SLOTS, START } from '../samples.js'
@@ -46,33 +45,10 @@ export function checkChunk({ level, start, shard, data }, kindOf) {
   })
 }
 
-const writer = new ByteWriter()
-
-function withSources(data, rename) {
-  const reader = new ByteReader(data)
-  writer.length = 0
-  while (!reader.done) {
-    const end = reader.blockEnd()
-    const sourceEnd = reader.blockEnd()
-    insist(sourceEnd <= end && end <= data.length, 'a batch ends too early')
-    const source = Buffer.from(
-      rename(data.toString('utf8', reader.offset, sourceEnd))
-    )
-    const rest = data.subarray(sourceEnd, end)
-    const blockStart = writer.length
-    writer.block(source)
-    writer.reserve(rest.length)
-    writer.length += rest.copy(writer.buffer, writer.length)
-    writer.closeBlock(blockStart)
-    reader.offset = end
-  }
-  return writer.take()
-}
-
 /** One part of an inbox row, checked, with each device's id passed through `rename`. */
 export function checkedInboxPart(part, start, data, rename) {
   insist(start % RAW.window === 0, 'a batch is off its grid')
-  const renamed = withSources(data, rename)
+  const renamed = renameSources(data, rename)
   readPart(part, renamed, {
     isNew: () => true,
     visit: (kind, identity, sample) =>

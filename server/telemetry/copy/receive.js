@@ -1,45 +1,13 @@
 // Keeps a copy of another server's rows for a site. That server folds them; we never do.
-import Joi from 'joi'
-import { mac } from '#rules/schemas/common.js'
-import { insertRows, upsertRows } from '#server/db/bulk.js'
+import { insertRows } from '#server/db/bulk.js'
 import { createPacer } from '#server/pacer.js'
-import { CHUNK_KEY } from '../fold.js'
-import { CLIENTS, EQUIPMENT } from '../format/inbox.js'
+import { enrolSite, writeFolded } from '../folded.js'
+import { CLIENTS, EQUIPMENT, ROW_BYTES } from '../format/inbox.js'
 import { KINDS } from '../kinds.js'
 import { SITE_KEY } from '../tiers.js'
 import { checkChunk, checkedInboxPart, insist } from './check.js'
-import { PAGE } from './send.js'
 
-const MOST_MEMBERS = 150_000
 const MOST_INBOX_BYTES = 32 * 2 ** 20
-
-const whole = Joi.number().integer().min(0).max(1e11).required()
-const bytes = Joi.binary()
-  .encoding('base64')
-  .max(2 ** 21)
-  .required()
-const listOf = (most, keys) =>
-  Joi.array().items(Joi.object(keys)).max(most).required()
-
-export const seriesChangesSchema = Joi.object({
-  members: listOf(PAGE.members, {
-    key: whole.max(MOST_MEMBERS),
-    kind: Joi.valid('client', 'device').required(),
-    name: Joi.when('kind', {
-      is: 'client',
-      then: mac.required(),
-      otherwise: Joi.string().max(64).required()
-    })
-  }),
-  foldedTo: whole.allow(null),
-  chunks: listOf(PAGE.rows, {
-    level: whole.min(-1),
-    start: whole,
-    shard: whole,
-    data: bytes
-  }),
-  inbox: listOf(PAGE.rows, { start: whole, equipment: bytes, clients: bytes })
-})
 
 /** Checks a page, pausing for requests. `rename` turns a device's id there into ours. */
 export async function prepareCopy({ catalog }, siteId, changes, rename) {
@@ -75,8 +43,8 @@ export async function prepareCopy({ catalog }, siteId, changes, rename) {
 }
 
 async function storeFolded(trx, { siteId, members, chunks, foldedTo }) {
-  await trx('series_sites').insert({ siteId }).onConflict('siteId').ignore()
-  const [{ key: siteKey, version }] = await trx('series_sites')
+  await enrolSite(trx, siteId)
+  const [site] = await trx('series_sites')
     .where({ siteId })
     .update({
       version: trx.raw('"version" + 1'),
@@ -84,10 +52,7 @@ async function storeFolded(trx, { siteId, members, chunks, foldedTo }) {
       foldedTo: foldedTo ?? undefined
     })
     .returning(['key', 'version'])
-  const memberRows = members.map((member) => ({ ...member, siteKey }))
-  const chunkRows = chunks.map((chunk) => ({ ...chunk, siteKey, version }))
-  await insertRows(trx, 'series_members', memberRows)
-  await upsertRows(trx, 'series_chunks', chunkRows, CHUNK_KEY)
+  await writeFolded(trx, site, members, chunks)
 }
 
 /** Stores what `prepareCopy` returned. */
@@ -101,7 +66,7 @@ export async function storeCopy(trx, page) {
   if (inbox.length === 0) return
   await insertRows(trx, 'series_inbox', inbox)
   const { size } = await ofSite()
-    .sum({ size: trx.raw('64 + length("equipment") + length("clients")') })
+    .sum({ size: trx.raw(`64 + ${ROW_BYTES}`) })
     .first()
   insist(size <= MOST_INBOX_BYTES, 'too much of it is unfolded')
 }

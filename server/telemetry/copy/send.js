@@ -1,6 +1,8 @@
 // Reads a site's stored rows for another server to copy. Every fold stamps its
 // chunks with the site's new version, so late data is found like any other.
 import { selectInChunks } from '#server/db/bulk.js'
+import { NEVER_FOLDED } from '../catalog.js'
+import { ROW_BYTES } from '../format/inbox.js'
 
 export const PAGE = { members: 2000, rows: 200, bytes: 200_000 }
 
@@ -11,8 +13,6 @@ export const SERIES_START = {
   inboxVersion: 0,
   inboxId: 0
 }
-
-const NEVER_FOLDED = { key: 0, version: 0, foldedTo: 0, memberCount: 0 }
 
 // The lock keeps a fold from moving rows while they are read.
 const loadSite = async (db, siteId) =>
@@ -58,8 +58,7 @@ function chunksAfter(db, site, { chunkVersion, chunkId }) {
 
 function inboxAfter(db, siteId, inboxId) {
   const query = db.where({ siteId }).where('id', '>', inboxId).orderBy('id')
-  const size = 'length("equipment") + length("clients")'
-  return pageOf(db, 'series_inbox', query, size)
+  return pageOf(db, 'series_inbox', query, ROW_BYTES)
 }
 
 const asText = (bytes) => bytes.toString('base64')

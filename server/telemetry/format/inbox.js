@@ -71,6 +71,9 @@ export const CLIENTS = {
   }
 }
 
+/** A row's size, in SQL. */
+export const ROW_BYTES = 'length("equipment") + length("clients")'
+
 export const partOf = (kind) => (kind === client ? CLIENTS : EQUIPMENT)
 
 /**
@@ -115,6 +118,28 @@ export function readPart(part, data, { isNew, visit, mentioning }) {
     }
     reader.offset = end
   }
+}
+
+/** A copy of a part, with each source's id passed through `rename`. */
+export function renameSources(data, rename) {
+  const reader = new ByteReader(data)
+  writer.length = 0
+  while (!reader.done) {
+    const end = reader.blockEnd()
+    const sourceEnd = reader.blockEnd()
+    if (!(sourceEnd <= end && end <= data.length)) {
+      throw new RangeError(
+        'Copied telemetry is damaged: a batch ends too early'
+      )
+    }
+    const blockStart = writer.length
+    writer.text(rename(data.toString('utf8', reader.offset, sourceEnd)))
+    writer.reserve(end - sourceEnd)
+    writer.length += data.copy(writer.buffer, writer.length, sourceEnd, end)
+    writer.closeBlock(blockStart)
+    reader.offset = end
+  }
+  return writer.take()
 }
 
 /** The bytes that every batch about a client or a device contains. */

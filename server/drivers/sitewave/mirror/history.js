@@ -1,5 +1,5 @@
 // The copy of a site's clients and events.
-import { insertRows, upsertRows } from '#server/db/bulk.js'
+import { insertRows, overwriting, upsertRows } from '#server/db/bulk.js'
 import { SEEN_OF_CLIENT } from '#server/link/configuration.js'
 import { rowCodec } from '#server/link/rows.js'
 import { unusable } from '../client.js'
@@ -53,14 +53,11 @@ export async function storeEvents({ db, site }, { events, removedEventIds }) {
       .delete()
   }
   if (events.length === 0) return
-  const assignments = Object.keys(events[0]).map(
-    (name) => `"${name}" = excluded."${name}"`
-  )
   await insertRows(
     db,
     'events',
     events,
     `on conflict ("siteId", "remoteId") where "remoteId" is not null
-     do update set ${assignments}`
+     ${overwriting(Object.keys(events[0]))}`
   )
 }
