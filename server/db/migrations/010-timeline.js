@@ -31,7 +31,8 @@ export const up = (db) =>
       table.unique(['siteId', 'remoteId'], {
         predicate: db.whereNotNull('remoteId')
       })
-      table.index(['siteId', 'at'])
+      // With `type`, a search for a rare one reads no rows of the others.
+      table.index(['siteId', 'at', 'id', 'type'])
       table.index(['deviceId', 'at', 'type', 'remark'])
       // Holds all that a client's timeline draws, so that it reads no rows.
       partial(
