@@ -18,9 +18,12 @@ function standingOf({ isInForce, failure }, version, before, request) {
 
 /** How far the device has got, as the inventory stores it. `features` only while they differ. */
 export function progressOf(outcomes, version, request, device) {
+  const failed = outcomes.filter(({ failure }) => failure)
+  // The device's page shows this one, and is the only screen of its ports.
+  const shown = failed.find(({ name }) => name === 'networks') ?? failed[0]
   const whole = {
     isInForce: outcomes.every(({ isInForce }) => isInForce),
-    failure: outcomes.find(({ failure }) => failure)?.failure
+    failure: shown?.failure
   }
   const progress = standingOf(whole, version, device, request)
   if (whole.isInForce) return progress
