@@ -13,6 +13,9 @@ import { SetupError } from '#server/setup-error.js'
 // 128 MB of scrypt, which a small box at a site can still spare.
 const WORK_FACTOR = 17
 
+// Each piece is a trip to another thread, which costs more than packing a small one.
+const chunkSize = 2 ** 18
+
 function refuseTaken(file) {
   if (existsSync(file)) throw new Error('it exists already. Name a new file.')
 }
@@ -28,7 +31,7 @@ export async function writeEncrypted(file, passphrase, texts, signal) {
     refuseTaken(file)
     await pipeline(
       texts,
-      createGzip({ level: 1 }),
+      createGzip({ level: 1, chunkSize }),
       async function* (packed) {
         yield* await encrypter.encrypt(ReadableStream.from(packed))
       },
@@ -55,10 +58,10 @@ function whyUnreadable(error) {
 export async function* readEncrypted(file, passphrase) {
   const decrypter = new Decrypter()
   decrypter.addPassphrase(passphrase)
-  const source = createReadStream(file)
+  const source = createReadStream(file, { highWaterMark: chunkSize })
   try {
     const packed = await decrypter.decrypt(ReadableStream.from(source))
-    const input = compose(Readable.fromWeb(packed), createGunzip())
+    const input = compose(Readable.fromWeb(packed), createGunzip({ chunkSize }))
     for await (const line of createInterface({ input })) yield JSON.parse(line)
   } catch (error) {
     throw new SetupError(

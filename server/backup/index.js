@@ -59,6 +59,8 @@ async function clearTheWay(db, settings, replace) {
 
 async function restoreInto(db, settings, header, lines, options) {
   const copy = await clearTheWay(db, settings, options.replace)
+  // A log as big as the database slows every read. The next to open it logs again.
+  if (!isPostgres(db)) await db.raw('pragma journal_mode = delete')
   const onRows = progressOf(header, options.onProgress)
   const leftOut = await changingSchema(db, async (trx) => {
     const foreignTables = await load(trx, header, lines, onRows)

@@ -1,11 +1,17 @@
 // Makes a database equal to a backup's lines, in the caller's transaction.
 import { insertRows } from '#server/db/bulk.js'
 import { isPostgres } from '#server/db/open.js'
-import { allTables, countRows, dataTables } from '#server/db/schema.js'
+import {
+  allTables,
+  countRows,
+  dataTables,
+  separateIndexes
+} from '#server/db/schema.js'
 import { MIGRATIONS, migrate } from '#server/db/upgrade.js'
 import { SetupError } from '#server/setup-error.js'
 
-const ROWS_PER_WRITE = 200
+// Few enough for the statement to be prepared once and reused.
+const ROWS_PER_WRITE = 100
 
 async function dropEverything(trx) {
   const tables = await allTables(trx)
@@ -37,6 +43,14 @@ async function withoutTriggers(trx, tables, work) {
   for (const { name } of triggers) await trx.raw('drop trigger ??', [name])
   await work()
   for (const { sql } of triggers) await trx.raw(sql)
+}
+
+/** Building an index from all its rows is several times quicker than adding to it. */
+async function withoutIndexes(trx, work) {
+  const indexes = await separateIndexes(trx)
+  for (const { name } of indexes) await trx.raw('drop index ??', [name])
+  await work()
+  for (const { sql } of indexes) await trx.raw(sql)
 }
 
 /** SQLite does this by itself. */
@@ -106,7 +120,9 @@ export async function load(trx, header, lines, onRows) {
   const tables = new Map(
     Object.entries(header.tables).filter(([name]) => names.includes(name))
   )
-  await withoutTriggers(trx, names, () => insertAll(trx, tables, lines, onRows))
+  await withoutTriggers(trx, names, () =>
+    withoutIndexes(trx, () => insertAll(trx, tables, lines, onRows))
+  )
   await checkCounts(trx, tables)
   if (isPostgres(trx)) await advanceSequences(trx)
   await migrate(trx)

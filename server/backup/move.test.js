@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import path from 'node:path'
 import { test } from 'node:test'
+import { separateIndexes } from '#server/db/schema.js'
 import {
   assertSame,
   endOf,
@@ -40,9 +41,13 @@ async function deployGuests(owner, siteId) {
   return async () => (await owner.get(`/ssids/${id}`)).deployState
 }
 
+const indexesOf = async ({ services }) =>
+  new Set((await separateIndexes(services.db)).map(({ sql }) => sql))
+
 test('a backend moves whole, through either database, and nobody needs a visit', async (t) => {
   const installation = await startInstallation(t)
   const { backend, owner, own, site, run } = installation
+  const indexes = await indexesOf(backend)
   await backend.stop()
   const before = await comparable(backend.settings)
 
@@ -53,6 +58,7 @@ test('a backend moves whole, through either database, and nobody needs a visit',
   assert.deepEqual(await comparable(moved), before)
 
   await backend.start(moved)
+  assert.deepEqual(await indexesOf(backend), indexes)
   const staff = await endOf(owner, own.id).ssid('Staff')
   assert.equal(staff.password, WIFI_PASSWORD)
   const states = [

@@ -23,6 +23,16 @@ const PARENTS = {
     where conrelid = quote_ident(?)::regclass`
 }
 
+const SEPARATE_INDEXES = {
+  sqlite: `select name, sql from sqlite_master
+    where type = 'index' and sql is not null`,
+  postgres: `select indexname as name, indexdef as sql from pg_indexes
+    where schemaname = current_schema() and indexdef not like 'CREATE UNIQUE%'`
+}
+
+/** The `{ name, sql }` of indexes that can be dropped and made again without their table. */
+export const separateIndexes = (db) => ask(db, SEPARATE_INDEXES)
+
 export const allTables = async (db) => namesOf(await ask(db, TABLES)).sort()
 
 /** The tables that hold data, each after those that it refers to. */
