@@ -107,15 +107,22 @@ async function exportEvents({ db, user, query, reply }, parts, total) {
   return csvReply(reply, 'audit', CSV_COLUMNS, rows, inSiteTime)
 }
 
+async function countAll(parts, { q }) {
+  const counts = await ofAll(parts, (events) =>
+    // A search reads every row. This makes SQLite take them in their order on disk.
+    countRows(q ? events.where('id', '>', 0) : events)
+  )
+  return counts.reduce((sum, count) => sum + count)
+}
+
 async function listEvents(call) {
   const { query } = call
   const parts = await visibleEvents(call)
   for (const events of parts) applyFilters(events, query)
-  const counts = await ofAll(parts, countRows)
-  const total = counts.reduce((sum, count) => sum + count)
+  const total = await countAll(parts, query)
   if (query.format === 'csv') return exportEvents(call, parts, total)
 
-  const { rows, next } = await readPage(parts, query)
+  const { rows, next } = await readPage(total ? parts : [], query)
   return { items: rows.map(presentEvent), next, total }
 }
 
