@@ -7,6 +7,8 @@ const GATEWAY_STATUSES = [502, 503, 504]
 
 const connection = { address: '', token: null }
 const listeners = new Map()
+// The web build that the server named in its first answer.
+let firstBuild = null
 
 /** Tells the listeners of `http.on`. */
 export function announce(event, value) {
@@ -57,7 +59,9 @@ async function answerTo(method, path, options) {
   if (!isJson && GATEWAY_STATUSES.includes(response.status)) {
     throw new UnreachableError('gateway')
   }
-  announce('answered', { build: response.headers.get('x-sitewave-build') })
+  const build = response.headers.get('x-sitewave-build')
+  firstBuild ??= build
+  announce('answered', { build, firstBuild })
   const content = isJson && text ? JSON.parse(text) : text
   if (!response.ok) throw new ApiError(response.status, isJson ? content : {})
   return content

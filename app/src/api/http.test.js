@@ -108,3 +108,14 @@ test('a search that is called off is not taken for a lost server', async () => {
   ).rejects.toMatchObject({ name: 'AbortError' })
   expect(unreachable).not.toHaveBeenCalled()
 })
+
+test('a listener that comes late still hears which build answered first', async () => {
+  const from = (build) => (response) =>
+    response.writeHead(204, { 'x-sitewave-build': build }).end()
+  answer = from('old')
+  await api.me.get()
+  const answered = heard('answered')
+  answer = from('new')
+  await api.me.get()
+  expect(answered).toHaveBeenCalledWith({ build: 'new', firstBuild: 'old' })
+})

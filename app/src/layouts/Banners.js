@@ -43,13 +43,13 @@ function OfflineBanner() {
 
 function useIsServerUpgraded() {
   const [isUpgraded, setUpgraded] = useState(false)
-  useEffect(() => {
-    let firstBuild
-    return http.on('answered', ({ build }) => {
-      firstBuild ??= build
-      if (build) setUpgraded(build !== firstBuild)
-    })
-  }, [])
+  useEffect(
+    () =>
+      http.on('answered', ({ build, firstBuild }) => {
+        if (build) setUpgraded(build !== firstBuild)
+      }),
+    []
+  )
   return isServedByServer && isUpgraded
 }
 
