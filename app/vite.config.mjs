@@ -52,7 +52,11 @@ const moduleSideEffects = [
  */
 const groups = [
   { name: 'index', tags: ['$initial'] },
-  { name: 'parts', test: /lucide|src.api.|components.ui.(?!format|index)/ },
+  // Sign-in needs these too, but not format.js, which brings the date library.
+  {
+    name: 'parts',
+    test: /lucide-react|app.src.(api.|components.ui.(?!format|index))/
+  },
   { name: 'shell', test: /layouts.Shell/ },
   { name: 'forms', test: /components.form.(Form|TextField)/ },
   { name: 'timeline', test: /timeline.SubjectTimeline/ }

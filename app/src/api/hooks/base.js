@@ -43,15 +43,27 @@ export function useRead(about, read, options = {}) {
   return useQuery({ ...useReadOptions(about, options), queryFn: read })
 }
 
-/** A list that the server pages. A query's result with `items` (all pages so far), `total` and `loadMore`. */
+/** Asks for a new list now, so that the server works while the screen is still being drawn. */
+function useHeadStart(listing) {
+  const queryClient = useQueryClient()
+  const { queryKey, subscribed, enabled = true } = listing
+  if (subscribed && enabled && !queryClient.getQueryState(queryKey)) {
+    // A failure reaches the screen through the query itself.
+    queryClient.infiniteQuery(listing).catch(() => {})
+  }
+}
+
+/** A list that the server pages: a result with `items` (all pages so far), `total` and `loadMore`. */
 export function usePages(about, readPage, options) {
-  const result = useInfiniteQuery({
+  const listing = {
     ...useReadOptions(about, options),
     queryFn: ({ pageParam: cursor, signal }) =>
       readPage({ limit: PAGE_SIZE, ...options.query, cursor }, { signal }),
     initialPageParam: null,
     getNextPageParam: (page) => page.next
-  })
+  }
+  useHeadStart(listing)
+  const result = useInfiniteQuery(listing)
   const pages = result.data?.pages
   const items = useMemo(
     () => pages?.flatMap((page) => page.items) ?? [],

@@ -1,11 +1,9 @@
 import SearchX from 'lucide-react-native/icons/search-x'
-import { memo, useEffect, useRef, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FlatList, View } from 'react-native'
+import { View } from 'react-native'
 
 import { Button, Empty, ErrorState, QueryState, useWidth } from 'components/ui'
-import { linkProps, listParams, usePage } from 'navigation'
-import { routeNamed } from 'routes'
 import { useLayout } from 'theme'
 import { BulkBar } from './BulkBar'
 import { columnsThatFit, CONTROL_COLUMN, ROW_HEIGHT } from './columns'
@@ -13,8 +11,9 @@ import { HeaderRow } from './HeaderRow'
 import { CardRow, TableRow } from './rows'
 import { useTableStyles } from './styles'
 import { Toolbar } from './Toolbar'
-import { useRowSlots } from './useRowSlots'
+import { useOpening } from './useOpening'
 import { useSelection } from './useSelection'
+import { VirtualRows } from './VirtualRows'
 
 const EDGES = 24
 const NARROW_BELOW = 720
@@ -40,58 +39,6 @@ function NoMatches({ onClear }) {
     />
   )
 }
-
-/** Gives a row its `opener` (the props that open it) and `isCurrent` (it is open beside the list). */
-function useOpening({ link, onOpen }) {
-  const { route, params } = usePage()
-  return (row) => {
-    if (!link)
-      return {
-        opener: onOpen && { role: 'button', onPress: () => onOpen(row) }
-      }
-    const target = link(row)
-    const itemRoute = routeNamed(target.to)
-    const isOwnItem = itemRoute.parent === route.name
-    return {
-      // An item's address keeps the list's search and sort, for the pane and the way back.
-      opener: linkProps(target.to, {
-        ...(isOwnItem && listParams(itemRoute, params)),
-        ...target.params
-      }),
-      isCurrent:
-        isOwnItem &&
-        Object.entries(target.params).every(
-          ([key, value]) => params[key] === String(value)
-        )
-    }
-  }
-}
-
-/** Draws only the rows near the screen, and asks for the next page before they run out. */
-function Rows({ rows, rowKey, query, scope, ...props }) {
-  const list = useRef(null)
-  const slotOf = useRowSlots(scope)
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false })
-  }, [scope])
-  return (
-    <FlatList
-      ref={list}
-      data={rows}
-      keyExtractor={(row) => slotOf(rowKey(row))}
-      initialNumToRender={16}
-      windowSize={2}
-      onEndReached={query.loadMore}
-      onEndReachedThreshold={2}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      {...props}
-    />
-  )
-}
-
-// The last search's rows stay as they are while the next one is on its way.
-const VirtualRows = memo(Rows, (_, next) => next.query.isPlaceholderData)
 
 /**
  * A list that the server sorts, filters and pages: a table, or cards on a phone.

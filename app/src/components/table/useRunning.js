@@ -1,18 +1,14 @@
 import { useState } from 'react'
 
-import { useToast } from 'components/ui'
+import { useAction } from 'components/common'
 
 /** Runs one action at a time, and shows its failure. */
 export function useRunning() {
-  const toast = useToast()
+  const act = useAction()
   const [running, setRunning] = useState(null)
   async function run(name, action) {
     setRunning(name)
-    try {
-      await action()
-    } catch (error) {
-      toast.error(error)
-    }
+    await act(action)
     setRunning(null)
   }
   return { running, run }
