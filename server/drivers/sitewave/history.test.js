@@ -45,6 +45,8 @@ test('an import brings devices, clients and history, the coarse older part too',
       clock.set(start - 60 * DAY)
       await liveThrough(parts, 24)
       clock.set(start)
+      // As in service, the last window is folded long before its hour expires.
+      await onSite.services.series.foldAll()
       await onSite.services.jobs.run('telemetry.retention')
     }
   })
