@@ -1,18 +1,11 @@
 import Moon from 'lucide-react-native/icons/moon'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 
 import { useSchedules } from 'api'
-import {
-  AddButton,
-  FIRST_CARDS,
-  ShowMore,
-  useCan,
-  useOpenItem
-} from 'components/common'
+import { AddButton, CardGrid, useCan, useOpenItem } from 'components/common'
 import { ScheduleCard } from 'components/schedules/ScheduleCard'
 import { ScheduleDialog } from 'components/schedules/ScheduleDialog'
-import { Card, Empty, Grid, Page, QueryState } from 'components/ui'
+import { Empty, Page, QueryState } from 'components/ui'
 import { useSite } from 'navigation'
 
 export default function Schedules() {
@@ -25,29 +18,19 @@ export default function Schedules() {
   const addButton = (label) =>
     mayEdit && <AddButton label={label} onPress={add} />
   const empty = (
-    <Card>
-      <Empty
-        icon={Moon}
-        title={t('empty.title')}
-        message={t('empty.message')}
-        action={addButton(t('empty.action'))}
-      />
-    </Card>
+    <Empty
+      icon={Moon}
+      title={t('empty.title')}
+      message={t('empty.message')}
+      action={addButton(t('empty.action'))}
+    />
   )
-  const cards = (schedules) => (
-    <ShowMore items={schedules} first={FIRST_CARDS}>
-      {(shown) => (
-        <Grid minWidth={340} style={schedules.length === 1 && styles.alone}>
-          {shown.map((schedule) => (
-            <ScheduleCard
-              key={schedule.id}
-              schedule={schedule}
-              onEdit={mayEdit && (() => edit(schedule))}
-            />
-          ))}
-        </Grid>
-      )}
-    </ShowMore>
+  const card = (schedule) => (
+    <ScheduleCard
+      key={schedule.id}
+      schedule={schedule}
+      onEdit={mayEdit && (() => edit(schedule))}
+    />
   )
 
   return (
@@ -57,7 +40,7 @@ export default function Schedules() {
       actions={addButton(t('add'))}
     >
       <QueryState query={query}>
-        {({ items }) => (items.length ? cards(items) : empty)}
+        {({ items }) => <CardGrid items={items} card={card} empty={empty} />}
       </QueryState>
       {mayEdit && item && (
         <ScheduleDialog
@@ -70,5 +53,3 @@ export default function Schedules() {
     </Page>
   )
 }
-
-const styles = StyleSheet.create({ alone: { maxWidth: 560 } })

@@ -1,22 +1,13 @@
 import WifiIcon from 'lucide-react-native/icons/wifi'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 
 import { useSsids } from 'api'
-import {
-  AddButton,
-  FIRST_CARDS,
-  ShowMore,
-  useCan,
-  useOpenItem
-} from 'components/common'
-import { Card, Empty, Grid, Page, QueryState } from 'components/ui'
+import { AddButton, CardGrid, useCan, useOpenItem } from 'components/common'
+import { Empty, Page, QueryState } from 'components/ui'
 import { PasswordFiles } from 'components/wifi/PasswordFiles'
 import { SsidCard } from 'components/wifi/SsidCard'
 import { SsidDialog } from 'components/wifi/SsidDialog'
 import { useSite } from 'navigation'
-
-const CARD_WIDTH = { least: 340, most: 560 }
 
 export default function Wifi() {
   const { t } = useTranslation('wifi')
@@ -43,35 +34,26 @@ export default function Wifi() {
       }
     >
       <QueryState query={query}>
-        {({ items }) =>
-          items.length === 0 ? (
-            <Card>
+        {({ items }) => (
+          <CardGrid
+            items={items}
+            card={(ssid) => (
+              <SsidCard
+                key={ssid.id}
+                ssid={ssid}
+                onEdit={mayEdit && (() => edit(ssid))}
+              />
+            )}
+            empty={
               <Empty
                 icon={WifiIcon}
                 title={t('empty.title')}
                 message={t(mayEdit ? 'empty.message' : 'empty.readOnly')}
                 action={addButton(t('empty.action'))}
               />
-            </Card>
-          ) : (
-            <ShowMore items={items} first={FIRST_CARDS}>
-              {(shown) => (
-                <Grid
-                  minWidth={CARD_WIDTH.least}
-                  style={items.length === 1 && styles.alone}
-                >
-                  {shown.map((ssid) => (
-                    <SsidCard
-                      key={ssid.id}
-                      ssid={ssid}
-                      onEdit={mayEdit && (() => edit(ssid))}
-                    />
-                  ))}
-                </Grid>
-              )}
-            </ShowMore>
-          )
-        }
+            }
+          />
+        )}
       </QueryState>
       {mayEdit && item && (
         <SsidDialog key={item.id} site={site} ssid={item} onClose={close} />
@@ -79,5 +61,3 @@ export default function Wifi() {
     </Page>
   )
 }
-
-const styles = StyleSheet.create({ alone: { maxWidth: CARD_WIDTH.most } })

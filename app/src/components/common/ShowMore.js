@@ -5,8 +5,6 @@ import { StyleSheet } from 'react-native'
 import { Button, Row, Text } from 'components/ui'
 
 const FIRST_ROWS = 20
-/** Whole rows of two, three or four. */
-export const FIRST_CARDS = 12
 
 const idOf = ({ id }) => id
 

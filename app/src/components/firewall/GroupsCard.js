@@ -3,15 +3,9 @@ import Hash from 'lucide-react-native/icons/hash'
 import { useTranslation } from 'react-i18next'
 
 import { useRemoveFirewallGroup } from 'api'
-import {
-  AddButton,
-  ItemRow,
-  joined,
-  ShowMore,
-  useCan,
-  useOpenItem
-} from 'components/common'
-import { Card, Empty, Text } from 'components/ui'
+import { ItemRow, joined } from 'components/common'
+import { Text } from 'components/ui'
+import { FirewallCard } from './FirewallCard'
 import { GroupDialog } from './GroupDialog'
 
 const ICONS = { address: Boxes, port: Hash }
@@ -35,50 +29,22 @@ function Group({ group: { id, name, kind, members }, onEdit }) {
   )
 }
 
-export function GroupsCard({ siteId, groups }) {
-  const { t } = useTranslation('firewall')
-  const mayEdit = useCan('firewall.edit')
-  const editor = useOpenItem('group', groups)
-  return (
-    <Card
-      flush
-      title={t('group.title')}
-      actions={
-        mayEdit && (
-          <AddButton
-            variant="outline"
-            label={t('group.add')}
-            onPress={editor.add}
-          />
-        )
-      }
-    >
-      {groups.length === 0 && (
-        <Empty
-          icon={Boxes}
-          title={t('group.empty')}
-          message={t(mayEdit ? 'group.emptyHelp' : 'ownersOnly')}
-        />
-      )}
-      <ShowMore items={groups}>
-        {(shown) =>
-          shown.map((group) => (
-            <Group
-              key={group.id}
-              group={group}
-              onEdit={mayEdit && (() => editor.edit(group))}
-            />
-          ))
-        }
-      </ShowMore>
-      {mayEdit && editor.item && (
-        <GroupDialog
-          key={editor.item.id}
-          siteId={siteId}
-          group={editor.item}
-          onClose={editor.close}
-        />
-      )}
-    </Card>
-  )
-}
+export const GroupsCard = ({ siteId, groups }) => (
+  <FirewallCard
+    kind="group"
+    items={groups}
+    icon={Boxes}
+    addVariant="outline"
+    row={(group, onEdit) => (
+      <Group key={group.id} group={group} onEdit={onEdit} />
+    )}
+    dialog={(group, onClose) => (
+      <GroupDialog
+        key={group.id}
+        siteId={siteId}
+        group={group}
+        onClose={onClose}
+      />
+    )}
+  />
+)

@@ -4,15 +4,9 @@ import Shield from 'lucide-react-native/icons/shield'
 import { useTranslation } from 'react-i18next'
 
 import { useRemoveFirewallRule } from 'api'
-import {
-  AddButton,
-  ItemRow,
-  joined,
-  ShowMore,
-  useCan,
-  useOpenItem
-} from 'components/common'
-import { Card, Empty, Text } from 'components/ui'
+import { ItemRow, joined } from 'components/common'
+import { Text } from 'components/ui'
+import { FirewallCard } from './FirewallCard'
 import { RuleDialog } from './RuleDialog'
 
 const LOOKS = {
@@ -44,46 +38,29 @@ function Rule({ rule, showsOrder, onEdit }) {
 }
 
 export function RulesCard({ siteId, rules, groups }) {
-  const { t } = useTranslation('firewall')
-  const mayEdit = useCan('firewall.edit')
-  const editor = useOpenItem('rule', rules)
   const showsOrder = rules.some(({ mode }) => mode === 'advanced')
   return (
-    <Card
-      flush
-      title={t('rule.title')}
-      actions={
-        mayEdit && <AddButton label={t('rule.add')} onPress={editor.add} />
-      }
-    >
-      {rules.length === 0 && (
-        <Empty
-          icon={Shield}
-          title={t('rule.empty')}
-          message={t(mayEdit ? 'rule.emptyHelp' : 'ownersOnly')}
+    <FirewallCard
+      kind="rule"
+      items={rules}
+      icon={Shield}
+      row={(rule, onEdit) => (
+        <Rule
+          key={rule.id}
+          rule={rule}
+          showsOrder={showsOrder}
+          onEdit={onEdit}
         />
       )}
-      <ShowMore items={rules}>
-        {(shown) =>
-          shown.map((rule) => (
-            <Rule
-              key={rule.id}
-              rule={rule}
-              showsOrder={showsOrder}
-              onEdit={mayEdit && (() => editor.edit(rule))}
-            />
-          ))
-        }
-      </ShowMore>
-      {mayEdit && editor.item && (
+      dialog={(rule, onClose) => (
         <RuleDialog
-          key={editor.item.id}
+          key={rule.id}
           siteId={siteId}
-          rule={editor.item}
+          rule={rule}
           groups={groups}
-          onClose={editor.close}
+          onClose={onClose}
         />
       )}
-    </Card>
+    />
   )
 }
