@@ -66,8 +66,9 @@ function useStroke(ranges, onChange, cellUnder) {
     onResponderMove({ nativeEvent: touch }) {
       if (stroke) setStroke({ ...stroke, to: cellOf(touch) })
     },
-    onResponderRelease() {
-      if (stroke) onChange(painted(ranges, stroke))
+    onResponderRelease({ nativeEvent: touch }) {
+      // On a busy device, the last move may not have been drawn yet.
+      if (stroke) onChange(painted(ranges, { ...stroke, to: cellOf(touch) }))
       setStroke(null)
     },
     onResponderTerminate: () => setStroke(null)
