@@ -8,8 +8,15 @@ BAN_MS=1800000
 BAN_RENEWAL_S=600
 BANS_RENEWED=-$BAN_RENEWAL_S
 
+# A list that the flash had no room for is in RAM.
+bans_file() {
+  if [ -f "$RAM/bans" ]; then echo "$RAM/bans"; else echo "$FLASH/bans"; fi
+}
+
 blocked_macs() {
-  [ ! -f "$FLASH/bans" ] || tail -n +2 "$FLASH/bans"
+  local file
+  file=$(bans_file)
+  [ ! -f "$file" ] || tail -n +2 "$file"
 }
 
 banned_macs() {
@@ -55,6 +62,7 @@ replace_bans() {
   # Single stations only: hostapd takes the broadcast address to mean everyone.
   macs=$(reply_section bans | grep -E '^[0-9a-f][02468ace](:[0-9a-f]{2}){5}$')
   lift_bans "$macs $(resting_macs)"
-  printf '%s\n%s\n' "$1" "$macs" | save bans
+  printf '%s\n%s\n' "$1" "$macs" >"$RAM/bans"
+  ! save bans <"$RAM/bans" || rm "$RAM/bans"
   enforce_bans
 }

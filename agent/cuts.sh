@@ -4,10 +4,19 @@
 
 CUT_TABLE='inet sitewave'
 
-# addresses_of MACS: a packet on its way to a client has no MAC yet.
+# without_gateways MACS: all that comes from the internet bears a gateway's MAC.
+without_gateways() {
+  { ip -4 route show; ip -6 route show; ip neigh show; } | awk -v macs="$1" '
+    $1 == "default" { for (i = 2; i < NF; i++) if ($i == "via") gateway[$(i + 1), $(i + 3)] = 1 }
+    $4 == "lladdr" && gateway[$1, $3] { gsub($5, "", macs) }
+    END { print macs }'
+}
+
+# addresses_of MACS: a packet on its way to a client has no MAC yet. A client can
+# claim any address, so each holds only on the interface where it did.
 addresses_of() {
   ip neigh show | awk -v macs="$1" \
-    '$4 == "lladdr" && $1 !~ /^fe80:/ && index(macs, $5) { print $1 }'
+    '$4 == "lladdr" && $1 !~ /^fe80:/ && index(macs, $5) { print "\"" $3 "\" . " $1 }'
 }
 
 # print_refusal MATCH: the rules for the values on standard input, if there are any.
@@ -22,17 +31,18 @@ print_refusal() {
 # print_cut_table MACS. The chain is ahead of fw4's, which offloads and accepts
 # open connections before any rule.
 print_cut_table() {
-  local addresses
-  addresses=$(addresses_of "$1")
+  local macs addresses
+  macs=$(without_gateways "$1")
+  addresses=$(addresses_of "$macs")
   cat <<END
 table $CUT_TABLE
 delete table $CUT_TABLE
 table $CUT_TABLE {
   chain cut {
     type filter hook forward priority filter - 2;
-    $(echo "$1" | print_refusal 'ether saddr')
-    $(echo "$addresses" | grep -F . | print_refusal 'ip daddr')
-    $(echo "$addresses" | grep -F : | print_refusal 'ip6 daddr')
+    $(echo "$macs" | print_refusal 'ether saddr')
+    $(echo "$addresses" | grep -vF : | print_refusal 'oifname . ip daddr')
+    $(echo "$addresses" | grep -F : | print_refusal 'oifname . ip6 daddr')
   }
 }
 END
@@ -58,7 +68,7 @@ enforce_cuts() {
     return 0
   fi
   print_cut_table "$1" >"$RAM/cuts.new"
-  # Stopping the firewall deletes every table.
+  # Stopping or flushing the firewall deletes every table.
   if [ ! -f "$RAM/uncut" ] && cmp -s "$RAM/cuts.new" "$RAM/cuts"; then
     ! nft list table "$CUT_TABLE" >/dev/null 2>&1 || return 0
   fi

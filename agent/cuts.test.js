@@ -88,6 +88,15 @@ describe('a client on a cable', needsProgram('busybox'), () => {
     assert.deepEqual(device.serviceCalls, ['fw4 reload'])
   })
 
+  it('is blocked though the flash is full, and the list is sent once', async (t) => {
+    const { device, owner, client, isCut, outcome } = await routerWithLaptop(t)
+    device.faults.fullFlash = true
+    await owner.put(client, { blocked: true })
+    await device.advance(22)
+    assert.equal(isCut(), true)
+    assert.equal((await outcome('blocks')).state, 'applied')
+  })
+
   it('is not called blocked while nft refuses', async (t) => {
     const { device, owner, client, isCut, outcome } = await routerWithLaptop(t)
     device.faults.nftError = 'Error: Could not process rule: No space'
@@ -125,35 +134,58 @@ const ENFORCE = `cd "$1"; . ./bans.sh; . ./cuts.sh; . ./downtime.sh
   echo "\${3:+client $3}" >/run/off
   enforce_bans`
 
-describe('real packets', needsProgram('busybox', ...LAB_PROGRAMS), () => {
-  it('stop for one client, on open connections too, both ways and in both families', async (t) => {
-    const lab = await startLab(t)
-    const internet = await lab.connectInternet()
-    const laptop = await lab.plugIn(LAPTOP)
-    const phone = await lab.plugIn(PHONE)
-    lab.run(['nft', FIREWALL])
-    const cut = (blocked, resting) =>
-      lab.run(['busybox', 'ash', '-c', ENFORCE, 'ash', AGENT, blocked, resting])
+async function routerLab(t) {
+  const lab = await startLab(t)
+  const internet = await lab.connectInternet()
+  const phone = await lab.plugIn(PHONE)
+  lab.run(['nft', FIREWALL])
+  const cut = (blocked, resting) =>
+    lab.run(['busybox', 'ash', '-c', ENFORCE, 'ash', AGENT, blocked, resting])
+  return { lab, internet, phone, cut }
+}
 
-    /** Opens connections. The function that it returns says a word over each. */
-    async function connect(host, protocols, addresses) {
-      const numbers = []
-      for (const protocol of protocols) {
-        for (const address of addresses) {
-          numbers.push(await host.call('open', protocol, address))
-        }
-      }
-      return async () => {
-        const outcomes = []
-        for (const one of numbers) outcomes.push(await host.call('say', one))
-        return outcomes
-      }
+/** Opens connections. The function that it returns says a word over each. */
+async function connect(host, protocols, addresses) {
+  const numbers = []
+  for (const protocol of protocols) {
+    for (const address of addresses) {
+      numbers.push(await host.call('open', protocol, address))
     }
-    const BOTH = ['tcp', 'udp']
+  }
+  return async () => {
+    const outcomes = []
+    for (const one of numbers) outcomes.push(await host.call('say', one))
+    return outcomes
+  }
+}
+
+const BOTH = ['tcp', 'udp']
+const answered = (count) => Array(count).fill('answered')
+
+describe('real packets', needsProgram('busybox', ...LAB_PROGRAMS), () => {
+  it('go on for others when the gateway is banned, or a banned client takes its address', async (t) => {
+    const { lab, internet, phone, cut } = await routerLab(t)
+    const ip = (command) => lab.run(['ip', ...command.split(' ')])
+    const fromPhone = await connect(phone, BOTH, INTERNET)
+
+    for (const address of INTERNET) {
+      ip(`neigh add ${address} dev br-lan lladdr ${LAPTOP}`)
+    }
+    cut(LAPTOP, '')
+    assert.deepEqual(await fromPhone(), answered(4))
+
+    ip(`route add default via ${INTERNET[0]}`)
+    cut(internet.mac, LAPTOP)
+    assert.deepEqual(await fromPhone(), answered(4))
+    assert.match(lab.run(['nft', 'list ruleset']), new RegExp(LAPTOP))
+  })
+
+  it('stop for one client, on open connections too, both ways and in both families', async (t) => {
+    const { lab, internet, phone, cut } = await routerLab(t)
+    const laptop = await lab.plugIn(LAPTOP)
     const fromLaptop = await connect(laptop, BOTH, INTERNET)
     const fromPhone = await connect(phone, BOTH, INTERNET)
     const toLaptop = await connect(internet, ['udp'], laptop.addresses)
-    const answered = (count) => Array(count).fill('answered')
     assert.deepEqual(await fromLaptop(), answered(4))
     assert.deepEqual(await toLaptop(), answered(2))
 

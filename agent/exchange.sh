@@ -42,7 +42,7 @@ print_envelope() {
   print_identity
   echo "server $SERVER"
   describe_config
-  field_from bans "$FLASH/bans"
+  field_from bans "$(bans_file)"
   field_from uncut "$RAM/uncut"
 }
 

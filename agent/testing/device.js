@@ -58,6 +58,7 @@ export async function createDevice({
     firewallWarnings: {}, // what `fw4 check` says of a section, by its name
     offloading: false,
     nftError: '',
+    fullFlash: false, // `sync` fails, and with it every save
     tunnelStatus: '', // what `swanctl --list-sas` prints
     radarS: 0, // how long 5 GHz networks listen before they start
     rewriteAnswer: null, // (path, text) => text
@@ -154,6 +155,7 @@ export async function createDevice({
     sleep: ([seconds], caller) => time.sleep(Number(seconds), caller),
     async sync() {
       if (faults.powerCutAtSync && --faults.powerCutAtSync === 0) await reboot()
+      return { code: faults.fullFlash ? 1 : 0 }
     }
   }
 

@@ -9,6 +9,7 @@ import {
 import { editClients } from './client-edits.js'
 import { clientQuery, listClients } from './client-list.js'
 import { clientLabel, clientsOf, findClient, presentClient } from './clients.js'
+import { refuseOwnEquipment } from './own-equipment.js'
 
 async function readClient(call) {
   const [client] = await clientsOf(call, [await findClient(call)])
@@ -35,9 +36,10 @@ async function planClientEdit(call, presented) {
 async function prepareClientEdit(call) {
   const presented = await readClient(call)
   const { mac } = presented
-  const { fields } = await planClientEdit(call, presented)
+  const { row, fields } = await planClientEdit(call, presented)
   const { name, blocked } = fields
   await refuseForeign(call, PROFILE_TABLES, fields)
+  await refuseOwnEquipment(call, [row], fields)
   if (name !== undefined) await passOn(call, 'renameClient', { mac, name })
   if (blocked !== undefined) {
     await passOn(call, 'blockClients', { macs: [mac], blocked })
@@ -47,8 +49,9 @@ async function prepareClientEdit(call) {
 
 async function prepareMany(call) {
   const { macs, blocked } = call.body
+  const rows = await knownClients(call, macs, 'macs')
+  await refuseOwnEquipment(call, rows, call.body)
   if (blocked === undefined) return
-  await knownClients(call, macs, 'macs')
   await refuseForeign(call, PROFILE_TABLES, call.body)
   await passOn(call, 'blockClients', { macs, blocked })
 }

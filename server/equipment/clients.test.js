@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict'
 import { after, before, test } from 'node:test'
+import { noteClients } from '#server/live/client-directory.js'
 import { siteConfiguration } from '#server/network/configuration.js'
 import { onlineDevice, station } from '#server/testing/equipment.js'
 import { manualClock, startTestServer } from '#server/testing/server.js'
@@ -117,4 +118,36 @@ test('blocks enter the site configuration, one at a time or in bulk', async () =
   assert.deepEqual((await bulk([PHONE, TILL], true)).body, { changed: 1 })
   await bulk([TILL], false)
   assert.deepEqual(await blockedMacs(), [PHONE])
+})
+
+test("a site's own device, seen before its adoption, is neither blocked nor scheduled", async () => {
+  const depot = await owner.addSite({ name: 'Depot' })
+  const path = `/sites/${depot.id}`
+  const [LABEL, BRIDGE] = ['00:00:5e:00:53:10', '00:00:5e:00:53:11']
+  const ip = '192.168.1.7'
+  const seen = (mac, fields) => ({ siteId: depot.id, mac, at: 0, ...fields })
+  await noteClients(server.services.db, [
+    seen(LABEL),
+    seen(BRIDGE, { ip, hostname: 'OpenWrt' }),
+    seen(PHONE, { ip, hostname: 'phone' })
+  ])
+  await onlineDevice(server, owner, depot, { serial: LABEL, ip })
+  const schedule = await owner.post(`${path}/schedules`, {
+    name: 'Night',
+    blocks: [{ day: 2, start: '22:00', end: '23:00' }]
+  })
+
+  const block = (mac) =>
+    owner.request('PUT', `${path}/clients/${mac}`, { blocked: true })
+  const refusals = [
+    await block(LABEL),
+    await block(BRIDGE),
+    await owner.request('POST', `${path}/clients/bulk`, {
+      macs: [PHONE, LABEL],
+      scheduleProfileId: schedule.id
+    })
+  ]
+  for (const { body } of refusals)
+    assert.match(body.message, /must stay online/)
+  assert.equal((await block(PHONE)).status, 200)
 })

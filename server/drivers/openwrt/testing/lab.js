@@ -66,7 +66,7 @@ export async function startLab(t) {
       host.send(message)
       return (await once(host, 'message'))[0]
     }
-    return { addresses, call }
+    return { mac, addresses, call }
   }
 
   shell(
