@@ -95,6 +95,9 @@ export function parseOwnConfig(text) {
         describeBridge(section, ofType('network', 'bridge-vlan'))
       ),
     zones: ofType('firewall', 'zone').map(describeZone),
+    forwardsByDefault: ofType('firewall', 'defaults').some(
+      (section) => first(section, 'forward')?.toUpperCase() === 'ACCEPT'
+    ),
     dnsmasq: ofType('dhcp', 'dnsmasq').map(({ name }) => name),
     dhcpPools: ofType('dhcp', 'dhcp').map((section) => ({
       section: section.name,

@@ -60,13 +60,21 @@ function vlanChanges(vlanId, address, instance) {
   ]
 }
 
+const fromZone = (type, options, part = type) => ({
+  config: 'firewall',
+  section: `sitewave_vlans_${part}`,
+  type,
+  options: { src: VLAN_ZONE, ...options }
+})
+
+/** What a zone sends to other zones falls to the router's default, which an owner may have opened. */
+function fenceChanges(wan) {
+  const rule = (part, dest, target) =>
+    fromZone('rule', { name: `VLAN ${part}`, dest, proto: 'all', target }, part)
+  return [rule('internet', wan, 'ACCEPT'), rule('fence', '*', 'REJECT')]
+}
+
 function zoneChanges(vlanIds, wan) {
-  const fromZone = (type, options) => ({
-    config: 'firewall',
-    section: `sitewave_vlans_${type}`,
-    type,
-    options: { src: VLAN_ZONE, ...options }
-  })
   return [
     vlanZoneChange(vlanIds.map(vlanInterface)),
     fromZone('forwarding', { dest: wan }),
@@ -98,6 +106,7 @@ export function gatewayChanges(vlanIds, { vpnTunnels = [] }, device) {
     ...vlanIds.flatMap((vlanId) =>
       vlanChanges(vlanId, chooseAddress(vlanId, inUse, remote), instance)
     ),
-    ...zoneChanges(vlanIds, wan)
+    ...zoneChanges(vlanIds, wan),
+    ...(ownConfig.forwardsByDefault ? fenceChanges(wan) : [])
   ]
 }

@@ -130,6 +130,17 @@ test('a router serves the VLAN on a subnet that is in no other use', () => {
   )
 })
 
+test('a router that forwards by default still keeps its VLANs from the LAN', () => {
+  const rulesWith = (forward) => {
+    const sections = { ...ROUTER, 'firewall.cfg01e63d=defaults': { forward } }
+    return render(sections, { subnets: [] })
+      .lines.filter((line) => /_(internet|fence)\.(dest|target)=/.test(line))
+      .map((line) => line.split("'")[1])
+  }
+  assert.deepEqual(rulesWith('ACCEPT'), ['outside', 'ACCEPT', '*', 'REJECT'])
+  assert.deepEqual(rulesWith('REJECT'), [])
+})
+
 test("a VLAN that the owner set up is used as it is, unless it is the WAN's", () => {
   const sections = (name) => ({
     ...STOCK_WIRELESS,
