@@ -3,6 +3,8 @@
 
 # The packages whose files were replaced since the last reload.
 REPLACED=
+DOWNLOAD_TRIES=3
+FAILED_DOWNLOADS=0
 
 describe_config() {
   field_from applied "$FLASH/applied"
@@ -12,6 +14,11 @@ describe_config() {
   else
     field_from failed "$FLASH/failed"
   fi
+  [ ! -f "$RAM/interrupted" ] || echo interrupted
+}
+
+forget_failure() {
+  rm -f "$FLASH/failed" "$RAM/failed" "$RAM/interrupted"
 }
 
 # fail_config TOKEN REASON. The copy in RAM serves when the flash is full.
@@ -23,7 +30,7 @@ fail_config() {
 }
 
 note_applied() {
-  rm -rf "$TRIAL" "$FLASH/failed" "$RAM/failed"
+  rm -rf "$TRIAL"
   drop_unused_files
   SEND_WANTED=1
 }
@@ -113,15 +120,28 @@ print_offer() {
     }' "$RAM/reply"
 }
 
+# fetch_offered_files TOKEN. Trying for ever would hold back every other feature.
+fetch_offered_files() {
+  reply_section files >"$RAM/wanted"
+  if [ ! -s "$RAM/wanted" ] || fetch_files "$RAM/wanted"; then
+    FAILED_DOWNLOADS=0
+    return 0
+  fi
+  FAILED_DOWNLOADS=$(((FAILED_DOWNLOADS + 1) % DOWNLOAD_TRIES))
+  [ "$FAILED_DOWNLOADS" != 0 ] || fail_config "$1" "The device could not download a file that it needs"
+  return 1
+}
+
 # try_config TOKEN
 try_config() {
   local packages reason
   # The server offers it again once this trial is over, or a download has failed.
   ! on_trial || return 0
+  # The same token may come again, and its last failure must not pass for a new one.
+  forget_failure
   print_offer >"$RAM/offer"
   section_named uci <"$RAM/offer" >"$RAM/batch"
-  reply_section files >"$RAM/wanted"
-  [ ! -s "$RAM/wanted" ] || fetch_files "$RAM/wanted" || return 0
+  fetch_offered_files "$1" || return 0
   # strongSwan does not bring a file of its own.
   ! grep -q '^set ipsec\.' "$RAM/batch" || : >>"$CONFIG/ipsec"
   packages=$({ undo_commands && cat "$RAM/batch"; } | packages_in)

@@ -17,6 +17,12 @@ async function routerSite(t) {
   return {
     ...setting,
     settled,
+    recovered: (feature) =>
+      advanceUntil(
+        device,
+        async () => (await read(feature)).state === 'applied',
+        120
+      ),
     outcome: (feature) => settled(() => read(feature)),
     blockPort: (dstPort) =>
       owner.post(`${site}/firewall-rules`, {
@@ -61,6 +67,54 @@ describe('features', needsProgram('busybox'), () => {
     await owner.delete(`/firewall-rules/${rule.id}`)
     assert.equal((await outcome('vpn')).state, 'applied')
     assert.deepEqual(device.errors, [])
+  })
+
+  it('a rule that a power cut undid comes back by itself', async (t) => {
+    const { device, recovered, blockPort, blockedPorts } = await routerSite(t)
+    await blockPort(554)
+    await advanceUntil(device, () => blockedPorts('lan').length > 0)
+    await device.reboot()
+
+    await recovered('firewall')
+    assert.deepEqual(blockedPorts('lan'), ['554'])
+    assert.deepEqual(device.errors, [])
+  })
+
+  it('a failure is logged once, and tried again when the device restarts', async (t) => {
+    const {
+      device,
+      owner,
+      item,
+      deploy,
+      settled,
+      outcome,
+      recovered,
+      blockPort
+    } = await routerSite(t)
+    device.faults.firewallWarnings.sitewave_rule1_0 = 'is invalid'
+    await blockPort(554)
+    assert.match((await outcome('firewall')).reason, /Restart the device/)
+
+    device.faults.firewallWarnings = {}
+    assert.equal((await settled((await deploy()).progress)).state, 'applied')
+    assert.equal((await outcome('firewall')).state, 'failed')
+    const { items } = await owner.get(`${item}/events?range=24h&type=deploy`)
+    const failures = items.filter(({ detail }) => /refused/.test(detail))
+    assert.equal(failures.length, 1)
+
+    await device.reboot()
+    await recovered('firewall')
+  })
+
+  it('a file that cannot be downloaded holds back no other feature', async (t) => {
+    const { device, deploy, settled, outcome, addTunnel } = await routerSite(t)
+    device.faults.rewriteAnswer = (path, text) =>
+      path === '/agent/file' ? 'cut short' : text
+    await addTunnel('203.0.113.9', '10.20.0.0/24')
+    const { progress } = await deploy()
+
+    assert.equal((await settled(progress)).state, 'applied')
+    assert.match((await outcome('vpn')).reason, /could not download/)
   })
 
   it("a VLAN's SSID stays off without its zone, and rules apply all the same", async (t) => {

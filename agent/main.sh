@@ -72,6 +72,7 @@ recover() {
   mkdir -p "$RAM"
   if on_trial; then
     roll_back "The device restarted before the change was confirmed"
+    : >"$RAM/interrupted"
     # The boot has already noted the trial's files as the ones in force, and
     # would see no change if the same were deployed again.
     reload_config

@@ -94,7 +94,7 @@ install_agent() {
 
   [ ! -f "$SERVICE" ] || "$SERVICE" stop 2>/dev/null
   [ -n "$known_key" ] || rm -rf "$agent_ram"
-  rm -f "$agent_ram/failed"
+  rm -f "$agent_ram/failed" "$agent_ram/interrupted" "$agent_ram/bans"
   chmod 755 "$0"
   if ! {
     mkdir -p "$FLASH" && start_afresh &&

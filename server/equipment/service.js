@@ -52,13 +52,15 @@ export function createEquipment({ db, clock, timeline }) {
     await deviceRow(device.id).update({ updating })
   }
 
-  /** Stores how a device says it fared with the site configuration. Resolves with whether that is news. */
+  /**
+   * Stores how a device says it fared with the site configuration. Resolves with whether that
+   * is news. Only a `newFailure` goes on the timeline, not one that still stands.
+   */
   async function noteConfiguration(device, outcome) {
     const appliedVersion = outcome.appliedVersion ?? 0
     const failedVersion = outcome.failedVersion ?? 0
     const features = textOf(outcome.features)
-    const newlyFailed =
-      failedVersion !== device.failedVersion && failedVersion > appliedVersion
+    const { newFailure } = outcome
     if (
       appliedVersion === device.appliedVersion &&
       failedVersion === device.failedVersion &&
@@ -79,17 +81,17 @@ export function createEquipment({ db, clock, timeline }) {
         failedVersion,
         failure,
         features,
-        ...(newlyFailed && { failedAt: at })
+        ...(newFailure && { failedAt: at })
       })
-      if (!newlyFailed && appliedVersion <= device.appliedVersion) return
+      if (!newFailure && appliedVersion <= device.appliedVersion) return
       await timeline.record(trx, [
         {
           siteId: device.siteId,
           deviceId: device.id,
           at,
           kind: 'deploy',
-          outcome: newlyFailed ? 'failed' : 'applied',
-          reason: newlyFailed ? failure : null
+          outcome: newFailure ? 'failed' : 'applied',
+          reason: newFailure ?? null
         }
       ])
     })

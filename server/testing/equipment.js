@@ -68,7 +68,8 @@ export async function callingDevice(server, owner, site, options = {}) {
         ? {
             appliedVersion: device.appliedVersion,
             failedVersion: site.configVersion,
-            failure
+            failure,
+            newFailure: failure
           }
         : { appliedVersion: site.configVersion }
     )

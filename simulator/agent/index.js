@@ -71,6 +71,7 @@ export function createAgent(world, device, { clock, existingSsid }) {
     )
     const before = { offAt, off }
     const { deployFailure } = device
+    delete envelope.failed
     try {
       if (deployFailure) throw new Error(deployFailure)
       offAt = readDowntime(linesOf(offered, 'downtime'))
@@ -88,7 +89,6 @@ export function createAgent(world, device, { clock, existingSsid }) {
   function confirmConfig() {
     envelope.applied = envelope.trying
     delete envelope.trying
-    delete envelope.failed
   }
 
   function obey({ fields, sections }) {

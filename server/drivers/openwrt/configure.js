@@ -34,6 +34,7 @@ export async function reconcile(services, { device, site }, request, allFacts) {
       [site.configVersion, facts],
       [device.appliedVersion, device.failedVersion, device.features],
       [request.applied, request.trying, request.failed],
+      [request.bootId, request.interrupted],
       [request.bans, request.uncut]
     ])
   )

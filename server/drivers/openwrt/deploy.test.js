@@ -80,6 +80,16 @@ test('adoption sends nothing, and a deploy is sent until it is tried', async () 
   assert.equal((await progress()).state, 'applied')
 })
 
+test('what a trial has taken away is not called applied', async () => {
+  const { device, apply, block, report, isConfirmed } = await deployedSite()
+  await apply()
+  await block(true)
+  await report()
+  device.envelope.trying = device.envelope.applied.replace(/\w+$/, '0')
+  assert.equal((await report()).config, undefined)
+  assert.equal(await isConfirmed(), false)
+})
+
 test('a block sends bans alone, and is confirmed once they are in force', async () => {
   const { apply, block, report, isConfirmed } = await deployedSite()
   await apply()

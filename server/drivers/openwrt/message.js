@@ -57,6 +57,7 @@ function readEnvelope(text) {
     trying: fields.get('trying'),
     failed,
     failure: cleanText(failure, 200),
+    interrupted: fields.has('interrupted'),
     bans: fields.get('bans'),
     uncut: cleanText(fields.get('uncut'), 200),
     server: fields.get('server'),

@@ -27,17 +27,37 @@ function lastTried(request, applied) {
 }
 
 /**
- * `{ mark, reason }` if this very content has failed. It has a reason only if it failed
- * alone. The device remembers its last failure, and `earlier` those before.
+ * A power cut earns one more try, and so does each restart or change of the device's setup.
+ * A restart during a trial is no such occasion, since the trial may have caused it.
  */
-function setbackOf({ name, token }, tried, earlier, request) {
+const deservesRetry = (known, { request, occasion }) =>
+  request.interrupted ? !known : known && known.occasion !== occasion
+
+/**
+ * `{ mark, occasion, reason }` if this very content has failed. Without a reason it is still
+ * to be tried alone. The device remembers its last failure, and `earlier` those before.
+ */
+function setbackOf({ name, token, hasDeploy }, earlier, situation) {
+  const { request, tried, occasion } = situation
   // This is stored, and a plain token could be used to guess a password.
   const mark = digest(request.key + token).slice(0, 16)
-  if (tried.get(name) === token) {
-    const reason = tried.size === 1 ? (request.failure ?? NO_REASON) : null
-    return { mark, reason }
+  const known = earlier?.mark === mark ? earlier : undefined
+  const isLastFailure = tried.get(name) === token
+  if (!known && !isLastFailure) return undefined
+
+  // Trying Wi-Fi throws everyone off it, so that is left to a person.
+  if (!hasDeploy && deservesRetry(known, situation)) {
+    return { mark, occasion, reason: null }
   }
-  return earlier?.mark === mark ? earlier : undefined
+  if (!isLastFailure) return { ...known, occasion }
+  const reason = tried.size === 1 ? (request.failure ?? NO_REASON) : null
+  return { mark, occasion, reason }
+}
+
+function failureOf({ hasDeploy }, setback) {
+  if (!setback?.reason) return undefined
+  if (hasDeploy) return setback.reason
+  return `${setback.reason.replace(/\.$/, '')}. Restart the device to try again.`
 }
 
 /** A tunnel lets in whatever the rules do not stop, so it must not get ahead of them. */
@@ -55,7 +75,8 @@ function offerOf(features, applied) {
   const open = features.filter(
     ({ name, token, failure }) => !failure && token !== applied[name]
   )
-  const next = open.some(({ setback }) => setback) ? open.slice(0, 1) : open
+  const isRetry = open.some(({ setback }) => setback)
+  const next = isRetry ? open.slice(0, 1) : open
   const tokens = { ...applied }
   for (const { name, token } of next) tokens[name] = token
   const sections = features.flatMap((feature) => {
@@ -67,7 +88,7 @@ function offerOf(features, applied) {
       lines: [text]
     }))
   })
-  return { token: joinTokens(tokens), sections }
+  return { token: joinTokens(tokens), sections, isRetry }
 }
 
 function blocksOf(bans, request) {
@@ -89,14 +110,20 @@ export function planFor(wish, request, standings) {
   // Of another site's configuration, nothing is in force and nothing is kept.
   const known = splitToken(running)
   const applied = known ?? UNTOUCHED
-  const tried = lastTried(request, applied)
+  const onTrial = splitToken(request.trying) ?? known
+  const situation = {
+    request,
+    tried: lastTried(request, applied),
+    occasion: digest(request.key + request.bootId + wish.setup).slice(0, 16)
+  }
   const features = wish.features.map((feature) => {
     const { name, token, failure } = feature
     if (failure) return feature
-    if (token === known?.[name]) return { ...feature, isInForce: true }
-    const earlier = standings?.[name]?.setback
-    const setback = setbackOf(feature, tried, earlier, request)
-    return { ...feature, setback, failure: setback?.reason }
+    if (token === known?.[name] && token === onTrial[name]) {
+      return { ...feature, isInForce: true }
+    }
+    const setback = setbackOf(feature, standings?.[name]?.setback, situation)
+    return { ...feature, setback, failure: failureOf(feature, setback) }
   })
   holdTunnels(features)
 
@@ -106,7 +133,7 @@ export function planFor(wish, request, standings) {
     sections.push({ heading: `bans ${bans.token}`, lines: bans.lines })
   }
   const offer = offerOf(features, applied)
-  if (offer.token === request.failed) {
+  if (offer.token === request.failed && !offer.isRetry) {
     for (const feature of features) {
       if (!feature.isInForce) feature.failure ??= request.failure ?? NO_REASON
     }

@@ -70,3 +70,46 @@ test('whichever features fail, they keep what they had and the others apply', ()
   })
   fc.assert(property, fuzzRuns(500))
 })
+
+/** A device whose rules and filters both fail. `offersAfter` counts the tries that follow a change. */
+function failingDevice({ crashes }) {
+  const wish = {
+    version: 2,
+    setup: 'stock',
+    features: FEATURES.map((name) => ({
+      name,
+      ...WISHES[['firewall', 'filters'].includes(name) ? 'bad' : 'removed']
+    })),
+    bans: { token: 'none' }
+  }
+  const request = { key: 'key', bans: 'none', bootId: 0, failure: 'Refused' }
+  let row = { appliedVersion: 1, failedVersion: 0 }
+  const restart = (interrupted = false) =>
+    Object.assign(request, { bootId: request.bootId + 1, interrupted })
+
+  function offersAfter(change) {
+    change()
+    for (let offers = 0; offers < 10; offers++) {
+      const { sections, outcomes } = planFor(wish, request, row.features)
+      row = progressOf(outcomes, wish.version, request, row)
+      if (sections.length === 0) return offers
+      request.failed = sections[0].heading.split(' ')[1]
+      if (crashes) restart(true)
+    }
+    assert.fail('The server goes on sending')
+  }
+  return { wish, restart, offersAfter }
+}
+
+test('failed features get one more try for a restart or a new package, even if they crash the device', () => {
+  const nothing = () => {}
+  for (const crashes of [false, true]) {
+    const { offersAfter, restart } = failingDevice({ crashes })
+    const changes = [nothing, nothing, restart, nothing]
+    assert.deepEqual(changes.map(offersAfter), [3, 0, 2, 0])
+  }
+
+  const { offersAfter, wish } = failingDevice({ crashes: false })
+  const install = () => (wish.setup = 'with strongSwan')
+  assert.deepEqual([nothing, install, nothing].map(offersAfter), [3, 2, 0])
+})

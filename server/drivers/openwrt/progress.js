@@ -16,6 +16,10 @@ function standingOf({ isInForce, failure }, version, before, request) {
   }
 }
 
+/** A failure that still stands is no news, though it moves on with every version of the site. */
+const isNew = ({ failure, setback }, before) =>
+  failure !== before?.failure || setback?.reason !== before.setback?.reason
+
 /** How far the device has got, as the inventory stores it. `features` only while they differ. */
 export function progressOf(outcomes, version, request, device) {
   const failed = outcomes.filter(({ failure }) => failure)
@@ -32,5 +36,10 @@ export function progressOf(outcomes, version, request, device) {
     const before = device.features?.[name] ?? device
     return [name, { ...standingOf(outcome, version, before, request), setback }]
   })
-  return { ...progress, features: Object.fromEntries(features) }
+  const news = failed.find((one) => isNew(one, device.features?.[one.name]))
+  return {
+    ...progress,
+    features: Object.fromEntries(features),
+    newFailure: news?.failure
+  }
 }

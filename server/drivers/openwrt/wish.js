@@ -22,7 +22,7 @@ function featureWish(name, configuration, device) {
     deployed.map(({ deployedVersion }) => deployedVersion).join(),
     ...parts.map(({ text }) => text)
   )
-  return { name, parts, token }
+  return { name, parts, token, hasDeploy: deployed.length > 0 }
 }
 
 /** Access points ban clients from Wi-Fi. A router `cuts` them off too, which holds on a cable. */
@@ -38,8 +38,13 @@ function bansWish(configuration, { facts }) {
   return { token: tokenOf(lines.join()), lines, cuts, failure }
 }
 
+/** Only what our own changes cannot alter, or a failed try could bring on the next. */
+const setupOf = ({ board, installed, ownConfig }) =>
+  JSON.stringify([board, installed, ownConfig])
+
 export const wishFor = (configuration, device) => ({
   version: configuration.version,
+  setup: setupOf(device.facts),
   features: FEATURES.map((name) => featureWish(name, configuration, device)),
   bans: bansWish(configuration, device)
 })
