@@ -140,3 +140,47 @@ test('a viewer reads a profile and sees no way to edit it', async ({
     page.getByRole('button', { name: /^(Add|Actions for|Save)/ })
   ).toHaveCount(0)
 })
+
+test('a link opens a profile of a later page, whose editor outlasts its deletion', async ({
+  page,
+  owner,
+  consoleErrors
+}) => {
+  const { id } = await owner.addSite()
+  const add = (name) => owner.post(`/sites/${id}/filters`, { name })
+  for (let count = 0; count < 100; count += 1) await add(`Class ${count}`)
+  const last = await add('Visitors')
+  await page.clock.install()
+  await page.goto(`/app/sites/${id}/filters?filter=${last.id}`)
+  await field(page, 'Blocked domains').fill('bad.example')
+
+  await owner.delete(`/filters/${last.id}`)
+  const refreshed = page.waitForResponse(/\/filters\?/)
+  await page.clock.fastForward(10_000)
+  await refreshed
+  consoleErrors.allow(/404/)
+  await button(page, 'Save').click()
+  await expect(dialogOf(page).getByRole('alert')).toBeVisible()
+  await expect(field(page, 'Blocked domains')).toHaveValue('bad.example')
+})
+
+test("a client's schedule is not shown as none while schedules cannot be loaded", async ({
+  page,
+  owner,
+  server,
+  consoleErrors
+}) => {
+  const office = await addOffice(server, owner)
+  const path = `/sites/${office.id}`
+  const { id } = await owner.post(`${path}/schedules`, { name: 'Late' })
+  await owner.put(`${path}/clients/${macOf(1)}`, { scheduleProfileId: id })
+  consoleErrors.allow(/500/)
+  await page.route(/\/schedules(\?|$)/, (route) =>
+    route.fulfill({ status: 500, json: { message: 'Something went wrong' } })
+  )
+  await page.goto(`${office.url}/clients`)
+  await selectRows(page, ['till-1'])
+  await button(page, 'Assign profiles').click()
+  await expect(dialogOf(page)).toContainText('could not be loaded')
+  await expect(field(dialogOf(page), 'Schedule')).toHaveValue(id)
+})

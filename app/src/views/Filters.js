@@ -2,7 +2,7 @@ import Funnel from 'lucide-react-native/icons/funnel'
 import List from 'lucide-react-native/icons/list'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Trash from 'lucide-react-native/icons/trash'
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useFilters, useRemoveFilter, useSites } from 'api'
@@ -49,8 +49,16 @@ export default function Filters() {
   const query = useFilters(only ? site.id : null, state.params)
   const act = useAction()
   const remove = useRemoveFilter()
-  const { item, add, edit, close } = useOpenItem('filter', query.items)
+  const { item, isUnlisted, add, edit, close } = useOpenItem(
+    'filter',
+    query.items
+  )
   const [showsCategories, showCategories] = useState(false)
+
+  // A link may name a profile on a later page.
+  useEffect(() => {
+    if (isUnlisted && !query.error) query.loadMore()
+  })
 
   const mayEdit = (siteId) =>
     sites.some((one) => one.id === siteId && canOn(one, 'filters.edit'))

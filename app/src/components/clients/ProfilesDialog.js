@@ -16,7 +16,7 @@ const shared = (clients, field) =>
 
 function FilterField({ siteId, mixed }) {
   const { t } = useTranslation('filters')
-  const { items, total } = useFilters(siteId, ALL_AT_ONCE)
+  const { items, total, data, error } = useFilters(siteId, ALL_AT_ONCE)
   return (
     <ProfileField
       name="filterProfileId"
@@ -24,6 +24,7 @@ function FilterField({ siteId, mixed }) {
       none={t('field.none')}
       hint={t(total === 0 ? 'field.noneYet' : 'field.hint')}
       profiles={items}
+      failed={error && !data}
       mixed={mixed}
     />
   )

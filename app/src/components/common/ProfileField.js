@@ -9,19 +9,24 @@ import { namedOptions } from './options'
 export const MIXED = 'mixed'
 
 /** Chooses one of `profiles` by id, or null. With `mixed`, it may be left as MIXED. */
-export function ProfileField({ profiles = [], none, mixed, ...field }) {
+export function ProfileField({ profiles = [], failed, none, mixed, ...field }) {
   const { t } = useTranslation('clients')
-  const options = [
+  const known = [
     ...(mixed ? [{ value: MIXED, label: t('profiles.mixed') }] : []),
     { value: '', label: none },
     ...namedOptions(profiles)
   ]
+  // Until the list is here, a chosen profile must not look like none.
+  const optionsWith = (value) =>
+    known.some((option) => option.value === value)
+      ? known
+      : [...known, { value, label: t('profiles.current') }]
   return (
-    <Field {...field}>
+    <Field {...field} hint={failed ? t('profiles.notLoaded') : field.hint}>
       {({ value, onChange, noteId, ...control }) => (
         <Select
           label={field.label}
-          options={options}
+          options={optionsWith(value ?? '')}
           value={value ?? ''}
           onChange={(id) => onChange(id || null)}
           aria-describedby={noteId}

@@ -1,3 +1,5 @@
+import { useRef } from 'react'
+
 import { setParams, useParams } from 'navigation'
 
 const NEW = 'new'
@@ -9,8 +11,13 @@ const NEW = 'new'
 export function useOpenItem(param, items = []) {
   const openId = useParams()[param]
   const open = (id) => setParams({ [param]: id })
+  // An editor keeps what was typed even if its item leaves the list meanwhile.
+  const shown = useRef()
+  shown.current = [...items, shown.current].find((one) => one?.id === openId)
+  const item = openId === NEW ? {} : shown.current
   return {
-    item: openId === NEW ? {} : items.find(({ id }) => id === openId),
+    item,
+    isUnlisted: Boolean(openId) && !item,
     add: () => open(NEW),
     edit: ({ id }) => open(id),
     close: () => open(undefined)
