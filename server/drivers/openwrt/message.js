@@ -1,9 +1,9 @@
 // The framing of docs/agent-protocol.md: fields, then sections, then `@end`.
 import { gunzipSync } from 'node:zlib'
+import { cleanText } from '#server/drivers/values.js'
 import { ApiError } from '#server/http/errors.js'
 import { SECOND } from '#server/time.js'
 import { LIMITS } from './limits.js'
-import { cleanText } from './parse/values.js'
 
 const PROTOCOL = '1'
 const ENVELOPE_BYTES = 4096

@@ -1,4 +1,5 @@
 // One report, in the terms that the rest of the server uses.
+import { cleanText } from '#server/drivers/values.js'
 import { MINUTE, SECOND } from '#server/time.js'
 import { describeIdentity, sectionNamed, sectionsNamed } from './facts.js'
 import { LIMITS } from './limits.js'
@@ -6,7 +7,6 @@ import { describeHosts, parseAnswering } from './parse/hosts.js'
 import { parseLogReply, readLog } from './parse/log.js'
 import { describePorts, parseLinks, parsePoe } from './parse/ports.js'
 import { parseStations } from './parse/stations.js'
-import { cleanText } from './parse/values.js'
 import { readProbe } from './probe.js'
 import { describeVpn } from './strongswan.js'
 import { timeLogLines } from './time.js'

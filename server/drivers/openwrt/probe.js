@@ -2,9 +2,9 @@
 // one, it is a host that the router talks to anyway. Some of those ignore pings, so
 // silence counts only once one has answered, or all have been tried.
 import { distinct } from '#server/collections.js'
-import { addressOf, publicAddress } from './parse/addresses.js'
+import { addressOf, publicAddress } from '#server/drivers/addresses.js'
+import { cleanText } from '#server/drivers/values.js'
 import { parsePing } from './parse/ping.js'
-import { cleanText } from './parse/values.js'
 
 const PUBLIC_NAME =
   /^[a-z0-9][a-z0-9.-]*\.(?!(lan|local|internal|arpa)$)[a-z]+$/i

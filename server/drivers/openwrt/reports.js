@@ -1,11 +1,11 @@
 // Takes each report once and in order. Pure: all that is remembered is in the cursor,
 // which is committed together with the observations. What seldom changes is under
 // `cursor.stable`, which is written to disk only when it does.
+import { publicAddress } from '#server/drivers/addresses.js'
 import { MINUTE, SECOND } from '#server/time.js'
 import { hasEveryFact, NO_FACTS, updateFacts } from './facts.js'
 import { observe } from './observation.js'
 import { INTERVAL_MS } from './pacing.js'
-import { publicAddress } from './parse/addresses.js'
 import { NO_PROBES } from './probe.js'
 import { estimateBoot, reportTime } from './time.js'
 

@@ -1,4 +1,4 @@
-import { publicAddress } from '#server/drivers/openwrt/parse/addresses.js'
+import { publicAddress } from '#server/drivers/addresses.js'
 import { addTraffic } from '#server/live/device/counters.js'
 import { clientsAt } from './presence.js'
 

@@ -1,12 +1,12 @@
 import { distinct } from '#server/collections.js'
-import { LIMITS } from '../limits.js'
 import {
   cleanText,
   cleanTexts,
   entriesOf,
   jsonObject,
   listOf
-} from './values.js'
+} from '#server/drivers/values.js'
+import { LIMITS } from '../limits.js'
 import { bandNamed } from './wireless.js'
 
 const STANDARDS = ['ht', 'vht', 'he', 'eht']

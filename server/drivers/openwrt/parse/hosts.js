@@ -1,7 +1,7 @@
 // These lists are stored in the cursor, so their rows are short arrays.
+import { addressOf } from '#server/drivers/addresses.js'
+import { cleanText, macOf } from '#server/drivers/values.js'
 import { LIMITS } from '../limits.js'
-import { addressOf } from './addresses.js'
-import { cleanText, macOf } from './values.js'
 
 const LEASE = /^\d+ (\S+) (\S+) (\S+)/gm
 const NEIGHBOUR = /^(\S+) dev (\S+) lladdr (\S+)(?: \S+){0,4}? ([A-Z]+) *$/gm

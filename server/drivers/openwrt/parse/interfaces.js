@@ -1,7 +1,12 @@
 import ipaddr from 'ipaddr.js'
 import { distinct } from '#server/collections.js'
-import { addressOf, publicAddress } from './addresses.js'
-import { cleanText, integerIn, jsonObject, listOf } from './values.js'
+import { addressOf, publicAddress } from '#server/drivers/addresses.js'
+import {
+  cleanText,
+  integerIn,
+  jsonObject,
+  listOf
+} from '#server/drivers/values.js'
 
 const MAX_INTERFACES = 128
 const TUNNEL = /^(wireguard|openconnect|openfortivpn|vpnc|vti|xfrm|gre|vxlan)/

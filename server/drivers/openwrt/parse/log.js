@@ -1,7 +1,7 @@
 // hostapd's log lines, as client events.
+import { cleanText, jsonObject, listOf, macOf } from '#server/drivers/values.js'
 import { SECOND } from '#server/time.js'
 import { LIMITS } from '../limits.js'
-import { cleanText, jsonObject, listOf, macOf } from './values.js'
 
 const LINE = /^hostapd(?:\[\d+\])?: (?:([\w.-]{1,32}): )?(.*)/
 const MAC = /[0-9a-f]{2}(?::[0-9a-f]{2}){5}/i

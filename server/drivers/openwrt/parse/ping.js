@@ -1,5 +1,5 @@
-import { publicAddress } from './addresses.js'
-import { numberIn } from './values.js'
+import { publicAddress } from '#server/drivers/addresses.js'
+import { numberIn } from '#server/drivers/values.js'
 
 const TARGET = /^PING \S+ \(([^)\s]+)\)/
 const LOSS = / (\d{1,3}(?:\.\d+)?)% packet loss/

@@ -1,6 +1,4 @@
 import { distinct } from '#server/collections.js'
-import { LIMITS } from '../limits.js'
-import { portOf, splitVlan } from './interfaces.js'
 import {
   cleanText,
   cleanTexts,
@@ -10,7 +8,9 @@ import {
   jsonObject,
   listOf,
   numberIn
-} from './values.js'
+} from '#server/drivers/values.js'
+import { LIMITS } from '../limits.js'
+import { portOf, splitVlan } from './interfaces.js'
 
 const MAX_DEVICES = 1024
 const MAX_WATTS = 10_000

@@ -1,4 +1,4 @@
-import { cleanText } from './values.js'
+import { cleanText } from '#server/drivers/values.js'
 
 const MOST_LINES = 4096
 

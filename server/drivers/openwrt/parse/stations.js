@@ -1,5 +1,11 @@
+import {
+  counterOf,
+  entriesOf,
+  integerIn,
+  jsonObject,
+  macOf
+} from '#server/drivers/values.js'
 import { LIMITS } from '../limits.js'
-import { counterOf, entriesOf, integerIn, jsonObject, macOf } from './values.js'
 import { bandAt } from './wireless.js'
 
 /** `hostapd.IFNAME get_clients` for `network`, which is `{ band, ssid, ssidId }`. */

@@ -1,5 +1,5 @@
+import { cleanText, cleanTexts } from '#server/drivers/values.js'
 import { LIMITS } from '../limits.js'
-import { cleanText, cleanTexts } from './values.js'
 import { bandNamed, parseHtmode } from './wireless.js'
 
 const MAX_SECTIONS = 2048

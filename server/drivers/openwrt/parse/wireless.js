@@ -1,12 +1,12 @@
-import { LIMITS } from '../limits.js'
-import { readSectionName } from '../names.js'
 import {
   cleanText,
   entriesOf,
   integerIn,
   jsonObject,
   listOf
-} from './values.js'
+} from '#server/drivers/values.js'
+import { LIMITS } from '../limits.js'
+import { readSectionName } from '../names.js'
 
 const MAX_NETWORKS_PER_RADIO = 32
 

@@ -1,4 +1,4 @@
-import { addressOf } from '#server/drivers/openwrt/parse/addresses.js'
+import { addressOf } from '#server/drivers/addresses.js'
 import {
   bandOf,
   idOf,

@@ -1,11 +1,6 @@
 // UniFi sends any number as a string and the reverse, and its replies hold secrets.
 // The parsers copy named fields through these, so nothing else leaves a reply.
-import {
-  cleanText,
-  listOf,
-  macOf,
-  numberIn
-} from '#server/drivers/openwrt/parse/values.js'
+import { cleanText, listOf, macOf, numberIn } from '#server/drivers/values.js'
 
 export { listOf, macOf }
 
