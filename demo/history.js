@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto'
+import { DAY, HOUR, MINUTE, SECOND } from '#rules/time.js'
 import { startServer } from '#server/start.js'
 import { httpClient } from '#server/testing/http-client.js'
 import { adoptSimulatedSite } from '../simulator/adopt.js'
 import { createTransport } from '../simulator/index.js'
-import { DAY, HOUR, MINUTE, SECOND } from '../simulator/world/time.js'
 import { createShortcut } from './shortcut.js'
 import { FINEST_MS, floorTo, stretchesOf } from './timetable.js'
 

@@ -1,6 +1,6 @@
 // The incidents that a visitor can find in the demo's history.
 import { DateTime } from 'luxon'
-import { DAY, HOUR, MINUTE, SECOND } from '../simulator/world/time.js'
+import { DAY, HOUR, MINUTE, SECOND } from '#rules/time.js'
 import { secureWarehouse } from './firewall.js'
 import { labelPorts } from './ports.js'
 import { addCafeProfiles, addHomeProfiles } from './profiles.js'

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE, SECOND } from '../simulator/world/time.js'
+import { DAY, HOUR, MINUTE, SECOND } from '#rules/time.js'
 
 export const FINEST_MS = 10 * SECOND
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
-import { DAY, MINUTE } from '../simulator/world/time.js'
+import { DAY, MINUTE } from '#rules/time.js'
 import { FINEST_MS, stretchesOf } from './timetable.js'
 
 const START = Date.parse('2027-01-01T00:00:00Z')

@@ -6,9 +6,9 @@ import { isOffAt, nextSwitch, switchesBetween } from './downtime.js'
 import { blocksOf, covers, rangesOf, timeOf, withoutRange } from './schedule.js'
 import { scheduleSchema } from './schemas/schedule.js'
 import { validate } from './validate.js'
+import { MINUTE } from './time.js'
 
 const SEEDED = { seed: 2027, numRuns: 150 }
-const MINUTE = 60_000
 const QUARTERS = Array.from({ length: 7 * 96 }, (_, index) => index * 15)
 
 const check = (...blocks) => validate(scheduleSchema, { name: 'Night', blocks })

@@ -1,4 +1,5 @@
 import { mkdirSync } from 'node:fs'
+import { HOUR } from '#rules/time.js'
 import { createGoogle } from './accounts/google/provider.js'
 import { createControllers } from './controllers/index.js'
 import { scheduleExpiry } from './db/expiry.js'
@@ -13,7 +14,6 @@ import { createLog } from './operations/log.js'
 import { createMetrics } from './operations/metrics.js'
 import { createSshConsole } from './ssh/console/service.js'
 import { createSeries } from './telemetry/index.js'
-import { HOUR } from './time.js'
 import { createTimeline } from './timeline/index.js'
 import { openAuthority } from './tls/authority.js'
 

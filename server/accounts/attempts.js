@@ -1,9 +1,10 @@
+import { MINUTE } from '#rules/time.js'
 import { hashToken } from '#server/db/tokens.js'
 import { ApiError } from '#server/http/errors.js'
 import { networkOf } from '#server/ip.js'
 
 // Counted in the database, so that every process and restart sees the same tally.
-const WINDOW_MS = 15 * 60_000
+const WINDOW_MS = 15 * MINUTE
 
 /** The tallies that a password guess adds to. The tight one cannot lock others out. */
 export function passwordLimits(request, email) {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict'
 import { afterEach, beforeEach, describe, test } from 'node:test'
+import { DAY } from '#rules/time.js'
 import { httpClient } from '#server/testing/http-client.js'
 import {
   PASSWORD,
@@ -8,7 +9,6 @@ import {
 } from '#server/testing/server.js'
 import { pendingSetupCode } from './sign-up-policy.js'
 
-const DAY_MS = 86_400_000
 const FROM_AFAR = { 'x-forwarded-for': '203.0.113.9' }
 const person = { name: 'Owner', email: 'owner@example.com', password: PASSWORD }
 
@@ -131,9 +131,9 @@ describe('signing in', () => {
       (await signIn()).body.token,
       (await signIn()).body.token
     ]
-    clock.advance(29 * DAY_MS)
+    clock.advance(29 * DAY)
     assert.equal(await statusOfMe(used), 200)
-    clock.advance(2 * DAY_MS)
+    clock.advance(2 * DAY)
     assert.deepEqual(
       [await statusOfMe(used), await statusOfMe(idle)],
       [200, 401]

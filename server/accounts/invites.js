@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { grantSchema, inviteSchema } from '#rules/schemas/account.js'
+import { DAY } from '#rules/time.js'
 import { hashToken, newToken } from '#server/db/tokens.js'
 import { changesBetween } from '#server/http/edits.js'
 import { invalid } from '#server/http/errors.js'
@@ -8,7 +9,7 @@ import { isoTime } from '#server/http/range.js'
 import { addGrant, checkGrant, sitesOfGrant } from './grants.js'
 import { presentUser } from './users.js'
 
-const LIFETIME_MS = 7 * 86_400_000
+const LIFETIME_MS = 7 * DAY
 
 const grantOf = ({ role, siteIds }) => ({ role, siteIds: JSON.parse(siteIds) })
 

@@ -1,5 +1,6 @@
-import { id as idSchema } from '#rules/schemas/common.js'
 import { passwordResetSchema, resetLinkSchema } from '#rules/schemas/account.js'
+import { id as idSchema } from '#rules/schemas/common.js'
+import { HOUR } from '#rules/time.js'
 import { hashToken, newToken } from '#server/db/tokens.js'
 import { conflict, invalid, notFound } from '#server/http/errors.js'
 import { isoTime } from '#server/http/range.js'
@@ -7,7 +8,7 @@ import { accountsOf, ownedAccountIds } from './access.js'
 import { cookieOption, deliverToken, startSession } from './entry.js'
 import { hashPassword } from './passwords.js'
 
-const LIFETIME_MS = 24 * 3_600_000
+const LIFETIME_MS = 24 * HOUR
 
 /** Sets a password and closes every other way in, since one may be a thief's. */
 export async function replacePassword(db, userId, passwordHash) {

@@ -1,10 +1,11 @@
+import { HOUR } from '#rules/time.js'
 import { createLeases } from './leases.js'
 import { canSync, syncOnce } from './sync.js'
 
 const TICK_MS = 500
 const FIRST_RETRY_MS = 2000
 const LONGEST_RETRY_MS = 30_000
-const LONGEST_THROTTLE_MS = 3_600_000
+const LONGEST_THROTTLE_MS = HOUR
 
 /** Doubles with each failure. The jitter spreads controllers that failed together. */
 export function retryDelayMs(failures, random = Math.random) {

@@ -1,7 +1,8 @@
+import { HOUR } from '#rules/time.js'
 import { openConnection } from './connection.js'
 import { differentController } from './failures.js'
 
-const DESCRIBE_EVERY_MS = 3_600_000
+const DESCRIBE_EVERY_MS = HOUR
 const LONGEST_VERSION = 64
 
 // The sealed credentials differ after every successful test.

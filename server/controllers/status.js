@@ -1,6 +1,7 @@
 import { formatAddress } from '#rules/controller-address.js'
+import { DAY } from '#rules/time.js'
 
-const OUTAGES_KEPT_MS = 400 * 86_400_000
+const OUTAGES_KEPT_MS = 400 * DAY
 const LONGEST_TEXT = 400
 
 const NEEDS_THE_OWNER = ['credentials', 'certificate', 'identity']

@@ -1,8 +1,9 @@
+import { MINUTE } from '#rules/time.js'
 import { deadlineOf, within } from './deadline.js'
 import { asFailure } from './failures.js'
 import { noteStatus, problemOf, storedProblem } from './status.js'
 
-const DEFAULT_LIMIT_MS = 60_000
+const DEFAULT_LIMIT_MS = MINUTE
 
 // Sending the same credentials again could lock the account.
 const WAITS_FOR_THE_OWNER = ['credentials', 'identity']

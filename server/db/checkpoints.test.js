@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync, statSync } from 'node:fs'
 import os from 'node:os'
 import path from 'node:path'
 import { test } from 'node:test'
-import { SECOND } from '#server/time.js'
+import { SECOND } from '#rules/time.js'
 import { connect, sqliteFile } from './open.js'
 
 const MB = 2 ** 20

@@ -1,4 +1,4 @@
-import { HOUR } from '#server/time.js'
+import { HOUR } from '#rules/time.js'
 import { dataTables } from './schema.js'
 
 async function deleteExpired({ db, clock }) {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
+import { DAY } from '#rules/time.js'
 import { recordAudit } from '#server/audit/record.js'
 import { hashToken, newToken } from '#server/db/tokens.js'
 import { conflict, forbidden } from '#server/http/errors.js'
-import { DAY } from '#server/time.js'
 
 const CODE_LIFETIME_MS = DAY
 const FORGOTTEN_KEY_LIFETIME_MS = 400 * DAY

@@ -1,6 +1,6 @@
+import { MINUTE } from '#rules/time.js'
 import { fixedQuery } from '#server/db/fixed.js'
 import { hashToken } from '#server/db/tokens.js'
-import { MINUTE } from '#server/time.js'
 import { enrol } from './enrolment.js'
 
 const WAITING_REFRESH_MS = MINUTE

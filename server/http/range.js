@@ -2,7 +2,7 @@ import Joi from 'joi'
 import { LRUCache } from 'lru-cache'
 import { DateTime } from 'luxon'
 import { DEFAULT_RANGE, LONGEST_RANGE_DAYS, RANGES } from '#rules/ranges.js'
-import { DAY, MINUTE, SECOND } from '#server/time.js'
+import { DAY, MINUTE, SECOND } from '#rules/time.js'
 import { invalid } from './errors.js'
 
 export const timeParameter = Joi.string().trim().max(40)

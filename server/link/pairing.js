@@ -1,5 +1,6 @@
 // The one-time code, and the token that a backend gets for it.
 import { randomInt, randomUUID } from 'node:crypto'
+import { MINUTE } from '#rules/time.js'
 import { recordAudit } from '#server/audit/record.js'
 import { hashToken, newToken } from '#server/db/tokens.js'
 import { writeValue } from '#server/db/values.js'
@@ -10,8 +11,8 @@ import { managedSites, operatorAccountId, releaseSite } from './linked-sites.js'
 import { FORMAT, FORMAT_HEADER, OTHER_FORMAT_STATUS } from './protocol.js'
 import { writeShared } from './shared-settings.js'
 
-export const CODE_LIFETIME_MS = 15 * 60_000
-const SEEN_REFRESH_MS = 60_000
+export const CODE_LIFETIME_MS = 15 * MINUTE
+const SEEN_REFRESH_MS = MINUTE
 
 // No 0, 1, I or O, which are misread. Twelve of these are 60 bits.
 const ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ'

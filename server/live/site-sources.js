@@ -1,5 +1,5 @@
+import { MINUTE } from '#rules/time.js'
 import { indexBy } from '#server/collections.js'
-import { MINUTE } from '#server/time.js'
 
 // One device speaks for a site's WAN: a router if there is one, else any device
 // that probes the internet. Until a router does, the access points' traffic is

@@ -1,6 +1,6 @@
+import { DAY, MINUTE, SECOND } from '#rules/time.js'
 import { readValue, writeValue } from '#server/db/values.js'
 import { SetupError } from '#server/setup-error.js'
-import { DAY, MINUTE, SECOND } from '#server/time.js'
 
 const EARLIEST = '2026-01-01'
 const LONGEST_DOUBT_MS = 7 * DAY

@@ -1,9 +1,9 @@
+import { HOUR, MINUTE } from '#rules/time.js'
 import { readAvailability } from './read/availability.js'
 import { readFlags } from './read/flags.js'
 import { recordFacts } from './store/record.js'
 import { clearRemovedSites } from './store/removed-sites.js'
 import { expireHistory } from './store/retention.js'
-import { HOUR, MINUTE } from '#server/time.js'
 
 export { routes } from './routes.js'
 

@@ -1,8 +1,8 @@
 import { KeyObject, X509Certificate, randomBytes } from 'node:crypto'
 import { isIP } from 'node:net'
 import * as x509 from '@peculiar/x509'
+import { DAY } from '#rules/time.js'
 import { valueOnce } from '#server/db/values.js'
-import { DAY } from '#server/time.js'
 
 const { subtle } = globalThis.crypto
 const ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' }

@@ -1,6 +1,6 @@
 import https from 'node:https'
+import { HOUR } from '#rules/time.js'
 import { readValue, writeValue } from '#server/db/values.js'
-import { HOUR } from '#server/time.js'
 import { advertisedHosts, hostOf } from './addresses.js'
 
 const RENEW_EVERY_MS = HOUR

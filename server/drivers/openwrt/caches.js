@@ -2,8 +2,8 @@
 // agree between processes: a version of a configuration never changes, the size is a hint,
 // and a device is known to need nothing only for the very same inputs.
 import { LRUCache } from 'lru-cache'
+import { MINUTE } from '#rules/time.js'
 import { siteConfiguration } from '#server/network/configuration.js'
-import { MINUTE } from '#server/time.js'
 
 const MOST_SITES = 2000
 const MOST_DEVICES = 20_000

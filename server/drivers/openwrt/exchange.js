@@ -1,8 +1,8 @@
 // What the server answers an agent. A reply is `{ fields, sections }`.
-import { program } from '#agent/bundle.js'
 import { normalizeMac } from '#rules/mac.js'
+import { SECOND } from '#rules/time.js'
+import { program } from '#agent/bundle.js'
 import { invalid, notFound } from '#server/http/errors.js'
-import { SECOND } from '#server/time.js'
 import { fleetSize } from './caches.js'
 import { fileOf, reconcile } from './configure.js'
 import { secondsToNextReport } from './pacing.js'

@@ -1,8 +1,8 @@
 // The framing of docs/agent-protocol.md: fields, then sections, then `@end`.
 import { gunzipSync } from 'node:zlib'
+import { SECOND } from '#rules/time.js'
 import { cleanText } from '#server/drivers/values.js'
 import { ApiError } from '#server/http/errors.js'
-import { SECOND } from '#server/time.js'
 import { LIMITS } from './limits.js'
 
 const PROTOCOL = '1'

@@ -1,6 +1,6 @@
 // One report, in the terms that the rest of the server uses.
+import { MINUTE, SECOND } from '#rules/time.js'
 import { cleanText } from '#server/drivers/values.js'
-import { MINUTE, SECOND } from '#server/time.js'
 import { describeIdentity, sectionNamed, sectionsNamed } from './facts.js'
 import { LIMITS } from './limits.js'
 import { describeHosts, parseAnswering } from './parse/hosts.js'

@@ -1,6 +1,6 @@
 // When each device should report. Devices that call together share a commit, which spares
 // a small server's disk; a large fleet calling together would swamp it.
-import { SECOND } from '#server/time.js'
+import { SECOND } from '#rules/time.js'
 import { spread } from './names.js'
 
 export const INTERVAL_MS = 10 * SECOND

@@ -1,8 +1,8 @@
 // Takes each report once and in order. Pure: all that is remembered is in the cursor,
 // which is committed together with the observations. What seldom changes is under
 // `cursor.stable`, which is written to disk only when it does.
+import { MINUTE, SECOND } from '#rules/time.js'
 import { publicAddress } from '#server/drivers/addresses.js'
-import { MINUTE, SECOND } from '#server/time.js'
 import { hasEveryFact, NO_FACTS, updateFacts } from './facts.js'
 import { observe } from './observation.js'
 import { INTERVAL_MS } from './pacing.js'

@@ -1,6 +1,6 @@
 // A device's clock may be years off, but its uptime is steady. Every time is therefore
 // the moment of its boot, on the server's clock, plus an uptime.
-import { MINUTE, SECOND } from '#server/time.js'
+import { MINUTE, SECOND } from '#rules/time.js'
 
 // Crystals drift by less than this.
 const MAX_DRIFT = 0.0002

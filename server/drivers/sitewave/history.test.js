@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
+import { DAY, HOUR } from '#rules/time.js'
 import { restartLinkedHistory } from '#server/link/linked-sites.js'
 import { PAGE } from '#server/link/protocol.js'
-import { DAY, HOUR } from '#server/time.js'
 import { assertSame, endOf, startLinked } from './testing/linked.js'
 
 const clients = [{ kind: 'till', count: 2 }, { kind: 'printer' }]

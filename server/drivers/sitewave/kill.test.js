@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { setTimeout as sleep } from 'node:timers/promises'
+import { HOUR } from '#rules/time.js'
 import {
   importSites,
   linkController
@@ -11,7 +12,6 @@ import { pairingCredentials } from '#server/link/testing/backend.js'
 import { onlineDevice } from '#server/testing/equipment.js'
 import { serveInProcess } from '#server/testing/process.js'
 import { startTestServer } from '#server/testing/server.js'
-import { HOUR } from '#server/time.js'
 import { startGoBetween } from './testing/go-between.js'
 import { assertSame, endOf, startLinked } from './testing/linked.js'
 

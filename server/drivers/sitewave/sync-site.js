@@ -1,6 +1,6 @@
 // One exchange for one site: our edits go down, and a page of its changes comes up.
+import { DAY } from '#rules/time.js'
 import { unreachable } from '#server/controllers/failures.js'
-import { DAY } from '#server/time.js'
 import { answerSchema } from './answer.js'
 import { unusable } from './client.js'
 import { idTranslators, newIdKey } from './ids.js'

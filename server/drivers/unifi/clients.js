@@ -1,9 +1,10 @@
-import { insertRows } from '#server/db/bulk.js'
+import { DAY } from '#rules/time.js'
 import { indexBy } from '#server/collections.js'
+import { insertRows } from '#server/db/bulk.js'
 import { differences, inSite } from './inventory.js'
 
 // UniFi remembers every passing phone for ever.
-const RECENT_MS = 31 * 86_400_000
+const RECENT_MS = 31 * DAY
 
 const isWorthListing = ({ name, blocked, seenAt }, now) =>
   name || blocked || seenAt === null || now - seenAt < RECENT_MS

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { DAY, HOUR, MINUTE } from '#server/time.js'
+import { DAY, HOUR, MINUTE } from '#rules/time.js'
 import { planHistory } from './history.js'
 import { error } from './testing/endpoints.js'
 import { MACS } from './testing/estate.js'

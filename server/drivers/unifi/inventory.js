@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto'
+import { HOUR, MINUTE } from '#rules/time.js'
 import { indexBy } from '#server/collections.js'
 
 // A controller that is starting may list only some of its devices.
-const FORGET_AFTER_MS = 3_600_000
+const FORGET_AFTER_MS = HOUR
 // UniFi goes on calling a device pending for a moment after it was told to adopt it.
-const ADOPTION_DELAY_MS = 60_000
+const ADOPTION_DELAY_MS = MINUTE
 
 /** A write of ours to a site, which takes its turn with people's edits. Skipped if the site is gone. */
 export const inSite = ({ services, site }, write) =>

@@ -1,8 +1,8 @@
+import { HOUR } from '#rules/time.js'
 import { isRefusal } from './errors.js'
 import { parseLog, parseOldLog } from './parse/events.js'
 import { listOf, timeOf, uniqueBy, wholeOf } from './parse/values.js'
 
-const HOUR_MS = 3_600_000
 const PAGE_SIZE = 100
 const MOST_PAGES = 30
 const MOST_ROWS = PAGE_SIZE * MOST_PAGES
@@ -27,7 +27,7 @@ const systemLog = (filter) => async (api, from, to) => {
 
 async function oldLog(api, from, to) {
   const rows = await api.post('stat/event', {
-    within: Math.ceil((to - from) / HOUR_MS),
+    within: Math.ceil((to - from) / HOUR),
     _sort: '-time',
     _limit: MOST_ROWS
   })

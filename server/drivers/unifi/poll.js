@@ -1,3 +1,4 @@
+import { DAY } from '#rules/time.js'
 import { groupBy, indexBy } from '#server/collections.js'
 import { loadClients, storeClients } from './clients.js'
 import { ifPossible, unlessRefused, unlessUnreachable } from './errors.js'
@@ -10,7 +11,7 @@ import { parseHealth } from './parse/health.js'
 import { doubtNewlyWired } from './presence.js'
 import { LOG_OVERLAP_MS, readerOf } from './reader.js'
 
-const LOG_KEPT_MS = 7 * 86_400_000
+const LOG_KEPT_MS = 7 * DAY
 
 /** A site that was not polled for this long has a gap, which UniFi's history fills. */
 export const GAP_MS = 90_000

@@ -1,10 +1,11 @@
+import { MINUTE } from '#rules/time.js'
 import { indexBy } from '#server/collections.js'
 
 // Who is really connected. UniFi's list lags its log, keeps clients for minutes
 // after they have gone, and may list a phone that has left as wired.
 
-const GONE_AFTER_MS = 5 * 60_000
-const GRACE_MS = 2 * 60_000
+const GONE_AFTER_MS = 5 * MINUTE
+const GRACE_MS = 2 * MINUTE
 
 const NO_COUNTERS = { rxCounter: null, txCounter: null, uptimeS: null }
 

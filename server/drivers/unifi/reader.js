@@ -1,7 +1,8 @@
+import { MINUTE } from '#rules/time.js'
 import { patienceMs } from '#server/live/device/step.js'
 
 /** UniFi may log an event minutes after its time, so each poll reads this far back. */
-export const LOG_OVERLAP_MS = 10 * 60_000
+export const LOG_OVERLAP_MS = 10 * MINUTE
 
 /**
  * What the log says of a stretch in which UniFi watched and we did not. The device's

@@ -1,3 +1,4 @@
+import { MINUTE } from '#rules/time.js'
 import {
   credentialsRefused,
   throttled,
@@ -9,7 +10,7 @@ const MFA_STATUS = 499
 const MOST_COOKIES = 16
 
 // A sign-in this young that has opened nothing has not expired: it is being refused.
-const YOUNG_MS = 60_000
+const YOUNG_MS = MINUTE
 
 const LOCAL_ACCOUNT =
   'Use a local account without two-factor sign-in, made under Admins in UniFi, or an API key.'

@@ -1,4 +1,4 @@
-import { SECOND } from '#server/time.js'
+import { SECOND } from '#rules/time.js'
 import {
   couldHaveMoved,
   NO_TRAFFIC_KNOWN,

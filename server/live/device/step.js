@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, SECOND } from '#server/time.js'
+import { HOUR, MINUTE, SECOND } from '#rules/time.js'
 
 export const DEFAULT_INTERVAL_S = 10
 const LEAST_PATIENCE_S = 45

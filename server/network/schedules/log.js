@@ -3,8 +3,8 @@
 // A site's ledger holds the plan as last seen and the time up to which it is logged.
 // It is written with the events, under the site's lock, so each is logged once, and
 // with its true time, however late the server or whichever process gets to it.
+import { DAY, SECOND } from '#rules/time.js'
 import { createPacer } from '#server/pacer.js'
-import { DAY, SECOND } from '#server/time.js'
 import { schedulesInUse } from './configuration.js'
 import { advanceSpells, nextLooks } from './spells.js'
 import { nextSwitches, replay, takeOver } from './switches.js'

@@ -1,8 +1,8 @@
 // A spell is one stretch of an SSID's downtime. Each client that was on the SSID gets
 // its events too, but who that was is known only once its access point has reported
 // on that moment, which after an outage may be days later. Until then the spell waits.
+import { DAY, MINUTE, SECOND } from '#rules/time.js'
 import { whereaboutsAt } from '#server/timeline/read/whereabouts.js'
-import { DAY, MINUTE, SECOND } from '#server/time.js'
 
 const LONGEST_WAIT_MS = 7 * DAY
 const LONGEST_PAUSE_MS = 10 * MINUTE

@@ -1,13 +1,14 @@
 import { once } from 'node:events'
 import net from 'node:net'
 import ssh2 from 'ssh2'
+import { MINUTE } from '#rules/time.js'
 import { valueOnce } from '#server/db/values.js'
 import { fingerprintOf } from '../key-crypto.js'
 import { serveConnection } from './connection.js'
 
 const MOST_CONNECTIONS = 64
 const MOST_FROM_ONE_ADDRESS = 10
-const SIGN_IN_LIMIT_MS = 60_000
+const SIGN_IN_LIMIT_MS = MINUTE
 const GOODBYE_MS = 500
 
 const { generateKeyPairSync, parseKey } = ssh2.utils

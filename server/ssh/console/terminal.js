@@ -1,8 +1,9 @@
 // A session's input and output. A terminal has `columns` only if the caller asked for one.
 import { createInterface } from 'node:readline'
+import { MINUTE } from '#rules/time.js'
 import { COMMAND_NAMES, runCommand } from './commands.js'
 
-const IDLE_LIMIT_MS = 30 * 60_000
+const IDLE_LIMIT_MS = 30 * MINUTE
 const LONGEST_LINE_BYTES = 4096
 const WAYS_OUT = ['exit', 'quit', 'logout']
 

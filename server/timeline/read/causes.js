@@ -1,6 +1,6 @@
+import { MINUTE } from '#rules/time.js'
 import { hadWeakSignal } from '../store/movements.js'
 import { WIRED } from '../store/rows.js'
-import { MINUTE } from '#server/time.js'
 import { deedOf } from './details.js'
 import { duration } from './wording.js'
 

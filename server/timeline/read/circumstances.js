@@ -1,3 +1,4 @@
+import { DAY, MINUTE, SECOND } from '#rules/time.js'
 import { distinct, groupBy } from '#server/collections.js'
 import {
   blocksOf,
@@ -7,7 +8,6 @@ import {
   oldestFirst,
   unpacked
 } from '../store/rows.js'
-import { DAY, MINUTE, SECOND } from '#server/time.js'
 
 // What else was going on at a site around a client's event. It is looked up when
 // events are read, so that facts that arrived later are taken into account.

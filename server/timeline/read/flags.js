@@ -1,7 +1,7 @@
-import { selectMany } from '#server/db/bulk.js'
+import { DAY } from '#rules/time.js'
 import { groupBy } from '#server/collections.js'
+import { selectMany } from '#server/db/bulk.js'
 import { during, quickReturnsOf } from '../store/rows.js'
-import { DAY } from '#server/time.js'
 
 // How often in a day a client must come straight back, after a drop or a roam.
 const TIMES_A_DAY = { dropping: 5, bouncing: 6 }

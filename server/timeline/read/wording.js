@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon'
+import { DAY, HOUR, MINUTE, SECOND } from '#rules/time.js'
 import { deviceName } from '#server/equipment/devices.js'
-import { DAY, HOUR, MINUTE, SECOND } from '#server/time.js'
 
 const UNITS = [
   ['days', DAY, 2],

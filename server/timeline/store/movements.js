@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '#server/time.js'
+import { MINUTE, SECOND } from '#rules/time.js'
 import { WIRED } from './rows.js'
 
 // Turns what each access point says about one client (joined, left) into what

@@ -1,6 +1,6 @@
-import { insertRows } from '#server/db/bulk.js'
+import { HOUR, MINUTE } from '#rules/time.js'
 import { clientKey, groupBy } from '#server/collections.js'
-import { HOUR, MINUTE } from '#server/time.js'
+import { insertRows } from '#server/db/bulk.js'
 import { during, packed, rowOf, unpacked } from './rows.js'
 
 // A client with a wrong password retries for ever. Attempts close together make

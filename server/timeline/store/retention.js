@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
-import { DAY } from '#server/time.js'
+import { DAY } from '#rules/time.js'
 import { lastBefore, wanChangesOf } from './rows.js'
 
 // Thirteen months, and a few days so that the longest range is always whole.

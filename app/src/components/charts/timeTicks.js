@@ -1,10 +1,8 @@
 import { range } from 'd3-array'
 import { DateTime, IANAZone } from 'luxon'
 
-const SECOND = 1000
-const MINUTE = 60 * SECOND
-const HOUR = 60 * MINUTE
-const DAY = 24 * HOUR
+import { DAY, HOUR, MINUTE, SECOND } from '#rules/time.js'
+
 const MONTH = 30 * DAY
 
 const STEPS = [

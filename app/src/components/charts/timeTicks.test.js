@@ -1,7 +1,7 @@
 import fc from 'fast-check'
+import { HOUR } from '#rules/time.js'
 import { timeTicks } from './timeTicks'
 
-const HOUR = 3_600_000
 const labels = (from, to, zone, count) =>
   timeTicks({ from: Date.parse(from), to: Date.parse(to) }, zone, count).map(
     (tick) => tick.label

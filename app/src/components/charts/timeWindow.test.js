@@ -1,11 +1,11 @@
 import fc from 'fast-check'
 import { LONGEST_RANGE_MS, SHORTEST_RANGE_MS } from '#rules/ranges.js'
+import { DAY } from '#rules/time.js'
 import { fit, lengthOf, timeScale, zoom } from './timeWindow'
 
 fc.configureGlobal({ seed: 1410 })
 
 const NOW = Date.parse('2027-07-01T12:00:00Z')
-const DAY = 86_400_000
 const windowOf = (length) =>
   fc
     .tuple(fc.integer({ min: NOW - 500 * DAY, max: NOW + 5 * DAY }), length)

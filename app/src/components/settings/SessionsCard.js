@@ -2,6 +2,7 @@ import KeyRound from 'lucide-react-native/icons/key-round'
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone'
 import { useTranslation } from 'react-i18next'
 
+import { DAY } from '#rules/time.js'
 import { useCreateToken, useRevokeSession, useSessions } from 'api'
 import {
   confirmed,
@@ -14,8 +15,6 @@ import {
 } from 'components/common'
 import { TextField } from 'components/form'
 import { Badge, Button, formatAgo } from 'components/ui'
-
-const DAY_MS = 86_400_000
 
 const schema = () =>
   import('#rules/schemas/account.js').then((rules) => rules.apiTokenSchema)
@@ -53,7 +52,7 @@ function Session({
         name={label}
         detail={t(`sessions.${kind}`, {
           ago: formatAgo(lastUsedAt),
-          days: Math.round((new Date(expiresAt) - Date.now()) / DAY_MS)
+          days: Math.round((new Date(expiresAt) - Date.now()) / DAY)
         })}
       />
     </ListRow>

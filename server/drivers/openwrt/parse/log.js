@@ -1,6 +1,6 @@
 // hostapd's log lines, as client events.
+import { SECOND } from '#rules/time.js'
 import { cleanText, jsonObject, listOf, macOf } from '#server/drivers/values.js'
-import { SECOND } from '#server/time.js'
 import { LIMITS } from '../limits.js'
 
 const LINE = /^hostapd(?:\[\d+\])?: (?:([\w.-]{1,32}): )?(.*)/

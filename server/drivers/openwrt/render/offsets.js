@@ -1,7 +1,7 @@
 // A time zone as a table of its lead over UTC, since a device may have no zone data.
 import { LRUCache } from 'lru-cache'
 import { DateTime, IANAZone } from 'luxon'
-import { DAY, SECOND } from '#server/time.js'
+import { DAY, SECOND } from '#rules/time.js'
 
 const YEARS_AHEAD = 10
 const WEEK_S = (7 * DAY) / SECOND

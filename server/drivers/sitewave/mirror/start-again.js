@@ -2,11 +2,11 @@
 // from the start. Ours may be all that is left of the time since, so it is set aside.
 import { randomUUID } from 'node:crypto'
 import { setImmediate as nextTurn } from 'node:timers/promises'
+import { DAY } from '#rules/time.js'
 import { recordAudit } from '#server/audit/record.js'
 import { pick } from '#server/http/edits.js'
 import { isoTime } from '#server/http/range.js'
 import { moveCopy } from '#server/telemetry/copy/receive.js'
-import { DAY } from '#server/time.js'
 
 const EVENTS_AT_ONCE = 500
 const NAME_KEPT = 40

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { HOUR } from '#server/time.js'
+import { HOUR } from '#rules/time.js'
 import { MACS } from '../testing/estate.js'
 import { startImported } from '../testing/imported.js'
 

@@ -1,10 +1,10 @@
 // The stand-in's answers for one site. Each is `[status, body]`.
 import { randomUUID } from 'node:crypto'
+import { HOUR } from '#rules/time.js'
 import { asLogRow, asOldRow, reportRows, withNetworks } from './equipment.js'
 
 const LONGEST_PAGE = 100
-const HOUR_MS = 3_600_000
-const STEP_MS = { '5minutes': 300_000, hourly: HOUR_MS }
+const STEP_MS = { '5minutes': 300_000, hourly: HOUR }
 
 export const ok = (data = []) => [200, { meta: { rc: 'ok' }, data }]
 
@@ -16,7 +16,7 @@ export const error = (status, name) => [
 function report({ site, body, now, unifi }, scale, subject) {
   const step = STEP_MS[scale]
   const keptHours = scale === 'hourly' ? unifi.historyHours : 24
-  const oldest = now - Math.min(keptHours, unifi.historyHours) * HOUR_MS
+  const oldest = now - Math.min(keptHours, unifi.historyHours) * HOUR
   const rows = []
   let time = Math.ceil(Math.max(body.start, oldest) / step) * step
   for (; time <= body.end && time + step <= now; time += step) {
