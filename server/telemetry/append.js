@@ -1,13 +1,13 @@
 import { entryOf } from '#server/collections.js'
 import { insertRows } from '#server/db/bulk.js'
 import { CLIENTS, EQUIPMENT, encodePart } from './format/inbox.js'
-import { DAY, RAW, SLOT_MS, floorTo, horizon } from './tiers.js'
+import { DAY_SLOTS, RAW, SLOT_MS, floorTo, horizon } from './tiers.js'
 
 function slotsOf({ sourceId, from, to }) {
   const first = from / SLOT_MS
   const resolution = (to - from) / SLOT_MS
   const isOnGrid = Number.isInteger(first) && Number.isInteger(resolution)
-  if (!isOnGrid || resolution < 1 || resolution > DAY) {
+  if (!isOnGrid || resolution < 1 || resolution > DAY_SLOTS) {
     throw new RangeError(
       `A batch must span 10 s to 24 h on 10 s boundaries, but ${sourceId} sent ${from} to ${to}`
     )

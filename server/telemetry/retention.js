@@ -1,5 +1,5 @@
 import { createPacer } from '#server/pacer.js'
-import { HOUR, RECEIPTS, TIERS, horizon } from './tiers.js'
+import { HOUR_SLOTS, RECEIPTS, TIERS, horizon } from './tiers.js'
 
 const CHUNKS_PER_DELETE = 100
 
@@ -19,7 +19,7 @@ async function deleteChunks({ db, deadline, pause }, narrow) {
 async function expire(work, site, nowMs) {
   for (const tier of [RECEIPTS, ...TIERS]) {
     // The spare hour is for late batches that were accepted and not yet folded.
-    const lastExpired = horizon(tier, nowMs) - HOUR - tier.window
+    const lastExpired = horizon(tier, nowMs) - HOUR_SLOTS - tier.window
     await deleteChunks(work, (chunks) =>
       chunks
         .where({ siteKey: site.key, level: tier.level })

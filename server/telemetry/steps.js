@@ -1,18 +1,26 @@
 // Chooses a chart's buckets.
 import { DateTime } from 'luxon'
-import { DAY, HOUR, MINUTE, SLOT_MS, TIERS, ceilTo, floorTo } from './tiers.js'
+import {
+  DAY_SLOTS,
+  HOUR_SLOTS,
+  MINUTE_SLOTS,
+  SLOT_MS,
+  TIERS,
+  ceilTo,
+  floorTo
+} from './tiers.js'
 
 const CLOCK_STEPS = [
   ...[1, 2, 3],
-  ...[1, 2, 5, 10, 15, 30].map((minutes) => minutes * MINUTE),
-  ...[1, 2, 4, 6, 12].map((hours) => hours * HOUR)
+  ...[1, 2, 5, 10, 15, 30].map((minutes) => minutes * MINUTE_SLOTS),
+  ...[1, 2, 4, 6, 12].map((hours) => hours * HOUR_SLOTS)
 ]
 
 // `step` is nominal: these follow the site's calendar, clock changes included.
 const CALENDAR_STEPS = [
-  { unit: 'day', step: DAY },
-  { unit: 'week', step: 7 * DAY },
-  { unit: 'month', step: 30 * DAY }
+  { unit: 'day', step: DAY_SLOTS },
+  { unit: 'week', step: 7 * DAY_SLOTS },
+  { unit: 'month', step: 30 * DAY_SLOTS }
 ]
 
 function clockEdges({ from, to }, step) {
@@ -45,7 +53,7 @@ function chooseEdges(range, maxPoints, zone) {
 
   for (const { unit, step } of CALENDAR_STEPS) {
     const isLast = unit === 'month'
-    if (to - from > (step + HOUR) * maxPoints && !isLast) continue
+    if (to - from > (step + HOUR_SLOTS) * maxPoints && !isLast) continue
     const edges = calendarEdges(range, unit, zone)
     if (edges.length - 1 <= maxPoints || isLast) return { step, edges }
   }

@@ -1,9 +1,9 @@
 // The store counts time in slots: whole 10 s steps since the epoch.
 export const SLOT_MS = 10_000
 export const SLOT_S = SLOT_MS / 1000
-export const MINUTE = 6
-export const HOUR = 60 * MINUTE
-export const DAY = 24 * HOUR
+export const MINUTE_SLOTS = 6
+export const HOUR_SLOTS = 60 * MINUTE_SLOTS
+export const DAY_SLOTS = 24 * HOUR_SLOTS
 
 /**
  * Finest first. A tier has one point per `step`, and one row per `window` for
@@ -12,10 +12,34 @@ export const DAY = 24 * HOUR
  * before it, so one row is all it takes to compute a coarser point.
  */
 export const TIERS = [
-  { level: 0, step: 1, window: 5 * MINUTE, shard: 128, kept: 31 * DAY },
-  { level: 1, step: 5 * MINUTE, window: HOUR, shard: 32, kept: 31 * DAY },
-  { level: 2, step: 30 * MINUTE, window: 6 * HOUR, shard: 32, kept: 400 * DAY },
-  { level: 3, step: 2 * HOUR, window: DAY, shard: 32, kept: 400 * DAY }
+  {
+    level: 0,
+    step: 1,
+    window: 5 * MINUTE_SLOTS,
+    shard: 128,
+    kept: 31 * DAY_SLOTS
+  },
+  {
+    level: 1,
+    step: 5 * MINUTE_SLOTS,
+    window: HOUR_SLOTS,
+    shard: 32,
+    kept: 31 * DAY_SLOTS
+  },
+  {
+    level: 2,
+    step: 30 * MINUTE_SLOTS,
+    window: 6 * HOUR_SLOTS,
+    shard: 32,
+    kept: 400 * DAY_SLOTS
+  },
+  {
+    level: 3,
+    step: 2 * HOUR_SLOTS,
+    window: DAY_SLOTS,
+    shard: 32,
+    kept: 400 * DAY_SLOTS
+  }
 ]
 export const RAW = TIERS[0]
 const FINEST_LONG_TERM = TIERS[2]
@@ -37,7 +61,7 @@ export const slotFrom = (ms) => Math.ceil(ms / SLOT_MS)
 
 /** The first slot that a tier still promises to hold. */
 export const horizon = (tier, nowMs) =>
-  floorTo(nowMs / SLOT_MS - tier.kept, HOUR)
+  floorTo(nowMs / SLOT_MS - tier.kept, HOUR_SLOTS)
 
 /**
  * A range in ms as the slots that start inside it. An end that is too old for

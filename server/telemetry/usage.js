@@ -7,7 +7,14 @@ import { layoutOf } from './layouts.js'
 import { FIELDS, SLOTS, START } from './samples.js'
 import { scan } from './scan.js'
 import { Tallies } from './tallies.js'
-import { DAY, RAW, TIERS, floorTo, shardOf, toSlotRange } from './tiers.js'
+import {
+  DAY_SLOTS,
+  RAW,
+  TIERS,
+  floorTo,
+  shardOf,
+  toSlotRange
+} from './tiers.js'
 
 const COARSEST = TIERS.at(-1)
 const CHUNKS_PER_SCAN = 1000
@@ -88,7 +95,10 @@ export async function usage(store, { siteId, from, to, macs }) {
   const pause = createPacer()
   const tallies = new Tallies()
   for (let start = range.from; start < range.to;) {
-    const end = Math.min(range.to, floorTo(start, DAY) + (days + 1) * DAY)
+    const end = Math.min(
+      range.to,
+      floorTo(start, DAY_SLOTS) + (days + 1) * DAY_SLOTS
+    )
     const slice = { from: start, to: end }
     const found = await scan(store, siteId, slice, COARSEST, {
       kind: KINDS.client
