@@ -4,6 +4,8 @@ import { SetupError } from '#server/setup-error.js'
 
 const EARLIEST = '2026-01-01'
 const LONGEST_DOUBT_MS = 7 * DAY
+// A long weekend. Doubting shorter stops, a machine that is mostly off would never delete.
+const LONGEST_USUAL_STOP_MS = 4 * DAY
 const STORED = 'clock'
 
 /**
@@ -19,7 +21,7 @@ export function refuseUnsetClock(now) {
 
 /**
  * A clock that is years ahead makes all history look old enough to delete. So time
- * that we did not see pass, in a jump or while stopped, is doubted for as long again.
+ * that we did not see pass, in a jump or a long stop, is doubted for as long again.
  */
 export async function createClockWatch(services, steady = performance) {
   const { db, clock, log } = services
@@ -48,8 +50,9 @@ export async function createClockWatch(services, steady = performance) {
   if (stored) {
     const { at, doubtMs } = JSON.parse(stored)
     const gapMs = clock.now() - at
-    doubt(doubtMs + gapMs)
-    if (gapMs > DAY || gapMs < -MINUTE) {
+    const isOdd = gapMs > LONGEST_USUAL_STOP_MS || gapMs < -MINUTE
+    doubt(doubtMs + (isOdd ? gapMs : 0))
+    if (isOdd) {
       const then = new Date(at).toISOString()
       warn(gapMs, `It was ${then} in the last run. Check the clock.`)
     }

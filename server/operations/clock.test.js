@@ -61,13 +61,16 @@ test('a clock that is already ahead at start is doubted, across restarts, until 
   assert.equal(second.isInDoubt(), false)
 })
 
-test('a nightly restart holds up deleting only for as long as it took', async (t) => {
+test('a machine that is off at night and at weekends still deletes', async (t) => {
   const { warnings, start, pass } = await watchedClock(t)
   await (await start()).remember()
-  pass(HOUR)
-  const clockWatch = await start()
-  pass(HOUR)
-  assert.equal(clockWatch.isInDoubt(), false)
+  for (const hoursOff of [16, 16, 64]) {
+    pass(hoursOff * HOUR)
+    const clockWatch = await start()
+    pass(8 * HOUR)
+    assert.equal(clockWatch.isInDoubt(), false)
+    await clockWatch.remember()
+  }
   assert.deepEqual(warnings, [])
 })
 
