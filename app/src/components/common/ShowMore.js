@@ -11,7 +11,7 @@ const idOf = ({ id }) => id
 /**
  * Draws the `first` items with `children(shown)`, and as many again at each
  * press, since a thousand at once would freeze the screen. An item that was
- * added meanwhile is drawn wherever it stands, so that a save always shows.
+ * added or moved down meanwhile is drawn wherever it stands, so that a save shows.
  */
 export function ShowMore({
   items,
@@ -21,10 +21,19 @@ export function ShowMore({
 }) {
   const { t } = useTranslation('parts')
   const [limit, setLimit] = useState(first)
-  const [known] = useState(() => new Set(items.map(keyOf)))
-  const added = items.slice(limit).filter((item) => !known.has(keyOf(item)))
-  const shown = [...items.slice(0, limit), ...added.slice(-first)]
+  const [hidden, setHidden] = useState(
+    () => new Set(items.slice(first).map(keyOf))
+  )
+  const strays = items.slice(limit).filter((item) => !hidden.has(keyOf(item)))
+  const shown = [...items.slice(0, limit), ...strays.slice(-first)]
   const left = items.length - shown.length
+
+  function showMore() {
+    const rest = items.slice(limit * 2).map(keyOf)
+    setHidden(new Set(rest.filter((key) => hidden.has(key))))
+    setLimit(limit * 2)
+  }
+
   return (
     <>
       {children(shown)}
@@ -37,7 +46,7 @@ export function ShowMore({
             small
             variant="outline"
             label={t('showMore')}
-            onPress={() => setLimit(limit * 2)}
+            onPress={showMore}
           />
         </Row>
       )}
