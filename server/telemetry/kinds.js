@@ -57,5 +57,12 @@ export function macToNumber(mac) {
   return number
 }
 
+const BYTE_TEXTS = Array.from({ length: 256 }, (_, byte) =>
+  byte.toString(16).padStart(2, '0')
+)
+const BYTE_PLACES = [40, 32, 24, 16, 8, 0].map((bits) => 2 ** bits)
+
 export const numberToMac = (number) =>
-  number.toString(16).padStart(12, '0').match(/../g).join(':')
+  BYTE_PLACES.map((place) => BYTE_TEXTS[Math.floor(number / place) % 256]).join(
+    ':'
+  )
