@@ -17,6 +17,8 @@ import { VirtualRows } from './VirtualRows'
 
 const EDGES = 24
 const NARROW_BELOW = 720
+// Cards differ in height, so a flick stops at the last one that is drawn.
+const SCREENS_OF_CARDS = 9
 const rowLayout = (_, index) => ({
   index,
   length: ROW_HEIGHT,
@@ -117,6 +119,7 @@ export function Table({
         <VirtualRows
           role="list"
           style={styles.cards}
+          windowSize={SCREENS_OF_CARDS}
           aria-label={label}
           {...listing}
         />
