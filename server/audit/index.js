@@ -6,10 +6,10 @@ import { countRows } from '#server/db/schema.js'
 import { csvReply, formatParameter, zonedTime } from '#server/http/csv.js'
 import { invalid } from '#server/http/errors.js'
 import {
-  foldText,
   limitParameter,
   searchParameter,
-  sortBy
+  sortBy,
+  wordsOf
 } from '#server/http/lists.js'
 import { isoTime, parseTime, timeParameter } from '#server/http/range.js'
 import { createPacer } from '#server/pacer.js'
@@ -53,7 +53,7 @@ function applyFilters(events, { siteId, actorId, action, from, to, q }) {
   else if (action) whereLike(events, 'action', `${escapeLike(action)}.%`)
   if (from) events.where('at', '>=', parseTime('from', from))
   if (to) events.where('at', '<', parseTime('to', to))
-  for (const word of q ? foldText(q).split(/\s+/) : []) {
+  for (const word of q ? wordsOf(q) : []) {
     whereLike(events, 'searchText', `%${escapeLike(word)}%`)
   }
 }

@@ -8,10 +8,12 @@ import {
   listQuery,
   matcherFor,
   pageOf,
-  sortBy
+  sortBy,
+  wordsOf
 } from '#server/http/lists.js'
 import { indexBy } from '#server/collections.js'
 import { clientsOf, presentClient } from './clients.js'
+import { deviceNames } from './devices.js'
 
 const SORTS = {
   name: (client) => client.label,
@@ -77,11 +79,25 @@ const FINDING_COLUMNS = ['mac', 'name', 'hostname', 'ip', 'blocked']
 const SORTS_OF_THE_ROW = ['name', 'mac', 'maker', 'ip']
 const DETAIL_FOR = { rssiDbm: 'signal', usage: 'usage', flagged: 'flag' }
 
-function detailsFor({ q, status, kind, apId }, sort) {
+/** Most searches name no network or device, and need not know where clients are. */
+async function mayNamePlace({ db, site, services }, q) {
+  const places = [
+    ...(await services.live.ssidsInUse(db, site.id)),
+    ...(await deviceNames(db, site.id)).values()
+  ]
+  return wordsOf(q).some((word) => matcherFor(word)(places))
+}
+
+async function detailsFor(call, sort) {
+  const { q, status, kind, apId } = call.query
   const key = sort.replace(/^-/, '')
-  const isFiltered = q || status || kind || apId
-  if (!isFiltered && SORTS_OF_THE_ROW.includes(key)) return []
-  return ['presence', DETAIL_FOR[key], DETAIL_FOR[status]]
+  const needsPresence =
+    !SORTS_OF_THE_ROW.includes(key) ||
+    status ||
+    kind ||
+    apId ||
+    (q && (await mayNamePlace(call, q)))
+  return needsPresence ? ['presence', DETAIL_FOR[key], DETAIL_FOR[status]] : []
 }
 
 const siteClients = ({ db, site }) => db('clients').where({ siteId: site.id })
@@ -89,7 +105,7 @@ const siteClients = ({ db, site }) => db('clients').where({ siteId: site.id })
 async function findClients(call, sort) {
   const rows = await selectMany(siteClients(call), FINDING_COLUMNS)
   rows.sort((a, b) => (a.mac < b.mac ? -1 : 1))
-  const clients = await clientsOf(call, rows, detailsFor(call.query, sort))
+  const clients = await clientsOf(call, rows, await detailsFor(call, sort))
   return clients.filter(filterFor(call.query))
 }
 

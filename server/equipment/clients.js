@@ -4,7 +4,7 @@ import { notFound } from '#server/http/errors.js'
 import { isoTime } from '#server/http/range.js'
 import { scheduleStates } from '#server/network/schedules/configuration.js'
 import { distinct } from '#server/collections.js'
-import { deviceName } from './devices.js'
+import { deviceNames } from './devices.js'
 import { loadMakers } from './makers.js'
 
 export const clientLabel = ({ name, hostname, mac }) => name ?? hostname ?? mac
@@ -60,10 +60,7 @@ const NEVER_SEEN = {
 const DETAILS = {
   async presence({ db, site, services }, clients) {
     const places = await services.live.presence(db, site.id, macsIfFew(clients))
-    const devices = await db('devices')
-      .where({ siteId: site.id })
-      .select('id', 'name', 'hostname', 'model', 'serial')
-    const apNames = new Map(devices.map((row) => [row.id, deviceName(row)]))
+    const apNames = await deviceNames(db, site.id)
     for (const client of clients) {
       Object.assign(client, places.get(client.mac) ?? NEVER_SEEN)
       client.apName = apNames.get(client.apId) ?? null

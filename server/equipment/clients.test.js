@@ -49,6 +49,9 @@ test('a client shows its maker, place and usage, under any spelling of its MAC',
 test('the list is searched, filtered, sorted and paged on the server', async () => {
   assert.deepEqual(await macsFor('q=TILL+cafe'), [TILL])
   assert.deepEqual(await macsFor('q=daa1.1900'), [PHONE])
+  assert.deepEqual(await macsFor('q=till+DOCK'), [TILL])
+  const { ssid } = await owner.get(`${clients}/${TILL}`)
+  assert.deepEqual(await macsFor(`q=till+${ssid}`), [TILL])
   assert.deepEqual(await macsFor('status=offline'), [SCANNER])
   assert.deepEqual(await macsFor('status=online&sort=rssiDbm'), [PHONE, TILL])
 

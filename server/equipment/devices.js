@@ -6,6 +6,14 @@ export function deviceName({ name, hostname, model, serial }) {
   return name ?? hostname ?? (model ? `${model} (${serial.slice(-5)})` : serial)
 }
 
+/** The names of a site's devices, by id. */
+export async function deviceNames(db, siteId) {
+  const rows = await db('devices')
+    .where({ siteId })
+    .select('id', 'name', 'hostname', 'model', 'serial')
+  return new Map(rows.map((row) => [row.id, deviceName(row)]))
+}
+
 function statusOf(row, state) {
   if (row.adoption !== 'adopted') return 'pending'
   if (!state) return row.silentSince ? 'offline' : 'adopting'

@@ -26,9 +26,11 @@ const withoutAccents = (text) =>
 /** Lower case and without accents, so that "cafe" finds "Café". */
 export const foldText = (text) => withoutAccents(text).toLowerCase()
 
+export const wordsOf = (q) => foldText(q).split(/\s+/)
+
 /** Tests whether an item's texts hold every word of `q`, or its MAC holds `q` in any spelling. */
 export function matcherFor(q) {
-  const words = foldText(q).split(/\s+/)
+  const words = wordsOf(q)
   // Digits with dots are part of an IP address, unless grouped as 0011.2233.
   const looksLikeIp = /^\d{0,3}(\.\d{0,3})+$/.test(q)
   const digits = looksLikeIp ? null : macDigits(q)

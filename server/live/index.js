@@ -5,7 +5,8 @@ import {
   readDevices,
   readPresence,
   readSignals,
-  readSites
+  readSites,
+  readSsidsInUse
 } from './views.js'
 
 // Long enough for a site's devices, which report together, to share one commit.
@@ -29,6 +30,7 @@ export function createLive(services) {
     devices: (db, siteIds) => readDevices(db, siteIds, clock.now()),
     device: (db, deviceId) => readDevice(db, deviceId, clock.now()),
     sites: (db, siteIds) => readSites(db, siteIds, clock.now()),
+    ssidsInUse: readSsidsInUse,
     presence: (db, siteId, macs) => readPresence(db, siteId, macs, clock.now()),
     signals: readSignals,
     close: commits.flush

@@ -145,6 +145,10 @@ export async function readPresence(db, siteId, macs, now) {
   return presence
 }
 
+/** The networks that a site's clients are on, or were last. */
+export const readSsidsInUse = (db, siteId) =>
+  db('client_presence').where({ siteId }).distinct().pluck('ssid')
+
 /** The signal in dBm, by MAC, of those `clients` that an access point lists now. */
 export async function readSignals(db, clients) {
   const onWifi = clients.filter(({ online, apId }) => online && apId)

@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon'
 import { DAY, HOUR, MINUTE, SECOND } from '#rules/time.js'
-import { deviceName } from '#server/equipment/devices.js'
+import { deviceNames } from '#server/equipment/devices.js'
 
 const UNITS = [
   ['days', DAY, 2],
@@ -20,10 +20,7 @@ export const plural = (count, noun) =>
 
 /** Names devices and times as a site's people know them. */
 export async function loadWording(db, site) {
-  const devices = await db('devices')
-    .where({ siteId: site.id })
-    .select('id', 'name', 'hostname', 'model', 'serial')
-  const names = new Map(devices.map((row) => [row.id, deviceName(row)]))
+  const names = await deviceNames(db, site.id)
   const format = (pattern) => (at) =>
     DateTime.fromMillis(at, { zone: site.timezone, locale: 'en' }).toFormat(
       pattern
