@@ -1,3 +1,4 @@
+import { LINK_LIMITS, refuseOversized } from '#server/http/limits.js'
 import { urlOf } from '#server/tls/addresses.js'
 import { isTrusted } from './certificates.js'
 import { deadlineOf, within } from './deadline.js'
@@ -27,9 +28,12 @@ async function readBody(stream, maxBytes) {
   return Buffer.concat(chunks)
 }
 
-function jsonOrUndefined(bytes) {
+/** Undefined for what is not JSON, or would take too much memory once parsed. */
+export function jsonOrUndefined(bytes) {
+  const text = bytes.toString()
   try {
-    return JSON.parse(bytes)
+    refuseOversized(text, LINK_LIMITS)
+    return JSON.parse(text)
   } catch {
     return undefined
   }

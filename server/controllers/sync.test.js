@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { isPostgres } from '#server/db/open.js'
 import { until } from '#server/testing/until.js'
-import { openConnection } from './connection.js'
+import { jsonOrUndefined, openConnection } from './connection.js'
 import { createLeases } from './leases.js'
 import { retryDelayMs } from './scheduler.js'
 import { startBackend } from './testing/backend.js'
@@ -73,6 +73,12 @@ test('an endless answer is cut off at the size limit', async (t) => {
   await assert.rejects(connection.request('/', { maxBytes: 1000 }), {
     advice: /larger/
   })
+})
+
+test('an answer of millions of tiny values is never parsed', () => {
+  const listOf = (length) => Buffer.from(`[${'{},'.repeat(length - 1)}{}]`)
+  assert.equal(jsonOrUndefined(listOf(50_000)).length, 50_000)
+  assert.equal(jsonOrUndefined(listOf(5_000_000)), undefined)
 })
 
 test('an outage is one entry however often it is retried, and shows on the board', async (t) => {

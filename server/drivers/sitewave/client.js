@@ -2,6 +2,7 @@
 import { promisify } from 'node:util'
 import { gunzip } from 'node:zlib'
 import Joi from 'joi'
+import { jsonOrUndefined } from '#server/controllers/connection.js'
 import {
   credentialsRefused,
   unreachable,
@@ -61,11 +62,9 @@ async function textOf({ headers, bytes }) {
 }
 
 function parsed(text, schema) {
-  let json
-  try {
-    json = JSON.parse(text)
-  } catch {
-    throw unusable('it is not JSON.')
+  const json = jsonOrUndefined(text)
+  if (json === undefined) {
+    throw unusable('it is not JSON, or holds more than Sitewave accepts.')
   }
   const { value, error } = schema.required().validate(json)
   if (error) throw unusable(error.message)
