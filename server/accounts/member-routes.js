@@ -2,6 +2,7 @@ import { grantSchema } from '#rules/schemas/account.js'
 import { changesBetween } from '#server/http/edits.js'
 import { conflict, notFound } from '#server/http/errors.js'
 import { wholeList } from '#server/http/lists.js'
+import { removeKeysAddedBy } from '#server/ssh/key-routes.js'
 import { addGrant, checkGrant, removeGrants } from './grants.js'
 
 async function membersOf({ db, accountId }) {
@@ -55,6 +56,7 @@ async function withdrawAccess(call, { member, ownerCount }) {
     .where({ createdBy: member.id })
     .whereIn('siteId', db('sites').where({ accountId }).select('id'))
     .delete()
+  await removeKeysAddedBy(call, member.id)
 }
 
 async function changeMember(call) {

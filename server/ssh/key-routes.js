@@ -124,6 +124,7 @@ async function addKey(call) {
     id: randomUUID(),
     accountId: controller.accountId,
     controllerId: controller.id,
+    addedBy: call.user.id,
     label: body.label ?? labelOf(key),
     publicKey: key.line,
     fingerprint,
@@ -150,14 +151,22 @@ async function relabelKey(call) {
   return { ...current, ...value }
 }
 
-async function removeKey(call) {
-  const { db, item } = call
+async function removeKey(call, item = call.item) {
+  const { db } = call
   await db('ssh_keys').where({ id: item.id }).delete()
   await advanceSites(db, item.controllerId)
   const controller = await db('controllers')
     .where({ id: item.controllerId })
     .first()
   await auditKey(call, 'sshKey.delete', item, controller)
+}
+
+/** Nothing shows who holds a key, so it may be a way back in for whoever added it. */
+export async function removeKeysAddedBy(call, addedBy) {
+  const { db, accountId } = call
+  for (const key of await db('ssh_keys').where({ accountId, addedBy })) {
+    await removeKey(call, key)
+  }
 }
 
 function wakeController({ services, item }, result) {

@@ -151,3 +151,25 @@ test(
     await holds('')
   }
 )
+
+test('the keys that an owner added leave with them', async (t) => {
+  const { backend, owner, keysPath, addKey, sync, readConsole } =
+    await startWithKeys(t)
+  const leaver = await backend.addMember(owner, 'owner', [])
+  await leaver.post(keysPath, { publicKey: newPublicKey(), label: 'Theirs' })
+  const kept = await addKey(newPublicKey(), 'Ours')
+  assert.equal((await readConsole()).keys.length, 2)
+
+  const { id } = await leaver.get('/me')
+  await owner.delete(`/accounts/${owner.accountId}/members/${id}`)
+  await sync()
+  assert.deepEqual(
+    (await readConsole()).keys.map(({ fingerprint }) => fingerprint),
+    [kept.fingerprint]
+  )
+  const { items } = await owner.get('/audit?action=sshKey.delete')
+  assert.deepEqual(
+    items.map(({ target }) => target),
+    ['Theirs']
+  )
+})

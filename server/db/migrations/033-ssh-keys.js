@@ -7,6 +7,7 @@ export const up = (db) =>
       idColumn(table)
       parentColumn(table, 'accountId', 'accounts')
       parentColumn(table, 'controllerId', 'controllers')
+      parentColumn(table, 'addedBy', 'users')
       table.text('label').notNullable()
       table.text('publicKey').notNullable()
       table.text('fingerprint').notNullable()

@@ -31,9 +31,15 @@ export function newPublicKey() {
 export async function storeSshKey({ services: { db, clock } }, controller) {
   const { line, bytes } = parsePublicKey(newPublicKey())
   const id = randomUUID()
+  const { accountId } = controller
+  const owner = await db('account_members')
+    .where({ accountId, isOwner: true })
+    .orderBy('joinedAt')
+    .first()
   await db('ssh_keys').insert({
     id,
-    accountId: controller.accountId,
+    accountId,
+    addedBy: owner.userId,
     controllerId: controller.id,
     label: 'Laptop',
     publicKey: line,
