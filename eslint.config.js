@@ -1,6 +1,7 @@
 import js from '@eslint/js'
 import reactHooks from 'eslint-plugin-react-hooks'
 import globals from 'globals'
+import { UCODE_GLOBALS } from './agent/testing/ucode/language.js'
 
 const forbidImports = (...group) => ({
   'no-restricted-imports': [
@@ -18,6 +19,22 @@ export default [
       eqeqeq: ['error', 'always', { null: 'ignore' }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error'
+    }
+  },
+  {
+    // The agent keeps to the part of ucode that is also JavaScript.
+    files: ['agent/ucode/*.uc'],
+    languageOptions: {
+      sourceType: 'commonjs',
+      globals: Object.fromEntries(
+        UCODE_GLOBALS.map((name) => [name, 'readonly'])
+      )
+    },
+    rules: {
+      eqeqeq: 'off',
+      // ucode refuses a constant in "for (… in …)".
+      'prefer-const': 'off',
+      'no-use-before-define': 'error'
     }
   },
   {

@@ -3,66 +3,46 @@
 # but they expire, and vanish when an interface restarts.
 # The file holds the server's token, then one MAC a line.
 
-# Older hostapd overflows above 35 minutes.
-BAN_MS=1800000
 BAN_RENEWAL_S=600
 BANS_RENEWED=-$BAN_RENEWAL_S
 
-# A list that the flash had no room for is in RAM.
-bans_file() {
-  if [ -f "$RAM/bans" ]; then echo "$RAM/bans"; else echo "$FLASH/bans"; fi
+# Sets BANS_FILE. A list that the flash had no room for is in RAM.
+find_bans() {
+  BANS_FILE=$FLASH/bans
+  [ ! -f "$RAM/bans" ] || BANS_FILE=$RAM/bans
 }
 
+# A device that has changed sites holds the old site's bans in its configuration.
 blocked_macs() {
-  local file
-  file=$(bans_file)
-  [ ! -f "$file" ] || tail -n +2 "$file"
+  find_bans
+  [ ! -f "$BANS_FILE" ] || tail -n +2 "$BANS_FILE"
+  config_part bans
 }
 
-banned_macs() {
-  blocked_macs
-  resting_macs
-}
-
-# ban OBJECT MAC MILLISECONDS: zero lifts the ban.
-ban() {
-  call "$1" del_client \
-    "{\"addr\":\"$2\",\"reason\":1,\"deauth\":true,\"ban_time\":$3}"
+# Works out $RAM/banned afresh, and puts it in force.
+refresh_bans() {
+  { blocked_macs && resting_macs; } | grep . >"$RAM/banned.new"
+  if [ -s "$RAM/banned" ] || [ -s "$RAM/banned.new" ]; then
+    run_ucode bans "$RAM/banned.new" "$RAM/banned"
+  fi
+  mv "$RAM/banned.new" "$RAM/banned"
+  read_neighbours
+  enforce_cuts
 }
 
 enforce_bans() {
-  local macs object mac held renewing=
-  macs=$(banned_macs)
-  enforce_cuts "$macs"
-  [ -n "$macs" ] || return 0
-  if [ $((NOW - BANS_RENEWED)) -ge "$BAN_RENEWAL_S" ]; then
-    renewing=1 BANS_RENEWED=$NOW
+  local renew=
+  if [ -s "$RAM/banned" ]; then
+    [ $((NOW - BANS_RENEWED)) -lt "$BAN_RENEWAL_S" ] || renew=renew BANS_RENEWED=$NOW
+    run_ucode bans "$RAM/banned" /dev/null "$renew"
   fi
-  for object in $(access_points); do
-    held=
-    [ -n "$renewing" ] || held=$(call "$object" list_bans)
-    for mac in $macs; do
-      case $held in *"$mac"*) ;; *) ban "$object" "$mac" "$BAN_MS" ;; esac
-    done
-  done
-}
-
-# Lifts our bans, except on the MACs in the argument.
-lift_bans() {
-  local mac object
-  for mac in $(banned_macs); do
-    case ${1:-} in *"$mac"*) continue ;; esac
-    for object in $(access_points); do ban "$object" "$mac" 0; done
-  done
+  enforce_cuts
 }
 
 # replace_bans TOKEN
 replace_bans() {
-  local macs
   # Single stations only: hostapd takes the broadcast address to mean everyone.
-  macs=$(reply_section bans | grep -E '^[0-9a-f][02468ace](:[0-9a-f]{2}){5}$')
-  lift_bans "$macs $(resting_macs)"
-  printf '%s\n%s\n' "$1" "$macs" >"$RAM/bans"
+  { echo "$1" && reply_section bans | grep -E '^[0-9a-f][02468ace](:[0-9a-f]{2}){5}$'; } >"$RAM/bans"
   ! save bans <"$RAM/bans" || rm "$RAM/bans"
-  enforce_bans
+  refresh_bans
 }

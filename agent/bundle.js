@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto'
-import { readFileSync } from 'node:fs'
+import { readdirSync, readFileSync } from 'node:fs'
 
 const read = (name) => readFileSync(new URL(name, import.meta.url), 'utf8')
 
@@ -11,9 +11,19 @@ const withChecksum = (text) => ({
 /** One word for a POSIX shell, whatever it contains. */
 export const shellQuote = (text) => `'${text.replaceAll("'", "'\\''")}'`
 
+const ucodeWriters = readdirSync(new URL('ucode', import.meta.url))
+  .filter((name) => name.endsWith('.uc'))
+  .sort()
+  .map(
+    (name) =>
+      `cat >"$RAM/ucode/${name}" <<'END_OF_UCODE'\n${read(`ucode/${name}`)}END_OF_UCODE`
+  )
+
 // One file can be replaced in one step, so an update is never half done.
 const bundled = withChecksum(
-  read('main.sh').replace(/^\. \.\/(\w+\.sh)$/gm, (line, name) => read(name))
+  read('main.sh')
+    .replace(/^\. \.\/(\w+\.sh)$/gm, (line, name) => read(name))
+    .replace(/^ +cp \.\/ucode\/.*$/m, () => ucodeWriters.join('\n'))
 )
 const installScript = read('install.sh')
 

@@ -36,10 +36,30 @@ checksum() {
   sha256sum "$1" | cut -d ' ' -f 1
 }
 
+# run_ucode PROGRAM ARGUMENTS
+run_ucode() {
+  local file="$RAM/ucode/$1.uc"
+  shift
+  ucode -L "$RAM/ucode/*.uc" -- "$file" "$@"
+}
+
+# What runs every 10 s reads files with the shell alone: each new process costs
+# a small router several milliseconds.
+
+# read_first VARIABLE FILE: its first line, or nothing.
+read_first() {
+  if [ -f "$2" ]; then read -r "${1?}" <"$2"; else read -r "${1?}" </dev/null; fi
+}
+
+print_file() {
+  local line
+  [ ! -f "$1" ] || while read -r line; do printf '%s\n' "$line"; done <"$1"
+}
+
 # Prints "NAME first-line-of-FILE", or nothing if there is no such line.
 field_from() {
-  local value=
-  [ -f "$2" ] && read -r value <"$2"
+  local value
+  read_first value "$2"
   [ -z "$value" ] || printf '%s %s\n' "$1" "$value"
 }
 
@@ -79,6 +99,8 @@ wait_for() {
 
 prepare_ram() {
   mkdir -p "$RAM/queue" "$RAM/facts"
+  write_ucode
+  echo @end | gzip >"$RAM/end.gz"
   forget_facts
   AGENT_CHECKSUM=$(checksum "$0")
   read -r BOOT_ID <"$ROOT/proc/sys/kernel/random/boot_id"

@@ -32,19 +32,26 @@ fail_config() {
 note_applied() {
   rm -rf "$TRIAL"
   drop_unused_files
+  save_lists
   SEND_WANTED=1
 }
 
+# Fails unless downtime has switched a network, which the caller must then reload.
 follow_parts() {
   refresh_files
   write_keys
   config_part downtime >"$RAM/downtime"
-  enforce_downtime afresh
+  follow_downtime
 }
 
-# Not every release reloads strongSwan and PoE by itself.
+# reload_services OCCASION. Not every release reloads strongSwan and PoE by itself.
 reload_services() {
-  follow_parts
+  local switched=
+  ! follow_parts || switched=1
+  case $REPLACED in
+    *wireless* | *network*) log "Wi-Fi: reloading for $1" && { [ -z "$switched" ] || wifi reload; } ;;
+    *) [ -z "$switched" ] || reload_for_schedule ;;
+  esac
   reload_config
   case $REPLACED in *ipsec*) "$ROOT/etc/init.d/swanctl" restart ;; esac
   case $REPLACED in *poe*) call poe reload ;; esac
@@ -107,7 +114,7 @@ install_staged() {
 # The reply's parts, with those in force in the place of each "@keep FEATURE".
 print_offer() {
   awk -v applied="$FLASH/applied" '
-    /^@/ { inside = /^@(uci|files|downtime|keys)/ }
+    /^@/ { inside = /^@(uci|files|lists|downtime|keys)/ }
     inside { print }
     /^@keep / {
       feature = $2
@@ -122,10 +129,14 @@ print_offer() {
 
 # fetch_offered_files TOKEN. Trying for ever would hold back every other feature.
 fetch_offered_files() {
-  reply_section files >"$RAM/wanted"
-  if [ ! -s "$RAM/wanted" ] || fetch_files "$RAM/wanted"; then
+  local needed
+  needed=$(reply_section files | sums)
+  # shellcheck disable=SC2046,SC2086 # Lists of checksums.
+  if fetch_files $needed $(reply_section lists | sums); then
     FAILED_DOWNLOADS=0
-    return 0
+    move_to_flash $needed && return
+    fail_config "$1" "The device's flash is full"
+    return 1
   fi
   FAILED_DOWNLOADS=$(((FAILED_DOWNLOADS + 1) % DOWNLOAD_TRIES))
   [ "$FAILED_DOWNLOADS" != 0 ] || fail_config "$1" "The device could not download a file that it needs"
@@ -136,7 +147,7 @@ fetch_offered_files() {
 try_config() {
   local packages reason
   # The server offers it again once this trial is over, or a download has failed.
-  ! on_trial || return 0
+  ! on_trial && [ "$NOW" -ge "$NEXT_TRIAL_AT" ] || return 0
   # The same token may come again, and its last failure must not pass for a new one.
   forget_failure
   print_offer >"$RAM/offer"
@@ -151,7 +162,7 @@ try_config() {
   elif ! reason=$(stage_config "$1" $packages); then
     fail_config "$1" "$reason"
   elif [ -z "$(changed_packages)" ] && save applied <"$RAM/applied"; then
-    follow_parts
+    ! follow_parts || reload_for_schedule
     note_applied
   elif open_trial && install_staged; then
     log "Trying configuration $1"
@@ -159,7 +170,7 @@ try_config() {
     place_files >>"$RAM/stale-services"
     reason=$(firewall_complaint)
     [ -z "$reason" ] || { roll_back "The firewall refused a rule: $reason" && REPLACED=; }
-    reload_services
+    reload_services "a deploy"
   elif on_trial; then
     roll_back "The device's flash is full"
   else

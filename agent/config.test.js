@@ -59,17 +59,12 @@ describe('deploying', needsProgram('busybox'), () => {
     const { device, owner, deploy } = await adoptedDevice(t)
     const { path, progress } = await deploy({ bands: ['5'] })
     await advanceUntil(device, hasState(progress, 'applied'))
-    for (const [ssid, encryption] of [
-      ['Mine', 'psk2'],
-      ['Cafe', 'none']
-    ]) {
-      const options = { device: 'radio1', mode: 'ap', ssid, encryption }
-      await device.run(`uci set wireless.${ssid}=wifi-iface`)
-      for (const [name, value] of Object.entries(options)) {
-        await device.run(`uci set wireless.${ssid}.${name}=${value}`)
-      }
-    }
-    await device.run('uci commit && wifi')
+    await device.addOwnNetwork({ device: 'radio1', ssid: 'Mine' })
+    await device.addOwnNetwork({
+      device: 'radio1',
+      ssid: 'Cafe',
+      encryption: 'none'
+    })
     await device.advance(12)
 
     await owner.put(path, { name: 'Renamed' })
@@ -105,7 +100,7 @@ describe('deploying', needsProgram('busybox'), () => {
     await deploy()
     await device.advance(12)
 
-    assert.match(sentTexts(device).join(''), /^@wireless\n{}$/m)
+    assert.match(sentTexts(device).join(''), /^@wireless\n{ ?}$/m)
     assert.doesNotMatch(
       sentTexts(device).join(''),
       /^(applied|trying|failed) /m
@@ -156,12 +151,12 @@ describe('deploying', needsProgram('busybox'), () => {
     assert.deepEqual(settingsOf(device), before)
   })
 
-  it('waits for a radio that listens for radar', async (t) => {
+  it('waits for a radio that hears radar four times', async (t) => {
     const { device, deploy } = await adoptedDevice(t)
-    device.faults.radarS = 220
+    device.faults.radarWaits = 5
 
     const { progress } = await deploy()
-    await device.advance(215)
+    await device.advance(295)
     assert.equal((await progress()).state, 'deploying')
 
     await advanceUntil(device, hasState(progress, 'applied'))

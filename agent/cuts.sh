@@ -4,48 +4,35 @@
 
 CUT_TABLE='inet sitewave'
 
-# without_gateways MACS: all that comes from the internet bears a gateway's MAC.
-without_gateways() {
-  { ip -4 route show; ip -6 route show; ip neigh show; } | awk -v macs="$1" '
-    $1 == "default" { for (i = 2; i < NF; i++) if ($i == "via") gateway[$(i + 1), $(i + 3)] = 1 }
-    $4 == "lladdr" && gateway[$1, $3] { gsub($5, "", macs) }
-    END { print macs }'
-}
-
-# addresses_of MACS: a packet on its way to a client has no MAC yet. A client can
-# claim any address, so each holds only on the interface where it did.
-addresses_of() {
-  ip neigh show | awk -v macs="$1" \
-    '$4 == "lladdr" && $1 !~ /^fe80:/ && index(macs, $5) { print "\"" $3 "\" . " $1 }'
-}
-
-# print_refusal MATCH: the rules for the values on standard input, if there are any.
-print_refusal() {
-  local values
-  values=$(grep . | sort -u | tr '\n' ,)
-  [ -n "$values" ] || return 0
-  echo "$1 { $values } meta l4proto tcp reject with tcp reset"
-  echo "$1 { $values } reject"
-}
-
-# print_cut_table MACS. The chain is ahead of fw4's, which offloads and accepts
-# open connections before any rule.
-print_cut_table() {
-  local macs addresses
-  macs=$(without_gateways "$1")
-  addresses=$(addresses_of "$macs")
-  cat <<END
-table $CUT_TABLE
-delete table $CUT_TABLE
-table $CUT_TABLE {
-  chain cut {
-    type filter hook forward priority filter - 2;
-    $(echo "$macs" | print_refusal 'ether saddr')
-    $(echo "$addresses" | grep -vF : | print_refusal 'oifname . ip daddr')
-    $(echo "$addresses" | grep -F : | print_refusal 'oifname . ip6 daddr')
-  }
-}
-END
+# Writes the table to $RAM/cuts, and fails if it is the same as before.
+# - All that comes from the internet bears a gateway's MAC, so that is left out.
+# - A packet on its way to a client has no MAC yet. A client can claim any
+#   address, so each holds only on the interface where it did.
+# - The chain is ahead of fw4's, which offloads and accepts open connections before any rule.
+write_cut_table() {
+  { ip -4 route show; ip -6 route show; } >"$RAM/routes"
+  awk -v table="$CUT_TABLE" -v file="$RAM/cuts" '
+    function refuse(what, values) {
+      if (values == "") return ""
+      what = "    " what " { " values " } "
+      return what "meta l4proto tcp reject with tcp reset\n" what "reject\n"
+    }
+    FILENAME ~ /banned$/ { banned[$1]; next }
+    $1 == "default" { for (i = 2; i < NF; i++) if ($i == "via") gateway[$(i + 1), $(i + 3)] }
+    $4 != "lladdr" || !($5 in banned) { next }
+    ($1, $3) in gateway { delete banned[$5] }
+    $1 !~ /^fe80:/ { owner["\"" $3 "\" . " $1] = $5 }
+    END {
+      for (mac in banned) macs = macs mac ", "
+      for (place in owner) if (owner[place] in banned) places[place ~ /:/] = places[place ~ /:/] place ", "
+      text = "table " table "\ndelete table " table "\ntable " table " {\n  chain cut {\n"
+      text = text "    type filter hook forward priority filter - 2;\n" refuse("ether saddr", macs)
+      text = text refuse("oifname . ip daddr", places[0]) refuse("oifname . ip6 daddr", places[1]) "  }\n}\n"
+      while ((getline line <file) > 0) before = before line "\n"
+      close(file)
+      if (text == before) exit 1
+      printf "%s", text >file
+    }' "$RAM/banned" "$RAM/routes" "$RAM/neighbours"
 }
 
 # Offloaded connections pass no chain. A reload of fw4 makes its flow table
@@ -55,24 +42,22 @@ recall_offloaded() {
 }
 
 lift_cuts() {
-  ! has_program nft || nft delete table "$CUT_TABLE" 2>/dev/null
+  nft delete table "$CUT_TABLE" 2>/dev/null
   rm -f "$RAM/cuts" "$RAM/uncut"
 }
 
-# enforce_cuts MACS. A failure is kept in $RAM/uncut for the server, and tried again.
+# A failure is kept in $RAM/uncut for the server, and tried again.
 enforce_cuts() {
   local errors
   has_program nft || return 0
-  if [ -z "$1" ]; then
+  if [ ! -s "$RAM/banned" ]; then
     [ ! -f "$RAM/cuts" ] || lift_cuts
     return 0
   fi
-  print_cut_table "$1" >"$RAM/cuts.new"
   # Stopping or flushing the firewall deletes every table.
-  if [ ! -f "$RAM/uncut" ] && cmp -s "$RAM/cuts.new" "$RAM/cuts"; then
+  if ! write_cut_table && [ ! -f "$RAM/uncut" ]; then
     ! nft list table "$CUT_TABLE" >/dev/null 2>&1 || return 0
   fi
-  mv "$RAM/cuts.new" "$RAM/cuts"
   if errors=$({ nft -f "$RAM/cuts" && recall_offloaded; } 2>&1); then
     rm -f "$RAM/uncut"
   else

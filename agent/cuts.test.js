@@ -127,12 +127,12 @@ const FIREWALL = `table inet fw4 {
 const AGENT = fileURLToPath(new URL('.', import.meta.url))
 
 // One turn of the agent, with a MAC that is blocked and one that is in its downtime.
-const ENFORCE = `cd "$1"; . ./bans.sh; . ./cuts.sh; . ./downtime.sh
-  RAM=/run FLASH=/run NOW=0
-  has_program() { :; }; access_points() { :; }
+const ENFORCE = `cd "$1"; for part in bans cuts downtime report; do . ./$part.sh; done
+  RAM=/run FLASH=/run
+  has_program() { :; }; run_ucode() { :; }; config_part() { :; }
   printf 'token\\n%s\\n' "$2" >/run/bans
   echo "\${3:+client $3}" >/run/off
-  enforce_bans`
+  refresh_bans`
 
 async function routerLab(t) {
   const lab = await startLab(t)

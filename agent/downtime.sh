@@ -4,29 +4,33 @@
 
 # Made by a hook when NTP has set the clock.
 NTP_MARK=$ROOT/tmp/sitewave-clock-set
+# What makes a network nameless, hidden and full. See switch_off.
+PARKED='ssid=sitewave-off ignore_broadcast_ssid=1 max_num_sta=0'
+CHECKED_MINUTE=none
 
 # note_server_time SECONDS
 note_server_time() {
   ! is_number "$1" || echo $(($1 - NOW)) >"$RAM/booted-at"
 }
 
-# Prints nothing if the time is unknown: after a power cut the clock is hours off.
-trusted_time() {
-  local booted_at
-  if [ -f "$RAM/booted-at" ] && read -r booted_at <"$RAM/booted-at"; then
-    echo $((booted_at + NOW))
+# Sets TIME, to nothing if it is unknown: after a power cut the clock is hours off.
+read_time() {
+  read_first TIME "$RAM/booted-at"
+  if [ -n "$TIME" ]; then
+    TIME=$((TIME + NOW))
   elif [ -f "$NTP_MARK" ]; then
-    date +%s
+    TIME=$(date +%s)
   fi
 }
 
 lacks_clock() {
-  [ -s "$RAM/downtime" ] && [ -z "$(trusted_time)" ]
+  [ -s "$RAM/downtime" ] && [ ! -f "$RAM/booted-at" ] && [ ! -f "$NTP_MARK" ]
 }
 
-# "network SECTION" and "client MAC" for whatever should be off now.
+# Writes "network SECTION" and "client MAC" to $RAM/off.new for whatever should be
+# off now. Fails if that is what $RAM/off has.
 list_off() {
-  awk -v now="$(trusted_time)" '
+  awk -v now="$TIME" -v before="$RAM/off" '
     now == "" { exit }
     $1 == "offset" { if (now + 0 >= $2 + 0) offset = $3; next }
     {
@@ -34,39 +38,81 @@ list_off() {
       minute = (int((now + offset) / 60) + 4 * 1440) % 10080
       for (i = 3; i <= NF; i++) {
         split($i, range, "-")
-        if (minute >= range[1] + 0 && minute < range[2] + 0) { print $1, $2; next }
+        if (minute >= range[1] + 0 && minute < range[2] + 0) { off = off $1 " " $2 "\n"; next }
       }
-    }' "$RAM/downtime"
+    }
+    END {
+      printf "%s", off
+      while ((getline line <before) > 0) known = known line "\n"
+      exit (off == known)
+    }' "$RAM/downtime" >"$RAM/off.new"
 }
 
 resting_macs() {
   [ ! -s "$RAM/off" ] || sed -n 's/^client //p' "$RAM/off"
 }
 
+# Deleting also undoes what someone else's commit has saved.
+switch_on() {
+  local option
+  uci -q revert "wireless.$1.disabled"
+  uci -q delete "wireless.$1.disabled"
+  uci -q revert "wireless.$1.hostapd_bss_options"
+  uci -q get "wireless.$1.hostapd_bss_options" | grep -qF "$PARKED" || return 0
+  for option in $PARKED; do uci -q del_list "wireless.$1.hostapd_bss_options=$option"; done
+}
+
+# switch_off SECTION. These Wi-Fi scripts head each network with a comment that
+# hostapd counts as part of the one before, so taking a network out would restart
+# its neighbour or the radio. While its radio has others, it keeps its place instead.
+switch_off() {
+  local option
+  if grep -qs 'Setup interface' "$ROOT/usr/share/ucode/wifi/ap.uc" &&
+    grep -qxF "$(uci -q get "wireless.$1.device")" "$RAM/busy-radios"; then
+    for option in $PARKED; do uci -q add_list "wireless.$1.hostapd_bss_options=$option"; done
+  else
+    uci -q set "wireless.$1.disabled=1"
+  fi
+}
+
+networks_in() {
+  awk '$1 == "network" && !seen[$2]++ { print $2 }' "$@"
+}
+
 # Nothing is committed, which spares the flash. Fails if nothing changed.
 switch_networks() {
-  local section option wanted status=1
-  # shellcheck disable=SC2013 # A list of plain names.
-  for section in $(awk '$1 == "network" && !seen[$2]++ { print $2 }' "$RAM/downtime" "$RAM/off"); do
-    uci -q get "wireless.$section" >/dev/null || continue
-    option=wireless.$section.disabled wanted=
-    ! grep -qxF "network $section" "$RAM/off.new" || wanted=1
-    [ "$(uci -q get "$option")" != "$wanted" ] || continue
-    uci -q revert "$option"
-    # An empty value also undoes what someone else's commit has saved.
-    uci -q set "$option=$wanted"
-    status=0
-  done
+  local section before
+  before=$(uci -q -X show wireless | sort)
+  for section in $(networks_in "$RAM/downtime" "$RAM/off"); do switch_on "$section"; done
+  uci -q -X show wireless | enabled_networks | while read -r section _ radio _; do
+    grep -qxF "network $section" "$RAM/off.new" || echo "$radio"
+  done >"$RAM/busy-radios"
+  for section in $(networks_in "$RAM/off.new"); do switch_off "$section"; done
+  [ "$(uci -q -X show wireless | sort)" != "$before" ]
+}
+
+# Fails if there is nothing to reload.
+follow_downtime() {
+  local status=1
+  : >>"$RAM/off"
+  read_time
+  list_off
+  ! grep -q '^network' "$RAM/downtime" "$RAM/off" || ! switch_networks || status=0
+  mv "$RAM/off.new" "$RAM/off"
+  refresh_bans
   return "$status"
 }
 
-# enforce_downtime [afresh]
+reload_for_schedule() {
+  log "Wi-Fi: reloading for a schedule"
+  wifi reload
+}
+
+# Schedules switch on the minute.
 enforce_downtime() {
-  [ -s "$RAM/downtime" ] || [ -s "$RAM/off" ] || return 0
-  : >>"$RAM/off"
-  list_off >"$RAM/off.new"
-  [ -n "${1:-}" ] || ! cmp -s "$RAM/off.new" "$RAM/off" || return 0
-  ! switch_networks || wifi reload
-  lift_bans "$(blocked_macs && cat "$RAM/off.new")"
-  mv "$RAM/off.new" "$RAM/off"
+  [ -s "$RAM/downtime" ] || return 0
+  read_time
+  [ "$((${TIME:-0} / 60))" != "$CHECKED_MINUTE" ] || return 0
+  CHECKED_MINUTE=$((${TIME:-0} / 60))
+  ! list_off || ! follow_downtime || reload_for_schedule
 }

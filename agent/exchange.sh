@@ -42,16 +42,16 @@ print_envelope() {
   print_identity
   echo "server $SERVER"
   describe_config
-  field_from bans "$(bans_file)"
+  find_bans
+  field_from bans "$BANS_FILE"
   field_from uncut "$RAM/uncut"
+  print_file "$RAM/lists"
+  describe_trial
 }
 
 start_request() {
-  {
-    print_envelope | gzip
-    print_oldest_reports
-    echo @end | gzip
-  } >"$RAM/request"
+  print_envelope >"$RAM/envelope"
+  { gzip <"$RAM/envelope" && print_oldest_reports "$RAM/end.gz"; } >"$RAM/request"
   start_download /agent/report "$RAM/reply" --post-file="$RAM/request"
   REQUEST_PID=$DOWNLOAD_PID
   REQUEST_STARTED=$NOW
@@ -63,13 +63,13 @@ read_reply() {
   local name value within=fields
   REPLY_STATUS='' REPLY_MESSAGE='' REPLY_ACK='' REPLY_NEXT='' REPLY_PROBE=''
   REPLY_UPDATE='' REPLY_COMMAND='' REPLY_REFRESH='' REPLY_TIME='' REPLY_SERVER=''
-  REPLY_BANS='' REPLY_CONFIG='' REPLY_UNKNOWN_PART='' REPLY_RETURNING=''
+  REPLY_BANS='' REPLY_CONFIG='' REPLY_UNKNOWN_PART='' REPLY_RETURNING='' REPLY_AWAITED=''
   while read -r name value || [ -n "$name" ]; do
     case $within:$name in
       *:@end) return 0 ;;
       *:@bans) within=bans REPLY_BANS=$value ;;
       *:@config) within=config REPLY_CONFIG=$value ;;
-      config:@uci | config:@files | config:@downtime | config:@keys | config:@keep) ;;
+      config:@uci | config:@files | config:@lists | config:@downtime | config:@keys | config:@keep) ;;
       config:@*) REPLY_UNKNOWN_PART=$name ;;
       *:@*) within=other ;;
       fields:status) REPLY_STATUS=$value ;;
@@ -80,6 +80,7 @@ read_reply() {
       fields:time) REPLY_TIME=$value ;;
       fields:server) REPLY_SERVER=$value ;;
       fields:update) REPLY_UPDATE=$value ;;
+      fields:awaited) REPLY_AWAITED=$value ;;
       fields:returning) REPLY_RETURNING=1 ;;
       fields:refresh) REPLY_REFRESH=1 ;;
       fields:restart | fields:uninstall) REPLY_COMMAND=$name ;;
@@ -128,19 +129,19 @@ move_to() {
 }
 
 follow_orders() {
+  local probe
   # Commands come first: the server sends them only once.
   case $REPLY_COMMAND in
     restart) call system reboot && exit ;;
     uninstall) uninstall_agent ;;
   esac
   end_probation
-  note_server_time "$REPLY_TIME"
-  [ "$(field_from host "$FLASH/probe")" = "${REPLY_PROBE:+host $REPLY_PROBE}" ] ||
-    printf '%s\n' "$REPLY_PROBE" | save probe
+  read_first probe "$FLASH/probe"
+  [ "$probe" = "$REPLY_PROBE" ] || printf '%s\n' "$REPLY_PROBE" | save probe
   [ -z "$REPLY_BANS" ] || replace_bans "$REPLY_BANS"
-  confirm_trial "$REQUEST_STARTED"
+  confirm_trial "$REQUEST_STARTED" "$REPLY_AWAITED"
   # A newer agent may be needed to understand the configuration.
-  [ -z "$REPLY_UPDATE" ] || try_update "$REPLY_UPDATE"
+  try_update "$REPLY_UPDATE"
   if [ -n "$REPLY_CONFIG" ]; then
     try_config "$REPLY_CONFIG"
   else
@@ -157,8 +158,14 @@ finish_request() {
   elif [ "$REPLY_STATUS" = adopted ] || [ "$REPLY_STATUS" = pending ]; then
     note_contact "$REPLY_STATUS"
     [ -z "$REPLY_REFRESH" ] || forget_facts
+    note_server_time "$REPLY_TIME"
     follow_acknowledgement
-    [ "$REPLY_STATUS" = pending ] || follow_orders
+    if [ "$REPLY_STATUS" = adopted ]; then
+      follow_orders
+    else
+      end_probation
+      try_update "$REPLY_UPDATE"
+    fi
   else
     note_contact "refused. ${REPLY_MESSAGE:-It does not know this device: paste a new install line.}"
     PAUSED_UNTIL=$((NOW + REFUSED_PAUSE_S))

@@ -15,7 +15,6 @@ AUTHORITY=$FLASH/authority.crt
 INTERVAL_S=10
 
 . ./common.sh
-. ./condense.sh
 . ./report.sh
 . ./queue.sh
 . ./exchange.sh
@@ -29,19 +28,27 @@ INTERVAL_S=10
 . ./update.sh
 . ./setup.sh
 
-# One process owns all state. Only the request and the ping run in the
-# background, so a server that hangs never delays a report.
+# The server replaces the copying with the programs' text.
+write_ucode() {
+  mkdir -p "$RAM/ucode"
+  cp ./ucode/*.uc "$RAM/ucode/"
+}
+
+# One process owns all state. Only the request, the ping and the listener run in
+# the background, so a server that hangs never delays a report.
 run() {
   read -r SERVER KEY <"$FLASH/server" || die "Not enrolled: paste an install line."
   prepare_ram
   read_uptime
-  follow_parts
+  ! follow_parts || reload_for_schedule
   REPORT_DUE=$NOW
   while :; do
     if [ "$NOW" -ge "$REPORT_DUE" ]; then
       REPORT_DUE=$((NOW + INTERVAL_S))
+      tend_listener
       watch_trial
       enforce_downtime
+      read_neighbours
       enforce_bans
       queue_report
       start_probe
@@ -65,6 +72,8 @@ show_status() {
   echo "Last contact: $(cat "$RAM/contact" 2>/dev/null || echo none)"
   describe_config
   field_from "Clients on a cable are not cut off:" "$RAM/uncut"
+  ! grep -qs ^unsaved "$RAM/lists" || echo "A domain list does not fit on flash, and is kept in RAM."
+  ! grep -qs ^missing "$RAM/lists" || echo "A domain list is not enforced until the server sends it."
   ! lacks_clock || echo "The time is unknown, so scheduled downtime is not enforced."
 }
 

@@ -18,7 +18,7 @@ queue_report() {
   SEQUENCE=$((SEQUENCE + 1))
   file=$RAM/queue/$((NAME_BASE + SEQUENCE)).report
   if take_report "$SEQUENCE" && gzip <"$RAM/report" >"$RAM/report.gz" && mv "$RAM/report.gz" "$file"; then
-    LOG_CURSOR=$LOG_END
+    read -r LOG_CURSOR <"$RAM/log-end"
   else
     forget_facts
   fi
@@ -72,12 +72,15 @@ drop_oldest() {
   } | requeue "$2" "$1" && forget_facts
 }
 
-# What fits in one request: the oldest pack, or else every single report.
+# print_oldest_reports END: what fits in one request, which is the oldest pack or
+# else every single report, and then that file.
 print_oldest_reports() {
+  local end="$1"
   set -- "$RAM/queue/"*
   case $1 in
-    *.report) cat "$@" ;;
-    *.packed | *.sparse | *.bare) cat "$1" ;;
+    *.report) cat "$@" "$end" ;;
+    *.packed | *.sparse | *.bare) cat "$1" "$end" ;;
+    *) cat "$end" ;;
   esac
 }
 

@@ -3,7 +3,7 @@ import { statSync } from 'node:fs'
 import { describe, it } from 'node:test'
 import { needsProgram } from '#server/testing/programs.js'
 import { flashFiles } from './testing/folder.js'
-import { adoptedDevice, PHONE, sentTexts } from './testing/site.js'
+import { adoptedDevice, LAPTOP, PHONE, sentTexts } from './testing/site.js'
 
 const headingsOf = (text) => text.match(/^@[\w-]+/gm)
 
@@ -61,6 +61,32 @@ describe('reporting', needsProgram('busybox'), () => {
     assert.deepEqual([wan.status, availability.outages], ['up', []])
   })
 
+  it('records one outage for a restart of the router', async (t) => {
+    const { device, owner, site, clock } = await adoptedDevice(t, {
+      router: true
+    })
+    await owner.put(site, { probeHost: '192.0.2.1' })
+    await device.advance(50)
+    const lastReportAt = Date.parse(
+      (await owner.get(`${site}/devices`)).items[0].lastContactAt
+    )
+
+    device.faults.uplink = 'down'
+    await device.reboot(() => clock.advance(60_000))
+    await device.advance(25)
+    device.faults.uplink = 'up'
+    await device.advance(60)
+
+    const { outages } = (await owner.get(`${site}/dashboard`)).availability
+    assert.deepEqual(
+      outages.map(({ from, to }) => [
+        Date.parse(from) - lastReportAt,
+        Math.round((Date.parse(to) - lastReportAt) / 20_000)
+      ]),
+      [[0, 5]]
+    )
+  })
+
   it('keeps 25 clients within 8 kB, and repeats no facts', async (t) => {
     const { device } = await adoptedDevice(t, { ownNetwork: true })
     for (let n = 10; n < 35; n += 1) {
@@ -83,16 +109,17 @@ describe('reporting', needsProgram('busybox'), () => {
     ])
   })
 
-  it("sends no Wi-Fi password, and no log line but hostapd's", async (t) => {
+  it('sends no Wi-Fi password, and only the log lines that the server understands', async (t) => {
     const { device, deploy } = await adoptedDevice(t, { ownNetwork: true })
-    await deploy({ password: 'till and scanner' })
+    // hostapd logs it in a line of its configuration.
+    await deploy({ password: `x: AP-STA-CONNECTED ${LAPTOP} till and scanner` })
     device.log.write('dropbear[99]: Bad password for "root" hostapd: x')
     device.join(PHONE)
     await device.advance(45)
 
     const sent = sentTexts(device).join('')
 
-    assert.match(sent, /"ssid": "Shop"/)
+    assert.match(sent, /"ssid": ?"Shop"/)
     assert.match(sent, /AP-STA-CONNECTED/)
     assert.doesNotMatch(sent, /till and scanner|owner’s secret|dropbear[[:]/)
   })

@@ -3,7 +3,14 @@ import { createHash } from 'node:crypto'
 import { describe, it } from 'node:test'
 import { needsProgram } from '#server/testing/programs.js'
 import { startTestServer } from '#server/testing/server.js'
-import { adoptedDevice, PHONE, sentTexts, settingsOf } from './testing/site.js'
+import {
+  adoptedDevice,
+  LAPTOP,
+  PHONE,
+  sentTexts,
+  settingsOf,
+  ssidsOnAir
+} from './testing/site.js'
 
 const KEYS = '/etc/dropbear/authorized_keys'
 
@@ -98,10 +105,12 @@ describe('a router', needsProgram('busybox'), () => {
     assert.deepEqual(device.errors, [])
   })
 
-  it('keeps a large list off the flash, and fetches it again after a restart', async (t) => {
+  /** A profile with a typed domain, a built-in category, and 400 kB of an added list. */
+  async function largeFilter(t, freeFlashKb) {
     const setting = await router(t)
     const { device, owner, site } = setting
-    const filter = await filterPhone(setting, [])
+    device.faults.freeFlashKb = freeFlashKb
+    const filter = await filterPhone(setting, ['typed.example'])
     const domains = Array.from(
       { length: 20_000 },
       (_, index) =>
@@ -114,11 +123,74 @@ describe('a router', needsProgram('busybox'), () => {
     })
     await owner.put(filter, { categories: ['ads'] })
     await device.advance(45)
-    assert.deepEqual(device.files.list('/etc/sitewave/store'), [])
+    return {
+      device,
+      gaps: async () =>
+        (await owner.get(filter)).listGaps.map(({ gap }) => gap),
+      enforced: () =>
+        ['typed.example', 'doubleclick.net', domains.at(-1)].map((domain) =>
+          placedFiles(device).includes(`server=/${domain}/`)
+        )
+    }
+  }
 
+  it('keeps a large list over a restart without the server, where the flash has room', async (t) => {
+    const { device, gaps, enforced } = await largeFilter(t, 8000)
+    device.faults.uplink = 'down'
     await device.reboot()
+
+    assert.deepEqual(enforced(), [true, true, true])
+    assert.deepEqual(await gaps(), [])
+  })
+
+  it('keeps all but a list that has no room, and says so', async (t) => {
+    const { device, gaps, enforced } = await largeFilter(t, 700)
+    assert.deepEqual(await gaps(), ['unsaved'])
+
+    device.faults.rewriteAnswer = (path, text) =>
+      path === '/agent/file' ? 'cut short' : text
+    await device.reboot()
+    assert.deepEqual(enforced(), [true, true, false])
+    await device.advance(22)
+    assert.deepEqual(await gaps(), ['missing'])
+
+    device.faults.rewriteAnswer = null
+    await device.advance(22)
+    assert.deepEqual(enforced(), [true, true, true])
+    assert.deepEqual(await gaps(), ['unsaved'])
+    assert.deepEqual(device.errors, [])
+  })
+
+  it("keeps a site's blocks, schedules and filters until another's configuration replaces them", async (t) => {
+    const setting = await router(t)
+    const { device, owner, site, deploy, clock } = setting
+    await filterPhone(setting, ['games.example'])
+    device.join(LAPTOP)
+    const { id: scheduleProfileId } = await owner.post(`${site}/schedules`, {
+      name: 'Night',
+      blocks: [{ day: 2, start: '22:00', end: '23:00' }]
+    })
+    await deploy({ bands: ['5'], scheduleProfileId })
+    await device.advance(45)
+    await owner.put(`${site}/clients/${LAPTOP}`, { blocked: true })
     await device.advance(12)
-    assert.ok(placedFiles(device).includes(domains.at(-1)))
+    const restrictions = () => [
+      device.join(LAPTOP),
+      placedFiles(device).includes('games.example'),
+      ssidsOnAir(device)
+    ]
+
+    const other = `/sites/${(await owner.addSite({ name: 'Other' })).id}`
+    await device.run((await owner.post(`${other}/enrolment`, {})).installLine)
+    clock.set(Date.parse('2027-01-05T22:00+01:00'))
+    await device.reboot()
+    await device.advance(22)
+    assert.deepEqual(restrictions(), [false, true, ['Back office']])
+
+    await owner.post(`${other}/devices`, { serial: device.serial })
+    await device.advance(60)
+    assert.deepEqual(restrictions(), [true, false, ['Back office']])
+    assert.deepEqual(device.errors, [])
   })
 
   it("adds and removes SSH keys beside the owner's own", async (t) => {

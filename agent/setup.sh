@@ -20,7 +20,8 @@ find_serial() {
 # enrol CODE
 enrol() {
   prepare_ram
-  take_report 0
+  read_neighbours
+  take_report 0 || die "Could not read this device. Sitewave needs the packages ucode, ucode-mod-fs and ucode-mod-ubus."
   {
     print_identity
     printf 'code %s\nserial %s\n' "$1" "$SERIAL"
@@ -66,19 +67,26 @@ write_keep_list() {
     /etc/hotplug.d/ntp/50-sitewave /usr/sbin/sitewave /lib/upgrade/keep.d/sitewave >"$KEEP_LIST"
 }
 
-# What another site told the device, apart from the way back to the originals.
-# The token that is left tells the server that there is something to take back.
-forget_orders() {
-  lift_bans
-  lift_cuts
-  rm -f "$FLASH/bans" "$FLASH/probe"
-  [ ! -f "$FLASH/applied" ] || { echo elsewhere && undo_commands; } | save applied
+# The old site's Wi-Fi stays on until the new site's configuration replaces it, and
+# so does all that restricts it. The token tells the server that there is
+# something to take back. SSH keys go at once.
+leave_site() {
+  local macs
+  macs=$(blocked_macs)
+  if [ -f "$FLASH/applied" ] || [ -n "$macs" ]; then
+    {
+      echo elsewhere
+      print_applied | awk '/^@/ { dropped = /^@(keys|bans)/ } NR > 1 && !dropped'
+      printf '@bans\n%s\n' "$macs"
+    } | save applied || return
+  fi
+  rm -f "$FLASH/bans" "$RAM/bans" "$FLASH/probe"
 }
 
 start_afresh() {
-  ! on_trial || { roll_back "The agent was set up again" && reload_services; }
-  rm -f "$FLASH/failed"
-  [ -n "$REPLY_RETURNING" ] || forget_orders
+  ! on_trial || { roll_back "The agent was set up again" && reload_services "a rollback"; }
+  rm -f "$FLASH/failed" "$RAM/failed" "$RAM/interrupted"
+  [ -n "$REPLY_RETURNING" ] || leave_site
 }
 
 # install_agent SERVER CODE FOLDER: the folder has the authority's certificate.
@@ -93,8 +101,9 @@ install_agent() {
   enrol "$2"
 
   [ ! -f "$SERVICE" ] || "$SERVICE" stop 2>/dev/null
-  [ -n "$known_key" ] || rm -rf "$agent_ram"
-  rm -f "$agent_ram/failed" "$agent_ram/interrupted" "$agent_ram/bans"
+  RAM=$agent_ram
+  [ -n "$known_key" ] || rm -rf "$RAM/queue" "$RAM/position"
+  prepare_ram
   chmod 755 "$0"
   if ! {
     mkdir -p "$FLASH" && start_afresh &&
@@ -116,17 +125,15 @@ uninstall_agent() {
   # When the server asks, the service is this very process.
   trap '' TERM
   [ -n "${SERVER:-}" ] || "$SERVICE" stop 2>/dev/null
-  mkdir -p "$RAM"
+  prepare_ram
   read_uptime
   roll_back "The agent was removed"
-  lift_bans
-  lift_cuts
   # shellcheck disable=SC2046 # A list of plain names.
   if ! stage_originals $(undo_commands | packages_in) || ! install_staged; then
     die "Could not restore the original settings, so the agent is still installed."
   fi
-  rm -f "$FLASH/applied"
-  reload_services
+  rm -f "$FLASH/applied" "$FLASH/bans" "$RAM/bans"
+  reload_services "the agent's removal"
 
   "$SERVICE" disable
   rm -rf "$FLASH" "$RAM" "$FILES" "$PROGRAM" "$NTP_HOOK" "$KEEP_LIST" "$SERVICE"

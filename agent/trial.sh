@@ -9,7 +9,11 @@ SETTLE_S=15
 TRIAL_S=180
 # A weather radar channel must be silent for ten minutes first.
 RADAR_TRIAL_S=780
-RADAR_WAIT_SEEN=0
+# Longer than another device needs to undo a change of its own, and to report.
+OTHERS_TRIAL_S=240
+# For the devices that a trial cut off to be heard again, so that the next misses them too.
+OTHERS_RETURN_S=60
+NEXT_TRIAL_AT=0
 
 on_trial() {
   [ -f "$TRIAL/applied" ]
@@ -17,7 +21,7 @@ on_trial() {
 
 open_trial() {
   local package
-  rm -rf "$TRIAL" "$RAM/reached"
+  rm -rf "$TRIAL" "$RAM/reached" "$RAM/awaited"
   mkdir -p "$TRIAL/config" || return
   for package in $(changed_packages); do
     cp -p "$CONFIG/$package" "$TRIAL/config/" || return
@@ -30,6 +34,8 @@ open_trial() {
 # Prints the first network of ours that is not on the air.
 silent_network() {
   local section ifname radio
+  # A radio that was down already must not hold back a change that leaves it alone.
+  [ -f "$TRIAL/config/wireless" ] || [ -f "$TRIAL/config/network" ] || return 0
   uci -q -X show wireless | enabled_networks | while read -r section ifname radio _; do
     case $section in sitewave_*) ;; *) continue ;; esac
     if ! call "hostapd.$ifname" get_status | grep -q '"status": "ENABLED"'; then
@@ -39,42 +45,53 @@ silent_network() {
   done
 }
 
-listening_for_radar() {
-  local object
-  for object in $(access_points); do
-    call "$object" get_status
-  done | grep -q '"cac_active": true'
+# A change to these can cut other devices off, which only the server can see.
+describe_trial() {
+  local started package
+  on_trial && read_first started "$RAM/trial-started" || return 0
+  for package in network firewall ipsec; do
+    [ ! -f "$TRIAL/config/$package" ] || { echo "rewired $((NOW - started))" && return; }
+  done
 }
 
-# confirm_trial UPTIME: the server has answered a request sent at that time.
+# confirm_trial UPTIME AWAITED: the server has answered a request sent at that
+# time, and names the other device that it has not heard since the change, if any.
 confirm_trial() {
   local started
   on_trial && read -r started <"$RAM/trial-started" || return 0
   [ "$1" -ge $((started + SETTLE_S)) ] || return 0
   : >"$RAM/reached"
-  [ -z "$(silent_network)" ] || return 0
+  printf '%s\n' "$2" >"$RAM/awaited"
+  [ -z "$2" ] && [ -z "$(silent_network)" ] || return 0
   mv "$TRIAL/applied" "$FLASH/applied" && sync && note_applied
 }
 
+# After the wait, the network needs time to start and the server to answer.
+listening_for_radar() {
+  local until
+  read_first until "$RAM/radar"
+  [ -n "$until" ] && [ "$NOW" -le $((until + 60)) ]
+}
+
 watch_trial() {
-  local started=0 silent
+  local started age awaited silent
   on_trial || return 0
-  [ ! -f "$RAM/trial-started" ] || read -r started <"$RAM/trial-started"
-  [ $((NOW - started)) -ge "$TRIAL_S" ] || return 0
-  if [ -f "$RAM/reached" ] && [ $((NOW - started)) -lt "$RADAR_TRIAL_S" ]; then
-    if listening_for_radar; then
-      RADAR_WAIT_SEEN=$NOW
-    fi
-    # After the wait, the network needs time to start and the server to answer.
-    [ $((NOW - RADAR_WAIT_SEEN)) -gt 60 ] || return 0
-  fi
-  silent=$(silent_network)
-  if [ -f "$RAM/reached" ] && [ -n "$silent" ]; then
+  read_first started "$RAM/trial-started"
+  read_first awaited "$RAM/awaited"
+  age=$((NOW - ${started:-0}))
+  [ "$age" -ge "$TRIAL_S" ] || return 0
+  if [ -n "$awaited" ]; then
+    [ "$age" -ge "$OTHERS_TRIAL_S" ] || return 0
+    NEXT_TRIAL_AT=$((NOW + OTHERS_RETURN_S))
+    roll_back "$awaited could not reach the server after the change"
+  elif [ -f "$RAM/reached" ] && [ "$age" -lt "$RADAR_TRIAL_S" ] && listening_for_radar; then
+    return 0
+  elif [ -f "$RAM/reached" ] && silent=$(silent_network) && [ -n "$silent" ]; then
     roll_back "The network $silent did not start"
   else
     roll_back "The device could not reach the server after the change"
   fi
-  reload_services
+  reload_services "a rollback"
 }
 
 # roll_back REASON: safe to repeat, should the power fail in the middle.

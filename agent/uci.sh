@@ -59,21 +59,24 @@ stage_originals() {
   commit_copies
 }
 
-# shellcheck disable=SC2086 # A list of plain names.
-print_original_settings() {
-  local files package packages='wireless network dhcp firewall ipsec'
-  files=$(cd "$CONFIG" && md5sum $packages system 2>/dev/null)
-  if [ "$files" != "$ORIGINALS_READ_FROM" ]; then
-    stage_originals $packages system || return
-    for package in $packages system.ntp; do show_copy "$package"; done |
-      awk -F '[.=]' -v secrets="$SECRETS" '
-        /^(wireless|network|dhcp|firewall|ipsec|system)\./ {
-          if (/^[a-z]+\.[A-Za-z0-9_]+=/) print
-          else if (/^[a-z]+\.[A-Za-z0-9_]+\.[A-Za-z0-9_]+=.*\047$/ && $3 !~ secrets) print
-        }' >"$RAM/originals"
-    ORIGINALS_READ_FROM=$files
-  fi
-  cat "$RAM/originals"
+# Writes $RAM/uci, if a file has changed since.
+read_original_settings() {
+  local package sum sums='' packages='wireless network dhcp firewall ipsec'
+  set --
+  for package in $packages system; do set -- "$@" "$CONFIG/$package"; done
+  md5sum "$@" >"$RAM/sums" 2>/dev/null
+  while read -r sum _; do sums=$sums$sum; done <"$RAM/sums"
+  [ "$sums" != "$ORIGINALS_READ_FROM" ] || return 0
+  # shellcheck disable=SC2086 # A list of plain names.
+  stage_originals $packages system || return
+  for package in $packages system.ntp; do show_copy "$package"; done |
+    awk -F '[.=]' '
+      /^(wireless|network|dhcp|firewall|ipsec|system)\./ {
+        if (/^[a-z]+\.[A-Za-z0-9_]+=/) print
+        else if ($3 ~ /key|pass|secret|psk|username|pin$|kh$|_options$/) next
+        else if (/^[a-z]+\.[A-Za-z0-9_]+\.[A-Za-z0-9_]+=.*\047$/) print
+      }' >"$RAM/uci"
+  ORIGINALS_READ_FROM=$sums
 }
 
 # derive_undo BATCH PACKAGE: the commands that would take the batch back out of

@@ -25,7 +25,7 @@ passes_probation() {
 # try_update SHA256
 try_update() {
   local candidate="$RAM/candidate" refused='' refused_at=0
-  [ -z "$ON_PROBATION" ] && ! on_trial || return 0
+  [ -n "$1" ] && [ -z "$ON_PROBATION" ] && ! on_trial || return 0
   [ ! -f "$RAM/refused-update" ] || read -r refused refused_at <"$RAM/refused-update"
   [ "$1" != "$refused" ] || [ $((NOW - refused_at)) -ge "$UPDATE_RETRY_S" ] || return 0
 

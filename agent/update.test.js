@@ -1,11 +1,15 @@
 import assert from 'node:assert/strict'
 import { createHash } from 'node:crypto'
+import { readdirSync, readFileSync } from 'node:fs'
+import { gunzipSync } from 'node:zlib'
 import { describe, it } from 'node:test'
 import { needsProgram } from '#server/testing/programs.js'
 import { program } from './bundle.js'
-import { adoptedDevice } from './testing/site.js'
+import { adoptedDevice, PHONE } from './testing/site.js'
 
 const PROGRAM = '/usr/sbin/sitewave'
+// The agent of each release, as its server served it.
+const RELEASES = new URL('testing/releases/', import.meta.url)
 
 /** Makes the server seem to offer `text`, and to serve `served` for it. */
 function offer(device, text, served = text) {
@@ -34,6 +38,33 @@ describe('updating the agent', needsProgram('busybox'), () => {
     assert.equal((await owner.get(item)).status, 'online')
     assert.deepEqual(device.errors, [])
   })
+
+  for (const name of readdirSync(RELEASES)) {
+    for (const protocol of [1, 0]) {
+      it(`replaces ${name} that speaks protocol ${protocol}, and keeps what it had`, async (t) => {
+        const { device, deploy, causesOf } = await adoptedDevice(t)
+        const { progress } = await deploy()
+        await device.advance(45)
+        const released = String(
+          gunzipSync(readFileSync(new URL(name, RELEASES)))
+        )
+        device.files.write(
+          PROGRAM,
+          released.replace('protocol 1', `protocol ${protocol}`)
+        )
+
+        await device.reboot()
+        await device.advance(40)
+        device.join(PHONE, { password: 'mistyped' })
+        await device.advance(12)
+
+        assert.equal(device.files.read(PROGRAM), program().text)
+        assert.equal((await progress()).state, 'applied')
+        assert.equal((await causesOf(PHONE, 'failedJoin')).length, 1)
+        assert.deepEqual(device.errors, [])
+      })
+    }
+  }
 
   const broken = {
     'is not valid shell': 'if then',

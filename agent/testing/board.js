@@ -4,7 +4,7 @@
 export const LAN_PORTS = ['lan1', 'lan2']
 const OWN_NETWORK = { ssid: 'Back office', key: 'the owner’s secret' }
 
-export const systemBoard = () => ({
+export const systemBoard = ({ release }) => ({
   kernel: '6.6.110',
   hostname: 'OpenWrt',
   system: 'ARMv8 Processor rev 4',
@@ -13,10 +13,10 @@ export const systemBoard = () => ({
   rootfs_type: 'squashfs',
   release: {
     distribution: 'OpenWrt',
-    version: '24.10.4',
+    version: `${release}.4`,
     revision: 'r1-test',
     target: 'mediatek/filogic',
-    description: 'OpenWrt 24.10.4 r1-test'
+    description: `OpenWrt ${release}.4 r1-test`
   }
 })
 
@@ -34,7 +34,9 @@ export const boardJson = ({ router }) => ({
   }
 })
 
-function stockRadio(index, settings, inUse) {
+// 25.12 switches the stock network off, and earlier releases its radio.
+function stockRadio(index, settings, inUse, release) {
+  const off = !inUse && { disabled: '1' }
   const radio = `radio${index}`
   const security = inUse
     ? { ...OWN_NETWORK, encryption: 'psk2' }
@@ -45,14 +47,15 @@ function stockRadio(index, settings, inUse) {
       type: 'mac80211',
       path: `soc/wifi+${index}`,
       ...settings,
-      ...(!inUse && { disabled: '1' })
+      ...(release !== '25.12' && off)
     },
     [`default_${radio}`]: {
       '.type': 'wifi-iface',
       device: radio,
       network: 'lan',
       mode: 'ap',
-      ...security
+      ...security,
+      ...(release === '25.12' && off)
     }
   }
 }
@@ -67,10 +70,20 @@ const ROUTER_CONFIG = {
   firewall: { inside: zone('lan'), outside: { ...zone('wan'), masq: '1' } }
 }
 
-export const stockConfig = ({ router, ownNetwork }) => ({
+export const stockConfig = ({ router, ownNetwork, release }) => ({
   wireless: {
-    ...stockRadio(0, { band: '2g', channel: '1', htmode: 'HE20' }, ownNetwork),
-    ...stockRadio(1, { band: '5g', channel: '36', htmode: 'HE80' }, false)
+    ...stockRadio(
+      0,
+      { band: '2g', channel: '1', htmode: 'HE20' },
+      ownNetwork,
+      release
+    ),
+    ...stockRadio(
+      1,
+      { band: '5g', channel: '36', htmode: 'HE80' },
+      false,
+      release
+    )
   },
   network: {
     bridge: {

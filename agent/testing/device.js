@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { EventEmitter } from 'node:events'
 import { mkdtempSync } from 'node:fs'
 import os from 'node:os'
 import path from 'node:path'
@@ -19,6 +20,7 @@ import { serveStandIns } from './stand-ins.js'
 import { realTime, steppedTime } from './time.js'
 import { ubus } from './ubus.js'
 import { liveSections, uci } from './uci.js'
+import { createUcode } from './ucode/index.js'
 import { uplinkPrograms } from './uplink.js'
 import { createWifi } from './wifi.js'
 import { createWired } from './wired.js'
@@ -33,6 +35,7 @@ const BOOT_MS = 20_000
  *   `run` and the like. Without it the device runs in real time.
  * - `ownNetwork`: the owner already runs a WPA2 network. Otherwise Wi-Fi is off.
  * - `router`: it has a WAN port.
+ * - `release`: '24.10', or '25.12' with its Wi-Fi scripts.
  * - `clockErrorMs`: how wrong the device's own clock is.
  * - `env`: variables for all its processes.
  */
@@ -41,10 +44,11 @@ export async function createDevice({
   clock,
   ownNetwork = false,
   router = false,
+  release = '24.10',
   clockErrorMs = 0,
   env
 } = {}) {
-  const hardware = { serial, ownNetwork, router }
+  const hardware = { serial, ownNetwork, router, release }
   const files = deviceFiles(mkdtempSync(path.join(os.tmpdir(), 'openwrt-')))
   const processes = createProcesses(files, env)
   const requests = []
@@ -60,7 +64,8 @@ export async function createDevice({
     nftError: '',
     fullFlash: false, // `sync` fails, and with it every save
     tunnelStatus: '', // what `swanctl --list-sas` prints
-    radarS: 0, // how long 5 GHz networks listen before they start
+    freeFlashKb: 8000,
+    radarWaits: 0, // how many minutes a 5 GHz radio listens before it starts
     rewriteAnswer: null, // (path, text) => text
     powerCutAtSync: null // restart at this many more `sync` calls
   }
@@ -69,13 +74,17 @@ export async function createDevice({
   let switching = 0
 
   const time = {
-    ...(clock ? steppedTime(clock, processes, () => switching) : realTime()),
+    ...(clock
+      ? steppedTime(clock, processes, () => switching || ucode.isRestarting())
+      : realTime()),
     uptimeMs: () => time.now() - bootedAt
   }
   const deviceClock = () => time.now() + clockErrorMs
   const log = createLog(deviceClock)
-  const wifi = createWifi({ faults, log: log.write, time })
-  const wired = createWired({ files, router, time })
+  const radio = new EventEmitter().setMaxListeners(0)
+  const wifi = createWifi({ faults, log: log.write, time, radio, release })
+  const wired = createWired({ files, router, serial, time })
+  const ucode = createUcode({ ubusObjects, clock: deviceClock, time, radio })
   const procd = createProcd({ start, time, errors })
   const readUci = (name) => liveSections(files, name)
   const firewall = createFirewall({ files, faults, readUci, serviceCalls })
@@ -86,9 +95,11 @@ export async function createDevice({
   }
 
   function writeUptime() {
-    const seconds = (time.uptimeMs() / 1000).toFixed(2).padStart(12)
+    const seconds = (time.uptimeMs() / 1000).toFixed(2)
     // In place and of one length, so that a reader never finds it empty.
-    files.write('/proc/uptime', `${seconds} 0.00\n`, { flag: 'r+' })
+    files.write('/proc/uptime', `${`${seconds} 0.00`.padEnd(20)}\n`, {
+      flag: 'r+'
+    })
   }
 
   /** Like the real one, it acts only on what has changed since its last run. */
@@ -101,6 +112,7 @@ export async function createDevice({
   async function powerOff() {
     procd.forget()
     await processes.endAll()
+    ucode.powerOff()
     wifi.powerOff()
     firewall.powerOff()
   }
@@ -131,13 +143,18 @@ export async function createDevice({
     switching -= 1
   }
 
-  const ubusObjects = () => ({
-    system: { board: systemBoard, reboot: () => void reboot() },
-    ...procd.objects(),
-    ...log.objects(),
-    ...wifi.objects(),
-    ...wired.objects()
-  })
+  function ubusObjects() {
+    return {
+      system: {
+        board: () => systemBoard(hardware),
+        reboot: () => void reboot()
+      },
+      ...procd.objects(),
+      ...log.objects(),
+      ...wifi.objects(),
+      ...wired.objects()
+    }
+  }
 
   const programs = {
     ...uplinkPrograms({ faults, requests, time, wifi }),
@@ -145,6 +162,10 @@ export async function createDevice({
     ...firewall.programs,
     ubus: (args) => ubus(ubusObjects(), args),
     uci: (args, { input }) => uci(files, args, input),
+    ucode: ucode.ucode,
+    df: () => ({
+      stdout: `overlayfs:/overlay 9000 1000 ${faults.freeFlashKb} 11% /\n`
+    }),
     procd: procd.command,
     reload_config: reloadConfig,
     wifi: () => wifi.reload(readUci('wireless')),
@@ -161,6 +182,8 @@ export async function createDevice({
 
   const standIns = await serveStandIns(async (name, args, caller) => {
     if (!processes.groups().includes(caller.group)) return { code: 1 }
+    // A ucode program reads the uptime as it starts.
+    writeUptime()
     const result = await programs[name](args, caller)
     if (processes.groups().includes(caller.group)) writeUptime()
     return result
@@ -181,7 +204,7 @@ export async function createDevice({
 
     /** Types a line at the device's shell. Gives `{ code, stdout, stderr }`. */
     run: (line) => time.during(start([files.at('/bin/sh'), '-c', line]).ended),
-    reboot: () => reboot(),
+    reboot,
     sysupgrade: () => reboot(() => upgradeFirmware(files, hardware)),
     install: (name) => installProgram(files, name),
     /** Runs the hooks, as ntpd does once it has set the clock. */
@@ -190,6 +213,18 @@ export async function createDevice({
       for (const hook of files.list('/etc/hotplug.d/ntp')) {
         await this.run(`ACTION=stratum; . ${files.at(hook)}`)
       }
+    },
+    /** As its owner would, by hand. The section is named after the SSID. */
+    addOwnNetwork(options) {
+      const section = `wireless.${options.ssid}`
+      const settings = Object.entries({
+        mode: 'ap',
+        encryption: 'psk2',
+        ...options
+      }).map(([name, value]) => `uci set ${section}.${name}=${value};`)
+      return this.run(
+        `uci set ${section}=wifi-iface; ${settings.join(' ')} uci commit; wifi`
+      )
     },
     agentIsRunning: procd.isRunning,
 

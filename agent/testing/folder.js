@@ -79,6 +79,9 @@ export function writeFirmware(files, hardware) {
   files.write('/etc/board.json', formatJson(boardJson(hardware)))
   files.write('/lib/upgrade/keep.d/base-files', '/etc/config/\n')
   files.write('/lib/functions.sh', '')
+  if (hardware.release === '25.12') {
+    files.write('/usr/share/ucode/wifi/ap.uc', "comment('Setup interface: ')\n")
+  }
   files.write(
     '/lib/functions/system.sh',
     `get_mac_label() { echo ${hardware.serial.toUpperCase()}; }\n`

@@ -47,7 +47,15 @@ export async function adoptedDevice(t, deviceOptions) {
     return { path, progress }
   }
 
-  return { ...setting, item: `/devices/${id}`, deploy }
+  /** "code: text" of a client's events of one type, oldest first. */
+  async function causesOf(mac, type = 'disconnect') {
+    const { items } = await owner.get(
+      `${site}/clients/${mac}/events?range=24h&type=${type}`
+    )
+    return items.reverse().map(({ cause }) => `${cause.code}: ${cause.text}`)
+  }
+
+  return { ...setting, item: `/devices/${id}`, deploy, causesOf }
 }
 
 export const sentTexts = (device) =>

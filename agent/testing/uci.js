@@ -57,6 +57,10 @@ const WRITES = {
     if (!sections[section]) throw new UciError('Invalid argument')
     sections[section][option] = [sections[section][option] ?? [], value].flat()
   },
+  del_list(sections, { section, option, value }) {
+    const list = sections[section]?.[option]
+    if (list) sections[section][option] = list.filter((one) => one !== value)
+  },
   delete(sections, { section, option }) {
     if (!sections[section]?.[option ?? '.type']) throw notFound()
     if (option) delete sections[section][option]
@@ -98,7 +102,10 @@ export function liveSections(files, config) {
   const sections = readPackage(files.at(`/etc/config/${config}`))
   for (const { command, ...target } of pendingChanges(files)) {
     const applies = !target.option || sections[target.section]
-    if (target.config === config && applies) WRITES[command](sections, target)
+    const isMoot =
+      command === 'delete' && !sections[target.section]?.[target.option]
+    if (target.config === config && applies && !isMoot)
+      WRITES[command](sections, target)
   }
   return sections
 }

@@ -1,9 +1,20 @@
 import { LAN_PORTS } from './board.js'
 
+/** A bridge's MAC is often not the one on the label. */
+export const bridgeMacOf = (serial) => `06${serial.slice(2)}`
+
+// The kernel's struct __fdb_entry.
+function tableEntry({ mac, port }) {
+  const entry = Buffer.alloc(16)
+  entry.write(mac.replaceAll(':', ''), 'hex')
+  entry[6] = LAN_PORTS.indexOf(port) + 1
+  return entry
+}
+
 const route = (nexthop) => ({ target: '0.0.0.0', mask: 0, nexthop })
 
 /** netifd's wired side, the bridge, and the hosts that are plugged in. */
-export function createWired({ files, router, time }) {
+export function createWired({ files, router, serial, time }) {
   const ports = [...LAN_PORTS, ...(router ? ['wan'] : [])]
   const uplinkPort = router ? 'wan' : 'lan1'
   const hosts = []
@@ -26,6 +37,7 @@ export function createWired({ files, router, time }) {
       'link-supported': ['100baseT-F', '1000baseT-F'],
       speed: '1000F',
       devtype: 'dsa',
+      macaddr: name === 'br-lan' ? bridgeMacOf(serial) : serial,
       statistics: { rx_bytes: down, rx_errors: 0, tx_bytes: up, tx_errors: 0 }
     }
   }
@@ -58,6 +70,10 @@ export function createWired({ files, router, time }) {
     plugIn(host) {
       hosts.push(host)
       files.write(
+        '/sys/class/net/br-lan/brforward',
+        Buffer.concat(hosts.map(tableEntry))
+      )
+      files.write(
         '/tmp/dhcp.leases',
         eachHost(({ mac, ip, name }) => `0 ${mac} ${ip} ${name} *\n`)
       )
@@ -66,16 +82,21 @@ export function createWired({ files, router, time }) {
       'network.interface': { dump: () => ({ interface: interfaces() }) },
       'network.device': {
         status: () =>
-          Object.fromEntries(ports.map((name) => [name, describePort(name)]))
+          Object.fromEntries(
+            ['br-lan', ...ports].map((name) => [name, describePort(name)])
+          )
       }
     }),
     programs: {
-      ip: () => ({
-        stdout: eachHost(
-          ({ mac, ip }) =>
-            `${ip} dev br-lan lladdr ${mac} ref 1 used 0/0/0 probes 1 REACHABLE\n`
-        )
+      ip: (args) => ({
+        stdout: args.includes('route')
+          ? ''
+          : eachHost(
+              ({ mac, ip }) =>
+                `${ip} dev br-lan lladdr ${mac} ref 1 used 0/0/0 probes 1 REACHABLE\n`
+            )
       }),
+      // For the agents of earlier releases.
       brctl: () => ({
         stdout: `port no\tmac addr\t\tis local?\tageing timer\n${eachHost(
           ({ mac, port }) =>

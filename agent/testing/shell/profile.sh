@@ -16,7 +16,7 @@ END
   kill -9 0
 }
 
-for name in brctl date fw4 ip logger nft ping procd reload_config service swanctl sync ubus uci wifi; do
+for name in brctl date df fw4 ip logger nft ping procd reload_config service swanctl sync ubus uci ucode wifi; do
   eval "$name() { stand_in $name \"\$@\"; }"
 done
 
