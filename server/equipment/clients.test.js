@@ -123,30 +123,42 @@ test('blocks enter the site configuration, one at a time or in bulk', async () =
   assert.deepEqual(await blockedMacs(), [PHONE])
 })
 
-test("a site's own device, seen before its adoption, is neither blocked nor scheduled", async () => {
+test("a site's own device is no client, and one that joins over Wi-Fi cannot be cut off", async () => {
   const depot = await owner.addSite({ name: 'Depot' })
   const path = `/sites/${depot.id}`
-  const [LABEL, BRIDGE] = ['00:00:5e:00:53:10', '00:00:5e:00:53:11']
+  const [LABEL, BRIDGE, UPLINK] = [10, 11, 12].map((n) => `00:00:5e:00:53:${n}`)
   const ip = '192.168.1.7'
   const seen = (mac, fields) => ({ siteId: depot.id, mac, at: 0, ...fields })
+  // The phone had that address once.
   await noteClients(server.services.db, [
     seen(LABEL),
-    seen(BRIDGE, { ip, hostname: 'OpenWrt' }),
-    seen(PHONE, { ip, hostname: 'phone' })
+    seen(BRIDGE, { ip }),
+    seen(PHONE, { ip })
   ])
-  await onlineDevice(server, owner, depot, { serial: LABEL, ip })
+  const block = (mac) =>
+    owner.request('PUT', `${path}/clients/${mac}`, { blocked: true })
+  await block(BRIDGE)
+  const repeater = await onlineDevice(server, owner, depot, {
+    serial: LABEL,
+    ip
+  })
+  const other = await onlineDevice(server, owner, depot, {
+    serial: '00:00:5e:00:53:20'
+  })
+  server.services.clock.advance(10_000)
+  await other.report({ stations: [station(UPLINK)] })
+  await repeater.report({ macs: [BRIDGE, UPLINK] })
+
+  const { items } = await owner.get(`${path}/clients`)
+  assert.deepEqual(items.map(({ mac }) => mac).sort(), [PHONE, UPLINK].sort())
   const schedule = await owner.post(`${path}/schedules`, {
     name: 'Night',
     blocks: [{ day: 2, start: '22:00', end: '23:00' }]
   })
-
-  const block = (mac) =>
-    owner.request('PUT', `${path}/clients/${mac}`, { blocked: true })
   const refusals = [
-    await block(LABEL),
-    await block(BRIDGE),
+    await block(UPLINK),
     await owner.request('POST', `${path}/clients/bulk`, {
-      macs: [PHONE, LABEL],
+      macs: [PHONE, UPLINK],
       scheduleProfileId: schedule.id
     })
   ]

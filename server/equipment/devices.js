@@ -53,7 +53,9 @@ export async function deviceStandings({ db, services }, siteIds) {
   const ofSites = db('devices').whereIn('siteId', siteIds)
   const devices = await selectMany(ofSites, STANDING_COLUMNS)
   const states = await services.live.devices(db, siteIds)
+  const radiosDown = await services.live.radiosDown(db, siteIds)
   for (const device of devices) {
+    device.radiosDownSince = radiosDown.get(device.id) ?? []
     device.state = states.get(device.id)
     device.status = statusOf(device, device.state)
   }

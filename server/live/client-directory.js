@@ -1,5 +1,10 @@
 import { insertRows } from '#server/db/bulk.js'
 import { clientKey, distinct, groupBy } from '#server/collections.js'
+import {
+  equipmentOf,
+  forgetEquipmentAsClients,
+  macsOf
+} from '#server/equipment/own-equipment.js'
 import { WIRED } from '#server/timeline/store/rows.js'
 
 // Leaves an unchanged row alone, since most sightings bring nothing new.
@@ -18,18 +23,19 @@ export async function ignoreOwnEquipment(trx, devices) {
       sightings.length > 0 || facts.some((fact) => fact.band === WIRED)
   )
   for (const device of seeHosts) {
-    const own = await trx('devices')
-      .where({ siteId: device.siteId })
-      .select('serial', 'ip')
-    const addresses = new Set(own.map(({ ip }) => ip))
-    const macs = new Set(own.map(({ serial }) => serial))
-    for (const { mac, ip } of device.state.hosts.values()) {
-      if (ip && addresses.has(ip)) macs.add(mac)
-    }
+    const macs = new Set(macsOf(await equipmentOf(trx, device.siteId)))
     device.sightings = device.sightings.filter(({ mac }) => !macs.has(mac))
     device.facts = device.facts.filter(
       ({ band, mac }) => band !== WIRED || !macs.has(mac)
     )
+  }
+}
+
+/** Call this once the devices are saved. Until now, the router took a new one for a client. */
+export async function forgetNewEquipment(trx, devices) {
+  const recognised = devices.filter(({ hasNewMacs }) => hasNewMacs)
+  for (const siteId of distinct(recognised.map(({ siteId }) => siteId))) {
+    await forgetEquipmentAsClients(trx, siteId)
   }
 }
 

@@ -1,6 +1,7 @@
 import { distinct } from '#server/collections.js'
 import { batchOf } from './batches.js'
 import {
+  forgetNewEquipment,
   ignoreOwnEquipment,
   loadWiredMacs,
   noteClients
@@ -27,6 +28,7 @@ function mustWait({ device: { siteId } }, taken, observationCount) {
 function takeReport({ device, read }, earlier, { loaded, stale, now }) {
   const { id, siteId } = device
   const state = unpackState(earlier?.packed ?? loaded)
+  const knownMacs = state.at && String(state.macs)
   const { observations, cursor } = read(state.cursor)
   const result = digest(state, observations, {
     now,
@@ -38,7 +40,17 @@ function takeReport({ device, read }, earlier, { loaded, stale, now }) {
   }
   const { length: observationCount } = observations
   const packed = packState(state, loaded.parts)
-  return { id, siteId, loaded, state, packed, observationCount, ...result }
+  const hasNewMacs = earlier?.hasNewMacs || knownMacs !== String(state.macs)
+  return {
+    id,
+    siteId,
+    loaded,
+    state,
+    packed,
+    observationCount,
+    hasNewMacs,
+    ...result
+  }
 }
 
 async function recordEvents({ timeline }, trx, devices) {
@@ -106,5 +118,6 @@ export async function commitReports(services, trx, reports) {
   await stale.prune(byId)
   await recordSeries(services, trx, devices, { sites, stale })
   await saveDevices(trx, devices)
+  await forgetNewEquipment(trx, devices)
   return outcomes
 }

@@ -3,7 +3,9 @@ import { createGroupCommit } from './group-commit.js'
 import {
   readDevice,
   readDevices,
+  readFallenSilent,
   readPresence,
+  readRadiosDown,
   readSignals,
   readSites,
   readSsidsInUse
@@ -30,6 +32,8 @@ export function createLive(services) {
     devices: (db, siteIds) => readDevices(db, siteIds, clock.now()),
     device: (db, deviceId) => readDevice(db, deviceId, clock.now()),
     sites: (db, siteIds) => readSites(db, siteIds, clock.now()),
+    fallenSilent: readFallenSilent,
+    radiosDown: readRadiosDown,
     ssidsInUse: readSsidsInUse,
     presence: (db, siteId, macs) => readPresence(db, siteId, macs, clock.now()),
     signals: readSignals,

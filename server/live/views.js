@@ -2,6 +2,7 @@ import { selectInChunks, selectMany } from '#server/db/bulk.js'
 import { groupBy, indexBy } from '#server/collections.js'
 import { WIRED } from '#server/timeline/store/rows.js'
 import { poeOf, unpackState } from './device/state.js'
+import { describeRadio } from './device/radios.js'
 import { listingKey } from './device/stations.js'
 import { loadDevices } from './stored-devices.js'
 
@@ -41,6 +42,34 @@ export async function readDevices(db, siteIds, now) {
   )
 }
 
+/** The ids of a site's devices that were online at one time, and have not reported after another. */
+export const readFallenSilent = (db, siteId, { onlineAt, unheardAfter }) =>
+  db('device_status')
+    .where({ siteId })
+    .where('overdueAt', '>=', onlineAt)
+    .where('lastAt', '<', unheardAfter)
+    .orderBy('deviceId')
+    .pluck('deviceId')
+
+/** Map of device id to the times since which its radios have been down, for those that have any. */
+export async function readRadiosDown(db, siteIds) {
+  const rows = await selectInChunks(siteIds, (some) =>
+    db('device_parts')
+      .whereIn('deviceId', db('devices').whereIn('siteId', some).select('id'))
+      .where({ name: 'equipment' })
+      .where('json', 'like', '%"downSince":%')
+      .select('deviceId', 'json')
+  )
+  return new Map(
+    rows.map(({ deviceId, json }) => [
+      deviceId,
+      (JSON.parse(json).radios ?? [])
+        .map(({ downSince }) => downSince)
+        .filter(Number.isFinite)
+    ])
+  )
+}
+
 const withoutCounters = ({ rxCounter, txCounter, ...rest }) => rest
 
 export async function readDevice(db, deviceId, now) {
@@ -57,7 +86,7 @@ export async function readDevice(db, deviceId, now) {
   } = unpackState(stored)
   return {
     ...deviceSummary(stored.status, now),
-    radios,
+    radios: radios.map(describeRadio),
     vlans,
     vpn,
     ports: ports.map(withoutCounters),

@@ -1,3 +1,4 @@
+import { equipmentOf, macsOf } from '#server/equipment/own-equipment.js'
 import { authorizedKeys } from '#server/ssh/shared-keys.js'
 import { clientPolicies } from './client-profiles.js'
 import { filtersInUse } from './filters/configuration.js'
@@ -19,11 +20,21 @@ export async function deployedSsids({ vault }, db, siteId) {
   }))
 }
 
-/** Everything that a site's people asked for, as one versioned value. */
+/**
+ * Everything that a site's people asked for, as one versioned value, and the `equipment`
+ * that none of it may cut off. That changes without a new version.
+ */
 export async function siteConfiguration(services, db, siteId) {
   // The version is read first: content that is newer only causes one more send.
   const site = await db('sites').where({ id: siteId }).first()
+  const equipment = await equipmentOf(db, siteId)
+  const own = new Set(macsOf(equipment))
+  const blocked = await db('clients')
+    .where({ siteId, blocked: true })
+    .orderBy('mac')
+    .pluck('mac')
   return {
+    equipment,
     version: site.configVersion,
     country: site.country,
     timezone: site.timezone,
@@ -31,14 +42,13 @@ export async function siteConfiguration(services, db, siteId) {
     ssids: await deployedSsids(services, db, siteId),
     schedules: await schedulesInUse(db, siteId),
     filters: await filtersInUse(db, siteId),
-    clientPolicies: await clientPolicies(db, siteId),
+    clientPolicies: (await clientPolicies(db, siteId)).filter(
+      ({ mac }) => !own.has(mac)
+    ),
     ports: await dedicatedPorts(db, siteId),
     firewall: await firewallOf(db, siteId),
     vpnTunnels: await vpnTunnelsOf(services, db, siteId),
     sshKeys: await authorizedKeys(db, site),
-    blockedMacs: await db('clients')
-      .where({ siteId, blocked: true })
-      .orderBy('mac')
-      .pluck('mac')
+    blockedMacs: blocked.filter((mac) => !own.has(mac))
   }
 }

@@ -10,6 +10,7 @@ const PROBLEMS = [
   'noContact',
   'wanDown',
   'devicesOffline',
+  'radiosDown',
   'wanDegraded',
   'deployFailed',
   'devicesPending'
@@ -49,12 +50,18 @@ function problemsOf(state, devices, controller) {
   // When the whole site is silent, that is the problem, not each device.
   const offline =
     away || state.silent ? [] : devices.filter(hasStatus('offline'))
+  const online = away ? [] : devices.filter(hasStatus('online'))
   return [
     away ?? wanProblem(state),
     deviceProblem(
       'devicesOffline',
       offline,
       (device) => device.state?.since ?? device.silentSince
+    ),
+    deviceProblem(
+      'radiosDown',
+      online.flatMap(({ radiosDownSince }) => radiosDownSince),
+      (since) => since
     ),
     deviceProblem(
       'deployFailed',

@@ -12,7 +12,7 @@ const TYPES = [
   ...['connect', 'disconnect', 'roam', 'failedJoin'],
   ...['blocked', 'unblocked', 'scheduledOff', 'scheduledOn'],
   ...['online', 'offline', 'restart', 'channel', 'link', 'deploy', 'change'],
-  ...['wanDown', 'wanDegraded', 'wanUp']
+  ...['radioDown', 'radioUp', 'wanDown', 'wanDegraded', 'wanUp']
 ]
 
 const CURSOR = /^(\d{1,15})_(-?\d{1,15})$/

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util'
 import { originalConfig, reloadWifi, runBatch } from '../openwrt/uci.js'
-import { reachesInternet } from '../world/devices.js'
+import { reachesInternet, writeLog } from '../world/devices.js'
 import { restart, setBans } from '../world/networks.js'
 import { readDowntime } from './downtime.js'
 import { linesOf, parseReply } from './reply.js'
@@ -47,10 +47,13 @@ export function createAgent(world, device, { clock, existingSsid }) {
     return reply
   }
 
-  function enforce(wanted) {
+  function enforce(wanted, occasion) {
     const switched = structuredClone(wanted)
     for (const section of off.sections)
       if (switched.wireless[section]) switched.wireless[section].disabled = '1'
+    if (!isDeepStrictEqual(switched.wireless, device.config.wireless)) {
+      writeLog(world, device, `sitewave: Wi-Fi: reloading for ${occasion}`)
+    }
     reloadWifi(world, device, switched)
     setBans(world, device, [...blockedMacs, ...off.macs])
     config = wanted
@@ -60,7 +63,7 @@ export function createAgent(world, device, { clock, existingSsid }) {
     const offNow = offAt(world.now())
     if (isDeepStrictEqual(offNow, off)) return
     off = offNow
-    enforce(config)
+    enforce(config, 'a schedule')
   }
 
   function tryConfig(token, sections) {
@@ -76,7 +79,7 @@ export function createAgent(world, device, { clock, existingSsid }) {
       if (deployFailure) throw new Error(deployFailure)
       offAt = readDowntime(linesOf(offered, 'downtime'))
       off = offAt(world.now())
-      enforce(runBatch(original, linesOf(offered, 'uci')))
+      enforce(runBatch(original, linesOf(offered, 'uci')), 'a deploy')
       parts = offered
       envelope.trying = token
     } catch (error) {

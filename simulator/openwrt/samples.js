@@ -21,7 +21,7 @@ function clients({ ifname, radio, stations }) {
   })
 }
 
-function bridge({ network }, ports) {
+function bridge({ network }, ports, macaddr) {
   const [[, { name }]] = sectionsOf(network, 'device')
   const vlans = sectionsOf(network, 'bridge-vlan').map(([, options]) => ({
     id: Number(options.vlan),
@@ -30,14 +30,15 @@ function bridge({ network }, ports) {
   return {
     [name]: {
       up: true,
+      macaddr,
       'bridge-members': ports,
       ...(vlans.length > 0 && { 'bridge-vlans': vlans })
     }
   }
 }
 
-function devices({ ports, config, hardware }) {
-  const statuses = bridge(config, hardware.lan)
+function devices({ ports, config, hardware, mac }) {
+  const statuses = bridge(config, hardware.lan, mac)
   for (const port of ports) {
     const carrier = hasCarrier(port)
     const slow = port.peer?.wired && port.peer.drawW > 0

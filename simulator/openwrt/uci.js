@@ -148,7 +148,10 @@ function networksOnRadio(wireless, radio, radioIndex) {
       bridgedTo: options.network,
       encryption: options.encryption,
       key: options.key,
-      hidden: options.hidden === '1'
+      hidden: options.hidden === '1',
+      logsDebug: [options.hostapd_bss_options]
+        .flat()
+        .includes('logger_syslog_level=1')
     }))
 }
 

@@ -1,6 +1,6 @@
 import { plugIn } from './devices.js'
 import { PROFILES } from './profiles.js'
-import { associate, disassociate, fallSilent } from './wifi.js'
+import { associate, deauthenticate, fallSilent } from './wifi.js'
 
 const PRIVATE_PREFIXES = ['2', '6', 'a', 'e']
 
@@ -66,7 +66,7 @@ export const isConnected = (client) =>
 /** Switches its Wi-Fi off, and tells the access point. */
 export function leave(world, client) {
   client.powered = false
-  disassociate(world, client)
+  deauthenticate(world, client)
 }
 
 /** Goes to sleep or out of the door, and is timed out. */

@@ -1,6 +1,6 @@
 import { startUp } from './devices.js'
 import { SECOND } from './time.js'
-import { logNetwork, removeStation, retryJoins } from './wifi.js'
+import { kick, logNetwork, removeStation, retryJoins } from './wifi.js'
 
 const RELOAD_MS = 4 * SECOND
 
@@ -48,8 +48,7 @@ export function setBans(world, device, macs) {
   device.bans = new Set(macs)
   for (const { stations } of device.networks) {
     for (const station of macs.map((mac) => stations.get(mac))) {
-      const reason = 'deauthenticated due to local deauth request'
-      if (station) removeStation(world, station, reason)
+      if (station) kick(world, station)
     }
   }
   if (lifted) retryJoins(world)

@@ -1,13 +1,18 @@
 // What the report path would otherwise work out for every report. None of it has to
 // agree between processes: a version of a configuration never changes, the size is a hint,
-// and a device is known to need nothing only for the very same inputs.
+// a site's equipment is soon read again, and a device is known to need nothing only for the very same inputs.
 import { LRUCache } from 'lru-cache'
-import { MINUTE } from '#rules/time.js'
+import { MINUTE, SECOND } from '#rules/time.js'
+import { equipmentOf } from '#server/equipment/own-equipment.js'
 import { siteConfiguration } from '#server/network/configuration.js'
+import { digest } from './names.js'
 
 const MOST_SITES = 2000
 const MOST_DEVICES = 20_000
 const FLEET_SIZE_LIFETIME_MS = MINUTE
+const EQUIPMENT_LIFETIME_MS = 20 * SECOND
+
+const markOf = (equipment) => digest(JSON.stringify(equipment))
 
 const cachesByServer = new WeakMap()
 
@@ -22,6 +27,7 @@ function cachesOf(services) {
   if (!cachesByServer.has(services)) {
     cachesByServer.set(services, {
       configurations: new LRUCache({ max: MOST_SITES }),
+      equipment: new LRUCache({ max: MOST_SITES }),
       settled: new LRUCache({ max: MOST_DEVICES }),
       fleet: new LRUCache({
         max: 1,
@@ -33,10 +39,26 @@ function cachesOf(services) {
   return cachesByServer.get(services)
 }
 
+/** A digest of a site's equipment, at most a few reports old. */
+export async function equipmentMarkOf(services, site) {
+  const { equipment } = cachesOf(services)
+  const turn = Math.floor(services.clock.now() / EQUIPMENT_LIFETIME_MS)
+  if (equipment.get(site.id)?.turn !== turn) {
+    const mark = markOf(await equipmentOf(services.db, site.id))
+    equipment.set(site.id, { turn, mark })
+  }
+  return equipment.get(site.id).mark
+}
+
 export async function configurationOf(services, site) {
   const { configurations } = cachesOf(services)
   const cached = configurations.get(site.id)
-  if (cached?.version >= site.configVersion) return cached
+  const mark = await equipmentMarkOf(services, site)
+  if (
+    cached?.version >= site.configVersion &&
+    markOf(cached.equipment) === mark
+  )
+    return cached
   const configuration = await siteConfiguration(services, services.db, site.id)
   configurations.set(site.id, configuration)
   return configuration

@@ -1,5 +1,5 @@
 // Keeps an adopted device's configuration in step with its site's.
-import { configurationOf, settledDevices } from './caches.js'
+import { configurationOf, equipmentMarkOf, settledDevices } from './caches.js'
 import { planFor } from './plan.js'
 import { digest } from './names.js'
 import { progressOf } from './progress.js'
@@ -31,11 +31,12 @@ export async function reconcile(services, { device, site }, request, allFacts) {
   const settled = settledDevices(services)
   const inputs = digest(
     JSON.stringify([
-      [site.configVersion, facts],
+      [site.configVersion, await equipmentMarkOf(services, site), facts],
       [device.appliedVersion, device.failedVersion, device.features],
       [request.applied, request.trying, request.failed],
       [request.bootId, request.interrupted],
-      [request.bans, request.uncut]
+      [request.bans, request.uncut, request.server],
+      [request.unsavedLists, request.missingLists]
     ])
   )
   if (settled.get(device.id) === inputs) return []
@@ -43,6 +44,7 @@ export async function reconcile(services, { device, site }, request, allFacts) {
   const wish = wishFor(await configurationOf(services, site), {
     deviceId: device.id,
     facts,
+    serverUrls: [request.server, services.urls.device],
     now: services.clock.now()
   })
   const { sections, outcomes } = planFor(wish, request, device.features)

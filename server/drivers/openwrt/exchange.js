@@ -6,6 +6,7 @@ import { invalid, notFound } from '#server/http/errors.js'
 import { fleetSize } from './caches.js'
 import { fileOf, reconcile } from './configure.js'
 import { secondsToNextReport } from './pacing.js'
+import { awaitedDevice } from './others.js'
 import { chooseProbeHost } from './probe.js'
 import { isOvertaken, takeReports } from './reports.js'
 
@@ -18,7 +19,10 @@ function newAddress({ settings, urls }, request) {
   return request.server && request.server !== address && address
 }
 
+const updateFor = ({ agent }) => agent !== program().sha256 && program().sha256
+
 export async function answerEnrolment(services, request, arrival) {
+  if (request.problem) throw request.problem
   const serial = normalizeMac(request.serial ?? '')
   if (!serial) throw invalid({ serial: 'This device names no MAC address' })
   const [observation] = takeReports(request, null, arrival).observations
@@ -51,12 +55,11 @@ async function answerAdopted(services, known, request, arrival) {
   const fields = {
     status: 'adopted',
     ack: request.reports.at(-1)?.sequence,
-    time: Math.floor(services.clock.now() / SECOND),
     server: newAddress(services, request),
     refresh: !stable?.factsAreCurrent,
     probe:
       stable && chooseProbeHost(stable.facts, stable.probes, site.probeHost),
-    update: request.agent !== program().sha256 && program().sha256
+    awaited: await awaitedDevice(services, device, request)
   }
   // Nobody waits for the answer to a request that was overtaken, and its news is stale.
   if (!cursor || isOvertaken(request, cursor)) return { fields }
@@ -79,18 +82,33 @@ async function answerAdopted(services, known, request, arrival) {
   return { fields, sections }
 }
 
-export async function answerReport(services, request, arrival) {
-  const known = await services.equipment.identify(request.key)
-  // A server restored from an old backup must not take a site's Wi-Fi down.
-  if (!known) return { fields: { status: 'unknown' } }
-  // The agent takes orders only with this status.
-  if (known.forgotten) return { fields: { status: 'adopted', uninstall: true } }
+async function answerKnown(services, known, request, arrival) {
+  // Released agents take an update only with this status. Their reports wait for the new one.
+  if (request.problem) return { fields: { status: 'adopted' } }
   if (isAdopted(known)) return answerAdopted(services, known, request, arrival)
 
   await services.equipment.noteWaiting(known.device)
   // Its reports are dropped, so each must be whole in case adoption comes next.
   const ack = request.reports.at(-1)?.sequence
   return { fields: { status: 'pending', ack, refresh: true } }
+}
+
+export async function answerReport(services, request, arrival) {
+  const known = await services.equipment.identify(request.key)
+  // An agent that cannot be understood is stranded unless it is offered one that can.
+  if (request.problem && !(known && updateFor(request))) throw request.problem
+  // A server restored from an old backup must not take a site's Wi-Fi down.
+  if (!known) return { fields: { status: 'unknown' } }
+  // The agent takes orders only with this status.
+  if (known.forgotten) return { fields: { status: 'adopted', uninstall: true } }
+  const { fields, sections } = await answerKnown(
+    services,
+    known,
+    request,
+    arrival
+  )
+  const time = Math.floor(services.clock.now() / SECOND)
+  return { fields: { ...fields, time, update: updateFor(request) }, sections }
 }
 
 /** The text of a file in the caller's own configuration. */

@@ -9,5 +9,6 @@ export const LIMITS = {
   hosts: 4096,
   ports: 128,
   radios: 16,
+  ownMacs: 8,
   logLines: 4096
 }

@@ -1,7 +1,7 @@
 // The framing of docs/agent-protocol.md: fields, then sections, then `@end`.
 import { gunzipSync } from 'node:zlib'
 import { SECOND } from '#rules/time.js'
-import { cleanText } from '#server/drivers/values.js'
+import { cleanText, integerIn } from '#server/drivers/values.js'
 import { ApiError } from '#server/http/errors.js'
 import { LIMITS } from './limits.js'
 
@@ -37,22 +37,35 @@ export function inflate(body) {
   }
 }
 
+const BOOT_ID = /^[\w.-]{1,64}$/
+const UPTIME = /^\d{1,10}(\.\d+)?$/
+
+const lacks = (name) => refuse(`The request has no valid "${name}" field`)
+
+function problemWith(fields) {
+  if (fields.get('protocol') !== PROTOCOL) {
+    return refuse(`This server speaks protocol ${PROTOCOL}. Install its agent.`)
+  }
+  if (!BOOT_ID.test(fields.get('boot') ?? '')) return lacks('boot')
+  return UPTIME.test(fields.get('uptime')) ? null : lacks('uptime')
+}
+
+/** With a `problem`, there is only what every version keeps: `key` and `agent`. */
 function readEnvelope(text) {
   if (text.length > ENVELOPE_BYTES) throw refuse('The envelope is too long')
   const fields = new Map(text.split('\n').map(splitWord))
-  if (fields.get('protocol') !== PROTOCOL) {
-    throw refuse(`This server speaks protocol ${PROTOCOL}. Install its agent.`)
-  }
-  const required = (name, pattern) => {
-    if (pattern.test(fields.get(name) ?? '')) return fields.get(name)
-    throw refuse(`The request has no valid "${name}" field`)
-  }
+  const [key, agent] = [fields.get('key'), fields.get('agent')]
+  if (!/^[0-9a-f]{64}$/.test(key)) throw lacks('key')
+  const problem = problemWith(fields)
+  if (problem) return { key, agent, problem }
+
+  const namesIn = (field) => fields.get(field)?.split(' ') ?? []
   const [failed, failure] = splitWord(fields.get('failed') ?? '')
   return {
-    key: required('key', /^[0-9a-f]{64}$/),
-    bootId: required('boot', /^[\w.-]{1,64}$/),
-    uptimeMs: Math.round(required('uptime', /^\d{1,10}(\.\d+)?$/) * SECOND),
-    agent: fields.get('agent'),
+    key,
+    bootId: fields.get('boot'),
+    uptimeMs: Math.round(fields.get('uptime') * SECOND),
+    agent,
     applied: fields.get('applied'),
     trying: fields.get('trying'),
     failed,
@@ -60,6 +73,9 @@ function readEnvelope(text) {
     interrupted: fields.has('interrupted'),
     bans: fields.get('bans'),
     uncut: cleanText(fields.get('uncut'), 200),
+    rewiredS: integerIn(Number(fields.get('rewired')), 0, 86_400),
+    unsavedLists: namesIn('unsaved'),
+    missingLists: namesIn('missing'),
     server: fields.get('server'),
     file: fields.get('file'),
     code: fields.get('code'),
@@ -130,9 +146,9 @@ export function readRequest(text) {
   }
   const firstSection = text.indexOf('\n@')
   const request = readEnvelope(text.slice(0, firstSection))
-  request.reports = readReports(
-    sectionsOf(text, firstSection, text.lastIndexOf(END))
-  )
+  request.reports = request.problem
+    ? []
+    : readReports(sectionsOf(text, firstSection, text.lastIndexOf(END)))
   return request
 }
 

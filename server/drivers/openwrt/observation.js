@@ -1,5 +1,6 @@
 // One report, in the terms that the rest of the server uses.
 import { MINUTE, SECOND } from '#rules/time.js'
+import { distinct } from '#server/collections.js'
 import { cleanText } from '#server/drivers/values.js'
 import { describeIdentity, sectionNamed, sectionsNamed } from './facts.js'
 import { LIMITS } from './limits.js'
@@ -13,6 +14,7 @@ import { timeLogLines } from './time.js'
 
 // Every boot begins without the time.
 const CLOCK_GRACE_MS = 2 * MINUTE
+const NO_LOG = { lines: [], lost: false }
 const UNKNOWN_NETWORK = { band: null, ssid: null, ssidId: null }
 const UNKNOWN_HARDWARE = { lanPorts: [], wanPorts: [], switchLinks: [] }
 
@@ -24,16 +26,21 @@ function findNetwork({ radios }, ifname) {
   return null
 }
 
-const describeRadio = ({ name, band, channel, widthMhz, up, networks }) => ({
-  name,
-  band,
-  channel,
-  widthMhz,
-  up,
-  ssids: networks
-    .filter(({ ssid }) => ssid)
-    .map(({ ssid, ssidId }) => ({ name: ssid, ssidId }))
-})
+function describeRadio(radio, isRadarWait) {
+  const { name, band, channel, widthMhz, up, wanted, networks } = radio
+  return {
+    name,
+    band,
+    channel,
+    widthMhz,
+    up,
+    wanted,
+    listening: isRadarWait && band === '5' && !up,
+    ssids: networks
+      .filter(({ ssid, silent }) => ssid && !silent)
+      .map(({ ssid, ssidId }) => ({ name: ssid, ssidId }))
+  }
+}
 
 /**
  * A list without one interface's clients would read as their leaving, so one failed call makes
@@ -59,10 +66,7 @@ function readStations(report, facts, unreadBefore) {
 
 function readEvents(report, { at, bootAt, facts, previous }) {
   const section = sectionNamed(report, 'log')
-  if (!section) {
-    return { ...readLog([], previous?.recentLog, at), lost: false }
-  }
-  const { lines, lost } = parseLogReply(section.text)
+  const { lines, lost } = section ? parseLogReply(section.text) : NO_LOG
   const since = previous?.at ?? bootAt
   const timed = timeLogLines(lines, {
     at,
@@ -71,24 +75,31 @@ function readEvents(report, { at, bootAt, facts, previous }) {
     previous
   })
   const { events, recent } = readLog(timed, previous?.recentLog, at)
+  const ofKind = (wanted) => events.filter(({ kind }) => kind === wanted)
   return {
-    events: events.map(
-      ({ at, kind, mac, ifname, reason, evidence, revised }) => ({
-        at,
-        kind,
-        mac,
+    events: events
+      .filter(({ mac }) => mac)
+      .map(({ ifname, sent, ...event }) => ({
+        ...event,
         // Clients leave a removed network in the very report that no longer lists it.
         ...(findNetwork(facts, ifname) ??
           findNetwork(previous?.stable.facts ?? facts, ifname) ??
-          UNKNOWN_NETWORK),
-        reason,
-        evidence,
-        ...(revised && { revised })
-      })
+          UNKNOWN_NETWORK)
+      })),
+    reloads: ofKind('reload').map(({ at, occasion }) => ({ at, occasion })),
+    radarWaitUntil: Math.max(
+      previous?.stable.radarWaitUntil ?? 0,
+      ...ofKind('radarWait').map(({ at, seconds }) => at + seconds * SECOND)
     ),
     recent,
-    lost: lost || section.argument === 'lost'
+    lost: lost || section?.argument === 'lost'
   }
+}
+
+/** The MACs with which the device itself appears on its networks. */
+function ownMacsOf({ layout }, links) {
+  const macs = (layout?.devices ?? []).map((name) => links.get(name)?.mac)
+  return distinct(macs.filter(Boolean)).sort().slice(0, LIMITS.ownMacs)
 }
 
 /** Null when the report has no news of them. */
@@ -161,7 +172,10 @@ export function observe(report, context) {
     sectionNamed(report, 'probe'),
     context
   )
-  const { events, recent, lost } = readEvents(report, context)
+  const { events, reloads, radarWaitUntil, recent, lost } = readEvents(
+    report,
+    context
+  )
 
   return {
     observation: {
@@ -169,7 +183,11 @@ export function observe(report, context) {
       bootId,
       uptimeS: Math.floor(report.uptimeMs / SECOND),
       identity: describeIdentity(facts, { hasPoeService }),
-      radios: facts.radios?.map(describeRadio) ?? null,
+      radios:
+        facts.radios?.map((radio) =>
+          describeRadio(radio, at < radarWaitUntil)
+        ) ?? null,
+      macs: links && ownMacsOf(facts, links),
       stations,
       hosts: wan ? readHosts(report, facts, { wanDevices, stations }) : null,
       ports:
@@ -180,9 +198,10 @@ export function observe(report, context) {
       vlans: facts.layout?.vlans ?? null,
       vpn: describeVpn(facts),
       events,
+      reloads,
       lostEvents: lost
     },
     recentLog: recent,
-    memory: { hasPoeService, unread, probes }
+    memory: { hasPoeService, unread, probes, radarWaitUntil }
   }
 }

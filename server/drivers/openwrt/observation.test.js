@@ -27,6 +27,8 @@ describe('radios and stations', () => {
         channel: 44,
         widthMhz: 80,
         up: true,
+        wanted: true,
+        listening: false,
         ssids: [{ name: 'Shop', ssidId: SHOP_ID }]
       }
     ])

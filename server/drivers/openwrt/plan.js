@@ -91,6 +91,15 @@ function offerOf(features, applied) {
   return { token: joinTokens(tokens), sections, isRetry }
 }
 
+/** The filter profiles whose added lists the device lacks, or would lack after a restart. */
+function listGapsOf({ lists = [] }, { missingLists, unsavedLists }) {
+  const gaps = lists.flatMap(({ file, listOf: profileId }) => {
+    if (missingLists?.includes(file)) return { profileId, gap: 'missing' }
+    return unsavedLists?.includes(file) ? { profileId, gap: 'unsaved' } : []
+  })
+  return gaps.length > 0 ? gaps : undefined
+}
+
 function blocksOf(bans, request) {
   const uncut =
     bans.cuts && request.uncut
@@ -120,7 +129,11 @@ export function planFor(wish, request, standings) {
     const { name, token, failure } = feature
     if (failure) return feature
     if (token === known?.[name] && token === onTrial[name]) {
-      return { ...feature, isInForce: true }
+      return {
+        ...feature,
+        isInForce: true,
+        listGaps: listGapsOf(feature, request)
+      }
     }
     const setback = setbackOf(feature, standings?.[name]?.setback, situation)
     return { ...feature, setback, failure: failureOf(feature, setback) }

@@ -30,11 +30,15 @@ export function progressOf(outcomes, version, request, device) {
     failure: shown?.failure
   }
   const progress = standingOf(whole, version, device, request)
-  if (whole.isInForce) return progress
+  if (whole.isInForce && !outcomes.some(({ listGaps }) => listGaps))
+    return progress
   const features = outcomes.map((outcome) => {
-    const { name, setback } = outcome
+    const { name, setback, listGaps } = outcome
     const before = device.features?.[name] ?? device
-    return [name, { ...standingOf(outcome, version, before, request), setback }]
+    return [
+      name,
+      { ...standingOf(outcome, version, before, request), setback, listGaps }
+    ]
   })
   const news = failed.find((one) => isNew(one, device.features?.[one.name]))
   return {

@@ -146,6 +146,7 @@ function wifiTests() {
     const { radios, stations } = observeOnce(
       accessPoint({
         wireless: sample('wireless-status.mt7622.2024.json'),
+        'bss wl0-ap0': { status: 'ENABLED' },
         'bss wl1-ap0': sample('get-status.5g.2022.json'),
         'clients phy1-ap0': sample('get-clients.empty.mt7622.2024.json')
       })
@@ -163,7 +164,9 @@ function wifiTests() {
 
   test('wireless status of a Wi-Fi 7 radio', () => {
     const wireless = sample('wireless-status.bpi-r4-pro.wifi7.partial.json')
-    const { radios, identity } = observeOnce(accessPoint({ wireless }))
+    const { radios, identity } = observeOnce(
+      accessPoint({ wireless, 'bss phy0.0-ap0': { status: 'ENABLED' } })
+    )
     assert.deepEqual(pick(radios, 'band', 'channel', 'widthMhz', 'ssids'), [
       ['2.4', 1, 40, [{ name: 'Example_2G', ssidId: null }]]
     ])

@@ -62,7 +62,8 @@ test('a device waits, unrecorded, until it is adopted', async () => {
   assert.deepEqual(await device.report(), {
     status: 'pending',
     ack: '2',
-    refresh: true
+    refresh: true,
+    time: String(clock.now() / 1000)
   })
 
   const [waiting] = (await owner.get(`/sites/${site.id}/devices`)).items
@@ -100,7 +101,8 @@ test('a new key under an adopted serial gets nothing', async () => {
   assert.deepEqual(Object.keys(await stranger.report()), [
     'status',
     'ack',
-    'refresh'
+    'refresh',
+    'time'
   ])
   assert.deepEqual((await device.report()).bans.lines, [PHONE])
 })
@@ -173,6 +175,26 @@ test('a bad request gets a 200 that names the cause', async () => {
     const reply = await post('/agent/report', body)
     assert.equal(reply.status, 'error')
     assert.match(reply.message, cause)
+  }
+})
+
+test('a known key is offered the update, whatever else its agent says', async () => {
+  const { site, device } = await newDevice()
+  const waiting = testDevice(server, clock, '02:00:5e:00:53:ee')
+  await waiting.enrol(await enrolmentCode(owner, site))
+
+  for (const caller of [device, waiting]) {
+    for (const fields of [
+      {},
+      { protocol: 0 },
+      { protocol: 2 },
+      { uptime: 'x' }
+    ]) {
+      const reply = await caller.deliver(
+        caller.bodyOf([], { ...fields, agent: 'another' })
+      )
+      assert.equal(reply.update, program().sha256)
+    }
   }
 })
 

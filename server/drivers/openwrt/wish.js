@@ -14,7 +14,7 @@ const tokenOf = (...texts) => digest(...texts).slice(0, 16)
  * networks that failed another try.
  */
 function featureWish(name, configuration, device) {
-  const { parts, failure } = renderFeature(name, configuration, device)
+  const { parts, files, failure } = renderFeature(name, configuration, device)
   if (failure) return { name, failure }
   if (parts.length === 0) return { name, parts, token: NOTHING }
   const deployed = name === 'networks' ? configuration.ssids : []
@@ -22,7 +22,8 @@ function featureWish(name, configuration, device) {
     deployed.map(({ deployedVersion }) => deployedVersion).join(),
     ...parts.map(({ text }) => text)
   )
-  return { name, parts, token, hasDeploy: deployed.length > 0 }
+  const lists = files.filter(({ listOf }) => listOf)
+  return { name, parts, lists, token, hasDeploy: deployed.length > 0 }
 }
 
 /** Access points ban clients from Wi-Fi. A router `cuts` them off too, which holds on a cable. */

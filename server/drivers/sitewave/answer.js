@@ -40,12 +40,14 @@ const features = Joi.object().pattern(
   row({
     appliedVersion: whole.required(),
     failedVersion: whole,
-    failure: scalar
+    failure: scalar,
+    listGaps: rows(64, { gap: word.required() })
   })
 )
 const equipment = row({
   ports: rows(1024),
   radios: rows(64),
+  macs: Joi.array().items(mac).max(8),
   wan: row({ publicIp: scalar }).allow(null),
   wanHealth: row({
     state: Joi.valid('up', 'degraded', 'down', 'unknown').required(),

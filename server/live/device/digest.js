@@ -5,13 +5,9 @@ import {
   rebaseInterfaces,
   statedTraffic
 } from './counters.js'
-import {
-  noteContact,
-  trackClock,
-  trackPorts,
-  trackRadios
-} from './equipment.js'
+import { noteContact, trackClock, trackPorts } from './equipment.js'
 import { trackHosts } from './hosts.js'
+import { trackRadios } from './radios.js'
 import { placeSample } from './slots.js'
 import { trackStations } from './stations.js'
 import { isNews, stepBetween } from './step.js'
@@ -20,11 +16,11 @@ import { trackWan } from './wan.js'
 const NOTHING_SENT = { rxBytes: 0, txBytes: 0 }
 
 /** A router's traffic is its WAN's, a switch's its uplink's, and an access point's its clients'. */
-function deviceTraffic(type, { wan, uplink, stations }, step) {
+function deviceTraffic(type, { wan, uplink, stations, departed }, step) {
   if (type === 'router') return addTraffic(wan)
   if (type === 'switch') return addTraffic(uplink)
   if (!stations || !step.counted) return NO_TRAFFIC_KNOWN
-  return stations.reduce(addTraffic, NOTHING_SENT)
+  return [...stations, ...departed].reduce(addTraffic, NOTHING_SENT)
 }
 
 function presentHosts({ hosts }) {
@@ -40,18 +36,19 @@ function digestOne(state, observation, context) {
   noteContact(state, context)
   rebaseInterfaces(state, step)
   state.identity = observation.identity ?? state.identity
+  state.macs = observation.macs?.length ? observation.macs : state.macs
   state.poe = observation.poe ?? state.poe
   state.vpn = observation.vpn ?? state.vpn
   state.vlans = observation.vlans ?? state.vlans
   trackClock(state, observation.lacksClock, context)
-  trackRadios(state, observation.radios, context)
+  trackRadios(state, observation, context)
   trackHosts(state, observation.hosts, context)
-  const stations = trackStations(state, observation, context)
+  const { stations, departed } = trackStations(state, observation, context)
   const { uplink, ...byPort } = trackPorts(state, observation.ports, context)
   const portClients = state.identity?.knowsWiring
     ? hostTraffic(observation.hosts, step)
     : byPort.portClients
-  const wan = trackWan(state, observation.wan, context)
+  const wan = trackWan(state, observation, context)
   state.at = step.at
   state.intervalS = step.intervalS
   state.bootId = observation.bootId
@@ -71,11 +68,18 @@ function digestOne(state, observation, context) {
 
   const { type } = state.identity ?? {}
   const device = {
-    ...deviceTraffic(type, { wan, uplink, stations }, step),
+    ...deviceTraffic(type, { wan, uplink, stations, departed }, step),
     poeW: observation.poe?.usedW ?? null
   }
   const hosts = presentHosts(state)
-  const sample = { stations, owedClients: [], portClients, hosts, device, wan }
+  const sample = {
+    stations,
+    owedClients: departed,
+    portClients,
+    hosts,
+    device,
+    wan
+  }
   return placeSample(state, { at: step.at, ...sample }, step)
 }
 

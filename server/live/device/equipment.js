@@ -24,18 +24,6 @@ export function trackClock(state, lacksClock, { step, facts }) {
   state.lacksClock = lacksClock
 }
 
-export function trackRadios(state, radios, { step, facts }) {
-  if (!radios) return
-  for (const { name, band, channel } of radios) {
-    // A radio that is down has no channel, so remember its last one.
-    const from = state.channels[name]
-    if (!channel || channel === from) continue
-    state.channels[name] = channel
-    if (from) facts.push({ kind: 'channel', at: step.at, band, from, channel })
-  }
-  state.radios = radios
-}
-
 const lifetimeBytes = (port) => (port.rxCounter ?? 0) + (port.txCounter ?? 0)
 
 /** A switch does not name its uplink, but that port carries the traffic of all the others. */

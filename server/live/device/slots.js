@@ -37,7 +37,7 @@ const owedBy = (sample) => ({
 
 const withOwed = (sample, owed) => ({
   ...sample,
-  owedClients: owed.owedClients,
+  owedClients: [...sample.owedClients, ...owed.owedClients],
   portClients: [...sample.portClients, ...owed.portClients],
   device: { ...sample.device, ...addTraffic(sample.device, owed.device) },
   wan: sample.wan && { ...sample.wan, ...addTraffic(sample.wan, owed.wan) }

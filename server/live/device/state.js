@@ -13,7 +13,7 @@ const WAN_READINGS = ['rxCounter', 'txCounter', 'latencyMs', 'lossPct']
 const HOST_FIELDS = ['mac', 'ip', 'hostname', 'present']
 const EQUIPMENT_FIELDS = [
   ...['bootId', 'intervalS', 'knewStations', 'identity', 'radios', 'channels'],
-  ...['lacksClock', 'vlans', 'vpn', 'wanHealth', 'lastWanVerdict']
+  ...['lacksClock', 'vlans', 'vpn', 'wanHealth', 'lastWanVerdict', 'macs']
 ]
 
 // When a row keeps its length, SQLite writes only those of its pages that differ.
@@ -75,7 +75,8 @@ export function packState(state, earlierParts) {
     progress: {
       cursor: cursor && without(cursor, ['stable', ...countNames]),
       countNames,
-      owed: slot?.owed
+      owed: slot?.owed,
+      leavers: state.leavers
     }
   }
   for (const name in parts) {
@@ -107,7 +108,12 @@ export const poeOf = ({ poeBudgetW, poeUsedW }) =>
  */
 export function unpackState({ status = {}, parts }) {
   const equipment = JSON.parse(parts.equipment ?? '{}')
-  const { cursor, countNames = [], owed } = JSON.parse(parts.progress ?? '{}')
+  const {
+    cursor,
+    countNames = [],
+    owed,
+    leavers
+  } = JSON.parse(parts.progress ?? '{}')
   const listings = fromRows(parts.stations, STATION_NAMES)
   const groups = readingGroups(equipment, listings, cursor, countNames)
   if (status.readings) unpackReadings(status.readings, groups)
@@ -123,6 +129,7 @@ export function unpackState({ status = {}, parts }) {
     poe: poeOf(status),
     slot: end ? { end, filledAt, owed } : undefined,
     cursor: cursor ? { ...cursor, ...JSON.parse(parts.stable) } : null,
+    leavers,
     listings: indexBy(listings, listingKey),
     hosts: indexBy(fromRows(parts.hosts, HOST_FIELDS), (host) => host.mac)
   }

@@ -6,6 +6,7 @@ import {
   trafficBetween,
   trafficFromZero
 } from './counters.js'
+import { addLeaver, countLastBytes, settleLeavers } from './leavers.js'
 
 // Follows the clients that one access point lists. The log says when they come
 // and go; the station list fills in what the log missed. Nothing here knows
@@ -37,6 +38,7 @@ function open(round, station, at, details) {
 function close(round, listing, at, details) {
   round.listings.delete(listingKey(listing))
   const leftAt = Math.max(at, listing.joinedAt)
+  addLeaver(round.leavers, listing, leftAt)
   round.facts.push(factAbout(listing, 'left', leftAt, details))
 }
 
@@ -71,11 +73,11 @@ function applyJoin(round, event) {
 
 function applyLeave(round, event) {
   const listing = listingFor(round, event)
-  const { at, evidence } = event
+  const { at, reasonCode, evidence } = event
   if (listing && sameNetwork(listing, event)) {
     const reason = event.reason ?? reasonFromRadios(round.radios, listing)
     listing.rssiDbm = event.rssiDbm ?? listing.rssiDbm
-    close(round, listing, at, { reason, evidence })
+    close(round, listing, at, { reason, reasonCode, evidence })
     round.logged.set(listingKey(listing), { leftAt: at })
   } else if (!listing && round.step.isFirst) {
     // It joined before the oldest line that the log still holds.
@@ -84,14 +86,16 @@ function applyLeave(round, event) {
 }
 
 function applyAsItIs(round, event, kind) {
-  const { at, reason, evidence } = event
-  round.facts.push(factAbout(event, kind, at, { reason, evidence }))
+  const { at, reason, reasonCode, evidence } = event
+  round.facts.push(factAbout(event, kind, at, { reason, reasonCode, evidence }))
 }
 
 function applyEvent(round, event) {
   if (event.revised) applyAsItIs(round, event, 'revised')
   else if (event.kind === 'left') applyLeave(round, event)
   else if (event.kind === 'refused') applyAsItIs(round, event, 'refused')
+  else if (event.kind === 'counted')
+    countLastBytes(round.leavers, event, listingFor(round, event))
   // Without a band, the station list will say more.
   else if (event.band) applyJoin(round, event)
 }
@@ -177,8 +181,8 @@ function readStations(round, stations) {
 }
 
 /**
- * Updates `state.listings` and adds to `facts`. Returns a sample for each listed
- * client, or null when the list could not be read.
+ * Updates `state.listings` and adds to `facts`. Returns `stations`, a sample for each listed
+ * client or null when the list could not be read, and the last traffic of the `departed`.
  */
 export function trackStations(state, observation, { step, facts, staleAt }) {
   const { radios, lostEvents, events, stations } = observation
@@ -186,6 +190,7 @@ export function trackStations(state, observation, { step, facts, staleAt }) {
     listings: state.listings,
     knewStations: state.knewStations || step.restarted,
     logged: new Map(),
+    leavers: state.leavers ?? [],
     radios,
     lostEvents,
     step,
@@ -200,6 +205,7 @@ export function trackStations(state, observation, { step, facts, staleAt }) {
       })
     }
   }
+  if (step.restarted || !step.counted) round.leavers = []
   if (!step.counted) {
     for (const listing of state.listings.values()) setCounters(listing, null)
   }
@@ -208,7 +214,11 @@ export function trackStations(state, observation, { step, facts, staleAt }) {
     const at = Math.round(Math.max(event.at, step.downAt ?? 0))
     applyEvent(round, { ...event, at })
   }
-  if (!stations) return null
+  state.leavers = round.leavers
+  if (!stations) return { stations: null, departed: [] }
   state.knewStations = true
-  return readStations(round, stations)
+  const samples = readStations(round, stations)
+  const { departed, waiting } = settleLeavers(round.leavers, step.at)
+  state.leavers = waiting
+  return { stations: samples, departed }
 }

@@ -1,3 +1,4 @@
+import { MINUTE, SECOND } from '#rules/time.js'
 import { hasCounters, interfaceTraffic } from './counters.js'
 
 const DEGRADED_LOSS_PCT = 20
@@ -5,6 +6,8 @@ const DEGRADED_LATENCY_MS = 250
 // How long a condition must last before the status follows it. A router pings a
 // host that has gone away twice before it turns to another.
 const HOLD_S = 30
+// A device has its network back within this.
+const BOOT_MS = 2 * MINUTE
 
 /** "Up" means that the internet answers, so a link without a probe is unknown. */
 function conditionOf({ condition, linkUp, lossPct, latencyMs }) {
@@ -38,7 +41,7 @@ function dampen({ wanHealth: health, wan: before }, wan, step) {
   const startsAfresh = !step.watched || !health || health.state === 'unknown'
   // A report without a probe changes nothing, unless only the link had been down.
   const saysNothing = condition === 'unknown' && !wan.condition
-  if (saysNothing && !startsAfresh && before.linkUp !== false) return health
+  if (saysNothing && !startsAfresh && before?.linkUp !== false) return health
   const isCertain =
     startsAfresh || wan.linkUp === false || condition === 'unknown'
   if (condition === health?.state) return { ...health, doubts: [] }
@@ -50,27 +53,54 @@ function dampen({ wanHealth: health, wan: before }, wan, step) {
   return { ...(settled.state === health.state ? health : settled), doubts: [] }
 }
 
-/** Updates the WAN's damped status, which dates from the first sample that showed it. */
-export function trackWan(state, wan, { step, facts }) {
-  if (!wan) return null
-  const previous = state.wanHealth?.state
-  const { linkUp, latencyMs = null, lossPct = null, probeHost } = wan
-  state.wanHealth = dampen(state, wan, step)
-  if (state.wanHealth.state !== previous) {
+function changeHealth(state, health, facts, details) {
+  if (health.state !== state.wanHealth?.state) {
+    const { state: now, since: at } = health
     facts.push({
       kind: 'wan',
-      at: state.wanHealth.since,
-      state: state.wanHealth.state,
+      at,
+      state: now,
       previous: state.lastWanVerdict,
-      linkUp,
-      latencyMs,
-      lossPct,
-      probeHost
+      ...details
     })
   }
-  if (state.wanHealth.state !== 'unknown') {
-    state.lastWanVerdict = state.wanHealth.state
+  if (health.state !== 'unknown') state.lastWanVerdict = health.state
+  state.wanHealth = health
+}
+
+/** One outage, from when the router went down until the internet answers it again. */
+function beginRestartOutage(state, { downAt, from: bootAt }, facts) {
+  if (state.wanHealth?.state === 'down') return
+  const since = bootAt - downAt <= BOOT_MS ? downAt : bootAt
+  changeHealth(state, { state: 'down', since, doubts: [] }, facts, {
+    restarted: true
+  })
+}
+
+/** The agent starts ahead of the network, so a device's first word on the WAN is about itself. */
+function allowForBoot(state, { wan, uptimeS }, { step, facts }) {
+  if (step.isFirst || (uptimeS ?? Infinity) * SECOND > BOOT_MS)
+    return { wan, step }
+  const condition = conditionOf(wan)
+  if (state.identity?.type !== 'router') {
+    const isEarly = condition === 'down' && state.wanHealth?.state !== 'down'
+    return { wan: isEarly ? { ...wan, lossPct: null } : wan, step }
   }
+  if (!step.restarted) return { wan, step }
+  beginRestartOutage(state, step, facts)
+  return {
+    wan: condition === 'unknown' ? { ...wan, linkUp: false } : wan,
+    step: { ...step, watched: true }
+  }
+}
+
+/** Updates the WAN's damped status, which dates from the first sample that showed it. */
+export function trackWan(state, observation, context) {
+  if (!observation.wan) return null
+  const { wan, step } = allowForBoot(state, observation, context)
+  const { linkUp, latencyMs = null, lossPct = null, probeHost } = wan
+  const details = { linkUp, latencyMs, lossPct, probeHost }
+  changeHealth(state, dampen(state, wan, step), context.facts, details)
   const traffic = interfaceTraffic(state.wan, wan, step)
   const { rxCounter, txCounter } = (!hasCounters(wan) && state.wan) || wan
   const publicIp = wan.publicIp ?? state.wan?.publicIp ?? null

@@ -12,18 +12,10 @@ export const BUILT_IN = Object.fromEntries(
   CATEGORIES.map((category) => [category, readList(category).domains])
 )
 
-/** Category to its lists in one site, built in and added: texts with one domain a line. */
-export async function categoryLists(db, siteId, categories) {
-  const added = await db('category_lists')
+/** The lists that a site has added to these categories, each `{ category, domains }`. */
+export const addedLists = (db, siteId, categories) =>
+  db('category_lists')
     .where({ siteId })
     .whereIn('category', categories)
     .orderBy(['createdAt', 'id'])
     .select('category', 'domains')
-  const listsOf = (category) => [
-    BUILT_IN[category].join('\n'),
-    ...added
-      .filter((list) => list.category === category)
-      .map((list) => list.domains)
-  ]
-  return new Map(categories.map((category) => [category, listsOf(category)]))
-}

@@ -1,5 +1,5 @@
 import { within } from '#rules/domains.js'
-import { categoryLists } from './categories.js'
+import { addedLists, BUILT_IN } from './categories.js'
 
 function withoutAllowed(lists, allowed) {
   if (allowed.length === 0) return lists
@@ -15,9 +15,10 @@ function withoutAllowed(lists, allowed) {
 }
 
 /**
- * The profiles that have clients, oldest first, as `{ id, blocked, allowed }`. `blocked` holds
+ * The profiles that have clients, oldest first, as `{ id, blocked, added, allowed }`. `blocked`
+ * has the typed domains and built-in categories, and `added` the site's own lists. Both hold
  * texts with one domain a line, since 200,000 strings would be slow to make and to keep.
- * Allowed beats blocked, so nothing in `blocked` lies within an allowed domain.
+ * Allowed beats blocked, so nothing in either lies within an allowed domain.
  * A domain that is in two lists is there twice: looking for repeats would double the time.
  */
 export async function filtersInUse(db, siteId) {
@@ -26,12 +27,21 @@ export async function filtersInUse(db, siteId) {
     .whereIn('id', db('clients').where({ siteId }).select('filterProfileId'))
     .orderBy(['createdAt', 'id'])
   const categories = new Set(rows.flatMap((row) => JSON.parse(row.categories)))
-  const listsOf = await categoryLists(db, siteId, [...categories])
+  const lists = await addedLists(db, siteId, [...categories])
   return rows.map((row) => {
     const allowed = JSON.parse(row.allowedDomains)
+    const chosen = JSON.parse(row.categories)
     const blocked = JSON.parse(row.blockedDomains).concat(
-      ...JSON.parse(row.categories).map((one) => listsOf.get(one))
+      chosen.map((category) => BUILT_IN[category].join('\n'))
     )
-    return { id: row.id, blocked: withoutAllowed(blocked, allowed), allowed }
+    const added = lists
+      .filter(({ category }) => chosen.includes(category))
+      .map(({ domains }) => domains)
+    return {
+      id: row.id,
+      blocked: withoutAllowed(blocked, allowed),
+      added: withoutAllowed(added, allowed),
+      allowed
+    }
   })
 }

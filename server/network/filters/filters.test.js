@@ -132,7 +132,7 @@ test('an added list joins its category, is replaced by its namesake, and can be 
       text
     })
   const added = async () =>
-    (await configuration()).filters[0].blocked
+    (await configuration()).filters[0].added
       .flatMap((list) => list.split('\n'))
       .filter((one) => one.endsWith('.example'))
 

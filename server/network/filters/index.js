@@ -16,6 +16,12 @@ import { categoryRoutes } from './lists.js'
 
 export { categoryListResource } from './lists.js'
 
+/** A profile's added lists are `missing` on a router, or `unsaved` and so lost at its restart. */
+const listGapsOn = ({ id: deviceId, name, features }, id) =>
+  (features?.filters?.listGaps ?? [])
+    .filter(({ profileId }) => profileId === id)
+    .map(({ gap }) => ({ deviceId, deviceName: name, gap }))
+
 async function decorate(call, entries) {
   const siteIds = distinct(entries.map(({ row }) => row.siteId))
   const clients = await clientsByProfile(call.db, siteIds, 'filterProfileId')
@@ -30,6 +36,7 @@ async function decorate(call, entries) {
   const sitesById = indexBy(sites, ({ id }) => id)
   return entries.map(({ row: { id, siteId, savedVersion } }) => {
     const assigned = clients.get(id) ?? []
+    const ofSite = routers.get(siteId) ?? []
     return {
       siteName: sitesById.get(siteId).name,
       clientMacs: assigned.map(({ mac }) => mac),
@@ -37,10 +44,11 @@ async function decorate(call, entries) {
         mac: one.mac,
         label: clientLabel(one)
       })),
-      deployment: deploymentOf(routers.get(siteId) ?? [], {
+      deployment: deploymentOf(ofSite, {
         feature: 'filters',
         version: savedVersion
-      })
+      }),
+      listGaps: ofSite.flatMap((router) => listGapsOn(router, id))
     }
   })
 }

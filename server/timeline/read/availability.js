@@ -7,7 +7,7 @@ import {
   wanChangesOf
 } from '../store/rows.js'
 import { loadSilences } from './contact.js'
-import { UNOBSERVED, clip, extend, overlay, totalMs } from './intervals.js'
+import { UNOBSERVED, clip, overlay, totalMs } from './intervals.js'
 
 /** The WAN as its source device saw it, without regard to the site's silences. */
 export async function loadWanSpans(db, siteId, range, silences) {
@@ -22,7 +22,9 @@ export async function loadWanSpans(db, siteId, range, silences) {
     // A forgotten router's last word does not hold for ever.
     const isKnown =
       data.state !== 'unknown' && (to < Infinity || silences.knows(deviceId))
-    const look = isKnown ? { state: data.state, deviceId } : UNOBSERVED
+    // A router is silent while it restarts, but what became of the WAN is known.
+    const witness = data.restarted && to < Infinity ? null : deviceId
+    const look = isKnown ? { state: data.state, deviceId: witness } : UNOBSERVED
     spans.push({ ...look, from: at, to })
   })
   return overlay(
@@ -46,7 +48,9 @@ function outagesOf(wanSpans, silences, range) {
   ]
   // A site that falls silent during an outage is having the same outage.
   for (const part of parts.sort((a, b) => a.from - b.from)) {
-    extend(outages, part)
+    const last = outages.at(-1)
+    if (last?.to >= part.from) last.to = Math.max(last.to, part.to)
+    else outages.push(part)
   }
   return outages
 }

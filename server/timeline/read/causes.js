@@ -1,7 +1,8 @@
 import { MINUTE } from '#rules/time.js'
-import { hadWeakSignal } from '../store/movements.js'
+import { hadWeakSignal, namedFault } from '../store/movements.js'
 import { WIRED } from '../store/rows.js'
 import { deedOf } from './details.js'
+import { describeReason } from './reason-codes.js'
 import { duration } from './wording.js'
 
 // Each rule explains an event or passes, and the first to explain it wins. A cause
@@ -59,18 +60,39 @@ function schedule(event, { around, words }) {
   })
 }
 
-function networkChange(event, { around, words }) {
+function scheduledReload(event, reload, { around, words }) {
+  const ap = words.name(event.deviceId)
+  const note = around.networkSwitch(reload)
+  const state = note?.type === 'scheduledOff' ? 'off' : 'on'
+  const what = note
+    ? `The schedule ${note.data.scheduleName} switched ${note.ssid} ${state}`
+    : 'A schedule switched a network'
+  return ['schedule', `${what}, and ${ap} reloaded its Wi-Fi.`]
+}
+
+/** The code and the text for a change that an access point took. */
+function describeChange(event, { change, reload }, context) {
+  const ap = context.words.name(event.deviceId)
+  const occasion = reload?.data.occasion
+  if (occasion === 'schedule') return scheduledReload(event, reload, context)
+  const what = change
+    ? `${change.data.actorName} ${deedOf(change)}, and ${ap}`
+    : `${ap} ${occasion === 'rollback' ? 'undid a change that failed' : 'took a new configuration'}, and`
+  return ['networkChanged', `${what} reloaded its Wi-Fi.`]
+}
+
+function networkChange(event, context) {
+  const { around, words } = context
   const found = mayBeForced(event) && around.wifiChange(event)
   if (!found) return null
-  const { change, applied } = found
+  const { change, reload, applied } = found
   const ap = words.name(event.deviceId)
-  const text = `${change.data.actorName} ${deedOf(change)}, and ${ap} reloaded its Wi-Fi.`
-  return cause('networkChanged', text, {
+  return cause(...describeChange(event, found, context), {
     likely: event.data.reason !== 'radioDown',
     evidence: [
-      `Changed on ${words.dateTime(change.at)}`,
-      applied?.data.outcome === 'applied' &&
-        `${ap} confirmed the change at ${words.time(applied.at)}`
+      change && `Changed on ${words.dateTime(change.at)}`,
+      reload && `${ap} began to reload at ${words.time(reload.at)}`,
+      applied && `${ap} confirmed the change at ${words.time(applied.at)}`
     ]
   })
 }
@@ -81,6 +103,13 @@ function radioDown(event, { around, words }) {
   if (moved) {
     const text = `${radio} moved to channel ${moved.data.channel}.`
     return cause('radioDown', text, { likely: true })
+  }
+  const failure = mayBeForced(event) && around.radioFailure(event)
+  if (failure) {
+    return cause('radioDown', `${radio} stopped, and did not start again.`, {
+      likely: event.data.reason !== 'radioDown',
+      evidence: [`It was found silent at ${words.time(failure.at)}`]
+    })
   }
   if (event.data.reason !== 'radioDown') return null
   const network = event.ssid ?? 'the network'
@@ -106,6 +135,9 @@ function weakSignal({ data }) {
   return cause('weakSignal', text, { likely: true })
 }
 
+const statedCode = ({ reasonCode }) =>
+  reasonCode ? ` (${describeReason(reasonCode)})` : ''
+
 function statedReason(event, { words }) {
   const ap = words.name(event.deviceId)
   if (event.data.reason === 'idle') {
@@ -113,7 +145,8 @@ function statedReason(event, { words }) {
     return cause('idleTimeout', text)
   }
   if (event.data.reason !== 'leftNormally') return null
-  return cause('leftNormally', 'It left the network by itself.')
+  const text = `It left the network by itself${statedCode(event.data)}.`
+  return cause(namedFault(event) ? 'clientGaveUp' : 'leftNormally', text)
 }
 
 function unknownDrop({ deviceId, band, data }, { words }) {
@@ -122,7 +155,8 @@ function unknownDrop({ deviceId, band, data }, { words }) {
   if (band === WIRED) return unknown(`it stopped answering ${ap}`)
   if (data.unwatched) return unknown(`it left while ${ap} was out of contact`)
   if (data.lostEvents) return unknown(`the log of ${ap} overflowed`)
-  if (data.reason === 'kicked') return unknown(`${ap} disconnected it`)
+  if (data.reason === 'kicked')
+    return unknown(`${ap} disconnected it${statedCode(data)}`)
   return unknown(`${ap} logged no reason`)
 }
 

@@ -1,4 +1,4 @@
-import { DAY, MINUTE, SECOND } from '#rules/time.js'
+import { MINUTE, SECOND } from '#rules/time.js'
 import { distinct, groupBy } from '#server/collections.js'
 import {
   blocksOf,
@@ -8,34 +8,36 @@ import {
   oldestFirst,
   unpacked
 } from '../store/rows.js'
+import {
+  CHANGE_WAITS_MS,
+  concernsNetwork,
+  CONFIRMED_WITHIN_MS,
+  wifiChangeAt
+} from './wifi-changes.js'
 
 // What else was going on at a site around a client's event. It is looked up when
 // events are read, so that facts that arrived later are taken into account.
 
 // Devices' clocks are aligned with the server's to about a second.
 const SLACK_MS = 5 * SECOND
-// A change reaches a device with its next report, or with its return within a week.
-const CHANGE_TAKES_MS = 90 * SECOND
-const CHANGE_WAITS_MS = 7 * DAY
-// A device confirms a configuration after its radios are back, radar check included.
-const CONFIRMED_WITHIN_MS = 5 * MINUTE
-const RELOAD_TAKES_MS = 30 * SECOND
+const SWITCH_TAKES_MS = 30 * SECOND
 const RESTART_ASKED_WITHIN_MS = 5 * MINUTE
 const ROUTER_NOTICES_WITHIN_MS = 15 * MINUTE
 const FAILURE_FELT_WITHIN_MS = 2 * MINUTE
 
 const BLOCKS = ['blocked', 'unblocked']
 const SCHEDULES = ['scheduledOff', 'scheduledOn']
-const HAPPENINGS = ['deploy', 'change', 'offline', 'channel', 'link']
+const HAPPENINGS = [
+  'deploy',
+  'change',
+  'offline',
+  'channel',
+  'link',
+  'radioDown'
+]
 
 const isNear = (at, moment, before, after = SLACK_MS) =>
   at >= moment - before && at <= moment + after
-
-/** A note that names no network, such as a change of country, concerns them all. */
-function concernsNetwork({ ssid, data: { ssidId } }, event) {
-  if (ssidId && event.data.ssidId) return ssidId === event.data.ssidId
-  return ssid ? ssid === event.ssid : !ssidId
-}
 
 /** The `on` note that is in force at an event, if any. */
 function switchedOn(notes, event, [on, off]) {
@@ -49,35 +51,26 @@ function switchedOn(notes, event, [on, off]) {
 function lookups(switches, happenings) {
   const switchesOf = groupBy(switches, (note) => note.mac)
   const ofDevices = groupBy(happenings, (note) => note.deviceId)
-  const wifiChanges = ofDevices.get(null) ?? []
   const ofDevice = (deviceId, type) =>
     (ofDevices.get(deviceId) ?? []).filter((note) => note.type === type)
 
-  /** How `change` reached the event's access point, if it did so just then. */
-  function takingEffect(change, event) {
-    const applied = ofDevice(event.deviceId, 'deploy').find(
-      ({ at }) => at >= change.at && at <= event.at + CONFIRMED_WITHIN_MS
-    )
-    const isJustThen = applied
-      ? event.at - applied.at <= RELOAD_TAKES_MS
-      : event.at - change.at <= CHANGE_TAKES_MS
-    return isJustThen ? { change, applied } : undefined
-  }
-
-  function wifiChange(event) {
-    const recent = wifiChanges.filter(({ at }) =>
-      isNear(at, event.at, CHANGE_WAITS_MS)
-    )
-    const ofItsNetwork = recent.findLast((note) => concernsNetwork(note, event))
-    // Changing one network may restart the radio under the others.
-    const ofAnyNetwork = event.data.reason === 'radioDown' && recent.at(-1)
-    return [ofItsNetwork, ofAnyNetwork]
-      .map((change) => change && takingEffect(change, event))
-      .find(Boolean)
-  }
-
   return {
-    wifiChange,
+    wifiChange: (event) =>
+      wifiChangeAt(event, {
+        changes: ofDevices.get(null) ?? [],
+        reloads: ofDevice(event.deviceId, null),
+        outcomes: ofDevice(event.deviceId, 'deploy')
+      }),
+    networkSwitch: (reload) =>
+      (switchesOf.get(null) ?? []).findLast((note) =>
+        isNear(note.at, reload.at, SWITCH_TAKES_MS)
+      ),
+    radioFailure: (event) =>
+      ofDevice(event.deviceId, 'radioDown').find(
+        (note) =>
+          note.band === event.band &&
+          isNear(note.at, event.at, SLACK_MS, FAILURE_FELT_WITHIN_MS)
+      ),
     block: (event) =>
       switchedOn(switchesOf.get(event.mac) ?? [], event, BLOCKS),
     schedule: (event) =>
@@ -121,7 +114,9 @@ export async function loadCircumstances(db, siteId, events, silences) {
   const from = Math.min(...times) - CHANGE_WAITS_MS
   const to = Math.max(...times) + CONFIRMED_WITHIN_MS
   const happenings = await inOrder(
-    during(notesOf(db, siteId), { from, to }).whereIn('type', HAPPENINGS)
+    during(notesOf(db, siteId), { from, to })
+      // A reload is the only note without a type.
+      .where((any) => any.whereIn('type', HAPPENINGS).orWhereNull('type'))
   )
   const macs = distinct(events.map((event) => event.mac))
   const blocks = await blocksOf(db, siteId).whereIn('mac', macs)

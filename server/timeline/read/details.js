@@ -35,7 +35,8 @@ function onlineDetail({ at, data: { silentSince } }) {
     : 'First report'
 }
 
-function wanDownDetail({ data: { linkUp, probeHost } }) {
+function wanDownDetail({ data: { restarted, linkUp, probeHost } }) {
+  if (restarted) return 'The router restarted'
   if (linkUp === false) return 'The WAN link is down'
   return `No answer from ${probeHost ?? 'the internet'}`
 }
@@ -73,6 +74,10 @@ const DETAILS = {
     data.ongoing ? 'No contact since then' : 'Lost contact',
   channel: ({ band, data }) =>
     `${band} GHz moved from channel ${data.from} to ${data.channel}`,
+  radioDown: ({ band }) =>
+    `The ${band} GHz radio should be on, but carries no network`,
+  radioUp: ({ at, band, data }) =>
+    `The ${band} GHz radio is back after ${duration(at - data.downSince)}`,
   link: linkDetail,
   deploy: deployDetail,
   change: personal,

@@ -75,11 +75,13 @@ async function preferWifi(trx, facts, presence) {
 }
 
 /** A departure's reason may be logged seconds after it, and so come with the next report. */
-function reviseDeparture(rows, { at, deviceId, data: { reason, evidence } }) {
+function reviseDeparture(rows, { at, deviceId, data }) {
+  const { reason, reasonCode, evidence } = data
   const departure = rows.find(
     (row) => row.kind === 'left' && row.deviceId === deviceId && row.at === at
   )
-  if (departure) departure.data = { ...departure.data, reason, evidence }
+  if (departure)
+    departure.data = { ...departure.data, reason, reasonCode, evidence }
 }
 
 async function deriveClient(trx, { facts, presence }) {

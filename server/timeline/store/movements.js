@@ -14,6 +14,13 @@ const FORCED = ['restart', 'radioDown']
 export const hadWeakSignal = ({ data }) =>
   data.rssiDbm <= WEAK_SIGNAL_DBM && !data.unwatched
 
+// The reason codes with which a client leaves because it wants to.
+const ORDINARY_CODES = [1, 3, 8, 12, 36]
+
+/** Whether a client's goodbye said that something had gone wrong. */
+export const namedFault = ({ data: { reasonCode } }) =>
+  Boolean(reasonCode) && !ORDINARY_CODES.includes(reasonCode)
+
 const sameRadio = (a, b) => a.deviceId === b.deviceId && a.band === b.band
 
 const sameNetwork = (a, b) =>
@@ -72,7 +79,11 @@ function applyLeave(position, leave) {
   // The newest join wins: an old access point's late goodbye means nothing.
   if (departure || (arrival && !sameRadio(arrival, leave))) return position
   leave.type = 'disconnect'
-  if (leave.data.reason === 'leftNormally' && !hadWeakSignal(leave)) {
+  if (
+    leave.data.reason === 'leftNormally' &&
+    !hadWeakSignal(leave) &&
+    !namedFault(leave)
+  ) {
     leave.remark = 'leftNormally'
   }
   return { arrival, departure: leave }

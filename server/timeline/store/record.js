@@ -14,6 +14,8 @@ const GROUPS = {
 }
 
 function plainRow(fact) {
+  // It explains drops, but is no event of its own.
+  if (fact.kind === 'reload') return rowOf(fact, 'note')
   if (fact.kind !== 'wan') return rowOf(fact, 'note', fact.kind)
   // A WAN that is first seen working starts the record, but is no news.
   const isNews = fact.state !== 'up' || fact.previous

@@ -99,13 +99,18 @@ export function describeLayout(interfaces, { earlier, servesDhcp }) {
     interfaces[0]
   if (!lan) return { lanName: null, ip: null, wan: null }
 
+  const addressed = interfaces.filter(({ address }) => address)
+  const place = {
+    lanName: lan.name,
+    devices: distinct(addressed.map(({ device }) => device))
+  }
   const wans = interfaces.filter(
     (entry) =>
       entry !== lan && leadsOutside(entry, lan, earlier?.wan?.names ?? [])
   )
   if (!routes(interfaces, wans, Boolean(earlier?.wan) || servesDhcp)) {
     const way = interfaces.find(({ hasDefaultRoute }) => hasDefaultRoute)
-    return { lanName: lan.name, ip: way?.address ?? lan.address, wan: null }
+    return { ...place, ip: way?.address ?? lan.address, wan: null }
   }
 
   // IPv6 interfaces ride on the IPv4 ones, so their devices would count twice.
@@ -114,7 +119,7 @@ export function describeLayout(interfaces, { earlier, servesDhcp }) {
     ({ device }) => device
   )
   return {
-    lanName: lan.name,
+    ...place,
     ip: lan.address,
     // What a new VLAN must keep clear of.
     subnets: interfaces

@@ -19,6 +19,56 @@ const storyOf = (...texts) =>
     texts.map((text, index) => ({ at: index * 1000, text: `hostapd: ${text}` }))
   ).events.map(({ kind, reason }) => (reason ? `${kind} ${reason}` : kind))
 
+const heard = (words, ifname = 'phy1-ap0') =>
+  `sitewave: Wi-Fi: ${ifname}: STA ${PHONE} ${words}`
+
+const eventsOf = (...texts) =>
+  readLog(texts.map((text, at) => ({ at, text }))).events.map(
+    ({ kind, reason, reasonCode }) =>
+      [kind, reason, reasonCode].filter(Boolean).join(' ')
+  )
+
+test("the listener's lines may come before or after hostapd's", () => {
+  const left = `hostapd: ${LEFT}`
+  const code = (number) =>
+    `hostapd: phy1-ap0: STA ${PHONE} MLME: MLME-DEAUTHENTICATE.indication(${PHONE}, ${number})`
+  const goodbye = `hostapd: ${said('deauthenticated')}`
+  const idle = `hostapd: ${said('disassociated due to inactivity')}`
+  const cases = [
+    [[left, goodbye, code(3)], 'left leftNormally 3'],
+    [[heard('said goodbye'), left], 'left leftNormally'],
+    [[left, heard('said goodbye'), code(8)], 'left leftNormally 8'],
+    [
+      [left, heard('was sent away: reason=2'), code(2), goodbye],
+      'left kicked 2'
+    ],
+    [[heard('was sent away: reason=4'), left, idle, code(4)], 'left idle'],
+    // hostapd logs this for its own goodbyes too.
+    [[left, code(1)], 'left']
+  ]
+  for (const [lines, story] of cases)
+    assert.deepEqual(eventsOf(...lines), [story])
+})
+
+test('a refusal is a wrong password only where nothing else explains it', () => {
+  const mismatch = 'was refused: auth_alg=3 seq=2 status=15'
+  assert.deepEqual(eventsOf(heard(mismatch)), ['refused wrongPassword'])
+  // The access point has forgotten the client's cached key, and the client starts again.
+  assert.deepEqual(
+    eventsOf(heard('was refused: auth_alg=0 seq=2 status=53')),
+    []
+  )
+
+  const restart = [`hostapd: ${LEFT}`, 'hostapd: phy1-ap0: AP-DISABLED']
+  assert.deepEqual(eventsOf(...restart, heard(mismatch, 'phy1-ap1')), [
+    'left radioDown'
+  ])
+  assert.deepEqual(eventsOf(...restart, heard(mismatch)), [
+    'left radioDown',
+    'refused wrongPassword'
+  ])
+})
+
 test('each way of leaving has its reason', () => {
   const cases = [
     [[LEFT, said('disassociated'), CLEAN_UP], 'left leftNormally'],

@@ -7,6 +7,7 @@ import {
   integerIn,
   jsonObject,
   listOf,
+  macOf,
   numberIn
 } from '#server/drivers/values.js'
 import { LIMITS } from '../limits.js'
@@ -31,6 +32,7 @@ function parseLink(device) {
   const speed = up ? parseInt(cleanText(device.speed), 10) : null
   return {
     up,
+    mac: macOf(device?.macaddr),
     speedMbps: integerIn(speed, 1, 1_000_000),
     rxCounter: counterOf(device?.statistics?.rx_bytes),
     txCounter: counterOf(device?.statistics?.tx_bytes),

@@ -40,28 +40,38 @@ export function parseHtmode(htmode) {
 
 const channelOf = (text) => integerIn(Number(text), 1, 233)
 
+// The name under which the agent hides a network in its downtime.
+const PARKED = 'sitewave-off'
+
+/** `text` is undefined if hostapd has no such interface, whatever netifd believes. */
 function parseStatus(text) {
   const status = jsonObject(text)
   return {
     ssid: cleanText(status?.ssid),
     band: bandAt(status?.freq),
     channel: integerIn(status?.channel, 1, 233),
-    // A radio that still scans or listens for radar has an interface, but serves nobody.
-    onAir: (status?.status ?? 'ENABLED') === 'ENABLED'
+    // A radio that has heard radar keeps its interface while it listens, but serves nobody.
+    onAir: text !== undefined && (status?.status ?? 'ENABLED') === 'ENABLED'
   }
 }
 
+const accessPointsOf = (radio) =>
+  listOf(radio?.interfaces).filter(
+    (entry) => entry && (entry.config?.mode ?? 'ap') === 'ap'
+  )
+
 function networksOf(radio, statuses) {
-  return listOf(radio?.interfaces)
-    .filter((entry) => cleanText(entry?.ifname))
-    .filter((entry) => (entry.config?.mode ?? 'ap') === 'ap')
+  return accessPointsOf(radio)
+    .filter((entry) => cleanText(entry.ifname))
     .slice(0, MAX_NETWORKS_PER_RADIO)
     .map((entry) => {
       const status = parseStatus(statuses.get(entry.ifname))
+      const isParked = status.ssid === PARKED
       return {
         ...status,
+        isCarried: status.onAir && !isParked,
         ifname: cleanText(entry.ifname),
-        ssid: status.ssid ?? cleanText(entry.config?.ssid),
+        ssid: (!isParked && status.ssid) || cleanText(entry.config?.ssid),
         ssidId: readSectionName(cleanText(entry.section, 128)).id
       }
     })
@@ -81,11 +91,17 @@ function parseRadio(name, radio, statuses) {
     channel: live?.channel ?? channelOf(channelSetting),
     channelSetting,
     ...parseHtmode(config?.htmode),
-    up: radio?.up === true && !isWaiting,
-    networks: networks.map(({ ifname, ssid, ssidId }) => ({
+    // 25.12 calls a radio up that has nothing to do.
+    up: radio?.up === true && !isWaiting && radio.interfaces?.length !== 0,
+    wanted:
+      radio?.disabled !== true &&
+      radio?.autostart !== false &&
+      accessPointsOf(radio).length > 0,
+    networks: networks.map(({ ifname, ssid, ssidId, isCarried }) => ({
       ifname,
       ssid,
-      ssidId
+      ssidId,
+      ...(!isCarried && { silent: true })
     }))
   }
 }

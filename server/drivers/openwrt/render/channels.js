@@ -44,12 +44,14 @@ function ourChoice({ name, band, standard }, deviceId) {
 export function channelOptions(radio, { deviceId, facts }) {
   const factory = FACTORY_CHANNEL[radio.band]
   if (radio.channel !== factory) return null
-  if (carriesOwnNetwork(radio, facts.ownConfig)) return null
   const ours = ourChoice(radio, deviceId)
   if (!ours) return null
 
   // The agent puts the original back before each change, so a later edit is sent again.
   const running = facts.radios?.find(({ name }) => name === radio.name)
   const setting = running?.channelSetting ?? factory
+  // Moving it would drop the owner's clients, and so would moving it back.
+  if (setting === factory && carriesOwnNetwork(radio, facts.ownConfig))
+    return null
   return [factory, ours.channel].includes(setting) ? ours : { channel: setting }
 }

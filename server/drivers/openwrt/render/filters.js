@@ -16,15 +16,24 @@ const serverLines = (lists, server) =>
     .map((middle) => `server=/${middle}/${server}\n`)
     .join('')
 
-/** Named by its content, so that a change restarts the server that reads it. */
-const fileOf = oncePer((filter) => {
-  const text =
-    serverLines([FIREFOX_CANARY], '') +
-    serverLines(filter.blocked, '') +
-    serverLines(filter.allowed, '#')
-  const sha256 = digest(text)
-  const file = `filter-${digest(filter.id + sha256).slice(0, 12)}`
-  return { file, text, sha256, service: 'dnsmasq' }
+/**
+ * The file, and the added lists that follow it if there are any: the router always keeps the
+ * first on flash. It is named by its content, so that a change restarts the server that reads it.
+ */
+const piecesOf = oncePer(({ id, blocked, added, allowed }) => {
+  const texts = [
+    serverLines([FIREFOX_CANARY, ...blocked], '') + serverLines(allowed, '#'),
+    serverLines(added, '')
+  ].filter(Boolean)
+  const sums = texts.map((text) => digest(text))
+  const file = `filter-${digest(id, ...sums).slice(0, 12)}`
+  return texts.map((text, index) => ({
+    file,
+    text,
+    sha256: sums[index],
+    service: 'dnsmasq',
+    ...(index > 0 && { listOf: id })
+  }))
 })
 
 const resolver = (section, port, file) => ({
@@ -99,10 +108,10 @@ export function filterEntries(configuration, device) {
     if (macs.length === 0) return []
     const port = FIRST_PORT + index
     const section = `sitewave_filter_${port}`
-    const list = fileOf(filter)
+    const pieces = piecesOf(filter)
     return [
-      list,
-      resolver(section, port, list.file),
+      ...pieces,
+      resolver(section, port, pieces[0].file),
       ...zones.map((zone, n) => redirect(`${section}_${n}`, port, zone, macs))
     ]
   })

@@ -100,7 +100,11 @@ test('DHCP stays with the main dnsmasq, and an access point gets nothing', () =>
     deviceOf(router(STOCK_ROUTER))
   )
   assert.ok(lines.includes("set dhcp.lan.instance='main'"))
-  assert.equal(files.length, 2)
+  // The children's added list is a piece of its own.
+  assert.deepEqual(
+    files.map(({ listOf }) => listOf),
+    [undefined, configuration.filters[0].id, undefined]
+  )
   assert.deepEqual(
     filterEntries(configuration, deviceOf(accessPoint(STOCK_ROUTER))),
     []

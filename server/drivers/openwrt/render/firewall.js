@@ -1,9 +1,14 @@
 // A site's rules for fw4. They govern what passes through the router, never the way to it.
+import { isIP } from 'node:net'
 import { sidesOf } from '#rules/firewall.js'
+import { distinct } from '#server/collections.js'
+import { macsOf } from '#server/equipment/own-equipment.js'
 import { RenderError } from './batch.js'
 import { vlanZoneChange, zonesBySide } from './zones.js'
 
 const TARGETS = { allow: 'ACCEPT', block: 'REJECT' }
+const HTTPS_PORT = '443'
+const DNS_PORT = '53'
 
 // With "all", fw4 would ignore the ports and match everything.
 function protoOf({ protocol, ports }) {
@@ -40,7 +45,48 @@ function sectionsOf(rule, number, zones) {
   }))
 }
 
-export function firewallChanges({ firewall = [] }, device) {
+/** The ports that a device needs in order to call the server at one of these addresses. */
+function portsFor(serverUrls) {
+  const urls = serverUrls
+    .filter((url) => URL.canParse(url))
+    .map((url) => new URL(url))
+  const isNamed = ({ hostname }) => !isIP(hostname.replace(/^\[|]$/g, ''))
+  return {
+    server: distinct(urls.map(({ port }) => port || HTTPS_PORT)),
+    dns: urls.some(isNamed) ? [DNS_PORT] : []
+  }
+}
+
+/** Ahead of every rule, so that none can cut the site's other devices off from the server. */
+function pathsToServer(
+  { equipment = [] },
+  { deviceId, serverUrls = [] },
+  zones
+) {
+  const macs = macsOf(equipment.filter((one) => one.deviceId !== deviceId))
+  if (macs.length === 0) return []
+  return Object.entries(portsFor(serverUrls))
+    .filter(([, ports]) => ports.length > 0)
+    .flatMap(([service, ports]) =>
+      zones.map((zone, index) => ({
+        config: 'firewall',
+        section: `sitewave_devices_${service}_${index}`,
+        type: 'rule',
+        options: {
+          name: 'Sitewave devices',
+          src: zone,
+          dest: '*',
+          proto: service === 'dns' ? 'tcp udp' : 'tcp',
+          src_mac: macs,
+          dest_port: ports,
+          target: 'ACCEPT'
+        }
+      }))
+    )
+}
+
+export function firewallChanges(configuration, device) {
+  const { firewall = [] } = configuration
   const { layout, installed } = device.facts
   if (firewall.length === 0 || !layout?.wan) return []
   if (!installed.includes('fw4')) {
@@ -52,6 +98,7 @@ export function firewallChanges({ firewall = [] }, device) {
   const zones = { in: outside, out: inside }
   return [
     vlanZoneChange(),
+    ...pathsToServer(configuration, device, inside),
     ...firewall.flatMap((rule, index) => sectionsOf(rule, index + 1, zones))
   ]
 }

@@ -67,6 +67,33 @@ test('every zone has the rules in their order', () => {
   assert.ok(written.every(({ dest }) => dest === '*'))
 })
 
+test("no rule comes between the site's other devices and the server", () => {
+  const equipment = [
+    { deviceId: 'router', macs: ['02:00:00:00:00:01'] },
+    { deviceId: 'ap', macs: ['02:00:00:00:00:02', '06:00:00:00:00:02'] }
+  ]
+  const fromLan = (...serverUrls) =>
+    firewallChanges(
+      { firewall: [RULE], equipment },
+      { ...routerWith(), deviceId: 'router', serverUrls }
+    )
+      .map(({ options }) => options)
+      .filter(({ src }) => src === 'lan')
+      .map((rule) => [rule.target, rule.proto, rule.src_mac, rule.dest_port])
+  const { macs } = equipment[1]
+  const blocked = ['REJECT', 'all', undefined, undefined]
+
+  assert.deepEqual(fromLan('https://[2001:db8::1]:7443', undefined), [
+    ['ACCEPT', 'tcp', macs, ['7443']],
+    blocked
+  ])
+  assert.deepEqual(fromLan('https://192.0.2.1:7443', 'https://wifi.example'), [
+    ['ACCEPT', 'tcp', macs, ['7443', '443']],
+    ['ACCEPT', 'tcp udp', macs, ['53']],
+    blocked
+  ])
+})
+
 test('allowing anyone lets the internet in only when the direction says so', () => {
   const zonesOf = (rule) =>
     rules([{ action: 'allow', ...rule }]).map(({ src }) => src)

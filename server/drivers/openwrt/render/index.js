@@ -10,10 +10,10 @@ import { wirelessChanges } from './wireless.js'
 
 /**
  * Features apply and fail apart, so none may name what only another one makes. Each has
- * renderers, `(site configuration, { deviceId, facts, now }) => entries`. An entry is one of:
+ * renderers, `(site configuration, { deviceId, facts, serverUrls, now }) => entries`. An entry is one of:
  * - `{ config, section, type, options }`, a change to UCI
  * - `{ file, text, service }`, a file at `filePath(file)` that the service reads, with its
- *   `sha256` if that is known
+ *   `sha256` if that is known. With `listOf`, a filter profile's id, it is that file's end.
  * - `{ downtime }`, lines of that part
  * - `{ authorizedKey }`, a line for root's authorized_keys
  *

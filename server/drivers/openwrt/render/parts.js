@@ -20,7 +20,8 @@ export function partsOf(entries) {
   }))
   const parts = Object.entries({
     uci: having('config').map(batchText),
-    files: files.map(fileLine),
+    files: files.filter(({ listOf }) => !listOf).map(fileLine),
+    lists: files.filter(({ listOf }) => listOf).map(fileLine),
     downtime: having('downtime').flatMap(({ downtime }) => downtime),
     keys: having('authorizedKey').map(keyLine)
   })

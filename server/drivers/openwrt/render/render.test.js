@@ -72,7 +72,10 @@ test('a first deploy to a stock device', () => {
     `set ${section}.network='lan'`,
     `set ${section}.ssid='Baker'\\''s shop'`,
     `set ${section}.encryption='psk2'`,
-    `set ${section}.key='p@ss $word\\'`
+    `set ${section}.key='p@ss $word\\'`,
+    `delete ${section}.hostapd_bss_options`,
+    `add_list ${section}.hostapd_bss_options='logger_syslog_level=1'`,
+    `add_list ${section}.hostapd_bss_options='logger_syslog=65'`
   ])
 })
 

@@ -10,6 +10,10 @@ const SECURITY = {
   wpa2wpa3: { encryption: 'sae-mixed', ieee80211w: 1 }
 }
 
+// hostapd logs a client's goodbye and its reason code only at debug level. The mask keeps
+// that to its IEEE 802.11 and MLME lines, since the log is a small ring.
+const LOGGING = ['logger_syslog_level=1', 'logger_syslog=65']
+
 const change = changesIn('wireless')
 
 function ssidChange(ssid, radio, network) {
@@ -21,7 +25,8 @@ function ssidChange(ssid, radio, network) {
     ssid: ssid.name,
     ...SECURITY[radio.band === '6' ? 'wpa3' : ssid.security],
     key: ssid.password,
-    hidden: ssid.hidden ? 1 : undefined
+    hidden: ssid.hidden ? 1 : undefined,
+    hostapd_bss_options: LOGGING
   }
   return change(sectionName(ssid.id, radio.name), options, 'wifi-iface')
 }

@@ -46,11 +46,11 @@ export async function startFilters(lab, entries) {
     `--address=/#/${ANSWER}`
   ])
   for (const options of optionsOf('dnsmasq')) {
-    const { file, text } = entries.find(({ file }) =>
+    const pieces = entries.filter(({ file }) =>
       options.serversfile.endsWith(`/${file}`)
     )
-    const serversfile = `/run/${file}`
-    lab.run(['tee', serversfile], text)
+    const serversfile = `/run/${pieces[0].file}`
+    lab.run(['tee', serversfile], pieces.map(({ text }) => text).join(''))
     await startDnsmasq(lab, dnsmasqFlags({ ...options, serversfile }))
   }
   const rules = optionsOf('redirect').flatMap(redirectRules).join('\n')

@@ -1,5 +1,6 @@
 // The copy of a site's devices and how they are now. Each part comes whole.
 import { chunksOf, insertRows, upsertRows } from '#server/db/bulk.js'
+import { forgetEquipmentAsClients } from '#server/equipment/own-equipment.js'
 import { KEPT_OF_DEVICE } from '#server/link/changes.js'
 import { storedClaim } from '../orders.js'
 import { inSite, takeRows } from './rows.js'
@@ -42,6 +43,8 @@ async function storeParts(copy, sent) {
     'device_parts',
     await takeOwn(copy, 'device_parts', sent)
   )
+  // The link carries no removal of a client.
+  await forgetEquipmentAsClients(db, site.id)
 }
 
 async function storeStatuses(copy, sent) {
