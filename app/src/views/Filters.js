@@ -24,6 +24,7 @@ import {
 } from 'components/filters/FilterCells'
 import { FilterDetails } from 'components/filters/FilterDetails'
 import { FilterDialog } from 'components/filters/FilterDialog'
+import { ListGaps } from 'components/filters/ListGaps'
 import { Table, useTableState } from 'components/table'
 import { Button, Empty, Page, Row, Switch } from 'components/ui'
 import { setParams, useParams, useSite } from 'navigation'
@@ -105,6 +106,7 @@ export default function Filters() {
         feature="filters"
         hidesSuccess={!query.items.some((one) => one.siteId === site.id)}
       />
+      <ListGaps filters={query.items} />
       <Row>
         <Switch
           label={t('onlyCurrentSite')}

@@ -3,19 +3,21 @@ import { useTranslation } from 'react-i18next'
 import { joined, ListRow } from 'components/common'
 import { Badge, Card, Text } from 'components/ui'
 
+const TONES = {
+  on: 'success',
+  starting: 'info',
+  listening: 'info',
+  down: 'error'
+}
+
 export function RadiosCard({ radios, style }) {
   const { t } = useTranslation('devices')
   return (
     <Card flush title={t('radios.title')} style={style}>
-      {radios.map(({ name, band, channel, widthMhz, up, ssids }) => (
+      {radios.map(({ name, band, channel, widthMhz, up, status, ssids }) => (
         <ListRow
           key={name}
-          after={
-            <Badge
-              tone={up ? 'success' : 'neutral'}
-              label={t(up ? 'radios.on' : 'radios.off')}
-            />
-          }
+          after={<Badge tone={TONES[status]} label={t(`radios.${status}`)} />}
         >
           <Text variant="strong">
             {band ? t('parts:band', { band }) : name}
@@ -27,7 +29,7 @@ export function RadiosCard({ radios, style }) {
           </Text>
           <Text variant="small">
             {joined(...ssids.map((ssid) => ssid.name)) ||
-              t('radios.noNetworks')}
+              t([`radios.notes.${status}`, 'radios.noNetworks'])}
           </Text>
         </ListRow>
       ))}

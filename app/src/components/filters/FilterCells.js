@@ -4,13 +4,20 @@ import { useTranslation } from 'react-i18next'
 import { Identity, joined, TwoLines } from 'components/common'
 import { Badge, Stack } from 'components/ui'
 
-const TONES = { applied: 'success', applying: 'info', failed: 'error' }
+const TONES = {
+  applied: 'success',
+  applying: 'info',
+  partly: 'warning',
+  failed: 'error'
+}
 
-function standingOf({ clientMacs, deployment: { applied, total, devices } }) {
+function standingOf({ clientMacs, deployment, listGaps = [] }) {
+  const { applied, total, devices } = deployment
   if (total === 0) return 'noRouter'
   if (clientMacs.length === 0) return 'unused'
   if (devices.some(({ state }) => state === 'failed')) return 'failed'
-  return applied === total ? 'applied' : 'applying'
+  if (applied < total) return 'applying'
+  return listGaps.some(({ gap }) => gap === 'missing') ? 'partly' : 'applied'
 }
 
 export function FilterStatus({ filter }) {

@@ -5,6 +5,7 @@ const PROBLEM_TONES = {
   wanDown: 'error',
   wanDegraded: 'warning',
   devicesOffline: 'warning',
+  radiosDown: 'warning',
   deployFailed: 'warning',
   devicesPending: 'info'
 }

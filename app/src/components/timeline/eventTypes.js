@@ -30,6 +30,7 @@ export const typeOf = ({ type, cause }) =>
 const TYPES = [
   ['wanDown', 'noEntry', 'error', 'problems'],
   ['offline', 'down', 'error', 'problems'],
+  ['radioDown', 'noEntry', 'error', 'problems'],
   ['blocked', 'noEntry', 'error', 'changes'],
   ['restart', 'bolt', 'warning', 'problems'],
   ['scheduledOff', 'moon', 'neutral', 'changes'],
@@ -45,6 +46,7 @@ const TYPES = [
   ['unblocked', 'ring', 'success', 'changes'],
   ['scheduledOn', 'dot', 'success', 'changes'],
   ['wanUp', 'ring', 'success', 'connections'],
+  ['radioUp', 'ring', 'success', 'connections'],
   ['online', 'up', 'success', 'connections'],
   ['connect', 'up', 'success', 'connections']
 ].map(([type, shape, tone, group], index, all) => ({
