@@ -165,7 +165,11 @@ function wifiTests() {
   test('wireless status of a Wi-Fi 7 radio', () => {
     const wireless = sample('wireless-status.bpi-r4-pro.wifi7.partial.json')
     const { radios, identity } = observeOnce(
-      accessPoint({ wireless, 'bss phy0.0-ap0': { status: 'ENABLED' } })
+      accessPoint({
+        wireless,
+        'bss phy0.0-ap0': { status: 'ENABLED' },
+        'bss phy0.0-ap1': { status: 'ENABLED' }
+      })
     )
     assert.deepEqual(pick(radios, 'band', 'channel', 'widthMhz', 'ssids'), [
       ['2.4', 1, 40, [{ name: 'Example_2G', ssidId: null }]]
