@@ -6,7 +6,7 @@ import {
   importSites,
   linkController
 } from '#server/controllers/testing/link.js'
-import { pairingCredentials } from '#server/link/testing/backend.js'
+import { pairingCredentials } from '#server/link/on-site/testing/backend.js'
 import { httpClient } from '#server/testing/http-client.js'
 import { freePort } from '#server/testing/ports.js'
 import { OWNER, runWithHistory } from './history.js'

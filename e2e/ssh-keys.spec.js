@@ -2,8 +2,8 @@ import {
   importSites,
   linkController
 } from '#server/controllers/testing/link.js'
-import { pairingCredentials } from '#server/link/testing/backend.js'
-import { newPublicKey } from '#server/ssh/testing/keys.js'
+import { pairingCredentials } from '#server/link/on-site/testing/backend.js'
+import { newPublicKey } from '#server/link/ssh/testing/keys.js'
 import { onlineDevice } from '#server/testing/equipment.js'
 import { expect, expectAccessible, test } from './support/fixtures.js'
 import { dialogOf } from './support/lists.js'

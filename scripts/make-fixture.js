@@ -3,12 +3,16 @@
 import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import { gzipSync } from 'node:zlib'
-import { restoreBackup, writeBackup } from '#server/backup/index.js'
-import { withExistingDatabase } from '#server/db/existing.js'
-import { sqliteFile } from '#server/db/open.js'
-import { FIXTURES, FIXTURE_KEY, answersOf } from '#server/db/testing/fixture.js'
-import { FORMAT } from '#server/link/protocol.js'
-import { VERSION } from '#server/settings.js'
+import { restoreBackup, writeBackup } from '#server/operations/backup/index.js'
+import { withExistingDatabase } from '#server/platform/db/existing.js'
+import { sqliteFile } from '#server/platform/db/open.js'
+import {
+  FIXTURES,
+  FIXTURE_KEY,
+  answersOf
+} from '#server/platform/db/testing/fixture.js'
+import { FORMAT } from '#server/link/on-site/protocol.js'
+import { VERSION } from '#server/platform/settings.js'
 import { startInstallation } from '#server/testing/installation.js'
 import { emptyPlace } from '#server/testing/place.js'
 import { readablePaths } from '#server/testing/readings.js'

@@ -1,9 +1,9 @@
 #!/usr/bin/env node
 import { Option, program } from 'commander'
-import { causeOf, storageFault } from './db/faults.js'
-import { growWithTheFleet, startSmall } from './memory.js'
-import { SETTINGS, VERSION, readSettings } from './settings.js'
-import { SetupError } from './setup-error.js'
+import { causeOf, storageFault } from './platform/db/faults.js'
+import { growWithTheFleet, startSmall } from './operations/memory.js'
+import { SETTINGS, VERSION, readSettings } from './platform/settings.js'
+import { SetupError } from './platform/setup-error.js'
 
 // Every command but `serve` only needs to find the data.
 const { dataDir, databaseUrl, secretKey } = SETTINGS
@@ -26,7 +26,7 @@ async function serve(flags) {
   const { refuseUnsetClock } = await import('./operations/clock-watch.js')
   refuseUnsetClock(Date.now())
   const { startServer } = await import('./start.js')
-  const { databaseName } = await import('./db/open.js')
+  const { databaseName } = await import('./platform/db/open.js')
   const { pendingSetupCode } = await import('./accounts/sign-up-policy.js')
   const { url, deviceUrl, services, close } = await startServer(
     readSettings(flags)
@@ -58,7 +58,7 @@ command('serve', Object.values(SETTINGS), { isDefault })
 command('pair')
   .description('print a one-time code with which a backend can link')
   .action(async (flags) => {
-    const { pair } = await import('./link/pair-command.js')
+    const { pair } = await import('./operations/pair-command.js')
     await pair(readSettings(flags))
   })
 
@@ -66,7 +66,7 @@ command('reset-password')
   .description('give someone a new password, and end their sign-ins')
   .argument('<email>', 'the address that they sign in with')
   .action(async (email, flags) => {
-    const { resetPassword } = await import('./accounts/reset-command.js')
+    const { resetPassword } = await import('./operations/reset-command.js')
     await resetPassword(readSettings(flags), email)
   })
 
@@ -82,7 +82,7 @@ backupCommand('backup')
   .description('write everything to one encrypted file, even while serving')
   .argument('[file]', 'a new file; by default named after the time')
   .action(async (file, flags) => {
-    const { backup } = await import('./backup/commands.js')
+    const { backup } = await import('./operations/backup/commands.js')
     await backup(readSettings(flags), file, flags)
   })
 
@@ -91,7 +91,7 @@ backupCommand('restore')
   .argument('<file>', 'the backup')
   .option('--replace', 'replace the data that is there')
   .action(async (file, flags) => {
-    const { restore } = await import('./backup/commands.js')
+    const { restore } = await import('./operations/backup/commands.js')
     await restore(readSettings(flags), file, flags)
   })
 

@@ -12,7 +12,7 @@ import {
 import os from 'node:os'
 import path from 'node:path'
 import { afterEach, beforeEach, test } from 'node:test'
-import { connect } from './db/open.js'
+import { connect } from './platform/db/open.js'
 import { createTestDatabase } from './testing/database.js'
 import { httpClient } from './testing/http-client.js'
 import { CLI, runCommand, serveInProcess } from './testing/process.js'

@@ -12,9 +12,9 @@ import {
   controllerClient,
   testDevice
 } from './drivers/openwrt/testing/caller.js'
-import { asBackend, linkToken } from './link/testing/backend.js'
+import { asBackend, linkToken } from './link/on-site/testing/backend.js'
 import { routes } from './routes.js'
-import { storeSshKey } from './ssh/testing/keys.js'
+import { storeSshKey } from './link/ssh/testing/keys.js'
 import { onlineDevice, station } from './testing/equipment.js'
 import { httpClient } from './testing/http-client.js'
 import { pathOf } from './testing/route-path.js'

@@ -1,11 +1,11 @@
 import { once } from 'node:events'
-import { lockDataFolder } from './db/lock.js'
-import { createApp } from './http/app.js'
+import { lockDataFolder } from './platform/db/lock.js'
+import { createApp } from './platform/http/app.js'
 import { routes } from './routes.js'
 import { createServices } from './services.js'
-import { SetupError } from './setup-error.js'
-import { lanUrl, urlOf } from './tls/addresses.js'
-import { createControllerServer } from './tls/controller-port.js'
+import { SetupError } from './platform/setup-error.js'
+import { lanUrl, urlOf } from './platform/tls/addresses.js'
+import { createControllerServer } from './platform/tls/controller-port.js'
 
 const DRAIN_MS = 10_000
 

@@ -1,7 +1,7 @@
 import { can } from '#rules/roles.js'
-import { fixedQuery } from '#server/db/fixed.js'
-import { readValue } from '#server/db/values.js'
-import { conflict, forbidden, notFound } from '#server/http/errors.js'
+import { fixedQuery } from '#server/platform/db/fixed.js'
+import { readValue } from '#server/platform/db/values.js'
+import { conflict, forbidden, notFound } from '#server/platform/http/errors.js'
 
 const UUID = /^[0-9a-f-]{36}$/
 

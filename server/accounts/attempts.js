@@ -1,7 +1,7 @@
 import { MINUTE } from '#rules/time.js'
-import { hashToken } from '#server/db/tokens.js'
-import { ApiError } from '#server/http/errors.js'
-import { networkOf } from '#server/ip.js'
+import { hashToken } from '#server/platform/db/tokens.js'
+import { ApiError } from '#server/platform/http/errors.js'
+import { networkOf } from '#server/platform/ip.js'
 
 // Counted in the database, so that every process and restart sees the same tally.
 const WINDOW_MS = 15 * MINUTE

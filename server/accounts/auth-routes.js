@@ -1,5 +1,5 @@
 import { signInSchema, signUpSchema } from '#rules/schemas/account.js'
-import { invalid, unauthorized } from '#server/http/errors.js'
+import { invalid, unauthorized } from '#server/platform/http/errors.js'
 import { countAttempt, passwordLimits, refundAttempt } from './attempts.js'
 import {
   admitNewcomer,

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto'
 import Bowser from 'bowser'
 import Joi from 'joi'
-import { valueOnce } from '#server/db/values.js'
+import { valueOnce } from '#server/platform/db/values.js'
 import { countAttempt, signUpLimits } from './attempts.js'
 import { findInvite, redeemInvite } from './invites.js'
 import { createSession, setSessionCookie } from './sessions.js'

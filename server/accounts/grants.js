@@ -1,5 +1,5 @@
-import { insertRows, upsertRows } from '#server/db/bulk.js'
-import { invalid } from '#server/http/errors.js'
+import { insertRows, upsertRows } from '#server/platform/db/bulk.js'
+import { invalid } from '#server/platform/http/errors.js'
 
 // A grant is `{ role, siteIds }`: what an invite offers, or a member holds.
 

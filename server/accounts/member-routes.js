@@ -1,8 +1,8 @@
 import { grantSchema } from '#rules/schemas/account.js'
-import { changesBetween } from '#server/http/edits.js'
-import { conflict, notFound } from '#server/http/errors.js'
-import { wholeList } from '#server/http/lists.js'
-import { removeKeysAddedBy } from '#server/ssh/key-routes.js'
+import { changesBetween } from '#server/platform/http/edits.js'
+import { conflict, notFound } from '#server/platform/http/errors.js'
+import { wholeList } from '#server/platform/http/lists.js'
+import { removeKeysAddedBy } from '#server/link/ssh/key-routes.js'
 import { addGrant, checkGrant, removeGrants } from './grants.js'
 
 async function membersOf({ db, accountId }) {

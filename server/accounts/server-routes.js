@@ -1,8 +1,8 @@
 import { serverSettingsSchema } from '#rules/schemas/account.js'
 import { privateReach } from '#server/controllers/reach.js'
-import { readValue, writeValue } from '#server/db/values.js'
-import { planEdit } from '#server/http/edits.js'
-import { VERSION } from '#server/settings.js'
+import { readValue, writeValue } from '#server/platform/db/values.js'
+import { planEdit } from '#server/platform/http/edits.js'
+import { VERSION } from '#server/platform/settings.js'
 import { findCaller } from './sessions.js'
 import { signUpNeeds, signUpPolicy } from './sign-up-policy.js'
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { DAY, HOUR, SECOND } from '#rules/time.js'
-import { fixedQuery } from '#server/db/fixed.js'
-import { hashToken, newToken } from '#server/db/tokens.js'
-import { forbidden, unauthorized } from '#server/http/errors.js'
+import { fixedQuery } from '#server/platform/db/fixed.js'
+import { hashToken, newToken } from '#server/platform/db/tokens.js'
+import { forbidden, unauthorized } from '#server/platform/http/errors.js'
 
 // A sign-in lasts from its last use, an API token from its creation.
 const LIFETIME_MS = { signIn: 30 * DAY, apiToken: 365 * DAY }

@@ -1,7 +1,7 @@
-import { hashToken, newToken } from '#server/db/tokens.js'
-import { readValue, valueOnce } from '#server/db/values.js'
-import { forbidden, invalid } from '#server/http/errors.js'
-import { isLocalAddress, rangeOf } from '#server/ip.js'
+import { hashToken, newToken } from '#server/platform/db/tokens.js'
+import { readValue, valueOnce } from '#server/platform/db/values.js'
+import { forbidden, invalid } from '#server/platform/http/errors.js'
+import { isLocalAddress, rangeOf } from '#server/platform/ip.js'
 
 const PROXY_HEADERS = ['forwarded', 'x-forwarded-for', 'x-real-ip', 'via']
 

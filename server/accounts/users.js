@@ -1,4 +1,4 @@
-import { isoTime } from '#server/http/range.js'
+import { isoTime } from '#server/platform/http/range.js'
 import { accountsOf, isOperator } from './access.js'
 
 export async function presentUser(db, id) {

@@ -6,7 +6,10 @@ import fc from 'fast-check'
 import { formatAddress, parseAddress } from '#rules/controller-address.js'
 import { controllerSchema } from '#rules/schemas/controller.js'
 import { validate } from '#rules/validate.js'
-import { createAuthority, issueCertificate } from '#server/tls/authority.js'
+import {
+  createAuthority,
+  issueCertificate
+} from '#server/platform/tls/authority.js'
 import { certificateOf, isTrusted } from './certificates.js'
 import { refusalOf } from './reach.js'
 

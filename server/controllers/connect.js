@@ -1,8 +1,8 @@
 // Adding, editing and retrying are one thing: test an address, then store what was learned.
 import { randomUUID } from 'node:crypto'
 import { formatAddress } from '#rules/controller-address.js'
-import { changesBetween, pick } from '#server/http/edits.js'
-import { conflict } from '#server/http/errors.js'
+import { changesBetween, pick } from '#server/platform/http/edits.js'
+import { conflict } from '#server/platform/http/errors.js'
 import { examine } from './examine.js'
 import { presentController, presentOffer } from './present.js'
 import { question, refusalFor } from './replies.js'

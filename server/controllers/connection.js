@@ -1,5 +1,5 @@
-import { LINK_LIMITS, refuseOversized } from '#server/http/limits.js'
-import { urlOf } from '#server/tls/addresses.js'
+import { LINK_LIMITS, refuseOversized } from '#server/platform/http/limits.js'
+import { urlOf } from '#server/platform/tls/addresses.js'
 import { isTrusted } from './certificates.js'
 import { deadlineOf, within } from './deadline.js'
 import { dial } from './dial.js'

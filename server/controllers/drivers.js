@@ -1,4 +1,4 @@
-import { driver as sitewave } from '#server/drivers/sitewave/index.js'
+import { driver as sitewave } from '#server/link/backend/index.js'
 import { driver as unifi } from '#server/drivers/unifi/index.js'
 
 /*

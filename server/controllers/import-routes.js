@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { importSchema } from '#rules/schemas/controller.js'
-import { invalid } from '#server/http/errors.js'
-import { wholeList } from '#server/http/lists.js'
-import { healthOf } from '#server/sites/health.js'
+import { invalid } from '#server/platform/http/errors.js'
+import { wholeList } from '#server/platform/http/lists.js'
+import { healthOf } from '#server/inventory/sites/health.js'
 import { assumedCountry, offeredSites } from './offered-sites.js'
 import { presentOffer } from './present.js'
 

@@ -1,4 +1,4 @@
-import { conflict } from '#server/http/errors.js'
+import { conflict } from '#server/platform/http/errors.js'
 
 /** An imported site's devices call its controller, so that one words the line. Null for other sites. */
 export async function controllersInstallLine({ services, site }) {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { isPostgres } from '#server/db/open.js'
+import { isPostgres } from '#server/platform/db/open.js'
 
 const LEASE_MS = 20_000
 const RENEW_EVERY_MS = 5000

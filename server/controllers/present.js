@@ -1,4 +1,4 @@
-import { isoTime } from '#server/http/range.js'
+import { isoTime } from '#server/platform/http/range.js'
 import { assumedCountry } from './offered-sites.js'
 import { storedProblem } from './status.js'
 

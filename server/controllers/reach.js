@@ -1,5 +1,5 @@
 import ipaddr from 'ipaddr.js'
-import { readValue } from '#server/db/values.js'
+import { readValue } from '#server/platform/db/values.js'
 
 const NEVER = {
   linkLocal: 'link-local addresses are never reached',

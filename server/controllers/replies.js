@@ -1,4 +1,4 @@
-import { ApiError } from '#server/http/errors.js'
+import { ApiError } from '#server/platform/http/errors.js'
 
 const STATUS_OF_KIND = {
   credentials: 422,

@@ -2,16 +2,16 @@ import Joi from 'joi'
 import { id as idSchema } from '#rules/schemas/common.js'
 import { answerFields, controllerSchema } from '#rules/schemas/controller.js'
 import { ownedAccountIds } from '#server/accounts/access.js'
-import { pick, planEdit } from '#server/http/edits.js'
-import { forbidden } from '#server/http/errors.js'
+import { pick, planEdit } from '#server/platform/http/edits.js'
+import { forbidden } from '#server/platform/http/errors.js'
 import {
   listQuery,
   matcherFor,
   pageOf,
   sortBy,
   wholeList
-} from '#server/http/lists.js'
-import { isoTime } from '#server/http/range.js'
+} from '#server/platform/http/lists.js'
+import { isoTime } from '#server/platform/http/range.js'
 import { builtInRoute } from './built-in.js'
 import {
   conclude,

@@ -1,4 +1,4 @@
-import { conflict } from '#server/http/errors.js'
+import { conflict } from '#server/platform/http/errors.js'
 import { within } from './deadline.js'
 import { DRIVERS } from './drivers.js'
 import { asFailure } from './failures.js'

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { isPostgres } from '#server/db/open.js'
+import { isPostgres } from '#server/platform/db/open.js'
 import { until } from '#server/testing/until.js'
 import { jsonOrUndefined, openConnection } from './connection.js'
 import { createLeases } from './leases.js'

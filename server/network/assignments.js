@@ -2,8 +2,8 @@
 // Call these after the site's configuration has advanced.
 import { MOST_FILTERS_IN_USE } from '#rules/filters.js'
 import { refuseLimited } from '#server/accounts/access.js'
-import { conflict } from '#server/http/errors.js'
-import { distinct } from '#server/collections.js'
+import { conflict } from '#server/platform/http/errors.js'
+import { distinct } from '#server/platform/collections.js'
 import { logSwitches } from './schedules/log.js'
 
 /** A profile counts as applied once devices have the version that last assigned it. */

@@ -1,5 +1,8 @@
-import { equipmentOf, macsOf } from '#server/equipment/own-equipment.js'
-import { authorizedKeys } from '#server/ssh/shared-keys.js'
+import {
+  equipmentOf,
+  macsOf
+} from '#server/inventory/equipment/own-equipment.js'
+import { authorizedKeys } from '#server/link/ssh/shared-keys.js'
 import { clientPolicies } from './client-profiles.js'
 import { filtersInUse } from './filters/configuration.js'
 import { firewallOf } from './firewall/index.js'

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { after, before, test } from 'node:test'
-import { queriesDuring } from '#server/live/testing/site.js'
+import { queriesDuring } from '#server/history/live/testing/site.js'
 import { startTestServer } from '#server/testing/server.js'
 
 const STAFF = { name: ' Café "1" ', password: ' back\\slash é ' }

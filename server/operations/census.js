@@ -1,4 +1,4 @@
-import { countRows, databaseBytes } from '#server/db/schema.js'
+import { countRows, databaseBytes } from '#server/platform/db/schema.js'
 
 /** What the installation holds, for `sitewave status` and the metrics. */
 export async function takeCensus(db, now) {

@@ -1,6 +1,6 @@
 import { DAY, MINUTE, SECOND } from '#rules/time.js'
-import { readValue, writeValue } from '#server/db/values.js'
-import { SetupError } from '#server/setup-error.js'
+import { readValue, writeValue } from '#server/platform/db/values.js'
+import { SetupError } from '#server/platform/setup-error.js'
 
 const EARLIEST = '2026-01-01'
 const LONGEST_DOUBT_MS = 7 * DAY

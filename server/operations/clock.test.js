@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { DAY, HOUR } from '#rules/time.js'
-import { createJobs } from '#server/db/jobs.js'
+import { createJobs } from '#server/platform/db/jobs.js'
 import { emptyPlace } from '#server/testing/place.js'
 import { serveInProcess } from '#server/testing/process.js'
 import { manualClock, startTestServer } from '#server/testing/server.js'

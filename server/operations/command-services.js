@@ -1,8 +1,8 @@
-import { withExistingDatabase } from '#server/db/existing.js'
-import { databaseName } from '#server/db/open.js'
-import { isUpgradeDue } from '#server/db/upgrade.js'
+import { withExistingDatabase } from '#server/platform/db/existing.js'
+import { databaseName } from '#server/platform/db/open.js'
+import { isUpgradeDue } from '#server/platform/db/upgrade.js'
 import { createServices } from '#server/services.js'
-import { SetupError } from '#server/setup-error.js'
+import { SetupError } from '#server/platform/setup-error.js'
 
 /**
  * Calls `work(services, trx)` for a command. Only a server may make or upgrade the

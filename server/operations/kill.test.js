@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import Database from 'better-sqlite3'
-import { sqliteFile } from '#server/db/open.js'
+import { sqliteFile } from '#server/platform/db/open.js'
 import { emptyPlace } from '#server/testing/place.js'
 import { createLoad, restartableServer } from './testing/load.js'
 

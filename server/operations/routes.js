@@ -1,7 +1,11 @@
 import { statfs } from 'node:fs/promises'
-import { isPostgres } from '#server/db/open.js'
-import { hashToken } from '#server/db/tokens.js'
-import { ApiError, notFound, unauthorized } from '#server/http/errors.js'
+import { isPostgres } from '#server/platform/db/open.js'
+import { hashToken } from '#server/platform/db/tokens.js'
+import {
+  ApiError,
+  notFound,
+  unauthorized
+} from '#server/platform/http/errors.js'
 
 const LEAST_FREE_BYTES = 1e6
 

@@ -1,11 +1,11 @@
 import { statfsSync } from 'node:fs'
-import { withExistingDatabase } from '#server/db/existing.js'
-import { isInUse } from '#server/db/lock.js'
-import { databaseName } from '#server/db/open.js'
-import { isUpgradeDue } from '#server/db/upgrade.js'
-import { openVault } from '#server/db/vault.js'
-import { VERSION } from '#server/settings.js'
-import { openAuthority } from '#server/tls/authority.js'
+import { withExistingDatabase } from '#server/platform/db/existing.js'
+import { isInUse } from '#server/platform/db/lock.js'
+import { databaseName } from '#server/platform/db/open.js'
+import { isUpgradeDue } from '#server/platform/db/upgrade.js'
+import { openVault } from '#server/platform/db/vault.js'
+import { VERSION } from '#server/platform/settings.js'
+import { openAuthority } from '#server/platform/tls/authority.js'
 import { takeCensus } from './census.js'
 
 // As `systemctl status` exits for a service that is not running.

@@ -2,10 +2,10 @@ import {
   importSites,
   linkController
 } from '#server/controllers/testing/link.js'
-import { endOf, startLinked } from '#server/drivers/sitewave/testing/linked.js'
+import { endOf, startLinked } from '#server/link/backend/testing/linked.js'
 import { startUnifi } from '#server/drivers/unifi/testing/stand-in.js'
 import { configure } from '#server/network/testing/every-resource.js'
-import { newPublicKey } from '#server/ssh/testing/keys.js'
+import { newPublicKey } from '#server/link/ssh/testing/keys.js'
 import { adoptSimulatedSite } from '../../simulator/adopt.js'
 
 const clients = [{ kind: 'till' }, { kind: 'phone' }]

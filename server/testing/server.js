@@ -1,7 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs'
 import os from 'node:os'
 import path from 'node:path'
-import { readSettings } from '#server/settings.js'
+import { readSettings } from '#server/platform/settings.js'
 import { startServer } from '#server/start.js'
 import { createTestDatabase } from './database.js'
 import { httpClient } from './http-client.js'

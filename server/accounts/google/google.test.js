@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { phoneNonce } from '#rules/google.js'
-import { readSettings } from '#server/settings.js'
+import { readSettings } from '#server/platform/settings.js'
 import { httpClient } from '#server/testing/http-client.js'
 import { PASSWORD, startTestServer } from '#server/testing/server.js'
 import { startGoogle } from '../testing/google.js'

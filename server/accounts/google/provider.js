@@ -1,5 +1,9 @@
 // Google, as an OpenID Connect provider.
-import { ApiError, notFound, unauthorized } from '#server/http/errors.js'
+import {
+  ApiError,
+  notFound,
+  unauthorized
+} from '#server/platform/http/errors.js'
 
 const TIMEOUT_S = 8
 const CLOCK_TOLERANCE_S = 120

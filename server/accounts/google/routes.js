@@ -1,6 +1,6 @@
 import Joi from 'joi'
 import { signUpSchema } from '#rules/schemas/account.js'
-import { unauthorized } from '#server/http/errors.js'
+import { unauthorized } from '#server/platform/http/errors.js'
 import { cookieOption, deliverToken } from '../entry.js'
 import { checkIdToken, enterWithGoogle, googleOf } from './sign-in.js'
 

@@ -1,7 +1,7 @@
 // From an ID token to a person. People are known by Google's id, never by email.
 import { phoneNonceOrigin } from '#rules/google.js'
 import { signUpSchema } from '#rules/schemas/account.js'
-import { conflict, forbidden, notFound } from '#server/http/errors.js'
+import { conflict, forbidden, notFound } from '#server/platform/http/errors.js'
 import { admitNewcomer, createUser, startSession } from '../entry.js'
 import { redeemInvite } from '../invites.js'
 

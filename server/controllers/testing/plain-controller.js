@@ -2,7 +2,10 @@
 import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import https from 'node:https'
-import { createAuthority, issueCertificate } from '#server/tls/authority.js'
+import {
+  createAuthority,
+  issueCertificate
+} from '#server/platform/tls/authority.js'
 import { credentialsRefused, throttled, unreachable } from '../failures.js'
 
 export const API_KEY = 'the right key'

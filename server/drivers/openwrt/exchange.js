@@ -2,7 +2,7 @@
 import { normalizeMac } from '#rules/mac.js'
 import { SECOND } from '#rules/time.js'
 import { program } from '#agent/bundle.js'
-import { invalid, notFound } from '#server/http/errors.js'
+import { invalid, notFound } from '#server/platform/http/errors.js'
 import { fleetSize } from './caches.js'
 import { fileOf, reconcile } from './configure.js'
 import { secondsToNextReport } from './pacing.js'

@@ -2,7 +2,7 @@
 import { gunzipSync } from 'node:zlib'
 import { SECOND } from '#rules/time.js'
 import { cleanText, integerIn } from '#server/drivers/values.js'
-import { ApiError } from '#server/http/errors.js'
+import { ApiError } from '#server/platform/http/errors.js'
 import { LIMITS } from './limits.js'
 
 const PROTOCOL = '1'

@@ -1,6 +1,6 @@
 // One report, in the terms that the rest of the server uses.
 import { MINUTE, SECOND } from '#rules/time.js'
-import { distinct } from '#server/collections.js'
+import { distinct } from '#server/platform/collections.js'
 import { cleanText } from '#server/drivers/values.js'
 import { describeIdentity, sectionNamed, sectionsNamed } from './facts.js'
 import { LIMITS } from './limits.js'

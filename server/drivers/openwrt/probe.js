@@ -1,7 +1,7 @@
 // Which host a router pings to learn whether the internet answers. Unless the site names
 // one, it is a host that the router talks to anyway. Some of those ignore pings, so
 // silence counts only once one has answered, or all have been tried.
-import { distinct } from '#server/collections.js'
+import { distinct } from '#server/platform/collections.js'
 import { addressOf, publicAddress } from '#server/drivers/addresses.js'
 import { cleanText } from '#server/drivers/values.js'
 import { parsePing } from './parse/ping.js'

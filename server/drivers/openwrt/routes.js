@@ -1,5 +1,5 @@
 import { installer, program } from '#agent/bundle.js'
-import { ApiError, failureOf } from '#server/http/errors.js'
+import { ApiError, failureOf } from '#server/platform/http/errors.js'
 import { answerEnrolment, answerReport, findFile } from './exchange.js'
 import { LIMITS } from './limits.js'
 import { inflate, readRequest, writeReply } from './message.js'

@@ -1,6 +1,6 @@
 import { DAY } from '#rules/time.js'
-import { indexBy } from '#server/collections.js'
-import { insertRows } from '#server/db/bulk.js'
+import { indexBy } from '#server/platform/collections.js'
+import { insertRows } from '#server/platform/db/bulk.js'
 import { differences, inSite } from './inventory.js'
 
 // UniFi remembers every passing phone for ever.

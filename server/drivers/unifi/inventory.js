@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { HOUR, MINUTE } from '#rules/time.js'
-import { indexBy } from '#server/collections.js'
+import { indexBy } from '#server/platform/collections.js'
 
 // A controller that is starting may list only some of its devices.
 const FORGET_AFTER_MS = HOUR

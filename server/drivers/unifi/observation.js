@@ -1,5 +1,5 @@
 import { publicAddress } from '#server/drivers/addresses.js'
-import { addTraffic } from '#server/live/device/counters.js'
+import { addTraffic } from '#server/history/live/device/counters.js'
 import { clientsAt } from './presence.js'
 
 export const POLL_EVERY_S = 30

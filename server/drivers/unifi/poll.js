@@ -1,5 +1,5 @@
 import { DAY } from '#rules/time.js'
-import { groupBy, indexBy } from '#server/collections.js'
+import { groupBy, indexBy } from '#server/platform/collections.js'
 import { loadClients, storeClients } from './clients.js'
 import { ifPossible, unlessRefused, unlessUnreachable } from './errors.js'
 import { storeDevices } from './inventory.js'

@@ -1,5 +1,5 @@
 import { MINUTE } from '#rules/time.js'
-import { indexBy } from '#server/collections.js'
+import { indexBy } from '#server/platform/collections.js'
 
 // Who is really connected. UniFi's list lags its log, keeps clients for minutes
 // after they have gone, and may list a phone that has left as wired.

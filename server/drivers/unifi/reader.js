@@ -1,5 +1,5 @@
 import { MINUTE } from '#rules/time.js'
-import { patienceMs } from '#server/live/device/step.js'
+import { patienceMs } from '#server/history/live/device/step.js'
 
 /** UniFi may log an event minutes after its time, so each poll reads this far back. */
 export const LOG_OVERLAP_MS = 10 * MINUTE

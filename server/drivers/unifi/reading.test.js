@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { pick } from '#server/http/edits.js'
+import { pick } from '#server/platform/http/edits.js'
 import { error, ok } from './testing/endpoints.js'
 import { MACS, anAccessPoint } from './testing/estate.js'
 import { startImported } from './testing/imported.js'

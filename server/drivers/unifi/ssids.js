@@ -4,7 +4,7 @@ import { defaultSixGhzChannels } from '#rules/channels.js'
 import { ssidSchema } from '#rules/schemas/ssid.js'
 import { validate } from '#rules/validate.js'
 import { ssidResource } from '#server/network/ssids.js'
-import { indexBy } from '#server/collections.js'
+import { indexBy } from '#server/platform/collections.js'
 import { inSite } from './inventory.js'
 
 // Brings UniFi's WLANs into the site's SSIDs. Each is compared with how it was

@@ -10,9 +10,9 @@ import {
   categoryFileSchema,
   categoryListSchema
 } from '#rules/schemas/filter.js'
-import { invalid } from '#server/http/errors.js'
-import { wholeList } from '#server/http/lists.js'
-import { defineResource } from '#server/http/resource.js'
+import { invalid } from '#server/platform/http/errors.js'
+import { wholeList } from '#server/platform/http/lists.js'
+import { defineResource } from '#server/platform/http/resource.js'
 import { advanceConfiguration } from '../version.js'
 import { BUILT_IN } from './categories.js'
 

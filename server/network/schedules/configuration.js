@@ -1,6 +1,6 @@
 import { isOffAt, nextSwitch } from '#rules/downtime.js'
 import { rangesOf } from '#rules/schedule.js'
-import { isoTime } from '#server/http/range.js'
+import { isoTime } from '#server/platform/http/range.js'
 
 /** The schedules that a site's SSIDs or clients have, as `{ id, name, ranges }`. */
 export async function schedulesInUse(db, siteId) {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { startLinked } from '#server/drivers/sitewave/testing/linked.js'
+import { startLinked } from '#server/link/backend/testing/linked.js'
 
 test('a linked site follows its schedule and filter with the link cut, and logs each switch once', async (t) => {
   const linked = await startLinked(t)

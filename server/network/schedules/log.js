@@ -4,7 +4,7 @@
 // It is written with the events, under the site's lock, so each is logged once, and
 // with its true time, however late the server or whichever process gets to it.
 import { DAY, SECOND } from '#rules/time.js'
-import { createPacer } from '#server/pacer.js'
+import { createPacer } from '#server/platform/pacer.js'
 import { schedulesInUse } from './configuration.js'
 import { advanceSpells, nextLooks } from './spells.js'
 import { nextSwitches, replay, takeOver } from './switches.js'

@@ -2,7 +2,7 @@
 // its events too, but who that was is known only once its access point has reported
 // on that moment, which after an outage may be days later. Until then the spell waits.
 import { DAY, MINUTE, SECOND } from '#rules/time.js'
-import { whereaboutsAt } from '#server/timeline/read/whereabouts.js'
+import { whereaboutsAt } from '#server/history/timeline/read/whereabouts.js'
 
 const LONGEST_WAIT_MS = 7 * DAY
 const LONGEST_PAUSE_MS = 10 * MINUTE

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { startLinked } from '#server/drivers/sitewave/testing/linked.js'
+import { startLinked } from '#server/link/backend/testing/linked.js'
 import { startTestServer } from '#server/testing/server.js'
 
 const TUNNEL = {

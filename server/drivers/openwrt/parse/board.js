@@ -1,4 +1,4 @@
-import { distinct } from '#server/collections.js'
+import { distinct } from '#server/platform/collections.js'
 import {
   cleanText,
   cleanTexts,

@@ -1,5 +1,5 @@
 import ipaddr from 'ipaddr.js'
-import { distinct } from '#server/collections.js'
+import { distinct } from '#server/platform/collections.js'
 import { addressOf, publicAddress } from '#server/drivers/addresses.js'
 import {
   cleanText,

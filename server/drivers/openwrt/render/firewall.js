@@ -1,8 +1,8 @@
 // A site's rules for fw4. They govern what passes through the router, never the way to it.
 import { isIP } from 'node:net'
 import { sidesOf } from '#rules/firewall.js'
-import { distinct } from '#server/collections.js'
-import { macsOf } from '#server/equipment/own-equipment.js'
+import { distinct } from '#server/platform/collections.js'
+import { macsOf } from '#server/inventory/equipment/own-equipment.js'
 import { RenderError } from './batch.js'
 import { vlanZoneChange, zonesBySide } from './zones.js'
 

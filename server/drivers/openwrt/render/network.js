@@ -1,5 +1,5 @@
 // Carries the site's VLANs through a device's LAN bridge.
-import { distinct } from '#server/collections.js'
+import { distinct } from '#server/platform/collections.js'
 import { portOf, splitVlan } from '../parse/interfaces.js'
 import { changesIn, RenderError } from './batch.js'
 import { gatewayChanges } from './network-gateway.js'

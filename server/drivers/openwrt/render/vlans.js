@@ -1,5 +1,5 @@
 // Which VLANs a device carries, and on which of its interfaces.
-import { distinct, groupBy } from '#server/collections.js'
+import { distinct, groupBy } from '#server/platform/collections.js'
 import { splitVlan } from '../parse/interfaces.js'
 import { RenderError } from './batch.js'
 import { oncePer } from './once.js'

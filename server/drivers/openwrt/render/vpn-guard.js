@@ -1,7 +1,7 @@
 // Keeps a tunnel's traffic from crossing the router unencrypted. strongSwan sees to that only
 // while it runs, and fw4's rules cannot ask about IPsec, so this is a chain in nft's own words.
 import { familyOf } from '#rules/subnets.js'
-import { distinct } from '#server/collections.js'
+import { distinct } from '#server/platform/collections.js'
 import { filePath } from '../names.js'
 
 const FILE = 'tunnels.nft'

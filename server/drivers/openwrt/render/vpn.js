@@ -1,7 +1,7 @@
 // Site-to-site tunnels for OpenWrt's swanctl script, and the openings that they need.
 import { isIP } from 'node:net'
 import { contains, excluding, familyOf } from '#rules/subnets.js'
-import { distinct } from '#server/collections.js'
+import { distinct } from '#server/platform/collections.js'
 import { sectionName } from '../names.js'
 import { DH_NAMES, vpnAbilities } from '../strongswan.js'
 import { RenderError } from './batch.js'

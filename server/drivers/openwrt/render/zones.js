@@ -1,5 +1,5 @@
 // A router's firewall zones.
-import { distinct } from '#server/collections.js'
+import { distinct } from '#server/platform/collections.js'
 
 /** A zone's name has at most 11 characters. */
 export const VLAN_ZONE = 'sitewave'

@@ -4,7 +4,10 @@ import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import https from 'node:https'
 import { text } from 'node:stream/consumers'
-import { createAuthority, issueCertificate } from '#server/tls/authority.js'
+import {
+  createAuthority,
+  issueCertificate
+} from '#server/platform/tls/authority.js'
 import { answerForSite, error, ok } from './endpoints.js'
 import { catchUp } from './equipment.js'
 import { anEstate } from './estate.js'

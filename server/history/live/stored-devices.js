@@ -1,0 +1,58 @@
+import { selectInChunks, upsertRows } from '#server/platform/db/bulk.js'
+import { indexBy } from '#server/platform/collections.js'
+
+const IDENTITY_COLUMNS = ['model', 'type', 'firmware', 'ip', 'hostname']
+
+/** Map of device id to `{ status, parts }`, as `unpackState` takes it. */
+export async function loadDevices(db, deviceIds, partNames) {
+  const rowsOf = (table, narrow = () => {}) =>
+    selectInChunks(deviceIds, (some) =>
+      db(table).whereIn('deviceId', some).modify(narrow)
+    )
+  const statuses = indexBy(await rowsOf('device_status'), (row) => row.deviceId)
+  const parts = await rowsOf('device_parts', (query) => {
+    if (partNames) query.whereIn('name', partNames)
+  })
+  const stored = new Map(
+    deviceIds.map((id) => [id, { status: statuses.get(id), parts: {} }])
+  )
+  for (const { deviceId, name, json } of parts) {
+    stored.get(deviceId).parts[name] = json
+  }
+  return stored
+}
+
+function identityColumns(identity) {
+  const columns = { abilities: JSON.stringify(identity.abilities) }
+  for (const name of IDENTITY_COLUMNS) {
+    columns[name] = identity[name] ?? undefined
+  }
+  return columns
+}
+
+async function saveIdentity(trx, { id, state, loaded }) {
+  const before = JSON.parse(loaded.parts.equipment ?? '{}').identity
+  if (JSON.stringify(state.identity) === JSON.stringify(before)) return
+  const columns = identityColumns(state.identity)
+  if (Object.values(columns).every((value) => value === undefined)) return
+  await trx('devices').where({ id }).update(columns)
+}
+
+/** Writes each device's status, and only those parts that differ from what was `loaded`. */
+export async function saveDevices(trx, devices) {
+  const statuses = []
+  const parts = []
+  for (const device of devices) {
+    const { id: deviceId, siteId, clientCount, loaded, packed } = device
+    statuses.push({ deviceId, siteId, clientCount, ...packed.status })
+    for (const [name, json] of Object.entries(packed.parts)) {
+      if (json === loaded.parts[name]) continue
+      parts.push({ deviceId, name, json })
+      if (name === 'equipment') await saveIdentity(trx, device)
+    }
+  }
+  // Setting an indexed column, even to the same value, rewrites its index.
+  const changing = Object.keys(statuses[0]).filter((name) => name !== 'siteId')
+  await upsertRows(trx, 'device_status', statuses, ['deviceId'], changing)
+  await upsertRows(trx, 'device_parts', parts, ['deviceId', 'name'])
+}

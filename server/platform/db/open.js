@@ -1,0 +1,113 @@
+import path from 'node:path'
+import knex from 'knex'
+import { LRUCache } from 'lru-cache'
+import { SetupError } from '#server/platform/setup-error.js'
+import { scheduleCheckpoints } from './checkpoints.js'
+import { causeOf } from './faults.js'
+
+const CONNECT_TIMEOUT_MS = 5000
+
+// A machine that loses power closes no connection. This frees its locks in 20 s.
+const NOTICE_SILENCE = `set tcp_keepalives_idle = 5; set tcp_keepalives_interval = 5;
+  set tcp_keepalives_count = 3`
+
+/** How our connections show in PostgreSQL's list of them. */
+export const APPLICATION_NAME = 'sitewave'
+
+export const sqliteFile = (dataDir) => path.join(dataDir, 'sitewave.db')
+
+/** Knex prepares every statement anew, which costs more than most take to run. */
+function reuseStatements(connection, beforeWrite) {
+  const prepare = connection.prepare.bind(connection)
+  const statements = new LRUCache({
+    max: 500,
+    maxSize: 500_000,
+    maxEntrySize: 4000,
+    sizeCalculation: (statement, sql) => sql.length,
+    // SQLite plans a statement anew each time a bare LIMIT parameter is bound.
+    memoMethod: (sql) => prepare(sql.replaceAll(' limit ?', ' limit 0 + ?'))
+  })
+  connection.prepare = (sql) => {
+    // A transaction that reads first fails at once if a command writes meanwhile.
+    // One that takes the lock first waits for its turn instead.
+    const statement = statements.memo(
+      sql === 'BEGIN;' ? 'BEGIN IMMEDIATE' : sql
+    )
+    if (!statement.readonly) beforeWrite()
+    return statement
+  }
+}
+
+function sqliteOptions(dataDir, note) {
+  const afterCreate = (connection, done) => {
+    // Small pages keep each commit small, which spares SD cards. Must precede WAL.
+    connection.pragma('page_size = 1024')
+    connection.pragma('journal_mode = WAL')
+    connection.pragma('synchronous = FULL')
+    connection.pragma('foreign_keys = ON')
+    reuseStatements(connection, scheduleCheckpoints(connection, note))
+    done()
+  }
+  return {
+    client: 'better-sqlite3',
+    connection: { filename: sqliteFile(dataDir) },
+    useNullAsDefault: true,
+    pool: { min: 1, max: 1, afterCreate }
+  }
+}
+
+async function postgresOptions(connectionString) {
+  const { types, TypeOverrides } = await import('pg')
+  // Times and byte counts stay far below 2^53, so read them as SQLite does.
+  const asNumbers = new TypeOverrides()
+  asNumbers.setTypeParser(types.builtins.INT8, Number)
+  asNumbers.setTypeParser(types.builtins.NUMERIC, Number)
+  return {
+    client: 'pg',
+    connection: {
+      connectionString,
+      types: asNumbers,
+      application_name: APPLICATION_NAME,
+      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+      keepAlive: true
+    },
+    pool: {
+      min: 0,
+      max: 16,
+      afterCreate: (connection, done) => connection.query(NOTICE_SILENCE, done)
+    }
+  }
+}
+
+export const isPostgres = (db) => db.client.dialect === 'postgresql'
+
+/** The database in words, without its password. */
+export function databaseName({ dataDir, databaseUrl }) {
+  if (!databaseUrl) return sqliteFile(dataDir)
+  const [address] = databaseUrl.replace(/^.*(@|:\/\/)/, '').split('?')
+  return `PostgreSQL at ${address}`
+}
+
+/** Opens SQLite or PostgreSQL as it is. */
+export async function connect(settings, log) {
+  const { dataDir, databaseUrl } = settings
+  // Knex would print these as plain text. Its callers get the errors too.
+  const note = (message) => log?.debug(message)
+  const db = knex({
+    ...(databaseUrl
+      ? await postgresOptions(databaseUrl)
+      : sqliteOptions(dataDir, note)),
+    // Otherwise a failed query puts its values, secrets too, in the error.
+    compileSqlOnError: false,
+    log: { warn: note, error: note }
+  })
+  try {
+    await db.raw('select 1')
+    return db
+  } catch (error) {
+    await db.destroy()
+    throw new SetupError(
+      `Cannot open ${databaseName(settings)}: ${causeOf(error)}.${databaseUrl ? ' Check DATABASE_URL, and that the database is running.' : ''}`
+    )
+  }
+}

@@ -1,0 +1,107 @@
+import { promisify } from 'node:util'
+import compress from '@fastify/compress'
+import cookie from '@fastify/cookie'
+import Fastify, { LogController } from 'fastify'
+import helmet from 'helmet'
+import { observeRequests } from '#server/operations/observe.js'
+import { ownCertificate } from '#server/platform/tls/own-certificate.js'
+import { notFound, sendError } from './errors.js'
+import { LIMITS, limitRate, limitUploads, refuseOversized } from './limits.js'
+import { openApiRoute } from './openapi.js'
+import { registerRoutes } from './routes.js'
+import { serveWebApp, webBuildId } from './web-app.js'
+
+const securityHeaders = ({ sentryDsn }) => ({
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: ["'none'"],
+      scriptSrc: ["'self'"],
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      imgSrc: ["'self'", 'data:'],
+      connectSrc: ["'self'", ...(sentryDsn ? [new URL(sentryDsn).origin] : [])],
+      manifestSrc: ["'self'"],
+      baseUri: ["'none'"],
+      formAction: ["'self'"],
+      frameAncestors: ["'none'"]
+    }
+  },
+  // It would bind every port of the host, the controller port's own authority too.
+  strictTransportSecurity: false
+})
+
+async function forPeople(app, { services, routes }) {
+  // Fastify's own plugin for helmet works the headers out anew for each request.
+  const secure = helmet(securityHeaders(services.settings))
+  app.addHook('onRequest', (request, reply, done) =>
+    secure(request.raw, reply.raw, done)
+  )
+  await app.register(cookie)
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: 4096,
+    // About a millisecond of work, which is what handing it to a thread costs.
+    syncThreshold: 128 * 1024,
+    zlibOptions: { level: 1 },
+    globalDecompression: false
+  })
+
+  // JSON alone: a form on another site cannot send it. Actions may have no body.
+  const parseJson = promisify(app.getDefaultJsonParser('error', 'error'))
+  app.removeAllContentTypeParsers()
+  app.addContentTypeParser(
+    'application/json',
+    { parseAs: 'string' },
+    async (request, text) => {
+      if (!text) return undefined
+      refuseOversized(text, request.routeOptions.config.limits ?? LIMITS)
+      return parseJson(request, text)
+    }
+  )
+
+  services.webBuild = webBuildId(services.settings.webDir)
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('cache-control', 'no-store')
+    reply.header('x-sitewave-build', services.webBuild)
+    done()
+  })
+
+  await serveWebApp(app, services.settings.webDir)
+  registerRoutes(app, services, [...routes, openApiRoute(routes)])
+}
+
+// OpenWrt's HTTP client labels every body as a form, whatever it holds.
+async function forDevices(app, { services, routes }) {
+  app.removeAllContentTypeParsers()
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (request, bytes, done) =>
+    done(null, bytes)
+  )
+  registerRoutes(app, services, routes)
+}
+
+export async function createApp(services, routes) {
+  const app = Fastify({
+    loggerInstance: services.log,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: 60_000,
+    frameworkErrors: sendError,
+    trustProxy: services.settings.trustProxy,
+    https: ownCertificate(services.settings)
+  })
+  limitRate(app, services.settings)
+  limitUploads(app, services)
+  observeRequests(app, services)
+  app.setErrorHandler(sendError)
+  app.setNotFoundHandler(() => {
+    throw notFound()
+  })
+
+  const isForDevices = (route) => route.access === 'device'
+  app.register(forDevices, { services, routes: routes.filter(isForDevices) })
+  app.register(forPeople, {
+    services,
+    routes: routes.filter((route) => !isForDevices(route))
+  })
+  return app.ready()
+}
