@@ -2,6 +2,22 @@ import js from '@eslint/js'
 import reactHooks from 'eslint-plugin-react-hooks'
 import globals from 'globals'
 import { UCODE_GLOBALS } from './agent/testing/ucode/language.js'
+import { importsPointDown } from './scripts/eslint/imports-point-down.js'
+
+// The folders of server/, lowest first. Each imports only from those before it.
+const LAYERS = [
+  'platform',
+  'contracts',
+  'accounts',
+  'inventory',
+  'history',
+  'network',
+  'controllers',
+  'drivers',
+  'management',
+  'link',
+  'operations'
+]
 
 const forbidImports = (...group) => ({
   'no-restricted-imports': [
@@ -73,7 +89,18 @@ export default [
   {
     files: ['server/**'],
     ignores: ['**/*.test.js', '**/testing/**'],
-    rules: forbidImports('**/simulator/**', '**/testing/**')
+    plugins: {
+      sitewave: { rules: { 'imports-point-down': importsPointDown } }
+    },
+    rules: {
+      ...forbidImports('**/simulator/**', '**/testing/**'),
+      'sitewave/imports-point-down': ['error', LAYERS]
+    }
+  },
+  {
+    // Temporary: the list of drivers is yet to be handed in from the top.
+    files: ['server/controllers/drivers.js'],
+    rules: { 'sitewave/imports-point-down': 'off' }
   },
   {
     files: ['rules/**', 'simulator/**'],

@@ -23,7 +23,7 @@ function command(name, settings = [dataDir, databaseUrl, secretKey], options) {
 
 async function serve(flags) {
   startSmall()
-  const { refuseUnsetClock } = await import('./operations/clock-watch.js')
+  const { refuseUnsetClock } = await import('./platform/clock-watch.js')
   refuseUnsetClock(Date.now())
   const { startServer } = await import('./start.js')
   const { databaseName } = await import('./platform/db/open.js')
@@ -33,11 +33,12 @@ async function serve(flags) {
   )
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, close)
 
-  growWithTheFleet(services)
+  const { db, vault, log, settings } = services
+  growWithTheFleet({ db, log })
 
-  const setupCode = await pendingSetupCode(services)
+  const setupCode = await pendingSetupCode({ db, vault })
   console.log(`Devices call ${deviceUrl}`)
-  console.log(`Data is in ${databaseName(services.settings)}`)
+  console.log(`Data is in ${databaseName(settings)}`)
   if (setupCode) console.log(`Setup code for the first account: ${setupCode}`)
   console.log(`Sitewave is at ${url}`)
 }

@@ -15,7 +15,7 @@ import {
   pairingCredentials
 } from './link/on-site/testing/backend.js'
 import { VPN_KEY, WIFI_PASSWORD } from './network/testing/every-resource.js'
-import { createLog } from './operations/log.js'
+import { createLog } from './platform/log.js'
 import { startInstallation } from './testing/installation.js'
 import { readablePaths } from './testing/readings.js'
 import { PASSWORD } from './testing/server.js'

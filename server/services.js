@@ -2,65 +2,98 @@ import { mkdirSync } from 'node:fs'
 import { HOUR } from '#rules/time.js'
 import { createGoogle } from './accounts/google/provider.js'
 import { createControllers } from './controllers/index.js'
+import { createLive } from './history/live/index.js'
+import { createSeries } from './history/telemetry/index.js'
+import { createTimeline } from './history/timeline/index.js'
+import { createEquipment } from './inventory/equipment.js'
+import { createSshConsole } from './link/ssh/console/service.js'
+import { removeKeysAddedBy } from './link/ssh/key-routes.js'
+import { keepScheduleLog } from './network/schedules/log.js'
+import { createMetrics } from './operations/metrics.js'
+import { createClockWatch } from './platform/clock-watch.js'
 import { scheduleExpiry } from './platform/db/expiry.js'
 import { createJobs } from './platform/db/jobs.js'
 import { openDatabase } from './platform/db/upgrade.js'
 import { openVault } from './platform/db/vault.js'
-import { createEquipment } from './inventory/equipment/index.js'
-import { createLive } from './history/live/index.js'
-import { keepScheduleLog } from './network/schedules/log.js'
-import { createClockWatch } from './operations/clock-watch.js'
-import { createLog } from './operations/log.js'
-import { createMetrics } from './operations/metrics.js'
-import { createSshConsole } from './link/ssh/console/service.js'
-import { createSeries } from './history/telemetry/index.js'
-import { createTimeline } from './history/timeline/index.js'
+import { webBuildId } from './platform/http/web-app.js'
+import { createLog } from './platform/log.js'
 import { openAuthority } from './platform/tls/authority.js'
 
-// In order: each may use those before it, and they close in reverse.
-const FACTORIES = {
-  vault: ({ db, settings }) => openVault(db, settings),
-  authority: openAuthority,
-  metrics: createMetrics,
-  clockWatch: createClockWatch,
-  jobs: createJobs,
-  series: createSeries,
-  timeline: createTimeline,
-  live: createLive,
-  equipment: createEquipment,
-  google: createGoogle,
-  sshConsole: createSshConsole,
-  controllers: createControllers
+/** Builds each service from the ones that it names. A lower layer gets only single functions of a higher one. */
+async function wire({ settings, clock, log, db }) {
+  const vault = await openVault(db, settings)
+  const authority = await openAuthority({ db, vault })
+  const clockWatch = await createClockWatch({ db, clock, log })
+  const metrics = await createMetrics({ settings, db, clock, log })
+  const google = await createGoogle({ settings, log })
+  const webBuild = webBuildId(settings.webDir)
+  // Filled in once the ports are open.
+  const urls = {}
+
+  const jobs = createJobs({ db, log, clockWatch, noteJob: metrics?.noteJob })
+  const series = createSeries({ db, clock, jobs })
+  const timeline = createTimeline({ db, clock, jobs })
+  const live = createLive({ settings, db, clock, series, timeline })
+  const equipment = createEquipment({
+    db,
+    clock,
+    recordEvents: timeline.record
+  })
+  const controllers = createControllers({
+    settings,
+    log,
+    db,
+    clock,
+    vault,
+    authority,
+    urls,
+    equipment,
+    series,
+    timeline,
+    live
+  })
+  /** What a site's controller can do, and which edits it would not apply. */
+  const supportFor = async (query, site) =>
+    (await controllers.ofSites(query, [site])).get(site.id)
+  const sshConsole = createSshConsole({
+    settings,
+    log,
+    db,
+    clock,
+    vault,
+    series,
+    timeline,
+    live,
+    controllers
+  })
+
+  jobs.every('clock', HOUR, clockWatch.remember)
+  scheduleExpiry({ db, clock, jobs })
+  keepScheduleLog({ jobs, db, clock, log, live, timeline, supportFor })
+
+  return {
+    ...{ settings, clock, log, db, vault, authority, clockWatch, webBuild },
+    ...{ urls, jobs, google, equipment, series, timeline, live, supportFor },
+    ...{ controllers, sshConsole, metrics },
+    removeSshKeysAddedBy: removeKeysAddedBy,
+    async close() {
+      for (const service of [jobs, controllers, sshConsole, live]) {
+        await service.close()
+      }
+      await db.destroy()
+    }
+  }
 }
 
-/** Everything that routes and jobs share. `urls` is set once the ports are open. */
+/** Every service, for the top-level files and for tests. No layer is handed the whole. */
 export async function createServices(settings, { clock = Date, log } = {}) {
   mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 })
   log ??= createLog(settings.logLevel)
-  const services = {
-    settings,
-    clock,
-    log,
-    db: await openDatabase(settings, log),
-    urls: null,
-    async close() {
-      await services.jobs?.close()
-      for (const name of Object.keys(FACTORIES).reverse()) {
-        await services[name]?.close?.()
-      }
-      await services.db.destroy()
-    }
-  }
+  const db = await openDatabase(settings, log)
   try {
-    for (const [name, create] of Object.entries(FACTORIES)) {
-      services[name] = await create(services)
-    }
+    return await wire({ settings, clock, log, db })
   } catch (error) {
-    await services.close()
+    await db.destroy()
     throw error
   }
-  services.jobs.every('clock', HOUR, services.clockWatch.remember)
-  scheduleExpiry(services)
-  keepScheduleLog(services)
-  return services
 }

@@ -1,7 +1,6 @@
 import { once } from 'node:events'
 import { lockDataFolder } from './platform/db/lock.js'
-import { createApp } from './platform/http/app.js'
-import { routes } from './routes.js'
+import { createApi } from './app.js'
 import { createServices } from './services.js'
 import { SetupError } from './platform/setup-error.js'
 import { lanUrl, urlOf } from './platform/tls/addresses.js'
@@ -57,18 +56,22 @@ export async function startServer(settings, options) {
   }
 
   try {
-    app = await createApp(services, routes)
-    controller = await createControllerServer(services, app.routing)
+    app = await createApi(services)
+    const { db, authority, log } = services
+    controller = await createControllerServer(
+      { db, authority, settings, log },
+      app.routing
+    )
 
     const { host, port, tlsHost, tlsPort, tlsCert } = settings
     const ports = {}
     ports.controller = await listen(controller, tlsHost, tlsPort, 'TLS_PORT')
     const lan = lanUrl(tlsHost, ports.controller)
-    services.urls = {
+    Object.assign(services.urls, {
       lan,
       device: settings.deviceUrl ?? lan,
       public: settings.publicUrl ?? lan
-    }
+    })
     ports.people = await listen(app.server, host, port, 'PORT')
     services.controllers.start()
     await services.sshConsole.start()

@@ -1,11 +1,11 @@
 import { can } from '#rules/roles.js'
 import { fixedQuery } from '#server/platform/db/fixed.js'
 import { readValue } from '#server/platform/db/values.js'
-import { conflict, forbidden, notFound } from '#server/platform/http/errors.js'
+import { forbidden, notFound } from '#server/platform/http/errors.js'
 
 const UUID = /^[0-9a-f-]{36}$/
 
-/** Sites of the person's accounts, with the standing that decides their role. */
+/** Sites of the person's accounts, with the columns that decide their role. */
 const sitesInAccountsOf = (db, userId) =>
   db('sites')
     .join('account_members', 'account_members.accountId', 'sites.accountId')
@@ -83,18 +83,6 @@ async function scopeOf({ db, user }, table, id, lock) {
   return scope && item && { ...scope, item }
 }
 
-/** A change that the site's controller would not apply is refused, not saved. */
-export async function refuseLimited(
-  { services, db, request },
-  site,
-  permission
-) {
-  if (!site || ['GET', 'HEAD'].includes(request.method)) return
-  const standings = await services.controllers.ofSites(db, [site])
-  const reason = standings.get(site.id).limits[permission]
-  if (reason) throw conflict(reason)
-}
-
 /**
  * The one place where roles are enforced. Another account's things answer 404,
  * like things that do not exist; a role that falls short answers 403.
@@ -109,6 +97,5 @@ export async function authorize(call, access, { lock = false } = {}) {
   const scope = UUID.test(id) && (await scopeOf(call, access.on, id, lock))
   if (!scope) throw notFound()
   if (!can(scope.role, access.can)) throw forbidden()
-  await refuseLimited(call, scope.site, access.can)
   return { ...scope, can: (permission) => can(scope.role, permission) }
 }

@@ -2,7 +2,6 @@ import { grantSchema } from '#rules/schemas/account.js'
 import { changesBetween } from '#server/platform/http/edits.js'
 import { conflict, notFound } from '#server/platform/http/errors.js'
 import { wholeList } from '#server/platform/http/lists.js'
-import { removeKeysAddedBy } from '#server/link/ssh/key-routes.js'
 import { addGrant, checkGrant, removeGrants } from './grants.js'
 
 async function membersOf({ db, accountId }) {
@@ -30,7 +29,7 @@ async function membersOf({ db, accountId }) {
   return [...members.values()]
 }
 
-const standingOf = ({ isOwner, sites }) => ({
+const accessOf = ({ isOwner, sites }) => ({
   role: isOwner
     ? 'owner'
     : [...new Set(sites.map(({ role }) => role))].join(', '),
@@ -56,7 +55,7 @@ async function withdrawAccess(call, { member, ownerCount }) {
     .where({ createdBy: member.id })
     .whereIn('siteId', db('sites').where({ accountId }).select('id'))
     .delete()
-  await removeKeysAddedBy(call, member.id)
+  await call.services.removeSshKeysAddedBy(call, member.id)
 }
 
 async function changeMember(call) {
@@ -68,7 +67,7 @@ async function changeMember(call) {
   await addGrant(call, id, accountId, body)
 
   const { member } = await findMember(call)
-  const changes = changesBetween(standingOf(before.member), standingOf(member))
+  const changes = changesBetween(accessOf(before.member), accessOf(member))
   await call.audit({
     action: 'member.update',
     target: email,

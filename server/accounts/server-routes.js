@@ -1,5 +1,5 @@
 import { serverSettingsSchema } from '#rules/schemas/account.js'
-import { privateReach } from '#server/controllers/reach.js'
+import { privateReach } from './reach-policy.js'
 import { readValue, writeValue } from '#server/platform/db/values.js'
 import { planEdit } from '#server/platform/http/edits.js'
 import { VERSION } from '#server/platform/settings.js'

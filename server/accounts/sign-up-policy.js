@@ -55,7 +55,8 @@ export async function checkMaySignUp(call) {
     throw forbidden('Signing up here needs an invite link from an owner')
   }
   if (needs === 'open') return
-  const expected = await pendingSetupCode({ ...call.services, db: call.db })
+  const { db, services } = call
+  const expected = await pendingSetupCode({ db, vault: services.vault })
   if (!expected || codeHash(call.body.setupCode ?? '') !== codeHash(expected)) {
     throw invalid({
       setupCode: 'Enter the setup code that the server printed when it started'

@@ -9,7 +9,8 @@ import {
   certificateChanged,
   unreachable
 } from './failures.js'
-import { mayReachPrivate, refusalOf } from './reach.js'
+import { refusalOf } from './reach.js'
+import { mayReachPrivate } from '#server/accounts/reach-policy.js'
 
 const TIME_LIMIT_MS = 10_000
 const SIZE_LIMIT_BYTES = 16 * 2 ** 20

@@ -5,7 +5,8 @@ import { certificateOf } from './certificates.js'
 import { within } from './deadline.js'
 import { ControllerFailure, addressRefused, unreachable } from './failures.js'
 import { lookUp } from './lookup.js'
-import { mayReachPrivate, refusalOf } from './reach.js'
+import { refusalOf } from './reach.js'
+import { mayReachPrivate } from '#server/accounts/reach-policy.js'
 
 const DIAL_LIMIT_MS = 6000
 

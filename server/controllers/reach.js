@@ -1,5 +1,4 @@
 import ipaddr from 'ipaddr.js'
-import { readValue } from '#server/platform/db/values.js'
 
 const NEVER = {
   linkLocal: 'link-local addresses are never reached',
@@ -26,11 +25,3 @@ export function refusalOf(address, mayReachPrivate) {
   if (range === 'unicast' || mayReachPrivate) return null
   return "only this server's operator may reach private addresses"
 }
-
-/** Whose controllers may be at private addresses: 'operator' or 'everyone'. */
-export const privateReach = async (db) =>
-  (await readValue(db, 'privateControllers')) ?? 'operator'
-
-export const mayReachPrivate = async (db, accountId) =>
-  accountId === (await readValue(db, 'operatorAccountId')) ||
-  (await privateReach(db)) === 'everyone'

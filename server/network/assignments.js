@@ -1,7 +1,7 @@
 // What follows when a profile is given to a client or an SSID, or taken away.
 // Call these after the site's configuration has advanced.
 import { MOST_FILTERS_IN_USE } from '#rules/filters.js'
-import { refuseLimited } from '#server/accounts/access.js'
+import { refuseLimited } from './limits.js'
 import { conflict } from '#server/platform/http/errors.js'
 import { distinct } from '#server/platform/collections.js'
 import { logSwitches } from './schedules/log.js'
@@ -14,7 +14,7 @@ const atCurrentVersion = ({ db, site }) => ({
 /** `id` is the schedule that was assigned, or null if one was taken away. */
 export async function noteScheduled(call, id) {
   if (id) {
-    await refuseLimited(call, call.site, 'schedules.edit')
+    await refuseLimited(call, 'schedules.edit')
     await call
       .db('schedule_profiles')
       .where({ id })
@@ -29,7 +29,7 @@ export async function noteScheduled(call, id) {
  */
 export async function noteFilterMembers(call, ids) {
   const { db, site } = call
-  await refuseLimited(call, site, 'filters.edit')
+  await refuseLimited(call, 'filters.edit')
   const inUse = await db('clients')
     .where({ siteId: site.id })
     .whereNotNull('filterProfileId')

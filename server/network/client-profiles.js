@@ -1,6 +1,6 @@
 // Which filter and schedule profile each client has.
 import { chunksOf } from '#server/platform/db/bulk.js'
-import { clientLabel } from '#server/inventory/equipment/clients.js'
+import { clientLabel } from '#server/inventory/clients.js'
 import { invalid } from '#server/platform/http/errors.js'
 import { groupBy } from '#server/platform/collections.js'
 

@@ -1,8 +1,5 @@
-import {
-  equipmentOf,
-  macsOf
-} from '#server/inventory/equipment/own-equipment.js'
-import { authorizedKeys } from '#server/link/ssh/shared-keys.js'
+import { equipmentOf, macsOf } from '#server/history/live/own-equipment.js'
+import { authorizedKeys } from './ssh-keys.js'
 import { clientPolicies } from './client-profiles.js'
 import { filtersInUse } from './filters/configuration.js'
 import { firewallOf } from './firewall/index.js'

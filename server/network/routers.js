@@ -1,5 +1,5 @@
 import Joi from 'joi'
-import { devicesOf } from '#server/inventory/equipment/devices.js'
+import { devicesOf } from '#server/history/live/devices.js'
 import { deploymentOf } from './deployment.js'
 
 export const isRouter = ({ adoption, type }) =>

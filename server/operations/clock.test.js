@@ -7,7 +7,7 @@ import { serveInProcess } from '#server/testing/process.js'
 import { manualClock, startTestServer } from '#server/testing/server.js'
 import { until } from '#server/testing/until.js'
 import { adoptSimulatedSite } from '../../simulator/adopt.js'
-import { createClockWatch } from './clock-watch.js'
+import { createClockWatch } from '#server/platform/clock-watch.js'
 import { WITH_SHIFTED_CLOCK } from './testing/load.js'
 
 /** Two clocks that `pass` together, and a watch for each start of a server. */

@@ -7,13 +7,13 @@ import {
   createPairingCode
 } from '#server/link/on-site/pairing.js'
 
-async function createCode(services, db) {
+async function createCode(call) {
+  const { services, db } = call
   if (!(await operatorAccountId(db))) {
     throw new SetupError(
       `The server with its data in ${services.settings.dataDir} has no account yet. Create the first account and a site, or name its folder with DATA_DIR.`
     )
   }
-  const call = { services, db, now: services.clock.now() }
   const { pairing, event } = await createPairingCode(call)
   await recordAudit(call, { ...event, actor: { name: 'Command line' } })
   return { ...pairing, link: await db('links').first() }

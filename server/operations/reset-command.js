@@ -6,11 +6,11 @@ import { accountsOf } from '#server/accounts/access.js'
 import { replacePassword } from '#server/accounts/password-resets.js'
 import { hashPassword } from '#server/accounts/passwords.js'
 
-async function reset({ clock, settings }, db, email, passwordHash) {
+async function reset({ services, db, now }, email, passwordHash) {
   const user = await db('users').where({ email }).first()
   if (!user) {
     throw new SetupError(
-      `Nobody has the email ${email} on the server with its data in ${settings.dataDir}.`
+      `Nobody has the email ${email} on the server with its data in ${services.settings.dataDir}.`
     )
   }
   await replacePassword(db, user.id, passwordHash)
@@ -21,7 +21,7 @@ async function reset({ clock, settings }, db, email, passwordHash) {
   }
   const accounts = await accountsOf(db, user.id)
   for (const account of accounts.length > 0 ? accounts : [{}]) {
-    await recordAudit({ db, now: clock.now(), accountId: account.id }, event)
+    await recordAudit({ db, now, accountId: account.id }, event)
   }
 }
 
@@ -30,8 +30,8 @@ export async function resetPassword(settings, typedEmail) {
   const email = typedEmail.trim().toLowerCase()
   const password = newToken(10).match(/.{4}/g).join('-')
   const passwordHash = await hashPassword(password)
-  await inCommandTransaction(settings, (services, db) =>
-    reset(services, db, email, passwordHash)
+  await inCommandTransaction(settings, (call) =>
+    reset(call, email, passwordHash)
   )
   console.log(`New password for ${email}: ${password}`)
   console.log(

@@ -3,7 +3,7 @@ import { test } from 'node:test'
 import { onlineDevice } from '#server/testing/equipment.js'
 import { httpClient } from '#server/testing/http-client.js'
 import { startTestServer } from '#server/testing/server.js'
-import { createLog } from './log.js'
+import { createLog } from '#server/platform/log.js'
 
 const metricsToken = 'a token for the metrics'
 

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto'
-import { createEnrolmentCode } from '#server/inventory/equipment/enrolment.js'
+import { createEnrolmentCode } from '#server/inventory/enrolment.js'
 
 const ACCESS_POINT = {
   model: 'Test AP',

@@ -3,7 +3,7 @@
 // a site's equipment is soon read again, and a device is known to need nothing only for the very same inputs.
 import { LRUCache } from 'lru-cache'
 import { MINUTE, SECOND } from '#rules/time.js'
-import { equipmentOf } from '#server/inventory/equipment/own-equipment.js'
+import { equipmentOf } from '#server/history/live/own-equipment.js'
 import { siteConfiguration } from '#server/network/configuration.js'
 import { digest } from './names.js'
 

@@ -1,7 +1,7 @@
 // A router or a switch can cut other devices off while it still reaches the server itself.
 // So it may keep a change to its wiring or its firewall only once they have been heard again.
 import { SECOND } from '#rules/time.js'
-import { deviceNames } from '#server/inventory/equipment/devices.js'
+import { deviceNames } from '#server/inventory/devices.js'
 
 // As in the agent: until then, the old settings may be what works.
 const SETTLE_MS = 15 * SECOND

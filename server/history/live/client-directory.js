@@ -4,7 +4,7 @@ import {
   equipmentOf,
   forgetEquipmentAsClients,
   macsOf
-} from '#server/inventory/equipment/own-equipment.js'
+} from './own-equipment.js'
 import { WIRED } from '#server/history/timeline/store/rows.js'
 
 // Leaves an unchanged row alone, since most sightings bring nothing new.

@@ -3,7 +3,7 @@ import {
   clientLabels,
   findClient,
   macInPath
-} from '#server/inventory/equipment/clients.js'
+} from '#server/inventory/clients.js'
 import {
   csvReply,
   formatParameter,

@@ -8,12 +8,11 @@ import { expireHistory } from './store/retention.js'
 export { routes } from './routes.js'
 
 /** What happened at each site, and why. */
-export function createTimeline(services) {
-  const { jobs, clock } = services
-  jobs.every('timeline.expire', HOUR, () => expireHistory(services), {
+export function createTimeline({ db, clock, jobs }) {
+  jobs.every('timeline.expire', HOUR, () => expireHistory({ db, clock }), {
     deletesByAge: true
   })
-  jobs.every('timeline.clear', MINUTE, () => clearRemovedSites(services))
+  jobs.every('timeline.clear', MINUTE, () => clearRemovedSites({ db }))
   return {
     record: recordFacts,
     flags: (db, siteId) => readFlags(db, siteId, clock.now()),

@@ -1,5 +1,5 @@
 import Joi from 'joi'
-import { findClient } from '#server/inventory/equipment/clients.js'
+import { findClient } from '#server/inventory/clients.js'
 import { formatParameter } from '#server/platform/http/csv.js'
 import { invalid } from '#server/platform/http/errors.js'
 import { limitParameter } from '#server/platform/http/lists.js'

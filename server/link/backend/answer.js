@@ -1,7 +1,7 @@
 // The shape and size of a controller's answer to an exchange.
 import Joi from 'joi'
 import { mac } from '#rules/schemas/common.js'
-import { STORED_AS } from '#server/platform/http/resource.js'
+import { STORED_AS } from '#server/network/resource.js'
 import { SHOWN_PARTS, cursorSchema } from '#server/link/on-site/changes.js'
 import {
   MESSAGE_BYTES,

@@ -1,7 +1,7 @@
 // What a backend calls, on the controller port.
 import Joi from 'joi'
 import { installLine } from '#server/drivers/openwrt/index.js'
-import { createEnrolmentCode } from '#server/inventory/equipment/enrolment.js'
+import { createEnrolmentCode } from '#server/inventory/enrolment.js'
 import { notFound } from '#server/platform/http/errors.js'
 import { VERSION } from '#server/platform/settings.js'
 import { exchange, exchangeSchema } from './exchange.js'

@@ -1,12 +1,12 @@
 // What a backend asks of a site's devices, and its notes for the timeline.
 import Joi from 'joi'
 import { id, mac } from '#rules/schemas/common.js'
-import { updateDevice } from '#server/inventory/equipment/devices.js'
+import { updateDevice } from '#server/inventory/devices.js'
 import {
   adoptionChanges,
   dismissClaim,
   forgetDevices
-} from '#server/inventory/equipment/enrolment.js'
+} from '#server/inventory/enrolment.js'
 import { auditLink, updateLinked } from './linked-sites.js'
 import { PAGE, digestOf } from './protocol.js'
 

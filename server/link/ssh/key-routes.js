@@ -6,7 +6,7 @@ import {
   sshKeySchema
 } from '#rules/schemas/ssh-key.js'
 import { parsePublicKey } from '#rules/ssh-key.js'
-import { devicesOf } from '#server/inventory/equipment/devices.js'
+import { devicesOf } from '#server/history/live/devices.js'
 import { planEdit } from '#server/platform/http/edits.js'
 import { conflict, invalid } from '#server/platform/http/errors.js'
 import { wholeList } from '#server/platform/http/lists.js'

@@ -38,12 +38,3 @@ export const sharedSshKeys = {
 
 export const hasConsoleKeys = async (db) =>
   Boolean(await db('console_keys').first('fingerprint'))
-
-/** The authorized_keys lines of a site's devices. Only linked sites have any. */
-export async function authorizedKeys(db, site) {
-  if (!site.managedFrom) return []
-  const keys = await db('console_keys').orderBy('fingerprint')
-  return keys.map(
-    ({ publicKey, label }) => `${publicKey} ${label.replace(/[^\w@.-]+/g, '_')}`
-  )
-}

@@ -1,7 +1,7 @@
 import { filterSchema } from '#rules/schemas/filter.js'
 import { visibleSites } from '#server/accounts/access.js'
-import { clientLabel } from '#server/inventory/equipment/clients.js'
-import { STORED_AS, defineResource } from '#server/platform/http/resource.js'
+import { clientLabel } from '#server/inventory/clients.js'
+import { STORED_AS, defineResource } from '#server/network/resource.js'
 import { distinct, groupBy, indexBy } from '#server/platform/collections.js'
 import { noteFilterMembers } from '../assignments.js'
 import {

@@ -12,7 +12,7 @@ import {
 } from '#rules/schemas/filter.js'
 import { invalid } from '#server/platform/http/errors.js'
 import { wholeList } from '#server/platform/http/lists.js'
-import { defineResource } from '#server/platform/http/resource.js'
+import { defineResource } from '#server/network/resource.js'
 import { advanceConfiguration } from '../version.js'
 import { BUILT_IN } from './categories.js'
 

@@ -1,7 +1,7 @@
 import { describeRule } from '#rules/firewall.js'
 import { firewallGroupSchema } from '#rules/schemas/firewall.js'
 import { invalid } from '#server/platform/http/errors.js'
-import { STORED_AS, defineResource } from '#server/platform/http/resource.js'
+import { STORED_AS, defineResource } from '#server/network/resource.js'
 import { canNeverMatch, groupsOf, rulesUsing } from './stored.js'
 
 /** The rules that use a group must still make sense after it is edited. */

@@ -1,6 +1,6 @@
 import { portLabelSchema } from '#rules/schemas/ports.js'
-import { deviceName } from '#server/inventory/equipment/devices.js'
-import { defineResource } from '#server/platform/http/resource.js'
+import { deviceName } from '#server/inventory/devices.js'
+import { defineResource } from '#server/network/resource.js'
 
 async function labelledPorts({ db, item }) {
   const rows = await db('port_settings')

@@ -1,6 +1,6 @@
 import { scheduleSchema } from '#rules/schemas/schedule.js'
-import { devicesOf } from '#server/inventory/equipment/devices.js'
-import { STORED_AS, defineResource } from '#server/platform/http/resource.js'
+import { devicesOf } from '#server/history/live/devices.js'
+import { STORED_AS, defineResource } from '#server/network/resource.js'
 import { groupBy } from '#server/platform/collections.js'
 import { clientsByProfile, clientsUsing } from '../client-profiles.js'
 import { deploymentOf } from '../deployment.js'

@@ -17,8 +17,7 @@ const NO_PLAN = { timezone: 'UTC', schedules: {}, subjects: [] }
 /** A linked controller logs its own sites, and a read-only one switches nothing. */
 async function isLoggedHere({ services, db }, site) {
   if (!site.controllerId) return true
-  const standings = await services.controllers.ofSites(db, [site])
-  const { controller, limits } = standings.get(site.id)
+  const { controller, limits } = await services.supportFor(db, site)
   return controller.product !== 'sitewave' && !limits['schedules.edit']
 }
 
@@ -120,21 +119,27 @@ const dueSiteIds = (db, now) =>
     )
     .pluck('sites.id')
 
-async function logSite(services, id) {
-  await services.db.transaction(async (db) => {
-    const site = await db('sites').where({ id }).forNoKeyUpdate().first('id')
-    if (site)
-      await logSwitches({ services, db, site, now: services.clock.now() })
-  })
-}
+export function keepScheduleLog({
+  jobs,
+  db,
+  clock,
+  log,
+  live,
+  timeline,
+  supportFor
+}) {
+  const services = { live, timeline, supportFor }
+  const logSite = (id) =>
+    db.transaction(async (trx) => {
+      const site = await trx('sites').where({ id }).forNoKeyUpdate().first('id')
+      if (site) await logSwitches({ services, db: trx, site, now: clock.now() })
+    })
 
-export function keepScheduleLog(services) {
-  const { jobs, db, clock, log } = services
   jobs.every('schedules.log', LOOK_EVERY_MS, async () => {
     const pause = createPacer()
     for (const siteId of await dueSiteIds(db, clock.now())) {
       await pause()
-      await logSite(services, siteId).catch((err) =>
+      await logSite(siteId).catch((err) =>
         log.error({ err, siteId }, 'Scheduled switches could not be logged')
       )
     }

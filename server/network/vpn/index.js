@@ -1,6 +1,6 @@
 import { vpnTunnelSchema } from '#rules/schemas/vpn.js'
 import { invalid } from '#server/platform/http/errors.js'
-import { STORED_AS, defineResource } from '#server/platform/http/resource.js'
+import { STORED_AS, defineResource } from '#server/network/resource.js'
 import { tunnelStates } from './state.js'
 
 /** A router finds a tunnel's key by its peer. */

@@ -13,7 +13,7 @@ function exclusively(db, name, work) {
 }
 
 /** Repeated background work. A job never overlaps itself, in any process. */
-export function createJobs({ db, log, metrics, clockWatch }) {
+export function createJobs({ db, log, clockWatch, noteJob }) {
   const jobs = new Map()
 
   async function measured(name, work) {
@@ -23,7 +23,7 @@ export function createJobs({ db, log, metrics, clockWatch }) {
       await work()
       outcome = 'done'
     } finally {
-      metrics?.noteJob({ task: name, outcome }, performance.now() - startedAt)
+      noteJob?.({ task: name, outcome }, performance.now() - startedAt)
     }
   }
 

@@ -3,13 +3,13 @@ import compress from '@fastify/compress'
 import cookie from '@fastify/cookie'
 import Fastify, { LogController } from 'fastify'
 import helmet from 'helmet'
-import { observeRequests } from '#server/operations/observe.js'
+import { observeRequests } from './observe.js'
 import { ownCertificate } from '#server/platform/tls/own-certificate.js'
 import { notFound, sendError } from './errors.js'
 import { LIMITS, limitRate, limitUploads, refuseOversized } from './limits.js'
 import { openApiRoute } from './openapi.js'
 import { registerRoutes } from './routes.js'
-import { serveWebApp, webBuildId } from './web-app.js'
+import { serveWebApp } from './web-app.js'
 
 const securityHeaders = ({ sentryDsn }) => ({
   contentSecurityPolicy: {
@@ -30,9 +30,9 @@ const securityHeaders = ({ sentryDsn }) => ({
   strictTransportSecurity: false
 })
 
-async function forPeople(app, { services, routes }) {
+async function forPeople(app, { settings, webBuild, forCalls, routes }) {
   // Fastify's own plugin for helmet works the headers out anew for each request.
-  const secure = helmet(securityHeaders(services.settings))
+  const secure = helmet(securityHeaders(settings))
   app.addHook('onRequest', (request, reply, done) =>
     secure(request.raw, reply.raw, done)
   )
@@ -59,48 +59,54 @@ async function forPeople(app, { services, routes }) {
     }
   )
 
-  services.webBuild = webBuildId(services.settings.webDir)
   app.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store')
-    reply.header('x-sitewave-build', services.webBuild)
+    reply.header('x-sitewave-build', webBuild)
     done()
   })
 
-  await serveWebApp(app, services.settings.webDir)
-  registerRoutes(app, services, [...routes, openApiRoute(routes)])
+  await serveWebApp(app, settings.webDir)
+  registerRoutes(app, forCalls, [...routes, openApiRoute(routes)])
 }
 
 // OpenWrt's HTTP client labels every body as a form, whatever it holds.
-async function forDevices(app, { services, routes }) {
+async function forDevices(app, { forCalls, routes }) {
   app.removeAllContentTypeParsers()
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (request, bytes, done) =>
     done(null, bytes)
   )
-  registerRoutes(app, services, routes)
+  registerRoutes(app, forCalls, routes)
 }
 
-export async function createApp(services, routes) {
+/** `gate` is described in routes.js. `noteRequest(labels, ms)` is optional. */
+export async function createApp(
+  { settings, log, db, clock, webBuild, gate, noteRequest },
+  routes
+) {
   const app = Fastify({
-    loggerInstance: services.log,
+    loggerInstance: log,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: 60_000,
     frameworkErrors: sendError,
-    trustProxy: services.settings.trustProxy,
-    https: ownCertificate(services.settings)
+    trustProxy: settings.trustProxy,
+    https: ownCertificate(settings)
   })
-  limitRate(app, services.settings)
-  limitUploads(app, services)
-  observeRequests(app, services)
+  limitRate(app, settings)
+  limitUploads(app, { log })
+  observeRequests(app, { log, noteRequest })
   app.setErrorHandler(sendError)
   app.setNotFoundHandler(() => {
     throw notFound()
   })
 
   const isForDevices = (route) => route.access === 'device'
-  app.register(forDevices, { services, routes: routes.filter(isForDevices) })
+  const forCalls = { db, clock, gate }
+  app.register(forDevices, { forCalls, routes: routes.filter(isForDevices) })
   app.register(forPeople, {
-    services,
+    settings,
+    webBuild,
+    forCalls,
     routes: routes.filter((route) => !isForDevices(route))
   })
   return app.ready()

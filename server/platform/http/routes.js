@@ -1,8 +1,3 @@
-import { authorize } from '#server/accounts/access.js'
-import { authenticate } from '#server/accounts/sessions.js'
-import { recordAudit } from '#server/accounts/audit/record.js'
-import { authenticateLink } from '#server/link/on-site/pairing.js'
-import { notFound } from './errors.js'
 import { checked } from './input.js'
 import { LIMITS, LINK_LIMITS } from './limits.js'
 
@@ -31,9 +26,15 @@ import { LIMITS, LINK_LIMITS } from './limits.js'
  *
  * `call` holds services, db, request, reply, params, query, body and now; for a
  * person also user and session; and for { can, on } also item, site, accountId and role.
+ * Its `services` are only those that the route was given by name, in server/routes.js.
+ *
+ * What `access` means is left to the `gate` (server/gate.js):
+ *
+ *   identify(call, access)             -> who calls, to add to `call`
+ *   authorize(call, access, { lock })  -> what they may touch, to add to `call`
+ *   audit(call, event)                 records an event in the call's transaction
+ *   afterWrite(call)                   hears of each committed write
  */
-
-const WITHOUT_A_PERSON = ['public', 'device', 'link']
 
 function checkInput(route, { request, site }) {
   return {
@@ -44,14 +45,14 @@ function checkInput(route, { request, site }) {
   }
 }
 
-async function admit(route, call, options) {
-  Object.assign(call, await authorize(call, route.access, options))
+async function admit(gate, route, call, options) {
+  Object.assign(call, await gate.authorize(call, route.access, options))
   Object.assign(call, checkInput(route, call))
 }
 
-async function runWrite(route, call) {
+async function runWrite(gate, route, call) {
   if (route.prepare) {
-    await admit(route, call)
+    await admit(gate, route, call)
     call.prepared = await route.prepare(call)
   }
   const result = await call.db.transaction(async (db) => {
@@ -61,72 +62,58 @@ async function runWrite(route, call) {
       db,
       audit(event) {
         audited = true
-        return recordAudit(inside, event)
+        return gate.audit(inside, event)
       }
     }
-    await admit(route, inside, { lock: true })
+    await admit(gate, route, inside, { lock: true })
     const written = await route.write(inside)
     if (!audited) throw new Error(`${route.path} wrote without an audit event`)
     Object.assign(call, { ...inside, db: call.db })
     return written
   })
-  // Its controller should hear of a site's change now, not at the next sync.
-  const controllerId = call.site?.controllerId
-  if (controllerId) call.services.controllers.wake(controllerId)
+  gate.afterWrite(call)
   return route.respond ? route.respond(call, result) : result
 }
 
-async function run(route, call) {
+async function run(gate, route, call) {
+  Object.assign(call, await gate.identify(call, route.access))
   if (route.access === 'device') {
-    if (!call.request.raw.onControllerPort) throw notFound()
     const { query, body = Buffer.alloc(0) } = call.request
     return route.handle({ ...call, query, body })
   }
-  if (route.access === 'link') {
-    Object.assign(call, await authenticateLink(call))
-    return route.handle({ ...call, ...checkInput(route, call) })
-  }
+  if (route.handle) return route.handle({ ...call, ...checkInput(route, call) })
   if (route.preview) {
-    await admit(route, call)
+    await admit(gate, route, call)
     if (call.query.preview) return route.preview(call)
   }
-  if (route.write) return runWrite(route, call)
-  await admit(route, call)
+  if (route.write) return runWrite(gate, route, call)
+  await admit(gate, route, call)
   return route.read(call)
 }
 
-const newCall = (services, request, reply) => ({
-  services,
-  db: services.db,
-  now: services.clock.now(),
-  request,
-  reply,
-  params: request.params
-})
-
-/** A body beyond the usual limit is read only from a caller whom we know. */
-function knownCallersOnly(services, { access, bodyLimit }) {
-  if (!(bodyLimit > LIMITS.bodyBytes)) return []
-  const identify = access === 'link' ? authenticateLink : authenticate
-  return async (request, reply) => {
-    await identify(newCall(services, request, reply))
+function register(app, { db, clock, gate }, route) {
+  const { access, bodyLimit, services } = route
+  if (!access) throw new Error(`${route.path} names no access rule`)
+  const newCall = (request, reply) => ({
+    services,
+    db,
+    now: clock.now(),
+    request,
+    reply,
+    params: request.params
+  })
+  async function refuseStrangers(request, reply) {
+    await gate.identify(newCall(request, reply), access)
   }
-}
-
-function register(app, services, route) {
-  if (!route.access) throw new Error(`${route.path} names no access rule`)
   app.route({
     method: route.method,
     url: route.path,
-    bodyLimit: route.bodyLimit,
-    config: { limits: route.access === 'link' ? LINK_LIMITS : LIMITS },
-    onRequest: knownCallersOnly(services, route),
+    bodyLimit,
+    config: { limits: access === 'link' ? LINK_LIMITS : LIMITS },
+    // A body beyond the usual limit is read only from a caller whom we know.
+    onRequest: bodyLimit > LIMITS.bodyBytes ? refuseStrangers : [],
     async handler(request, reply) {
-      const call = newCall(services, request, reply)
-      if (!WITHOUT_A_PERSON.includes(route.access)) {
-        Object.assign(call, await authenticate(call))
-      }
-      const result = await run(route, call)
+      const result = await run(gate, route, newCall(request, reply))
       if (result === undefined) return reply.code(204).send()
       if (route.status) reply.code(route.status)
       return result
@@ -134,6 +121,6 @@ function register(app, services, route) {
   })
 }
 
-export function registerRoutes(app, services, routes) {
-  for (const route of routes) register(app, services, route)
+export function registerRoutes(app, { db, clock, gate }, routes) {
+  for (const route of routes) register(app, { db, clock, gate }, route)
 }

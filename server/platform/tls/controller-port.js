@@ -14,7 +14,7 @@ const KEY_EXCHANGE_CURVES = 'X25519:P-256'
 const REMEMBERED_HOSTS = 8
 
 /** A device learns of a new DEVICE_URL by calling the old one, which must stay valid. */
-async function rememberDeviceHosts({ db, settings: { deviceUrl } }) {
+async function rememberDeviceHosts(db, { deviceUrl }) {
   const earlier = JSON.parse((await readValue(db, 'deviceHosts')) ?? '[]')
   if (!deviceUrl || earlier[0] === hostOf(deviceUrl)) return earlier
   const hosts = [...new Set([hostOf(deviceUrl), ...earlier])].slice(
@@ -29,9 +29,11 @@ async function rememberDeviceHosts({ db, settings: { deviceUrl } }) {
  * The HTTPS server that devices call, under our own authority. Its certificate
  * is renewed in place, which also picks up new addresses of this machine.
  */
-export async function createControllerServer(services, handler) {
-  const { authority, settings, log } = services
-  const deviceHosts = await rememberDeviceHosts(services)
+export async function createControllerServer(
+  { db, authority, settings, log },
+  handler
+) {
+  const deviceHosts = await rememberDeviceHosts(db, settings)
   const hosts = () => new Set([...advertisedHosts(settings), ...deviceHosts])
   const issue = async () => ({
     ...(await authority.issue([...hosts()])),

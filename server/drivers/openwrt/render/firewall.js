@@ -2,7 +2,7 @@
 import { isIP } from 'node:net'
 import { sidesOf } from '#rules/firewall.js'
 import { distinct } from '#server/platform/collections.js'
-import { macsOf } from '#server/inventory/equipment/own-equipment.js'
+import { macsOf } from '#server/history/live/own-equipment.js'
 import { RenderError } from './batch.js'
 import { vlanZoneChange, zonesBySide } from './zones.js'
 

@@ -1,4 +1,4 @@
-import { clientLabels } from '#server/inventory/equipment/clients.js'
+import { clientLabels } from '#server/inventory/clients.js'
 import { isoTime } from '#server/platform/http/range.js'
 import { distinct } from '#server/platform/collections.js'
 import {

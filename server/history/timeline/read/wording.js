@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon'
 import { DAY, HOUR, MINUTE, SECOND } from '#rules/time.js'
-import { deviceNames } from '#server/inventory/equipment/devices.js'
+import { deviceNames } from '#server/inventory/devices.js'
 
 const UNITS = [
   ['days', DAY, 2],

@@ -1,6 +1,6 @@
 // The copy of a site's devices and how they are now. Each part comes whole.
 import { chunksOf, insertRows, upsertRows } from '#server/platform/db/bulk.js'
-import { forgetEquipmentAsClients } from '#server/inventory/equipment/own-equipment.js'
+import { forgetEquipmentAsClients } from '#server/history/live/own-equipment.js'
 import { KEPT_OF_DEVICE } from '#server/link/on-site/changes.js'
 import { storedClaim } from '../orders.js'
 import { inSite, takeRows } from './rows.js'

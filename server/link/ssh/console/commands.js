@@ -1,6 +1,6 @@
 // All that a key allows. A line is only ever looked up here, never given to a shell.
 import { normalizeMac } from '#rules/mac.js'
-import { restartDevice } from '#server/inventory/equipment/device-routes.js'
+import { restartDevice } from '#server/management/devices/routes.js'
 import { ApiError, conflict, notFound } from '#server/platform/http/errors.js'
 import { foldText } from '#server/platform/http/lists.js'
 import { actorOf, auditConsole } from './audit.js'

@@ -1,8 +1,8 @@
 // What the console shows. Each takes a call, and the linked sites that it is about.
 import { RANGES } from '#rules/ranges.js'
-import { clientsOf } from '#server/inventory/equipment/clients.js'
-import { devicesOf } from '#server/inventory/equipment/devices.js'
-import { healthOf } from '#server/inventory/sites/health.js'
+import { clientsOf } from '#server/management/clients/present.js'
+import { devicesOf } from '#server/history/live/devices.js'
+import { healthOf } from '#server/management/sites/health.js'
 import { VERSION } from '#server/platform/settings.js'
 import { readEvents } from '#server/history/timeline/read/events.js'
 import { aligned, localTime, table, uptime, withUnit } from './text.js'

@@ -4,9 +4,8 @@ import path from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { gunzipSync } from 'node:zlib'
 import { sqliteFile } from '#server/platform/db/open.js'
-import { createApp } from '#server/platform/http/app.js'
 import { notFound } from '#server/platform/http/errors.js'
-import { routes } from '#server/routes.js'
+import { createApi } from '#server/app.js'
 import { createServices } from '#server/services.js'
 import { readSettings } from '#server/platform/settings.js'
 import { emptyPlace } from '#server/testing/place.js'
@@ -37,7 +36,7 @@ export async function answersOf(place, { now, token, paths }) {
   await services.jobs.close()
   services.controllers.withSession = () => Promise.reject(notFound())
   services.urls = { lan: ADDRESS, device: ADDRESS, public: ADDRESS }
-  const app = await createApp(services, routes)
+  const app = await createApi(services)
   const headers = { authorization: `Bearer ${token}` }
   const answers = {}
   try {

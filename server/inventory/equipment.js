@@ -18,8 +18,8 @@ const deviceWithKey = fixedQuery((db, keyHash) =>
 
 const textOf = (features) => (features ? JSON.stringify(features) : null)
 
-/** What drivers need of the inventory. */
-export function createEquipment({ db, clock, timeline }) {
+/** What drivers need of the inventory. `recordEvents(trx, events)` writes to the timeline. */
+export function createEquipment({ db, clock, recordEvents }) {
   const deviceRow = (id, query = db) => query('devices').where({ id })
 
   /**
@@ -84,7 +84,7 @@ export function createEquipment({ db, clock, timeline }) {
         ...(newFailure && { failedAt: at })
       })
       if (!newFailure && appliedVersion <= device.appliedVersion) return
-      await timeline.record(trx, [
+      await recordEvents(trx, [
         {
           siteId: device.siteId,
           deviceId: device.id,

@@ -1,27 +1,24 @@
 import { randomUUID } from 'node:crypto'
 import { adoptionSchema, deviceSchema } from '#rules/schemas/equipment.js'
-import { noteOnTimeline } from '#server/accounts/audit/timeline-notes.js'
+import { noteOnTimeline } from '#server/history/timeline/notes.js'
 import { controllersInstallLine } from '#server/controllers/install-line.js'
 import { passOn } from '#server/controllers/pass-on.js'
 import { installLine } from '#server/drivers/openwrt/index.js'
-import { orderDevice } from '#server/link/backend/orders.js'
+import { orderDevice } from '#server/inventory/orders.js'
 import { planEdit } from '#server/platform/http/edits.js'
 import { conflict, invalid } from '#server/platform/http/errors.js'
 import { isoTime } from '#server/platform/http/range.js'
 import { withSettings } from '#server/network/ports/read.js'
-import { deviceQuery, listDevices } from './device-list.js'
-import {
-  deviceName,
-  presentDevice,
-  updateDevice,
-  withState
-} from './devices.js'
+import { deviceQuery, listDevices } from './list.js'
+import { deviceName, updateDevice } from '#server/inventory/devices.js'
+import { presentDevice } from './present.js'
+import { withState } from '#server/history/live/devices.js'
 import {
   adoptionChanges,
   createEnrolmentCode,
   dismissClaim,
   forgetDevices
-} from './enrolment.js'
+} from '#server/inventory/enrolment.js'
 
 async function readDevice({ db, services }, id) {
   const row = await db('devices').where({ id }).first()

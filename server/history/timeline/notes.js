@@ -1,4 +1,4 @@
-import { isMirrored, queueOrder } from '#server/link/backend/orders.js'
+import { isMirrored, queueOrder } from '#server/inventory/orders.js'
 
 /**
  * Puts what the caller just did on the site's timeline, where it can explain a drop.

@@ -1,42 +1,11 @@
-import { isPrivateMac, normalizeMac } from '#rules/mac.js'
+import { isPrivateMac } from '#rules/mac.js'
 import { RANGES } from '#rules/ranges.js'
-import { notFound } from '#server/platform/http/errors.js'
-import { isoTime } from '#server/platform/http/range.js'
+import { clientLabel } from '#server/inventory/clients.js'
+import { deviceNames } from '#server/inventory/devices.js'
+import { loadMakers } from '#server/inventory/makers.js'
 import { scheduleStates } from '#server/network/schedules/configuration.js'
 import { distinct } from '#server/platform/collections.js'
-import { deviceNames } from './devices.js'
-import { loadMakers } from './makers.js'
-
-export const clientLabel = ({ name, hostname, mac }) => name ?? hostname ?? mac
-
-/** By MAC, the labels of those of `macs` that the site has seen. */
-export async function clientLabels(db, siteId, macs) {
-  const rows = await db('clients')
-    .where({ siteId })
-    .whereIn('mac', macs)
-    .select('mac', 'name', 'hostname')
-  return new Map(rows.map((row) => [row.mac, clientLabel(row)]))
-}
-
-const unknownClient = () =>
-  notFound('This site has not seen a client with this MAC address')
-
-/** The path's :mac, which may come in any spelling. */
-export function macInPath({ params }) {
-  const mac = normalizeMac(params.mac)
-  if (!mac) throw unknownClient()
-  return mac
-}
-
-/** The row of the client that the path names. */
-export async function findClient(call) {
-  const row = await call
-    .db('clients')
-    .where({ siteId: call.site.id, mac: macInPath(call) })
-    .first()
-  if (!row) throw unknownClient()
-  return row
-}
+import { isoTime } from '#server/platform/http/range.js'
 
 // For more clients than this, a detail is read for the whole site at once.
 const FEW = 500

@@ -2,8 +2,8 @@ import Joi from 'joi'
 import { visibleSites } from '#server/accounts/access.js'
 import { distinct } from '#server/platform/collections.js'
 import { chunksOf, selectMany } from '#server/platform/db/bulk.js'
-import { clientLabel } from '#server/inventory/equipment/clients.js'
-import { deviceName } from '#server/inventory/equipment/devices.js'
+import { clientLabel } from '#server/inventory/clients.js'
+import { deviceName } from '#server/inventory/devices.js'
 import {
   foldText,
   matcherFor,

@@ -1,5 +1,5 @@
-import { noteOnTimeline } from '#server/accounts/audit/timeline-notes.js'
-import { refuseForeign } from '#server/platform/http/references.js'
+import { noteOnTimeline } from '#server/history/timeline/notes.js'
+import { refuseForeign } from '#server/network/references.js'
 import {
   noteFilterMembers,
   noteScheduled

@@ -1,4 +1,4 @@
-import { conflict, invalid } from './errors.js'
+import { conflict, invalid } from '#server/platform/http/errors.js'
 
 const NAMED_USERS = 5
 const inWords = new Intl.ListFormat('en-GB')

@@ -1,8 +1,17 @@
 import { randomUUID } from 'node:crypto'
-import { advanceConfiguration } from '#server/network/version.js'
-import { changesBetween, fieldsOf, planEdit } from './edits.js'
-import { conflict, invalid } from './errors.js'
-import { listQuery, matcherFor, pageOf, sortBy } from './lists.js'
+import { advanceConfiguration } from './version.js'
+import {
+  changesBetween,
+  fieldsOf,
+  planEdit
+} from '#server/platform/http/edits.js'
+import { conflict, invalid } from '#server/platform/http/errors.js'
+import {
+  listQuery,
+  matcherFor,
+  pageOf,
+  sortBy
+} from '#server/platform/http/lists.js'
 import { refuseForeign, refuseUsed, withNames } from './references.js'
 
 /** How a field is kept in its column. Any other field is stored as it is. */

@@ -16,8 +16,8 @@ import {
   wordsOf
 } from '#server/platform/http/lists.js'
 import { indexBy } from '#server/platform/collections.js'
-import { clientsOf, presentClient } from './clients.js'
-import { deviceNames } from './devices.js'
+import { clientsOf, presentClient } from './present.js'
+import { deviceNames } from '#server/inventory/devices.js'
 
 const SORTS = {
   name: (client) => client.label,

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { afterEach, beforeEach, test } from 'node:test'
 import { callingDevice, onlineDevice } from '#server/testing/equipment.js'
 import { manualClock, startTestServer } from '#server/testing/server.js'
-import { createEnrolmentCode } from './enrolment.js'
+import { createEnrolmentCode } from '#server/inventory/enrolment.js'
 
 let server, clock, owner, site, devices
 beforeEach(async () => {

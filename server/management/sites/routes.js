@@ -3,14 +3,12 @@ import { getCountryForTimezone } from 'countries-and-timezones'
 import { RANGES } from '#rules/ranges.js'
 import { newSiteSchema, siteSchema } from '#rules/schemas/site.js'
 import { ownedAccountIds, visibleSites } from '#server/accounts/access.js'
-import { noteOnTimeline } from '#server/accounts/audit/timeline-notes.js'
+import { noteOnTimeline } from '#server/history/timeline/notes.js'
 import { assumedCountry } from '#server/controllers/offered-sites.js'
 import { passOn } from '#server/controllers/pass-on.js'
-import {
-  devicesOf,
-  presentDevice
-} from '#server/inventory/equipment/devices.js'
-import { forgetDevices } from '#server/inventory/equipment/enrolment.js'
+import { presentDevice } from '#server/management/devices/present.js'
+import { devicesOf } from '#server/history/live/devices.js'
+import { forgetDevices } from '#server/inventory/enrolment.js'
 import { changesBetween, planEdit } from '#server/platform/http/edits.js'
 import { forbidden, invalid } from '#server/platform/http/errors.js'
 import {

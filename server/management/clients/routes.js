@@ -6,15 +6,16 @@ import {
   pick,
   planEdit
 } from '#server/platform/http/edits.js'
-import { refuseForeign, withNames } from '#server/platform/http/references.js'
+import { refuseForeign, withNames } from '#server/network/references.js'
 import {
   knownClients,
   PROFILE_TABLES
 } from '#server/network/client-profiles.js'
-import { editClients } from './client-edits.js'
-import { clientQuery, listClients } from './client-list.js'
-import { clientLabel, clientsOf, findClient, presentClient } from './clients.js'
-import { refuseOwnEquipment } from './own-equipment.js'
+import { editClients } from './edits.js'
+import { clientQuery, listClients } from './list.js'
+import { clientLabel, findClient } from '#server/inventory/clients.js'
+import { clientsOf, presentClient } from './present.js'
+import { refuseOwnEquipment } from '#server/history/live/own-equipment.js'
 
 async function readClient(call) {
   const [client] = await clientsOf(call, [await findClient(call)])

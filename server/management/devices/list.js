@@ -12,7 +12,8 @@ import {
   pageOf,
   sortBy
 } from '#server/platform/http/lists.js'
-import { devicesOf, presentDevice } from './devices.js'
+import { presentDevice } from './present.js'
+import { devicesOf } from '#server/history/live/devices.js'
 
 const STATUSES = ['pending', 'offline', 'adopting', 'updating', 'online']
 

@@ -3,9 +3,12 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { importSchema } from '#rules/schemas/controller.js'
 import { invalid } from '#server/platform/http/errors.js'
 import { wholeList } from '#server/platform/http/lists.js'
-import { healthOf } from '#server/inventory/sites/health.js'
-import { assumedCountry, offeredSites } from './offered-sites.js'
-import { presentOffer } from './present.js'
+import { healthOf } from './health.js'
+import {
+  assumedCountry,
+  offeredSites
+} from '#server/controllers/offered-sites.js'
+import { presentOffer } from '#server/controllers/present.js'
 
 // Long enough for a site to arrive with its devices; its history may follow.
 const FIRST_SYNC_WAIT_MS = 5000

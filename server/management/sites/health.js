@@ -1,5 +1,5 @@
 import { BUILT_IN_ID } from '#server/controllers/built-in.js'
-import { deviceStandings } from '#server/inventory/equipment/devices.js'
+import { devicesForHealth } from '#server/history/live/devices.js'
 import { pick } from '#server/platform/http/edits.js'
 import { isoTime } from '#server/platform/http/range.js'
 
@@ -126,7 +126,7 @@ export async function healthOf(call, sites) {
   const states = await call.services.live.sites(call.db, ids)
   const standings = await call.services.controllers.ofSites(call.db, sites)
   const devicesBySite = new Map(ids.map((id) => [id, []]))
-  for (const device of await deviceStandings(call, ids)) {
+  for (const device of await devicesForHealth(call, ids)) {
     devicesBySite.get(device.siteId).push(device)
   }
   return sites.map((site) => {

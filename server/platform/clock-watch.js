@@ -1,6 +1,6 @@
 import { DAY, MINUTE, SECOND } from '#rules/time.js'
 import { readValue, writeValue } from '#server/platform/db/values.js'
-import { SetupError } from '#server/platform/setup-error.js'
+import { SetupError } from './setup-error.js'
 
 const EARLIEST = '2026-01-01'
 const LONGEST_DOUBT_MS = 7 * DAY
@@ -23,8 +23,10 @@ export function refuseUnsetClock(now) {
  * A clock that is years ahead makes all history look old enough to delete. So time
  * that we did not see pass, in a jump or a long stop, is doubted for as long again.
  */
-export async function createClockWatch(services, steady = performance) {
-  const { db, clock, log } = services
+export async function createClockWatch(
+  { db, clock, log },
+  steady = performance
+) {
   const offsetNow = () => clock.now() - steady.now()
   let offset = offsetNow()
   let doubtUntil = steady.now()
