@@ -13,7 +13,7 @@ import { clearSessionCookie } from './sessions.js'
 
 async function prepareSignUp(call) {
   await admitNewcomer(call)
-  return hashPassword(call.body.password)
+  return hashPassword(call.body.password, call.services.settings)
 }
 
 async function signUp(call) {
@@ -36,7 +36,8 @@ async function checkCredentials(call) {
   const limits = passwordLimits(call.request, email)
   await countAttempt(call, limits)
   const user = await call.db('users').where({ email }).first()
-  if (!(await passwordMatches(password, user?.passwordHash))) {
+  const { settings } = call.services
+  if (!(await passwordMatches(password, user?.passwordHash, settings))) {
     throw unauthorized('Wrong email or password')
   }
   await refundAttempt(call, limits)

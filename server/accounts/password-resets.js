@@ -82,7 +82,7 @@ async function findReset({ db, body, now }) {
 
 async function prepareReset(call) {
   await findReset(call)
-  return hashPassword(call.body.password)
+  return hashPassword(call.body.password, call.services.settings)
 }
 
 async function resetPassword(call) {

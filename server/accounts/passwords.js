@@ -8,18 +8,19 @@ const COST = { N: 2 ** 14, r: 8, p: 5 }
 const derive = (password, salt, cost) =>
   promisify(scrypt)(password.normalize('NFKC'), salt, 32, cost)
 
-export async function hashPassword(password) {
+/** Only tests set `passwordCost`. A hash records its cost, so any one can be checked later. */
+export async function hashPassword(password, { passwordCost: cost = COST }) {
   const salt = randomBytes(16).toString('hex')
-  const hash = await derive(password, salt, COST)
-  return ['scrypt', COST.N, COST.r, COST.p, salt, hash.toString('hex')].join(
+  const hash = await derive(password, salt, cost)
+  return ['scrypt', cost.N, cost.r, cost.p, salt, hash.toString('hex')].join(
     '$'
   )
 }
 
 /** Takes as long without a stored hash, so that timing tells no one who has an account. */
-export async function passwordMatches(password, stored) {
+export async function passwordMatches(password, stored, settings) {
   if (!stored) {
-    await hashPassword(password)
+    await hashPassword(password, settings)
     return false
   }
   const [, N, r, p, salt, hash] = stored.split('$')

@@ -31,11 +31,12 @@ async function prepareNewPassword(call) {
   const limits = passwordLimits(request, user.email)
   await countAttempt(call, limits)
   const { passwordHash } = await db('users').where({ id: user.id }).first()
-  if (!(await passwordMatches(body.currentPassword, passwordHash))) {
+  const { settings } = call.services
+  if (!(await passwordMatches(body.currentPassword, passwordHash, settings))) {
     throw invalid({ currentPassword: 'This is not your current password' })
   }
   await refundAttempt(call, limits)
-  return hashPassword(body.password)
+  return hashPassword(body.password, settings)
 }
 
 async function changePassword({ db, user, session, prepared, audit }) {

@@ -29,7 +29,7 @@ async function reset({ services, db, now }, email, passwordHash) {
 export async function resetPassword(settings, typedEmail) {
   const email = typedEmail.trim().toLowerCase()
   const password = newToken(10).match(/.{4}/g).join('-')
-  const passwordHash = await hashPassword(password)
+  const passwordHash = await hashPassword(password, settings)
   await inCommandTransaction(settings, (call) =>
     reset(call, email, passwordHash)
   )
