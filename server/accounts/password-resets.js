@@ -58,7 +58,7 @@ async function createLink({ db, accountId, params, user, now, ...call }) {
   }
 }
 
-/** Either person's standing may have changed since the link was made. */
+/** Either person's role may have changed since the link was made. */
 async function isStillAllowed(db, { userId, accountId, createdBy }) {
   const accountIds = await accountIdsOf(db, userId)
   const owned = await ownedAccountIds(db, createdBy)

@@ -1,9 +1,9 @@
 function progressOn(device, { feature, version }) {
   // Features are told apart only while one of them is behind.
-  const standing = device.features?.[feature] ?? device
-  if (standing.appliedVersion >= version) return { state: 'applied' }
-  if (standing.failedVersion >= version) {
-    return { state: 'failed', reason: standing.failure }
+  const progress = device.features?.[feature] ?? device
+  if (progress.appliedVersion >= version) return { state: 'applied' }
+  if (progress.failedVersion >= version) {
+    return { state: 'failed', reason: progress.failure }
   }
   return { state: device.status === 'online' ? 'deploying' : 'pending' }
 }

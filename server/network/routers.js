@@ -12,7 +12,7 @@ export async function routersOf(call, siteIds = [call.site.id]) {
 }
 
 /** A router cuts off a client on a schedule in the same way as a blocked one. */
-export const cutsOf = (site) => ({
+export const routerBlocksOf = (site) => ({
   feature: 'blocks',
   version: site.configVersion
 })
@@ -22,7 +22,7 @@ async function readDeployment(call) {
   return deploymentOf(
     await routersOf(call),
     { feature: query.feature, version: site.configVersion },
-    query.feature === 'schedules' && cutsOf(site)
+    query.feature === 'schedules' && routerBlocksOf(site)
   )
 }
 

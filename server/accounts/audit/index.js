@@ -73,16 +73,16 @@ const presentEvent = ({ accountId, searchText, ...event }) => ({
   detail: JSON.parse(event.detail)
 })
 
-/** Asks each of `parts`, and joins the answers. */
-async function ofAll(parts, ask) {
+/** Asks each of `scopes`, and joins the answers. */
+async function ofAll(scopes, ask) {
   const answers = []
-  for (const part of parts) answers.push(await ask(part.clone()))
+  for (const scope of scopes) answers.push(await ask(scope.clone()))
   return answers.flat()
 }
 
-async function readPage(parts, { sort, cursor, limit }) {
+async function readPage(scopes, { sort, cursor, limit }) {
   const newestFirst = sort === '-at'
-  const found = await ofAll(parts, (events) => {
+  const found = await ofAll(scopes, (events) => {
     if (cursor) events.where('id', newestFirst ? '<' : '>', cursor)
     return events.orderBy('id', newestFirst ? 'desc' : 'asc').limit(limit + 1)
   })
@@ -91,7 +91,7 @@ async function readPage(parts, { sort, cursor, limit }) {
   return { rows, next: found.length > limit ? String(rows.at(-1).id) : null }
 }
 
-async function exportEvents({ db, user, query, reply }, parts, total) {
+async function exportEvents({ db, user, query, reply }, scopes, total) {
   if (total > MOST_CSV_ROWS) {
     throw invalid({
       from: `An export holds at most ${MOST_CSV_ROWS} events. Choose a shorter time.`
@@ -107,7 +107,7 @@ async function exportEvents({ db, user, query, reply }, parts, total) {
   const rows = []
   let cursor
   do {
-    const page = await readPage(parts, { ...query, cursor, limit: CSV_PAGE })
+    const page = await readPage(scopes, { ...query, cursor, limit: CSV_PAGE })
     rows.push(...page.rows)
     cursor = page.next
     await pause()
@@ -115,8 +115,8 @@ async function exportEvents({ db, user, query, reply }, parts, total) {
   return csvReply(reply, 'audit', CSV_COLUMNS, rows, inSiteTime)
 }
 
-async function countAll(parts, { q }) {
-  const counts = await ofAll(parts, (events) =>
+async function countAll(scopes, { q }) {
+  const counts = await ofAll(scopes, (events) =>
     // A search reads every row. This makes SQLite take them in their order on disk.
     countRows(q ? events.where('id', '>', 0) : events)
   )
@@ -125,12 +125,12 @@ async function countAll(parts, { q }) {
 
 async function listEvents(call) {
   const { query } = call
-  const parts = await visibleEvents(call)
-  for (const events of parts) applyFilters(events, query)
-  const total = await countAll(parts, query)
-  if (query.format === 'csv') return exportEvents(call, parts, total)
+  const scopes = await visibleEvents(call)
+  for (const events of scopes) applyFilters(events, query)
+  const total = await countAll(scopes, query)
+  if (query.format === 'csv') return exportEvents(call, scopes, total)
 
-  const { rows, next } = await readPage(total ? parts : [], query)
+  const { rows, next } = await readPage(total ? scopes : [], query)
   return { items: rows.map(presentEvent), next, total }
 }
 

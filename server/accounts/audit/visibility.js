@@ -3,7 +3,7 @@ import { groupBy } from '#server/platform/collections.js'
 
 /**
  * Owners see their accounts whole; others see their sites and their own sign-ins.
- * Returns a query for each such part. They do not overlap, and each follows one index,
+ * Returns a query for each such scope. They do not overlap, and each follows one index,
  * where a single query would read and sort the whole trail for every page.
  */
 export async function visibleEvents({ db, user }) {

@@ -23,7 +23,7 @@ export const sampleLayout = (kind) => [
 
 /**
  * The bytes that fall between two offsets of a sample. They are spread evenly,
- * with the remainder in the first slots, so any set of cuts adds up exactly.
+ * with the remainder in the first slots, so any way of splitting it adds up exactly.
  */
 export function bytesBetween(bytes, slots, from, to) {
   if (to - from === slots) return bytes

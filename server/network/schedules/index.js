@@ -4,7 +4,7 @@ import { STORED_AS, defineResource } from '#server/network/resource.js'
 import { groupBy } from '#server/platform/collections.js'
 import { clientsByProfile, clientsUsing } from '../client-profiles.js'
 import { deploymentOf } from '../deployment.js'
-import { cutsOf, isRouter } from '../routers.js'
+import { routerBlocksOf, isRouter } from '../routers.js'
 import { logSwitches } from './log.js'
 
 const scheduledSsids = ({ db, site }) =>
@@ -29,7 +29,7 @@ async function decorate(call, entries) {
   function deploymentFor({ id, savedVersion }) {
     const needed = { feature: 'schedules', version: savedVersion }
     return clients.has(id)
-      ? deploymentOf(withRouters, needed, cutsOf(site))
+      ? deploymentOf(withRouters, needed, routerBlocksOf(site))
       : deploymentOf(ssids.has(id) ? accessPoints : [], needed)
   }
   return entries.map(({ row }) => ({
