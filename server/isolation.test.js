@@ -33,7 +33,17 @@ before(async () => {
   clock.advance(10_000)
   await device.report({
     stations: [station(MAC)],
-    ports: [{ name: 'lan1', role: 'lan', vlanIds: [] }]
+    ports: [
+      {
+        name: 'lan1',
+        index: 1,
+        role: 'lan',
+        up: true,
+        speedMbps: 1000,
+        vlanIds: [],
+        poeW: null
+      }
+    ]
   })
 
   server.services.controllers.drivers.unshift(plainDriver)

@@ -1,5 +1,7 @@
 import { signInSchema, signUpSchema } from '#rules/schemas/account.js'
+import { refusedWith } from '#server/platform/http/answers.js'
 import { invalid, unauthorized } from '#server/platform/http/errors.js'
+import { signInAnswer } from './answers.js'
 import { countAttempt, passwordLimits, refundAttempt } from './attempts.js'
 import {
   admitNewcomer,
@@ -63,6 +65,8 @@ export const authRoutes = [
     access: 'public',
     body: signUpSchema.keys({ cookie: cookieOption }),
     status: 201,
+    answer: signInAnswer,
+    refusals: refusedWith([403]),
     prepare: prepareSignUp,
     write: signUp,
     respond: deliverToken
@@ -73,6 +77,8 @@ export const authRoutes = [
     summary: 'Sign in',
     access: 'public',
     body: signInSchema.keys({ cookie: cookieOption }),
+    answer: signInAnswer,
+    refusals: refusedWith([401]),
     prepare: checkCredentials,
     write: signIn,
     respond: deliverToken
@@ -82,6 +88,7 @@ export const authRoutes = [
     path: '/auth/logout',
     summary: 'End this sign-in',
     access: 'signedIn',
+    answer: null,
     write: signOut,
     respond: clearSessionCookie
   }

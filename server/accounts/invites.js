@@ -6,6 +6,12 @@ import { changesBetween } from '#server/platform/http/edits.js'
 import { invalid } from '#server/platform/http/errors.js'
 import { wholeList } from '#server/platform/http/lists.js'
 import { isoTime } from '#server/platform/http/range.js'
+import {
+  inviteListAnswer,
+  invitePreviewAnswer,
+  newInviteAnswer,
+  userAnswer
+} from './answers.js'
 import { addGrant, checkGrant, sitesOfGrant } from './grants.js'
 import { presentUser } from './users.js'
 
@@ -109,6 +115,7 @@ export const inviteRoutes = [
     path: '/accounts/:id/invites',
     summary: 'List open invites',
     access: { can: 'account.manage', on: 'accounts' },
+    answer: inviteListAnswer,
     read: listInvites
   },
   {
@@ -118,6 +125,7 @@ export const inviteRoutes = [
     access: { can: 'account.manage', on: 'accounts' },
     body: grantSchema,
     status: 201,
+    answer: newInviteAnswer,
     write: createInvite
   },
   {
@@ -125,6 +133,7 @@ export const inviteRoutes = [
     path: '/invites/:id',
     summary: 'Revoke an invite',
     access: { can: 'account.manage', on: 'invites' },
+    answer: null,
     write: revokeInvite
   },
   {
@@ -133,6 +142,7 @@ export const inviteRoutes = [
     summary: 'Read what an invite offers',
     access: 'public',
     body: inviteSchema,
+    answer: invitePreviewAnswer,
     read: previewInvite
   },
   {
@@ -141,6 +151,7 @@ export const inviteRoutes = [
     summary: 'Join the account that an invite is for',
     access: 'signedIn',
     body: inviteSchema,
+    answer: userAnswer,
     write: acceptInvite
   }
 ]

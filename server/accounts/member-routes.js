@@ -2,6 +2,7 @@ import { grantSchema } from '#rules/schemas/account.js'
 import { changesBetween } from '#server/platform/http/edits.js'
 import { conflict, notFound } from '#server/platform/http/errors.js'
 import { wholeList } from '#server/platform/http/lists.js'
+import { memberAnswer, memberListAnswer } from './answers.js'
 import { addGrant, checkGrant, removeGrants } from './grants.js'
 
 async function membersOf({ db, accountId }) {
@@ -90,6 +91,7 @@ export const memberRoutes = [
     path: '/accounts/:id/members',
     summary: "List an account's members",
     access,
+    answer: memberListAnswer,
     read: async (call) => wholeList(await membersOf(call))
   },
   {
@@ -98,6 +100,7 @@ export const memberRoutes = [
     summary: "Set a member's role and sites",
     access,
     body: grantSchema,
+    answer: memberAnswer,
     write: changeMember
   },
   {
@@ -105,6 +108,7 @@ export const memberRoutes = [
     path: '/accounts/:id/members/:userId',
     summary: 'Remove a member',
     access,
+    answer: null,
     write: removeMember
   }
 ]

@@ -5,6 +5,7 @@ import { hashToken, newToken } from '#server/platform/db/tokens.js'
 import { conflict, invalid, notFound } from '#server/platform/http/errors.js'
 import { isoTime } from '#server/platform/http/range.js'
 import { accountsOf, ownedAccountIds } from './access.js'
+import { resetLinkAnswer, resetPreviewAnswer, signInAnswer } from './answers.js'
 import { cookieOption, deliverToken, startSession } from './entry.js'
 import { hashPassword } from './passwords.js'
 
@@ -105,6 +106,7 @@ export const passwordResetRoutes = [
       "Create a link that sets a member's password, good once and for a day",
     access: { can: 'account.manage', on: 'accounts' },
     status: 201,
+    answer: resetLinkAnswer,
     write: createLink
   },
   {
@@ -113,6 +115,7 @@ export const passwordResetRoutes = [
     summary: 'Read whose password a reset link sets',
     access: 'public',
     body: resetLinkSchema,
+    answer: resetPreviewAnswer,
     read: async (call) => ({ email: (await findReset(call)).user.email })
   },
   {
@@ -121,6 +124,7 @@ export const passwordResetRoutes = [
     summary: 'Set a password with a reset link, ending all sign-ins and tokens',
     access: 'public',
     body: passwordResetSchema.keys({ cookie: cookieOption }),
+    answer: signInAnswer,
     prepare: prepareReset,
     write: resetPassword,
     respond: deliverToken

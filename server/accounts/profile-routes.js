@@ -8,6 +8,7 @@ import { planEdit } from '#server/platform/http/edits.js'
 import { forbidden, invalid, notFound } from '#server/platform/http/errors.js'
 import { wholeList } from '#server/platform/http/lists.js'
 import { isoTime } from '#server/platform/http/range.js'
+import { newTokenAnswer, sessionListAnswer, userAnswer } from './answers.js'
 import { countAttempt, passwordLimits, refundAttempt } from './attempts.js'
 import { hashPassword, passwordMatches } from './passwords.js'
 import { createSession } from './sessions.js'
@@ -99,6 +100,7 @@ export const profileRoutes = [
     path: '/me',
     summary: 'Read your profile and accounts',
     access: 'signedIn',
+    answer: userAnswer,
     read: ({ db, user }) => presentUser(db, user.id)
   },
   {
@@ -107,6 +109,7 @@ export const profileRoutes = [
     summary: 'Edit your profile',
     access: 'signedIn',
     edits: profileSchema,
+    answer: userAnswer,
     write: editProfile
   },
   {
@@ -115,6 +118,7 @@ export const profileRoutes = [
     summary: 'Change your password, which ends your other sign-ins',
     access: 'signedIn',
     body: passwordChangeSchema,
+    answer: null,
     prepare: prepareNewPassword,
     write: changePassword
   },
@@ -123,6 +127,7 @@ export const profileRoutes = [
     path: '/me/sessions',
     summary: 'List your sign-ins and API tokens',
     access: 'signedIn',
+    answer: sessionListAnswer,
     read: listSessions
   },
   {
@@ -132,6 +137,7 @@ export const profileRoutes = [
     access: 'signedIn',
     body: apiTokenSchema,
     status: 201,
+    answer: newTokenAnswer,
     write: createApiToken
   },
   {
@@ -139,6 +145,7 @@ export const profileRoutes = [
     path: '/me/sessions/:id',
     summary: 'Revoke a sign-in or an API token',
     access: 'signedIn',
+    answer: null,
     write: revokeSession
   }
 ]

@@ -1,4 +1,10 @@
 import { serverSettingsSchema } from '#rules/schemas/account.js'
+import {
+  authorityAnswer,
+  connectionAnswer,
+  serverAnswer,
+  serverSettingsAnswer
+} from './answers.js'
 import { privateReach } from './reach-policy.js'
 import { readValue, writeValue } from '#server/platform/db/values.js'
 import { planEdit } from '#server/platform/http/edits.js'
@@ -54,6 +60,7 @@ export const serverRoutes = [
     path: '/server',
     summary: 'Read the version, and what signing up needs',
     access: 'public',
+    answer: serverAnswer,
     read: describeServer
   },
   {
@@ -61,6 +68,7 @@ export const serverRoutes = [
     path: '/server/connect',
     summary: 'Read what a phone needs to connect',
     access: 'signedIn',
+    answer: connectionAnswer,
     read: describeConnection
   },
   {
@@ -68,6 +76,7 @@ export const serverRoutes = [
     path: '/authority.crt',
     summary: "Download the server's certificate authority",
     access: 'public',
+    answer: authorityAnswer,
     read({ reply, services }) {
       reply.type('application/x-x509-ca-cert')
       return services.authority.certificate
@@ -78,6 +87,7 @@ export const serverRoutes = [
     path: '/server/settings',
     summary: 'Read who may sign up, and who may reach private addresses',
     access: 'operator',
+    answer: serverSettingsAnswer,
     read: readServerSettings
   },
   {
@@ -86,6 +96,7 @@ export const serverRoutes = [
     summary: 'Set who may sign up, and who may reach private addresses',
     access: 'operator',
     edits: serverSettingsSchema,
+    answer: serverSettingsAnswer,
     write: editServerSettings
   }
 ]

@@ -1,3 +1,5 @@
+import { builtInAnswer } from './answers.js'
+
 // The server is itself the controller of the sites that were added by hand.
 export const BUILT_IN_ID = 'built-in'
 
@@ -18,5 +20,6 @@ export const builtInRoute = {
   path: `/controllers/${BUILT_IN_ID}`,
   summary: "Read the server's own controller, which devices call",
   access: 'signedIn',
+  answer: builtInAnswer,
   read: presentBuiltIn
 }

@@ -12,6 +12,13 @@ import {
   wholeList
 } from '#server/platform/http/lists.js'
 import { isoTime } from '#server/platform/http/range.js'
+import {
+  controllerAnswer,
+  controllerListAnswer,
+  outagesAnswer,
+  TEST_REFUSALS,
+  testAnswer
+} from './answers.js'
 import { builtInRoute } from './built-in.js'
 import {
   conclude,
@@ -143,6 +150,7 @@ export const controllerRoutes = [
     summary: 'List the local controllers of the accounts you own',
     access: 'signedIn',
     query: listQuery(SORTS),
+    answer: controllerListAnswer,
     read: listControllers
   },
   {
@@ -152,6 +160,8 @@ export const controllerRoutes = [
     access: 'signedIn',
     body: controllerSchema.keys({ ...answerFields, accountId: idSchema }),
     status: 201,
+    answer: testAnswer,
+    refusals: TEST_REFUSALS,
     prepare: testNew,
     write: addController,
     respond: conclude
@@ -161,6 +171,7 @@ export const controllerRoutes = [
     path: '/controllers/:id',
     summary: 'Read a controller',
     access,
+    answer: controllerAnswer,
     read: (call) => presentController(call)
   },
   {
@@ -169,6 +180,8 @@ export const controllerRoutes = [
     summary: 'Edit a controller; a new address or credential is tested first',
     access,
     edits: editSchema,
+    answer: controllerAnswer,
+    refusals: TEST_REFUSALS,
     prepare: testEdit,
     write: editController,
     respond: async (call, row) => (await conclude(call, row)).controller
@@ -179,6 +192,8 @@ export const controllerRoutes = [
     summary: 'Test a controller again now, and list its sites',
     access,
     body: Joi.object(answerFields),
+    answer: testAnswer,
+    refusals: TEST_REFUSALS,
     prepare: (call) =>
       testFirst(call, call.item, pick(call.item, SETTINGS), call.body),
     write: (call) => store(call, call.item, 'controller.test'),
@@ -189,6 +204,7 @@ export const controllerRoutes = [
     path: '/controllers/:id',
     summary: 'Remove a controller, keeping its sites and their history',
     access,
+    answer: null,
     prepare: release,
     write: removeController
   },
@@ -197,6 +213,7 @@ export const controllerRoutes = [
     path: '/controllers/:id/outages',
     summary: "List a controller's latest outages, newest first",
     access,
+    answer: outagesAnswer,
     read: listOutages
   }
 ]

@@ -1,5 +1,6 @@
 import Joi from 'joi'
 import { visibleSites } from '#server/accounts/access.js'
+import { searchAnswer } from '#server/inventory/answers.js'
 import { distinct } from '#server/platform/collections.js'
 import { chunksOf, selectMany } from '#server/platform/db/bulk.js'
 import { clientLabel } from '#server/inventory/clients.js'
@@ -115,5 +116,6 @@ export const searchRoute = {
   summary: 'Find sites, devices, Wi-Fi networks and clients by name, IP or MAC',
   access: 'signedIn',
   query: Joi.object({ q: searchParameter }),
+  answer: searchAnswer,
   read: search
 }

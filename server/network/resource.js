@@ -1,4 +1,11 @@
 import { randomUUID } from 'node:crypto'
+import {
+  listOf,
+  named,
+  pascalCase,
+  revision,
+  uuid
+} from '#server/platform/http/answers.js'
 import { advanceConfiguration } from './version.js'
 import {
   changesBetween,
@@ -46,6 +53,20 @@ function codecFor({ schema, columns }) {
   return { toColumns: convert('write'), fieldsOfRow: convert('read') }
 }
 
+/** An item as it is read, named after its table: vpn_tunnels gives VpnTunnel. */
+function answersFor({ noun, table, schema, shows, secretsReadWith }, secrets) {
+  const name = pascalCase(table.slice(0, -1))
+  const item = schema
+    .keys({ id: uuid(), siteId: uuid(), revision, ...shows })
+    .fork(secrets, (secret) => secret.optional())
+    .prefs({ presence: 'required' })
+  const leftOut = secrets.map(
+    (field) => ` Its \`${field}\` needs the permission ${secretsReadWith}.`
+  )
+  const answer = named(name, `A ${noun}.${leftOut.join('')}`, item)
+  return { answer, listAnswer: listOf(name, answer) }
+}
+
 /**
  * Derives the routes, role checks, audit events and API description of
  * something that a site's people create and edit. A `name` field is unique
@@ -60,6 +81,7 @@ function codecFor({ schema, columns }) {
  *
  * and optionally
  *
+ *   shows          field -> its schema in answers, for those that `decorate` adds or that read differently
  *   labelOf(row or fields)   what audit events and searches call it; by default its name
  *   sorts          sort key -> a row's value; the first is the list's default order
  *   mostPerSite    how many a site may have
@@ -83,6 +105,7 @@ export function defineResource(resource) {
   const secrets = Object.keys(columns).filter(
     (field) => columns[field] === STORED_AS.secret
   )
+  const { answer, listAnswer } = answersFor(resource, secrets)
 
   async function presentAll(call, rows) {
     const entries = rows.map((row) => ({
@@ -215,6 +238,7 @@ export function defineResource(resource) {
       summary: `List a site's ${noun}s`,
       access: { can: 'site.read', on: 'sites' },
       query: listParameters,
+      answer: listAnswer,
       read: (call) => list(call)
     },
     {
@@ -224,6 +248,7 @@ export function defineResource(resource) {
       access: { can: editedWith, on: 'sites' },
       body: schema,
       status: 201,
+      answer,
       write: create
     },
     {
@@ -231,6 +256,7 @@ export function defineResource(resource) {
       path: one,
       summary: `Read a ${noun}`,
       access: { can: 'site.read', on: table },
+      answer,
       read: (call) => present(call, call.item.id)
     },
     {
@@ -239,6 +265,7 @@ export function defineResource(resource) {
       summary: `Edit a ${noun}`,
       access: { can: editedWith, on: table },
       edits: schema,
+      answer,
       write: update
     },
     {
@@ -246,6 +273,7 @@ export function defineResource(resource) {
       path: one,
       summary: `Delete a ${noun}`,
       access: { can: editedWith, on: table },
+      answer: null,
       write: remove
     }
   ]
@@ -255,6 +283,8 @@ export function defineResource(resource) {
     routes,
     list,
     listParameters,
+    answer,
+    listAnswer,
     present,
     add,
     edit,

@@ -1,5 +1,6 @@
 import Joi from 'joi'
 import { devicesOf } from '#server/history/live/devices.js'
+import { deploymentAnswer } from './answers.js'
 import { deploymentOf } from './deployment.js'
 
 export const isRouter = ({ adoption, type }) =>
@@ -35,6 +36,7 @@ export const routerRoutes = [
     query: Joi.object({
       feature: Joi.valid('firewall', 'filters', 'vpn', 'blocks', 'schedules')
     }),
+    answer: deploymentAnswer,
     read: readDeployment
   }
 ]

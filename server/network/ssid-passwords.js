@@ -6,6 +6,7 @@ import {
 } from '#rules/schemas/password-file.js'
 import { ssidSchema } from '#rules/schemas/ssid.js'
 import { validate } from '#rules/validate.js'
+import { passwordFileAnswer, passwordImportAnswer } from './answers.js'
 import { ssidResource } from './ssids.js'
 
 // What is left of a letter when a file in another encoding is read as UTF-8.
@@ -138,6 +139,7 @@ export const passwordRoutes = [
     path: '/sites/:id/ssids/export',
     summary: "Export a site's Wi-Fi names and passwords",
     access: { can: 'wifi.readPasswords', on: 'sites' },
+    answer: passwordFileAnswer,
     write: exportPasswords
   },
   {
@@ -146,8 +148,11 @@ export const passwordRoutes = [
     summary:
       'Import an exported file as drafts, or preview what it would change',
     access: { can: 'wifi.edit', on: 'sites' },
-    query: Joi.object({ preview: Joi.boolean().default(false) }),
+    query: Joi.object({
+      preview: Joi.boolean().default(false).description('Change nothing')
+    }),
     body: passwordFileSchema,
+    answer: passwordImportAnswer,
     preview: async (call) => summaryOf(await planImport(call)),
     write: importPasswords
   }

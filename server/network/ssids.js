@@ -2,9 +2,11 @@ import { isDeepStrictEqual } from 'node:util'
 import { sharedSixGhzChannels } from '#rules/channels.js'
 import { ssidSchema } from '#rules/schemas/ssid.js'
 import { devicesOf } from '#server/history/live/devices.js'
+import { refusedWith } from '#server/platform/http/answers.js'
 import { changesBetween } from '#server/platform/http/edits.js'
 import { conflict, invalid } from '#server/platform/http/errors.js'
 import { checked } from '#server/platform/http/input.js'
+import { SSID_FIELDS } from './answers.js'
 import { STORED_AS, defineResource } from './resource.js'
 import { noteOnTimeline } from '#server/history/timeline/notes.js'
 import { noteScheduled } from './assignments.js'
@@ -108,6 +110,7 @@ export const ssidResource = defineResource({
   table: 'ssids',
   path: 'ssids',
   schema: ssidSchema,
+  shows: SSID_FIELDS,
   columns: {
     password: STORED_AS.secret,
     bands: STORED_AS.json,
@@ -181,6 +184,8 @@ export const ssidRoutes = [
     path: '/ssids/:id/deploy',
     summary: "Send a Wi-Fi network's draft to the site's access points",
     access: { can: 'wifi.edit', on: 'ssids' },
+    answer: ssidResource.answer,
+    refusals: refusedWith([422]),
     write: deploy
   }
 ]

@@ -2,6 +2,12 @@ import { statfs } from 'node:fs/promises'
 import { isPostgres } from '#server/platform/db/open.js'
 import { hashToken } from '#server/platform/db/tokens.js'
 import {
+  object,
+  oneOf,
+  plainText,
+  refusedWith
+} from '#server/platform/http/answers.js'
+import {
   ApiError,
   notFound,
   unauthorized
@@ -37,6 +43,7 @@ export const routes = [
     path: '/health',
     summary: 'Whether this process can serve',
     access: 'public',
+    answer: object({ status: oneOf(['ok']) }),
     read: health
   },
   {
@@ -44,6 +51,8 @@ export const routes = [
     path: '/metrics',
     summary: "The server's Prometheus metrics, for the bearer of METRICS_TOKEN",
     access: 'public',
+    answer: plainText("Prometheus's text format"),
+    refusals: refusedWith([401, 404]),
     read: metrics
   }
 ]

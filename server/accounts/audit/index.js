@@ -3,6 +3,7 @@ import { id } from '#rules/schemas/common.js'
 import { visibleSites } from '#server/accounts/access.js'
 import { distinct } from '#server/platform/collections.js'
 import { countRows } from '#server/platform/db/schema.js'
+import { orCsv } from '#server/platform/http/answers.js'
 import {
   csvReply,
   formatParameter,
@@ -21,6 +22,7 @@ import {
   timeParameter
 } from '#server/platform/http/range.js'
 import { createPacer } from '#server/platform/pacer.js'
+import { auditFacetsAnswer, auditListAnswer } from '../answers.js'
 import { visibleEvents } from './visibility.js'
 
 const MOST_CSV_ROWS = 50_000
@@ -156,6 +158,7 @@ export const routes = [
     summary: 'List audit events, newest first',
     access: 'signedIn',
     query: auditQuery,
+    answer: orCsv(auditListAnswer),
     read: listEvents
   },
   {
@@ -163,6 +166,7 @@ export const routes = [
     path: '/audit/facets',
     summary: 'List the actors and actions that audit events can be filtered by',
     access: 'signedIn',
+    answer: auditFacetsAnswer,
     read: listFacets
   }
 ]

@@ -1,6 +1,13 @@
 import Joi from 'joi'
 import { signUpSchema } from '#rules/schemas/account.js'
+import { refusedWith } from '#server/platform/http/answers.js'
 import { unauthorized } from '#server/platform/http/errors.js'
+import {
+  GOOGLE_REFUSALS,
+  googleFinishAnswer,
+  googleStartAnswer,
+  signInAnswer
+} from '../answers.js'
 import { cookieOption, deliverToken } from '../entry.js'
 import { checkIdToken, enterWithGoogle, googleOf } from './sign-in.js'
 
@@ -78,6 +85,8 @@ export const googleRoutes = [
       setupCode: signUpSchema.extract('setupCode'),
       cookie: cookieOption
     }),
+    answer: signInAnswer,
+    refusals: GOOGLE_REFUSALS,
     prepare: (call) => checkIdToken(call, call.body.idToken),
     write: (call) => enterWithGoogle(call, call.prepared),
     respond: deliverToken
@@ -88,6 +97,8 @@ export const googleRoutes = [
     summary: 'Get the address at Google where a browser signs in',
     access: 'public',
     body: Joi.object({ invite, next: Joi.string().max(1024).empty('') }),
+    answer: googleStartAnswer,
+    refusals: refusedWith([404, 502]),
     read: startTrip
   },
   {
@@ -103,6 +114,8 @@ export const googleRoutes = [
         .required(),
       cookie: cookieOption
     }),
+    answer: googleFinishAnswer,
+    refusals: GOOGLE_REFUSALS,
     prepare: checkReturn,
     write: finishTrip,
     respond: deliverToken

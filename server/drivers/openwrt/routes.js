@@ -1,4 +1,5 @@
 import { installer, program } from '#agent/bundle.js'
+import { plainText } from '#server/platform/http/answers.js'
 import { ApiError, failureOf } from '#server/platform/http/errors.js'
 import { answerEnrolment, answerReport, findFile } from './exchange.js'
 import { LIMITS } from './limits.js'
@@ -27,12 +28,17 @@ const exchange =
     }
   }
 
+const AGENT_REPLY = plainText(
+  "A reply in the agent's protocol. A refusal has `status error`."
+)
+
 export const routes = [
   {
     method: 'GET',
     path: '/agent/install',
     summary: 'The installer that an install line downloads',
     access: 'device',
+    answer: plainText('A shell script'),
     handle: ({ services }) => installer(services.authority.certificate).text
   },
   {
@@ -40,6 +46,7 @@ export const routes = [
     path: '/agent/program',
     summary: 'The OpenWrt agent',
     access: 'device',
+    answer: plainText('The files of the agent'),
     handle: () => program().text
   },
   {
@@ -48,6 +55,7 @@ export const routes = [
     summary: 'Ask to join a site',
     access: 'device',
     bodyLimit: LIMITS.requestBytes,
+    answer: AGENT_REPLY,
     handle: exchange(answerEnrolment)
   },
   {
@@ -56,6 +64,7 @@ export const routes = [
     summary: 'Deliver reports and collect orders',
     access: 'device',
     bodyLimit: LIMITS.requestBytes,
+    answer: AGENT_REPLY,
     handle: exchange(answerReport)
   },
   {
@@ -64,6 +73,7 @@ export const routes = [
     summary: 'Fetch a file of the configuration by its checksum',
     access: 'device',
     bodyLimit: LIMITS.requestBytes,
+    answer: plainText('The file'),
     handle: ({ services, body }) =>
       findFile(services, readRequest(inflate(body)))
   }

@@ -4,12 +4,14 @@ import {
   findClient,
   macInPath
 } from '#server/inventory/clients.js'
+import { orCsv } from '#server/platform/http/answers.js'
 import {
   csvReply,
   formatParameter,
   zonedTime
 } from '#server/platform/http/csv.js'
 import { rangeQuery, resolveRange } from '#server/platform/http/range.js'
+import { SERIES_ANSWERS, topClientsAnswer } from '../answers.js'
 import { figureNames } from './figures.js'
 import { KINDS } from './kinds.js'
 import { DEFAULT_POINTS } from './read.js'
@@ -18,7 +20,12 @@ import { DEFAULT_POINTS } from './read.js'
 const MAX_POINTS = 10_000
 
 const seriesQuery = rangeQuery.keys({
-  points: Joi.number().integer().min(1).max(MAX_POINTS).default(DEFAULT_POINTS),
+  points: Joi.number()
+    .integer()
+    .min(1)
+    .max(MAX_POINTS)
+    .default(DEFAULT_POINTS)
+    .description('The most buckets to return'),
   format: formatParameter
 })
 
@@ -40,6 +47,7 @@ function seriesRoute({ kind, path, on, keyOf, confirm }) {
     summary: `A ${kind}'s traffic and readings over time`,
     access: { can: 'site.read', on },
     query: seriesQuery,
+    answer: orCsv(SERIES_ANSWERS[kind]),
     async read(call) {
       const { services, site, query, reply } = call
       const subject = { kind, key: keyOf(call) }
@@ -112,6 +120,7 @@ export const routes = [
     query: rangeQuery.keys({
       limit: Joi.number().integer().min(1).max(500).default(10)
     }),
+    answer: topClientsAnswer,
     read: topClients
   }
 ]

@@ -1,24 +1,22 @@
 import Joi from 'joi'
 import { findClient } from '#server/inventory/clients.js'
+import { orCsv } from '#server/platform/http/answers.js'
 import { formatParameter } from '#server/platform/http/csv.js'
 import { invalid } from '#server/platform/http/errors.js'
 import { limitParameter } from '#server/platform/http/lists.js'
 import { rangeQuery, resolveRange } from '#server/platform/http/range.js'
+import { EVENT_TYPES, eventListAnswer, timelineAnswer } from '../answers.js'
 import { eventsCsv } from './csv.js'
 import { readEvents } from './read/events.js'
 import { readTimeline } from './read/timeline.js'
 
-const TYPES = [
-  ...['connect', 'disconnect', 'roam', 'failedJoin'],
-  ...['blocked', 'unblocked', 'scheduledOff', 'scheduledOn'],
-  ...['online', 'offline', 'restart', 'channel', 'link', 'deploy', 'change'],
-  ...['radioDown', 'radioUp', 'wanDown', 'wanDegraded', 'wanUp']
-]
-
 const CURSOR = /^(\d{1,15})_(-?\d{1,15})$/
 
 const eventsQuery = rangeQuery.keys({
-  type: Joi.string().max(300).empty(''),
+  type: Joi.string()
+    .max(300)
+    .empty('')
+    .description('Event types, separated by commas'),
   limit: limitParameter.default(100),
   cursor: Joi.string()
     .pattern(CURSOR)
@@ -28,14 +26,19 @@ const eventsQuery = rangeQuery.keys({
 })
 
 const timelineQuery = rangeQuery.keys({
-  buckets: Joi.number().integer().min(1).max(2000).default(400)
+  buckets: Joi.number()
+    .integer()
+    .min(1)
+    .max(2000)
+    .default(400)
+    .description('The most spans and marks to return')
 })
 
 function parseType(text) {
   const wanted = text.trim().toLowerCase()
-  const type = TYPES.find((name) => name.toLowerCase() === wanted)
+  const type = EVENT_TYPES.find((name) => name.toLowerCase() === wanted)
   if (type) return type
-  throw invalid({ type: `type must list some of ${TYPES.join(', ')}` })
+  throw invalid({ type: `type must list some of ${EVENT_TYPES.join(', ')}` })
 }
 
 function parseCursor(text) {
@@ -84,6 +87,7 @@ export const routes = SUBJECTS.flatMap(({ noun, path, on, narrow }) => {
       path: `${path}/events`,
       summary: `A ${noun}'s events with their causes, newest first`,
       query: eventsQuery,
+      answer: orCsv(eventListAnswer),
       read: async (call) => listEvents(call, await subjectOf(call))
     },
     {
@@ -91,6 +95,7 @@ export const routes = SUBJECTS.flatMap(({ noun, path, on, narrow }) => {
       path: `${path}/timeline`,
       summary: `A ${noun}'s states, event marks, context and summary`,
       query: timelineQuery,
+      answer: timelineAnswer,
       read: async (call) =>
         readTimeline(call, await subjectOf(call), {
           ...resolveRange(call),

@@ -1,5 +1,12 @@
 // What a backend calls, on the controller port.
 import Joi from 'joi'
+import {
+  arrayOf,
+  integer,
+  object,
+  refusedWith,
+  text
+} from '#server/platform/http/answers.js'
 import { installLine } from '#server/drivers/openwrt/index.js'
 import { createEnrolmentCode } from '#server/inventory/enrolment.js'
 import { notFound } from '#server/platform/http/errors.js'
@@ -68,12 +75,16 @@ async function leave(call) {
   await auditLink(call, { accountId, action: 'link.delete', target: link.name })
 }
 
+const identity = object({ product: text(), identity: text(), version: text() })
+
 export const backendRoutes = [
   {
     method: 'GET',
     path: '/link/identity',
     summary: 'Read which server this is, before pairing with it',
     access: 'public',
+    answer: identity,
+    refusals: refusedWith([404]),
     read: describe
   },
   {
@@ -89,6 +100,8 @@ export const backendRoutes = [
         .required()
     }),
     status: 201,
+    answer: object({ token: text() }),
+    refusals: refusedWith([401, 404, 426]),
     prepare: refuseOtherCallers,
     write: (call) => exchangeCode(call, call.body)
   },
@@ -97,6 +110,7 @@ export const backendRoutes = [
     path: '/link',
     summary: 'Check a link token',
     access: 'link',
+    answer: identity,
     handle: describe
   },
   {
@@ -108,6 +122,7 @@ export const backendRoutes = [
       siteIds: Joi.array().items(Joi.string().max(256)).max(1000).required(),
       shared: Joi.object().required()
     }),
+    answer: null,
     handle: (call) => whileLinked(call, takeScope)
   },
   {
@@ -115,6 +130,7 @@ export const backendRoutes = [
     path: '/link',
     summary: 'End the link, giving every site back',
     access: 'link',
+    answer: null,
     handle: (call) => whileLinked(call, leave)
   },
   {
@@ -122,6 +138,11 @@ export const backendRoutes = [
     path: '/link/sites',
     summary: 'List the sites that may be imported',
     access: 'link',
+    answer: object({
+      sites: arrayOf(
+        object({ key: text(), name: text(), timezone: text(), country: text() })
+      )
+    }),
     handle: listSites
   },
   {
@@ -131,6 +152,7 @@ export const backendRoutes = [
     access: 'link',
     body: exchangeSchema,
     bodyLimit: MESSAGE_BYTES,
+    answer: Joi.object(),
     handle: (call) => whileLinked(call, exchange)
   },
   {
@@ -138,6 +160,7 @@ export const backendRoutes = [
     path: '/link/sites/:id/enrolment',
     summary: 'Create an install line that names this controller',
     access: 'link',
+    answer: object({ installLine: text(), expiresAt: integer() }),
     handle: createInstallLine
   }
 ]

@@ -1,6 +1,8 @@
 // Pairing and unlinking, in the operator's Settings.
+import { refusedWith } from '#server/platform/http/answers.js'
 import { notFound } from '#server/platform/http/errors.js'
 import { isoTime } from '#server/platform/http/range.js'
+import { linkStatusAnswer, pairingCodeAnswer } from '../answers.js'
 import { managedSites, operatorAccountId } from './linked-sites.js'
 import { createPairingCode, endLink } from './pairing.js'
 
@@ -39,6 +41,7 @@ export const operatorRoutes = [
     path: '/server/link',
     summary: 'Read which backend manages this server, and which sites',
     access: 'operator',
+    answer: linkStatusAnswer,
     read: readLink
   },
   {
@@ -47,6 +50,7 @@ export const operatorRoutes = [
     summary: 'Create a one-time code with which a backend can link',
     access: 'operator',
     status: 201,
+    answer: pairingCodeAnswer,
     write: startPairing
   },
   {
@@ -54,6 +58,8 @@ export const operatorRoutes = [
     path: '/server/link',
     summary: "Revoke the backend's token and take over its sites",
     access: 'operator',
+    answer: null,
+    refusals: refusedWith([404]),
     write: unlink
   }
 ]

@@ -49,6 +49,7 @@ export const auditPageRoute = {
   summary: "Read the SSH console's audit events after a given one",
   access: 'link',
   query: Joi.object({ after: eventId.required() }),
+  answer: pageSchema,
   handle: readPage
 }
 

@@ -1,3 +1,4 @@
+import Joi from 'joi'
 import { auditPageRoute } from './audit-copy.js'
 import { keyRoutes } from './key-routes.js'
 
@@ -9,6 +10,7 @@ export const routes = [
     path: '/link/ssh-console',
     summary: "Read the state of this controller's SSH console",
     access: 'link',
+    answer: Joi.object(),
     handle: ({ services }) => services.sshConsole.describe()
   }
 ]

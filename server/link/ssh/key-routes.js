@@ -7,12 +7,14 @@ import {
 } from '#rules/schemas/ssh-key.js'
 import { parsePublicKey } from '#rules/ssh-key.js'
 import { devicesOf } from '#server/history/live/devices.js'
+import { CONTROLLER_REFUSALS } from '#server/inventory/answers.js'
 import { planEdit } from '#server/platform/http/edits.js'
 import { conflict, invalid } from '#server/platform/http/errors.js'
 import { wholeList } from '#server/platform/http/lists.js'
 import { isoTime } from '#server/platform/http/range.js'
 import { deploymentOf } from '#server/network/deployment.js'
 import { advanceConfiguration } from '#server/network/version.js'
+import { sshConsoleAnswer, sshKeyAnswer, sshKeyListAnswer } from '../answers.js'
 import { startCopyingAudit } from './audit-copy.js'
 import { cryptoKeyOf, fingerprintOf } from './key-crypto.js'
 
@@ -200,6 +202,7 @@ export const keyRoutes = [
     path: '/controllers/:id/ssh-keys',
     summary: "List a controller's SSH keys, with the devices that have each",
     access: onController,
+    answer: sshKeyListAnswer,
     read: listKeys
   },
   {
@@ -209,6 +212,7 @@ export const keyRoutes = [
     access: onController,
     body: sshKeySchema,
     status: 201,
+    answer: sshKeyAnswer,
     write: addKey,
     respond: wakeController
   },
@@ -217,6 +221,8 @@ export const keyRoutes = [
     path: '/controllers/:id/ssh-console',
     summary: "Read the port, host key and keys of a controller's SSH console",
     access: onController,
+    answer: sshConsoleAnswer,
+    refusals: CONTROLLER_REFUSALS,
     read: readConsole
   },
   {
@@ -224,6 +230,7 @@ export const keyRoutes = [
     path: '/ssh-keys/:id',
     summary: 'Read an SSH key',
     access: onKey,
+    answer: sshKeyAnswer,
     read: (call) => presentKey(call, call.item)
   },
   {
@@ -232,6 +239,7 @@ export const keyRoutes = [
     summary: "Change an SSH key's label",
     access: onKey,
     edits: sshKeyLabelSchema,
+    answer: sshKeyAnswer,
     write: relabelKey,
     respond: wakeController
   },
@@ -240,6 +248,7 @@ export const keyRoutes = [
     path: '/ssh-keys/:id',
     summary: 'Remove an SSH key, which ends its open console sessions',
     access: onKey,
+    answer: null,
     write: removeKey,
     respond: wakeController
   }

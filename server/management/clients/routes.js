@@ -1,6 +1,13 @@
 import { bulkClientsSchema, clientSchema } from '#rules/schemas/equipment.js'
 import { passOn } from '#server/controllers/pass-on.js'
 import {
+  bulkEditAnswer,
+  clientAnswer,
+  clientListAnswer,
+  CONTROLLER_REFUSALS
+} from '#server/inventory/answers.js'
+import { orCsv } from '#server/platform/http/answers.js'
+import {
   changesBetween,
   fieldsOf,
   pick,
@@ -105,6 +112,7 @@ export const clientRoutes = [
     summary: "List a site's clients, online and offline",
     access: { can: 'site.read', on: 'sites' },
     query: clientQuery,
+    answer: orCsv(clientListAnswer),
     read: listClients
   },
   {
@@ -113,6 +121,8 @@ export const clientRoutes = [
     summary: 'Block, unblock or assign profiles to many clients',
     access: { can: 'clients.edit', on: 'sites' },
     body: bulkClientsSchema,
+    answer: bulkEditAnswer,
+    refusals: CONTROLLER_REFUSALS,
     prepare: prepareMany,
     write: editMany
   },
@@ -121,6 +131,7 @@ export const clientRoutes = [
     path: '/sites/:id/clients/:mac',
     summary: 'Read a client',
     access: { can: 'site.read', on: 'sites' },
+    answer: clientAnswer,
     read: readClient
   },
   {
@@ -129,6 +140,8 @@ export const clientRoutes = [
     summary: 'Rename, block or unblock a client, or assign its profiles',
     access: { can: 'clients.edit', on: 'sites' },
     edits: clientSchema,
+    answer: clientAnswer,
+    refusals: CONTROLLER_REFUSALS,
     prepare: prepareClientEdit,
     write: editClient,
     respond: readClient

@@ -4,7 +4,14 @@ import { noteOnTimeline } from '#server/history/timeline/notes.js'
 import { controllersInstallLine } from '#server/controllers/install-line.js'
 import { passOn } from '#server/controllers/pass-on.js'
 import { installLine } from '#server/drivers/openwrt/index.js'
+import {
+  CONTROLLER_REFUSALS,
+  deviceDetailAnswer,
+  deviceListAnswer,
+  installLineAnswer
+} from '#server/inventory/answers.js'
 import { orderDevice } from '#server/inventory/orders.js'
+import { orCsv } from '#server/platform/http/answers.js'
 import { planEdit } from '#server/platform/http/edits.js'
 import { conflict, invalid } from '#server/platform/http/errors.js'
 import { isoTime } from '#server/platform/http/range.js'
@@ -157,6 +164,7 @@ export const deviceRoutes = [
     summary: "List a site's devices",
     access: { can: 'site.read', on: 'sites' },
     query: deviceQuery,
+    answer: orCsv(deviceListAnswer),
     read: listDevices
   },
   {
@@ -167,6 +175,8 @@ export const deviceRoutes = [
     access: { can: 'devices.manage', on: 'sites' },
     body: adoptionSchema,
     status: 201,
+    answer: deviceDetailAnswer,
+    refusals: CONTROLLER_REFUSALS,
     prepare: ({ body, ...call }) =>
       passOn(call, 'adoptDevice', { mac: body.serial, name: body.name }),
     write: adoptBySerial
@@ -177,6 +187,8 @@ export const deviceRoutes = [
     summary: 'Create the line that installs the agent, good for a day',
     access: { can: 'devices.manage', on: 'sites' },
     status: 201,
+    answer: installLineAnswer,
+    refusals: CONTROLLER_REFUSALS,
     prepare: controllersInstallLine,
     write: createInstallLine
   },
@@ -185,6 +197,7 @@ export const deviceRoutes = [
     path: '/devices/:id',
     summary: 'Read a device with its radios and ports',
     access: { can: 'site.read', on: 'devices' },
+    answer: deviceDetailAnswer,
     read: (call) => readDevice(call, call.item.id)
   },
   {
@@ -193,6 +206,8 @@ export const deviceRoutes = [
     summary: 'Rename a device',
     access: { can: 'devices.operate', on: 'devices' },
     edits: deviceSchema,
+    answer: deviceDetailAnswer,
+    refusals: CONTROLLER_REFUSALS,
     prepare: passOnName,
     write: rename
   },
@@ -201,6 +216,8 @@ export const deviceRoutes = [
     path: '/devices/:id',
     summary: 'Forget a device',
     access: { can: 'devices.manage', on: 'devices' },
+    answer: null,
+    refusals: CONTROLLER_REFUSALS,
     prepare: passOnFor('forgetDevice'),
     write: forget
   },
@@ -209,6 +226,8 @@ export const deviceRoutes = [
     path: '/devices/:id/adopt',
     summary: 'Adopt a pending device, or approve one that was reset',
     access: { can: 'devices.manage', on: 'devices' },
+    answer: deviceDetailAnswer,
+    refusals: CONTROLLER_REFUSALS,
     prepare: passOnFor('adoptDevice'),
     write: (call) => adopt(call, call.item)
   },
@@ -218,6 +237,7 @@ export const deviceRoutes = [
     summary:
       'Turn away a new key under this serial, and keep the device as it is',
     access: { can: 'devices.manage', on: 'devices' },
+    answer: deviceDetailAnswer,
     write: dismiss
   },
   {
@@ -226,6 +246,8 @@ export const deviceRoutes = [
     summary: 'Restart a device',
     access: { can: 'devices.operate', on: 'devices' },
     status: 202,
+    answer: deviceDetailAnswer,
+    refusals: CONTROLLER_REFUSALS,
     prepare: passOnFor('restartDevice'),
     write: restartDevice
   }

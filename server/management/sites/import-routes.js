@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { importSchema } from '#rules/schemas/controller.js'
+import { offeredSitesAnswer } from '#server/controllers/answers.js'
+import {
+  CONTROLLER_REFUSALS,
+  siteListAnswer
+} from '#server/inventory/answers.js'
 import { invalid } from '#server/platform/http/errors.js'
 import { wholeList } from '#server/platform/http/lists.js'
 import { healthOf } from './health.js'
@@ -88,6 +93,8 @@ export const importRoutes = [
     path: '/controllers/:id/sites',
     summary: 'Ask a controller for its sites; imported ones have a siteId',
     access,
+    answer: offeredSitesAnswer,
+    refusals: CONTROLLER_REFUSALS,
     read: listOffer
   },
   {
@@ -97,6 +104,8 @@ export const importRoutes = [
     access,
     body: importSchema,
     status: 201,
+    answer: siteListAnswer,
+    refusals: CONTROLLER_REFUSALS,
     prepare: chooseSites,
     write: importSites,
     respond: importedSummaries

@@ -6,6 +6,11 @@ import { ownedAccountIds, visibleSites } from '#server/accounts/access.js'
 import { noteOnTimeline } from '#server/history/timeline/notes.js'
 import { assumedCountry } from '#server/controllers/offered-sites.js'
 import { passOn } from '#server/controllers/pass-on.js'
+import {
+  CONTROLLER_REFUSALS,
+  siteAnswer,
+  siteListAnswer
+} from '#server/inventory/answers.js'
 import { presentDevice } from '#server/management/devices/present.js'
 import { devicesOf } from '#server/history/live/devices.js'
 import { forgetDevices } from '#server/inventory/enrolment.js'
@@ -21,6 +26,7 @@ import { isoTime } from '#server/platform/http/range.js'
 import { deployedSsids } from '#server/network/configuration.js'
 import { sixGhzClash } from '#server/network/ssids.js'
 import { advanceConfiguration } from '#server/network/version.js'
+import { dashboardAnswer } from '../answers.js'
 import { healthOf, severityOf } from './health.js'
 
 const SORTS = { name: (site) => site.name, health: severityOf }
@@ -145,6 +151,7 @@ export const siteRoutes = [
     summary: 'List your sites, worst first',
     access: 'signedIn',
     query: listQuery(SORTS),
+    answer: siteListAnswer,
     read: listSites
   },
   {
@@ -154,6 +161,7 @@ export const siteRoutes = [
     access: 'signedIn',
     body: newSiteSchema,
     status: 201,
+    answer: siteAnswer,
     write: createSite
   },
   {
@@ -161,6 +169,7 @@ export const siteRoutes = [
     path: '/sites/:id',
     summary: 'Read a site',
     access: { can: 'site.read', on: 'sites' },
+    answer: siteAnswer,
     read: readSite
   },
   {
@@ -169,6 +178,8 @@ export const siteRoutes = [
     summary: 'Edit a site',
     access: { can: 'site.manage', on: 'sites' },
     edits: siteSchema,
+    answer: siteAnswer,
+    refusals: CONTROLLER_REFUSALS,
     prepare: passOnProbeHost,
     write: editSite
   },
@@ -177,6 +188,7 @@ export const siteRoutes = [
     path: '/sites/:id',
     summary: 'Remove a site with its devices and history',
     access: { can: 'site.remove', on: 'sites' },
+    answer: null,
     write: removeSite
   },
   {
@@ -184,6 +196,7 @@ export const siteRoutes = [
     path: '/sites/:id/dashboard',
     summary: "Read a site's WAN status, availability and devices",
     access: { can: 'site.read', on: 'sites' },
+    answer: dashboardAnswer,
     read: readDashboard
   }
 ]

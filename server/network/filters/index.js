@@ -3,6 +3,7 @@ import { visibleSites } from '#server/accounts/access.js'
 import { clientLabel } from '#server/inventory/clients.js'
 import { STORED_AS, defineResource } from '#server/network/resource.js'
 import { distinct, groupBy, indexBy } from '#server/platform/collections.js'
+import { FILTER_FIELDS } from '../answers.js'
 import { noteFilterMembers } from '../assignments.js'
 import {
   clientsByProfile,
@@ -78,6 +79,7 @@ export const filterResource = defineResource({
   table: 'filter_profiles',
   path: 'filters',
   schema: filterSchema,
+  shows: FILTER_FIELDS,
   columns: {
     categories: STORED_AS.json,
     blockedDomains: STORED_AS.json,
@@ -108,6 +110,7 @@ export const filterRoutes = [
     summary: 'List the filter profiles of all your sites',
     access: 'signedIn',
     query: filterResource.listParameters,
+    answer: filterResource.listAnswer,
     read: listOfAllSites
   }
 ]

@@ -13,6 +13,7 @@ import {
 import { invalid } from '#server/platform/http/errors.js'
 import { wholeList } from '#server/platform/http/lists.js'
 import { defineResource } from '#server/network/resource.js'
+import { categoriesAnswer, newCategoryListAnswer } from '../answers.js'
 import { advanceConfiguration } from '../version.js'
 import { BUILT_IN } from './categories.js'
 
@@ -104,6 +105,7 @@ export const categoryRoutes = [
     summary:
       "List the filter categories, with their sizes and a site's added lists",
     access: { can: 'site.read', on: 'sites' },
+    answer: categoriesAnswer,
     read: listCategories
   },
   {
@@ -115,6 +117,7 @@ export const categoryRoutes = [
     // JSON spells a line break or a tab with two characters.
     bodyLimit: 2 * MOST_FILE_BYTES,
     status: 201,
+    answer: newCategoryListAnswer,
     prepare: ({ body }) => readListFile(body.text),
     write: addList
   },

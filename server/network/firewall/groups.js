@@ -2,6 +2,7 @@ import { describeRule } from '#rules/firewall.js'
 import { firewallGroupSchema } from '#rules/schemas/firewall.js'
 import { invalid } from '#server/platform/http/errors.js'
 import { STORED_AS, defineResource } from '#server/network/resource.js'
+import { FIREWALL_GROUP_FIELDS } from '../answers.js'
 import { canNeverMatch, groupsOf, rulesUsing } from './stored.js'
 
 /** The rules that use a group must still make sense after it is edited. */
@@ -34,6 +35,7 @@ export const firewallGroupResource = defineResource({
   table: 'firewall_groups',
   path: 'firewall-groups',
   schema: firewallGroupSchema,
+  shows: FIREWALL_GROUP_FIELDS,
   columns: { members: STORED_AS.json },
   editedWith: 'firewall.edit',
   mostPerSite: 1000,

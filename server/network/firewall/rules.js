@@ -2,6 +2,7 @@ import { describeRule, GROUP_FIELDS } from '#rules/firewall.js'
 import { firewallRuleSchema } from '#rules/schemas/firewall.js'
 import { invalid } from '#server/platform/http/errors.js'
 import { STORED_AS, defineResource } from '#server/network/resource.js'
+import { FIREWALL_RULE_FIELDS } from '../answers.js'
 import { canNeverMatch, groupIdsOf, groupsOf } from './stored.js'
 
 const KIND_WORDS = { address: 'an address group', port: 'a port group' }
@@ -59,6 +60,7 @@ export const firewallRuleResource = defineResource({
   table: 'firewall_rules',
   path: 'firewall-rules',
   schema: firewallRuleSchema,
+  shows: FIREWALL_RULE_FIELDS,
   columns: { enabled: STORED_AS.boolean },
   editedWith: 'firewall.edit',
   labelOf: (rule) => describeRule(rule, new Map()),

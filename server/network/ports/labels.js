@@ -1,6 +1,7 @@
 import { portLabelSchema } from '#rules/schemas/ports.js'
 import { deviceName } from '#server/inventory/devices.js'
 import { defineResource } from '#server/network/resource.js'
+import { PORT_LABEL_FIELDS } from '../answers.js'
 
 async function labelledPorts({ db, item }) {
   const rows = await db('port_settings')
@@ -17,6 +18,7 @@ export const portLabelResource = defineResource({
   table: 'port_labels',
   path: 'port-labels',
   schema: portLabelSchema,
+  shows: PORT_LABEL_FIELDS,
   columns: {},
   editedWith: 'ports.edit',
   usedBy: labelledPorts

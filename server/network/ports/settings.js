@@ -2,6 +2,7 @@ import { portSettingSchema } from '#rules/schemas/ports.js'
 import { deviceName } from '#server/inventory/devices.js'
 import { conflict, invalid } from '#server/platform/http/errors.js'
 import { defineResource } from '#server/network/resource.js'
+import { PORT_SETTING_FIELDS } from '../answers.js'
 
 async function refuseUnfit({ db, services }, { id, value }) {
   const { deviceId, port: name, vlanId } = value
@@ -29,6 +30,7 @@ export const portSettingResource = defineResource({
   table: 'port_settings',
   path: 'port-settings',
   schema: portSettingSchema,
+  shows: PORT_SETTING_FIELDS,
   columns: {},
   editedWith: 'ports.edit',
   labelOf: ({ port }) => port,

@@ -2,6 +2,7 @@ import { scheduleSchema } from '#rules/schemas/schedule.js'
 import { devicesOf } from '#server/history/live/devices.js'
 import { STORED_AS, defineResource } from '#server/network/resource.js'
 import { groupBy } from '#server/platform/collections.js'
+import { SCHEDULE_FIELDS } from '../answers.js'
 import { clientsByProfile, clientsUsing } from '../client-profiles.js'
 import { deploymentOf } from '../deployment.js'
 import { routerBlocksOf, isRouter } from '../routers.js'
@@ -55,6 +56,7 @@ export const scheduleResource = defineResource({
   table: 'schedule_profiles',
   path: 'schedules',
   schema: scheduleSchema,
+  shows: SCHEDULE_FIELDS,
   columns: { blocks: STORED_AS.json },
   editedWith: 'schedules.edit',
   appliesOnSave: true,

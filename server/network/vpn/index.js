@@ -1,6 +1,7 @@
 import { vpnTunnelSchema } from '#rules/schemas/vpn.js'
 import { invalid } from '#server/platform/http/errors.js'
 import { STORED_AS, defineResource } from '#server/network/resource.js'
+import { VPN_TUNNEL_FIELDS } from '../answers.js'
 import { tunnelStates } from './state.js'
 
 /** A router finds a tunnel's key by its peer. */
@@ -22,6 +23,7 @@ export const vpnTunnelResource = defineResource({
   table: 'vpn_tunnels',
   path: 'vpn-tunnels',
   schema: vpnTunnelSchema,
+  shows: VPN_TUNNEL_FIELDS,
   columns: {
     psk: STORED_AS.secret,
     dhGroups: STORED_AS.json,

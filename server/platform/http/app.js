@@ -7,7 +7,7 @@ import { observeRequests } from './observe.js'
 import { ownCertificate } from '#server/platform/tls/own-certificate.js'
 import { notFound, sendError } from './errors.js'
 import { LIMITS, limitRate, limitUploads, refuseOversized } from './limits.js'
-import { openApiRoute } from './openapi.js'
+import { openApiRoute } from './openapi/route.js'
 import { registerRoutes } from './routes.js'
 import { serveWebApp } from './web-app.js'
 
@@ -66,7 +66,7 @@ async function forPeople(app, { settings, webBuild, forCalls, routes }) {
   })
 
   await serveWebApp(app, settings.webDir)
-  registerRoutes(app, forCalls, [...routes, openApiRoute(routes)])
+  registerRoutes(app, forCalls, routes)
 }
 
 // OpenWrt's HTTP client labels every body as a form, whatever it holds.
@@ -107,7 +107,10 @@ export async function createApp(
     settings,
     webBuild,
     forCalls,
-    routes: routes.filter((route) => !isForDevices(route))
+    routes: [
+      ...routes.filter((route) => !isForDevices(route)),
+      openApiRoute(routes)
+    ]
   })
   return app.ready()
 }

@@ -4,7 +4,6 @@ import os from 'node:os'
 import path from 'node:path'
 import { after, before, test } from 'node:test'
 import { Agent } from 'undici'
-import { routes } from '#server/routes.js'
 import { httpClient } from '#server/testing/http-client.js'
 import { startTestServer } from '#server/testing/server.js'
 
@@ -106,17 +105,4 @@ test('a body that starts with a byte order mark is read', async () => {
     (await postSite('\ufeff{"name":"Shop",\r\n"country":"de"}')).status,
     201
   )
-})
-
-test('the API description covers every route for people', async () => {
-  const { paths } = await server.anonymous.get('/openapi.json')
-  const operations = Object.values(paths).flatMap(Object.values)
-  assert.equal(
-    operations.length,
-    routes.filter(({ access }) => access !== 'device').length
-  )
-  assert.ok(operations.every(({ summary }) => summary))
-  const { schema } =
-    paths['/sites/{id}/ssids'].post.requestBody.content['application/json']
-  assert.deepEqual(schema.required, ['name', 'password'])
 })

@@ -12,6 +12,9 @@ import { LIMITS, LINK_LIMITS } from './limits.js'
  *   body     joi schema (optional)
  *   edits    joi schema, for the API description of a route that checks its own body
  *   status   of a success; 200 by default, 204 when nothing is returned
+ *   answer   the joi schema of a success (see answers.js), null for none, or schemas
+ *            by media type. The API description and the tests read it; the server does not.
+ *   refusals status -> schema, beyond those that the path, access and input imply
  *
  * and one of
  *
@@ -109,7 +112,7 @@ function register(app, { db, clock, gate }, route) {
     method: route.method,
     url: route.path,
     bodyLimit,
-    config: { limits: access === 'link' ? LINK_LIMITS : LIMITS },
+    config: { route, limits: access === 'link' ? LINK_LIMITS : LIMITS },
     // A body beyond the usual limit is read only from a caller whom we know.
     onRequest: bodyLimit > LIMITS.bodyBytes ? refuseStrangers : [],
     async handler(request, reply) {
