@@ -2,7 +2,7 @@ import fs from 'node:fs'
 import path from 'node:path'
 import { findProgram } from '#server/testing/programs.js'
 import { boardJson, stockConfig } from './board.js'
-import { formatPackage } from './uci-files.js'
+import { formatPackage } from '../../simulator/openwrt/uci.js'
 import { formatJson } from './ubus-format.js'
 
 export const BUSYBOX = findProgram('busybox')

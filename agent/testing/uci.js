@@ -1,13 +1,17 @@
+// The `uci` command on a test device's files. The simulator has UCI's rules.
 import fs from 'node:fs'
 import path from 'node:path'
 import { parseArgs } from 'node:util'
-import { shellQuote } from '../bundle.js'
 import {
   formatPackage,
-  optionsOf,
+  notFound,
   parsePackage,
-  splitWords
-} from './uci-files.js'
+  parseTarget,
+  READS,
+  splitWords,
+  UciError,
+  WRITES
+} from '../../simulator/openwrt/uci.js'
 
 const OPTIONS = {
   c: { type: 'string' },
@@ -15,64 +19,6 @@ const OPTIONS = {
   q: { type: 'boolean' },
   n: { type: 'boolean' },
   X: { type: 'boolean' }
-}
-
-class UciError extends Error {}
-const notFound = () => new UciError('Entry not found')
-
-function showSection(prefix, section) {
-  const quoted = (value) => [value].flat().map(shellQuote).join(' ')
-  return [
-    `${prefix}=${section['.type']}\n`,
-    ...optionsOf(section).map(
-      ([name, value]) => `${prefix}.${name}=${quoted(value)}\n`
-    )
-  ].join('')
-}
-
-// Each gets the package's sections and the parts of its argument.
-const READS = {
-  export: (sections, { config }) =>
-    `package ${config}\n${formatPackage(sections)}`,
-  show(sections, { config, section }) {
-    if (section && !sections[section]) throw notFound()
-    return (section ? [section] : Object.keys(sections))
-      .map((name) => showSection(`${config}.${name}`, sections[name]))
-      .join('')
-  },
-  get(sections, { section, option = '.type' }) {
-    if (!sections[section]?.[option]) throw notFound()
-    return `${[sections[section][option]].flat().join(' ')}\n`
-  }
-}
-
-const WRITES = {
-  set(sections, { section, option, value }) {
-    if (!option) sections[section] = { ...sections[section], '.type': value }
-    else if (!sections[section]) throw new UciError('Invalid argument')
-    else if (value === '') delete sections[section][option]
-    else sections[section][option] = value
-  },
-  add_list(sections, { section, option, value }) {
-    if (!sections[section]) throw new UciError('Invalid argument')
-    sections[section][option] = [sections[section][option] ?? [], value].flat()
-  },
-  del_list(sections, { section, option, value }) {
-    const list = sections[section]?.[option]
-    if (list) sections[section][option] = list.filter((one) => one !== value)
-  },
-  delete(sections, { section, option }) {
-    if (!sections[section]?.[option ?? '.type']) throw notFound()
-    if (option) delete sections[section][option]
-    else delete sections[section]
-  }
-}
-
-function parseTarget(argument) {
-  const match = /^([\w-]+)(?:\.(\w+)(?:\.(\w+))?)?(?:=(.*))?$/.exec(argument)
-  if (!match) throw new UciError('Parse error')
-  const [, config, section, option, value] = match
-  return { config, section, option, value }
 }
 
 function readPackage(file) {

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util'
 import { createStations, describeStation } from './stations.js'
-import { optionsOf } from './uci-files.js'
+import { optionsOf } from '../../simulator/openwrt/uci.js'
 
 const RADAR_WAIT_S = 60
 

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util'
-import { originalConfig, reloadWifi, runBatch } from '../openwrt/uci.js'
+import { originalConfig, reloadWifi, runBatch } from '../openwrt/config.js'
 import { reachesInternet, writeLog } from '../world/devices.js'
 import { restart, setBans } from '../world/networks.js'
 import { readDowntime } from './downtime.js'

@@ -1,6 +1,7 @@
 // What OpenWrt's programs print about things that seldom change.
 import { isConnected } from '../world/clients.js'
-import { UCI_BANDS, sectionsOf, showConfig } from './uci.js'
+import { UCI_BANDS, showConfig } from './config.js'
+import { sectionsOf } from './uci.js'
 
 const FIRST_CHANNEL_MHZ = { 2.4: 2407, 5: 5000, 6: 5950 }
 const DNS_SERVERS = ['9.9.9.9', '149.112.112.112']

@@ -1,48 +1,27 @@
-// A device's configuration is { package: { section: { '.type', option } } }.
-import { setNetworks } from '../world/networks.js'
+// OpenWrt's UCI, for the simulator and for the agent's test device. A package is
+// { section: { '.type': type, option: 'value' or ['list'] } }, and every section has a name.
 
-const COMMAND = /^(set|add_list|delete) (\w+)\.(\w+)(?:\.(\w+))?(?:=(.*))?$/
-const NTP_SERVERS = [0, 1].map((n) => `${n}.openwrt.pool.ntp.org`)
+export class UciError extends Error {}
+export const notFound = () => new UciError('Entry not found')
 
-export const UCI_BANDS = { 2.4: '2g', 5: '5g', 6: '6g' }
+const quote = (value) => `'${String(value).replaceAll("'", "'\\''")}'`
 
-const quote = (value) => `'${value.replaceAll("'", "'\\''")}'`
-const unquote = (text) =>
-  text.startsWith("'") ? text.slice(1, -1).replaceAll("'\\''", "'") : text
+/** The words of a line, with quotes and backslashes resolved. */
+export const splitWords = (line) =>
+  (line.match(/(?:'[^']*'|\\.|[^\s'\\])+/g) ?? []).map((word) =>
+    word.replace(/'([^']*)'|\\(.)/g, '$1$2')
+  )
 
-const zone = (name) => ({ '.type': 'zone', name, network: [name] })
-
-const ROUTER_CONFIG = {
-  dhcp: {
-    cfg01411c: { '.type': 'dnsmasq', domain: 'lan' },
-    lan: { '.type': 'dhcp', interface: 'lan' }
-  },
-  firewall: { cfg02dc81: zone('lan'), cfg03dc81: zone('wan') },
-  ipsec: {}
+/** Reads `package.section.option=value`, or as much of it as is there. */
+export function parseTarget(argument) {
+  const match = /^([\w-]+)(?:\.(\w+)(?:\.(\w+))?)?(?:=(.*))?$/s.exec(argument)
+  if (!match) throw new UciError('Parse error')
+  const [, config, section, option, value] = match
+  return { config, section, option, value }
 }
 
-function stockNetwork({ lan: ports, wan, target }) {
-  // Realtek switches filter by VLAN from the start.
-  const filters = target.startsWith('realtek/')
-  const name = filters ? 'switch' : 'br-lan'
-  return {
-    cfg030f15: { '.type': 'device', name, type: 'bridge', ports },
-    ...(filters && {
-      lan_vlan: {
-        '.type': 'bridge-vlan',
-        device: name,
-        vlan: '1',
-        ports: ports.join(' ')
-      }
-    }),
-    lan: {
-      '.type': 'interface',
-      device: filters ? `${name}.1` : name,
-      proto: wan ? 'static' : 'dhcp'
-    },
-    ...(wan && { wan: { '.type': 'interface', device: wan, proto: 'dhcp' } })
-  }
-}
+export const optionsOf = (section) =>
+  Object.entries(section).filter(([name]) => name !== '.type')
 
 /** `[name, options]` of the sections of some types in a package. */
 export const sectionsOf = (sections = {}, ...types) =>
@@ -50,120 +29,76 @@ export const sectionsOf = (sections = {}, ...types) =>
     types.includes(options['.type'])
   )
 
-/** As it left the factory, or with one SSID that its owner set up by hand. */
-export function originalConfig(device, existingSsid) {
-  const wireless = {}
-  for (const { name, band, channel, widthMhz } of device.radios) {
-    wireless[name] = {
-      '.type': 'wifi-device',
-      type: 'mac80211',
-      band: UCI_BANDS[band],
-      channel: String(channel),
-      htmode: `${device.hardware.wifi7 ? 'EHT' : 'HE'}${widthMhz}`,
-      disabled: existingSsid ? '0' : '1'
-    }
-    wireless[`default_${name}`] = {
-      '.type': 'wifi-iface',
-      device: name,
-      network: 'lan',
-      mode: 'ap',
-      ssid: existingSsid ?? 'OpenWrt',
-      encryption: 'none',
-      ...(existingSsid && {
-        encryption: band === '6' ? 'sae' : 'psk2',
-        key: 'set up by hand'
-      })
-    }
+export function parsePackage(text) {
+  const sections = {}
+  let section
+  for (const line of text.split('\n')) {
+    const [keyword, name, value] = splitWords(line)
+    if (keyword === 'config') section = sections[value] = { '.type': name }
+    if (keyword === 'option') section[name] = value
+    if (keyword === 'list') section[name] = [...(section[name] ?? []), value]
   }
-  return {
-    wireless,
-    network: stockNetwork(device.hardware),
-    ...(device.hardware.wan && structuredClone(ROUTER_CONFIG)),
-    system: { ntp: { '.type': 'timeserver', server: NTP_SERVERS } }
-  }
+  return sections
 }
 
-/** The text of `uci show`, less the passwords. */
-export function showConfig(config) {
-  const lines = []
-  for (const [packageName, sections] of Object.entries(config)) {
-    for (const [section, values] of Object.entries(sections)) {
-      const { '.type': type, key, ...options } = values
-      lines.push(`${packageName}.${section}=${type}`)
-      for (const [option, value] of Object.entries(options)) {
-        const shown = [value].flat().map(quote).join(' ')
-        lines.push(`${packageName}.${section}.${option}=${shown}`)
-      }
-    }
-  }
-  return lines.join('\n')
+function formatOption([name, value]) {
+  const keyword = Array.isArray(value) ? 'list' : 'option'
+  return [value].flat().map((one) => `\t${keyword} ${name} ${quote(one)}`)
 }
 
-/** `uci batch` on a copy. Throws at a line that the agent would refuse. */
-export function runBatch(original, lines) {
-  const config = structuredClone(original)
-  lines.forEach((line, index) => {
-    const [, command, packageName, name, option, text] =
-      COMMAND.exec(line) ?? []
-    const sections = config[packageName]
-    if (
-      command === 'set' &&
-      sections &&
-      !option &&
-      name.startsWith('sitewave_')
-    ) {
-      sections[name] = { ...sections[name], '.type': unquote(text) }
-      return
-    }
-    const section = sections?.[name]
-    if (!section || !option) throw new Error(`uci refused line ${index + 1}`)
-    if (command === 'delete') delete section[option]
-    else if (command === 'set') section[option] = unquote(text)
-    else section[option] = [section[option] ?? [], unquote(text)].flat()
-  })
-  return config
-}
+export const formatPackage = (sections) =>
+  Object.entries(sections)
+    .flatMap(([name, section]) => [
+      '',
+      `config ${section['.type']} '${name}'`,
+      ...optionsOf(section).flatMap(formatOption)
+    ])
+    .concat('', '')
+    .join('\n')
 
-function tune(radio, { channel, channels }) {
-  const allowed = [channel === 'auto' ? (channels ?? radio.channel) : channel]
-    .flat()
-    .map(Number)
-  if (!allowed.includes(radio.channel)) radio.channel = allowed[0]
-}
-
-function networksOnRadio(wireless, radio, radioIndex) {
-  const radioOptions = wireless[radio.name]
-  if (radioOptions.disabled === '1') return []
-  return Object.entries(wireless)
-    .filter(([, { device, disabled }]) => {
-      return device === radio.name && disabled !== '1'
-    })
-    .map(([section, options], index) => ({
-      radio,
-      // A change to the radio restarts every network on it.
-      radioOptions: JSON.stringify(radioOptions),
-      section,
-      ifname: options.ifname ?? `phy${radioIndex}-ap${index}`,
-      ssid: options.ssid,
-      bridgedTo: options.network,
-      encryption: options.encryption,
-      key: options.key,
-      hidden: options.hidden === '1',
-      logsDebug: [options.hostapd_bss_options]
-        .flat()
-        .includes('logger_syslog_level=1')
-    }))
-}
-
-/** Puts a configuration on the air, as `wifi reload` does. */
-export function reloadWifi(world, device, config, reloadMs) {
-  const networks = device.radios.flatMap((radio, index) =>
-    networksOnRadio(config.wireless, radio, index)
+/** The lines that `uci show` prints for a section, whose `path` is `package.section`. */
+export const showSection = (path, section) => [
+  `${path}=${section['.type']}`,
+  ...optionsOf(section).map(
+    ([name, value]) => `${path}.${name}=${[value].flat().map(quote).join(' ')}`
   )
-  if (networks.some(({ encryption }) => encryption === 'none')) {
-    throw new Error('It would start an open network')
+]
+
+// Each command gets a package's sections and its target.
+export const READS = {
+  export: (sections, { config }) =>
+    `package ${config}\n${formatPackage(sections)}`,
+  show(sections, { config, section }) {
+    if (section && !sections[section]) throw notFound()
+    return (section ? [section] : Object.keys(sections))
+      .flatMap((name) => showSection(`${config}.${name}`, sections[name]))
+      .map((line) => `${line}\n`)
+      .join('')
+  },
+  get(sections, { section, option = '.type' }) {
+    if (!sections[section]?.[option]) throw notFound()
+    return `${[sections[section][option]].flat().join(' ')}\n`
   }
-  device.config = config
-  for (const radio of device.radios) tune(radio, config.wireless[radio.name])
-  setNetworks(world, device, networks, reloadMs)
+}
+
+export const WRITES = {
+  set(sections, { section, option, value }) {
+    if (!option) sections[section] = { ...sections[section], '.type': value }
+    else if (!sections[section]) throw new UciError('Invalid argument')
+    else if (value === '') delete sections[section][option]
+    else sections[section][option] = value
+  },
+  add_list(sections, { section, option, value }) {
+    if (!sections[section]) throw new UciError('Invalid argument')
+    sections[section][option] = [sections[section][option] ?? [], value].flat()
+  },
+  del_list(sections, { section, option, value }) {
+    const list = sections[section]?.[option]
+    if (list) sections[section][option] = list.filter((one) => one !== value)
+  },
+  delete(sections, { section, option }) {
+    if (!sections[section]?.[option ?? '.type']) throw notFound()
+    if (option) delete sections[section][option]
+    else delete sections[section]
+  }
 }

@@ -1,4 +1,5 @@
 // Program output in the shapes that OpenWrt prints, for tests.
+import { showSection } from '../../../../simulator/openwrt/uci.js'
 import { sectionName } from '../names.js'
 
 export const PHONE = '02:00:00:00:00:01'
@@ -57,13 +58,10 @@ export const ping = (host, lossPct, address = host) =>
 /** `uci show` for `{ 'wireless.radio0=wifi-device': { band: '2g' } }`. */
 export const uciShow = (sections) =>
   Object.entries(sections)
-    .flatMap(([heading, options]) => [
-      heading,
-      ...Object.entries(options).map(([option, value]) => {
-        const values = [value].flat().map((item) => `'${item}'`)
-        return `${heading.split('=')[0]}.${option}=${values.join(' ')}`
-      })
-    ])
+    .flatMap(([heading, options]) => {
+      const [path, type] = heading.split('=')
+      return showSection(path, { '.type': type, ...options })
+    })
     .join('\n')
 
 const stockRadio = (index, band, htmode) => ({
