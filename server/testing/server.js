@@ -3,10 +3,13 @@ import os from 'node:os'
 import path from 'node:path'
 import { readSettings } from '#server/platform/settings.js'
 import { startServer } from '#server/start.js'
-import { createTestDatabase } from './database.js'
+import { createMigratedDatabase } from './database.js'
 import { httpClient } from './http-client.js'
 
 export const PASSWORD = 'correct horse battery'
+
+// The real cost takes a quarter of a second at each sign-up and sign-in.
+const CHEAP_PASSWORD_COST = { N: 16, r: 1, p: 1 }
 
 /** A clock that stands still until it is set or advanced. */
 export function manualClock(start = '2027-01-05T12:00:00Z') {
@@ -69,7 +72,7 @@ export async function startTestServer({
   ...flags
 } = {}) {
   const dataDir = mkdtempSync(path.join(os.tmpdir(), 'sitewave-test-'))
-  const database = await createTestDatabase()
+  const database = await createMigratedDatabase(dataDir)
   const settings = readSettings(
     {
       dataDir,
@@ -84,6 +87,7 @@ export async function startTestServer({
     { WEB_DIR: process.env.WEB_DIR }
   )
   settings.commitWindowMs = commitWindowMs
+  settings.passwordCost = CHEAP_PASSWORD_COST
   let running = await startServer(settings, { clock, log })
   const { url, deviceUrl } = running
   // A restart comes back on the same ports.
