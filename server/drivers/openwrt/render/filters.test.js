@@ -25,7 +25,7 @@ const STOCK_ROUTER = {
 }
 const deviceOf = (report) => ({ deviceId: 'one', facts: factsOf(report) })
 
-let server, configuration
+let server, configuration, children
 before(async () => {
   server = await startTestServer({ clock: manualClock() })
   const { services } = server
@@ -43,7 +43,7 @@ before(async () => {
     category: 'games',
     text: '0.0.0.0 added.example'
   })
-  await owner.post(`${path}/filters`, {
+  children = await owner.post(`${path}/filters`, {
     name: 'Children',
     categories: ['games', 'social'],
     blockedDomains: 'https://www.bad.example/page ads.school.example',
@@ -103,7 +103,9 @@ test('DHCP stays with the main dnsmasq, and an access point gets nothing', () =>
   // The children's added list is a piece of its own.
   assert.deepEqual(
     files.map(({ listOf }) => listOf),
-    [undefined, configuration.filters[0].id, undefined]
+    configuration.filters.flatMap(({ id }) =>
+      id === children.id ? [undefined, id] : [undefined]
+    )
   )
   assert.deepEqual(
     filterEntries(configuration, deviceOf(accessPoint(STOCK_ROUTER))),
