@@ -1,13 +1,16 @@
 import { defineConfig } from '@playwright/test'
 import { browserLaunchOptions } from './e2e/support/browser.js'
 
+// `npm test` runs these, and `npm run test:full` the other two projects.
+const SMOKE = /acceptance \d|@smoke/
+const DESKTOP = { viewport: { width: 1440, height: 900 } }
+
 export default defineConfig({
   testDir: 'e2e',
+  testIgnore: '**/device/**',
   outputDir: process.env.E2E_OUTPUT_DIR ?? 'test-results',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // A test that needs its second try is listed as flaky.
-  retries: process.env.CI ? 1 : 0,
   workers: '50%',
   reporter: 'list',
   timeout: 120_000,
@@ -21,11 +24,8 @@ export default defineConfig({
     actionTimeout: 20_000
   },
   projects: [
-    {
-      name: 'desktop',
-      grepInvert: /@phoneOnly/,
-      use: { viewport: { width: 1440, height: 900 } }
-    },
+    { name: 'smoke', grep: SMOKE, use: DESKTOP },
+    { name: 'desktop', grepInvert: [SMOKE, /@phoneOnly/], use: DESKTOP },
     {
       name: 'phone',
       grepInvert: /@desktopOnly/,

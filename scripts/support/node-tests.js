@@ -1,32 +1,58 @@
-import { mkdirSync, readFileSync } from 'node:fs'
+import { readFileSync } from 'node:fs'
 import path from 'node:path'
-import { run } from './run.js'
+import { filesUnder } from './files.js'
+import { IN_MEMORY } from './temporary.js'
 
-const FAILED_LIST = '.cache/failed-tests'
-const REPORTERS = [
-  '--test-reporter=spec',
-  '--test-reporter-destination=stdout',
-  '--test-reporter=./scripts/support/failed-files.js',
-  `--test-reporter-destination=${FAILED_LIST}`
-]
+const FOLDERS = ['agent', 'server', 'simulator', 'demo', 'rules', 'bench']
+const FILES_PER_PROCESS = 8
+const HANG_MS = 20 * 60_000
 
-/** In CI a file that fails gets a second try, and is named as flaky if it passes. */
-export function runNodeTests(files, env) {
-  const test = (args) =>
-    run(process.execPath, ['--test', ...REPORTERS, ...args], { env })
-  mkdirSync(path.dirname(FAILED_LIST), { recursive: true })
-  try {
-    test(files)
-  } catch (error) {
-    const failed = [
-      ...new Set(readFileSync(FAILED_LIST, 'utf8').split('\n').filter(Boolean))
-    ]
-    if (!process.env.CI || failed.length === 0) throw error
-    // A shared suite's failure names the file that defines it, which cannot be run by itself.
-    const again = failed.every((file) => file.endsWith('.test.js'))
-      ? failed
-      : files
-    test(again)
-    console.log(`Flaky, passed on a second try:\n${failed.join('\n')}`)
-  }
+export const isLong = (file) => file.endsWith('.long.test.js')
+
+export const testFiles = () =>
+  FOLDERS.flatMap(filesUnder).filter((file) => file.endsWith('.test.js'))
+
+/** Whether a file imports the tests' database, however indirectly. */
+export function usesDatabase(file, seen = new Set()) {
+  if (file === 'server/testing/database.js') return true
+  if (seen.has(file)) return false
+  seen.add(file)
+  const imports = readFileSync(file, 'utf8').matchAll(/from '([#.].*\.js)'/g)
+  return [...imports]
+    .map(([, name]) =>
+      name.startsWith('#') ? name.slice(1) : path.join(file, '..', name)
+    )
+    .some((next) => usesDatabase(next, seen))
 }
+
+/** Neighbours share a process. The groups do not depend on the machine, so a failure repeats. */
+function groupsOf(files) {
+  const groups = []
+  for (const file of files) {
+    const folder = path.dirname(file).split(path.sep).slice(0, 2).join('/')
+    const group = groups.find(
+      (one) => one.folder === folder && one.files.length < FILES_PER_PROCESS
+    )
+    if (group) group.files.push(file)
+    else groups.push({ folder, files: [file] })
+  }
+  return groups
+}
+
+export const nodeJobs = (files, env) =>
+  groupsOf(files).map((group) => ({
+    name: `${group.files[0]}${group.files[1] ? ` and ${group.files.length - 1} more` : ''}`,
+    command: [
+      process.execPath,
+      '--test',
+      '--test-reporter=spec',
+      `--test-timeout=${HANG_MS}`,
+      'scripts/support/test-group.js'
+    ],
+    env: { ...IN_MEMORY, ...env, TEST_FILES: JSON.stringify(group.files) },
+    counts: {
+      passed: /^ℹ pass (\d+)/gm,
+      failed: /^ℹ (?:fail|cancelled) (\d+)/gm,
+      skipped: /^ℹ skipped (\d+)/gm
+    }
+  }))

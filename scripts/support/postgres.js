@@ -56,12 +56,3 @@ export async function startPostgres() {
     }
   }
 }
-
-export async function withPostgres(work) {
-  const postgres = await startPostgres()
-  try {
-    await work(postgres.url)
-  } finally {
-    postgres.close()
-  }
-}
