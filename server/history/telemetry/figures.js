@@ -7,10 +7,6 @@ const TRAFFIC = [
   ...['coveredS', 'resolutionS', 'rxBytes', 'txBytes'],
   ...['rxPeakBps', 'txPeakBps']
 ]
-const COVERED = 0
-export const RESOLUTION = 1
-export const BYTES = 2
-const PEAKS = 4
 
 /** In the order of JSON and CSV. */
 export const figureNames = (kind) => [
@@ -21,20 +17,21 @@ export const figureNames = (kind) => [
 export const bitsPerSecond = (bytesInSlot) =>
   Math.round((bytesInSlot * 8) / SLOT_S)
 
-/** Fills `figures` from a summary row, with NaN for what is not known. */
-export function describe({ kind, columns, table }, row, figures) {
-  const known = row + columns.known
-  figures[COVERED] = Math.max(table[known + RX], table[known + TX]) * SLOT_S
-  figures[RESOLUTION] = table[row + columns.resolution] * SLOT_S
-  for (let field = 0; field < FIRST_GAUGE; field++) {
-    const isKnown = table[known + field] > 0
-    const peak = table[row + columns.peaks + field]
-    figures[BYTES + field] = isKnown ? table[row + SUMS + field] : NaN
-    figures[PEAKS + field] = isKnown ? bitsPerSecond(peak) : NaN
-  }
+/** Adds a summary row's figures to `target`, with null for what is not known. */
+export function withFigures(target, { kind, columns, table }, row) {
+  const known = (field) => table[row + columns.known + field]
+  const sum = (field) => table[row + SUMS + field]
+  const peak = (field) => bitsPerSecond(table[row + columns.peaks + field])
+  target.coveredS = Math.max(known(RX), known(TX)) * SLOT_S
+  target.resolutionS = table[row + columns.resolution] * SLOT_S
+  target.rxBytes = known(RX) ? sum(RX) : null
+  target.txBytes = known(TX) ? sum(TX) : null
+  target.rxPeakBps = known(RX) ? peak(RX) : null
+  target.txPeakBps = known(TX) ? peak(TX) : null
   for (let field = FIRST_GAUGE; field < kind.fields.length; field++) {
-    const units = table[known + field] * kind.fields[field].scale
-    const tenths = Math.round((table[row + SUMS + field] * 10) / units)
-    figures[TRAFFIC.length + field - FIRST_GAUGE] = tenths / 10
+    const { name, scale } = kind.fields[field]
+    const units = known(field) * scale
+    target[name] = units ? Math.round((sum(field) * 10) / units) / 10 : null
   }
+  return target
 }

@@ -1,17 +1,14 @@
 import { Buckets } from './buckets.js'
 import { identityOf } from './catalog.js'
-import { seriesJson } from './json.js'
 import { KINDS } from './kinds.js'
+import { presentSeries } from './present.js'
 import { scan } from './scan.js'
 import { planBuckets } from './steps.js'
 import { toSlotRange } from './tiers.js'
 
 export const DEFAULT_POINTS = 400
 
-/**
- * One subject's series between two times, in at most `maxPoints` buckets: its
- * `json` as bytes, and whether it `isEmpty`.
- */
+/** One subject's series between two times, in at most `maxPoints` buckets. */
 export async function read(store, query) {
   const {
     siteId,
@@ -29,9 +26,5 @@ export async function read(store, query) {
   for (const segment of found.segments) buckets.addSegment(segment, found.key)
   buckets.addInbox(found.inbox, identity)
 
-  const total = buckets.total()
-  return {
-    json: seriesJson({ subject, range, step, timezone, buckets, total }),
-    isEmpty: total.isEmpty(0)
-  }
+  return presentSeries({ subject, range, step, timezone, buckets })
 }

@@ -31,8 +31,8 @@ const seriesQuery = rangeQuery.keys({
 
 function asCsv(reply, kind, { points, timezone, stepS }) {
   const rows = points.map((point) => ({
-    resolutionS: stepS,
     ...point,
+    resolutionS: point.resolutionS ?? stepS,
     at: zonedTime(point.at, timezone)
   }))
   const columns = ['at', ...figureNames(KINDS[kind])]
@@ -51,17 +51,15 @@ function seriesRoute({ kind, path, on, keyOf, confirm }) {
     async read(call) {
       const { services, site, query, reply } = call
       const subject = { kind, key: keyOf(call) }
-      const { json, isEmpty } = await services.series.read({
+      const series = await services.series.read({
         ...resolveRange(call),
         siteId: site.id,
         subject,
         maxPoints: query.points,
         timezone: site.timezone
       })
-      if (isEmpty) await confirm?.(call)
-      if (query.format === 'csv') return asCsv(reply, kind, JSON.parse(json))
-      reply.type('application/json; charset=utf-8')
-      return json
+      if (series.points.length === 0) await confirm?.(call)
+      return query.format === 'csv' ? asCsv(reply, kind, series) : series
     }
   }
 }

@@ -27,15 +27,15 @@ function cover(from, to, tier) {
  * It is plain SQL because building it with Knex takes longer than running it.
  */
 function statementFor(site, segments, { from, to }, kind, key) {
-  const parts = [
-    `select ${INBOX} as "part", "start", "${partOf(kind).column}" as "data" from "series_inbox"
+  const selects = [
+    `select ${INBOX} as "source", "start", "${partOf(kind).column}" as "data" from "series_inbox"
        where "siteId" = ? and "start" >= ? and "start" < ?`,
     `select ${VERSION}, "version", null from "series_sites" where "siteId" = ?`
   ]
   const inboxFrom = Math.max(site.foldedTo, floorTo(from, RAW.window))
   const bindings = [site.siteId, inboxFrom, to, site.siteId]
   segments.forEach(({ tier, from, to }, index) => {
-    parts.push(
+    selects.push(
       `select ${index}, "start", "data" from "series_chunks"
          where "siteKey" = ? and "level" = ? and "start" >= ? and "start" < ?
          ${key === EVERYONE ? '' : 'and "shard" = ?'}`
@@ -43,7 +43,7 @@ function statementFor(site, segments, { from, to }, kind, key) {
     bindings.push(site.key, tier.level, floorTo(from, tier.window), to)
     if (key !== EVERYONE) bindings.push(shardOf(tier, key))
   })
-  return { sql: parts.join(' union all '), bindings }
+  return { sql: selects.join(' union all '), bindings }
 }
 
 /**
@@ -66,9 +66,9 @@ export async function scan(store, siteId, range, coarsest, subject) {
     const inboxRows = []
     let version = 0
     for (const row of await selectRows(store.db, statement)) {
-      if (row.part === VERSION) version = row.start
-      else if (row.part === INBOX) inboxRows.push(row)
-      else segments[row.part].chunks.push(row)
+      if (row.source === VERSION) version = row.start
+      else if (row.source === INBOX) inboxRows.push(row)
+      else segments[row.source].chunks.push(row)
     }
     if (version === site.version) {
       return {

@@ -22,8 +22,9 @@ export const phoneGets = (rxBytes, rssiDbm = -60) => ({
 
 /** Shorthands for one site's series on a running server. */
 export function storeOf({ db, series }, siteId) {
+  // As the API sends it.
   const read = async (query) =>
-    JSON.parse((await series.read({ siteId, ...query })).json)
+    JSON.parse(JSON.stringify(await series.read({ siteId, ...query })))
   const readerOf = (kind, key) => (from, to, options) =>
     read({ subject: { kind, key }, from, to, ...options })
   return {
