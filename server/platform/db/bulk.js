@@ -1,4 +1,3 @@
-import { runStatement } from './fixed.js'
 import { isPostgres } from './open.js'
 
 // Knex writes a many-row SQLite insert as a UNION of at most 500 SELECTs, which
@@ -26,7 +25,7 @@ export async function insertRows(db, table, rows, suffix = '') {
     }
     const sql = `insert into "${table}" (${quoted(columns)})
       values ${chunk.map(() => placeholders)} ${suffix}`
-    await runStatement(db, { sql, bindings })
+    await db.raw(sql, bindings)
   }
 }
 

@@ -13,7 +13,7 @@ const TRICKLE_LOG_PAGES = 16_000
 const MOST_PAGES = 20_000
 const PAGE_FRAME_BYTES = 1048
 
-/** Returns a function to call whenever `connection` is about to write. */
+/** Returns a function to call whenever `connection` is used. */
 export function scheduleCheckpoints(connection, note) {
   connection.pragma(`wal_autocheckpoint = ${MOST_PAGES}`)
   // The log grows during a backup or a restore, and should shrink again.

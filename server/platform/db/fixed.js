@@ -1,21 +1,10 @@
 // For the queries that every request or report makes. Knex takes several times
-// longer to build and dispatch a short query than SQLite takes to answer it.
+// longer to build a short query than SQLite takes to answer it.
 import { isPostgres } from './open.js'
 
-/** Runs `{ sql, bindings }` and returns the driver's answer. `db` may be a transaction. */
-export async function runStatement(db, statement) {
-  const { client } = db
-  const connection = await client.acquireConnection()
-  try {
-    return (await client.query(connection, statement)).response
-  } finally {
-    await client.releaseConnection(connection)
-  }
-}
-
-/** The rows of a SELECT. */
-export async function selectRows(db, statement) {
-  const response = await runStatement(db, statement)
+/** The rows of a SELECT. `db` may be a transaction. */
+export async function selectRows(db, { sql, bindings }) {
+  const response = await db.raw(sql, bindings)
   return isPostgres(db) ? response.rows : response
 }
 

@@ -1,9 +1,8 @@
 import path from 'node:path'
 import knex from 'knex'
-import { LRUCache } from 'lru-cache'
 import { SetupError } from '#server/platform/setup-error.js'
-import { scheduleCheckpoints } from './checkpoints.js'
 import { causeOf } from './faults.js'
+import { SqliteClient } from './sqlite.js'
 
 const CONNECT_TIMEOUT_MS = 5000
 
@@ -16,45 +15,12 @@ export const APPLICATION_NAME = 'sitewave'
 
 export const sqliteFile = (dataDir) => path.join(dataDir, 'sitewave.db')
 
-/** Knex prepares every statement anew, which costs more than most take to run. */
-function reuseStatements(connection, beforeWrite) {
-  const prepare = connection.prepare.bind(connection)
-  const statements = new LRUCache({
-    max: 500,
-    maxSize: 500_000,
-    maxEntrySize: 4000,
-    sizeCalculation: (statement, sql) => sql.length,
-    // SQLite plans a statement anew each time a bare LIMIT parameter is bound.
-    memoMethod: (sql) => prepare(sql.replaceAll(' limit ?', ' limit 0 + ?'))
-  })
-  connection.prepare = (sql) => {
-    // A transaction that reads first fails at once if a command writes meanwhile.
-    // One that takes the lock first waits for its turn instead.
-    const statement = statements.memo(
-      sql === 'BEGIN;' ? 'BEGIN IMMEDIATE' : sql
-    )
-    if (!statement.readonly) beforeWrite()
-    return statement
-  }
-}
-
-function sqliteOptions(dataDir, note) {
-  const afterCreate = (connection, done) => {
-    // Small pages keep each commit small, which spares SD cards. Must precede WAL.
-    connection.pragma('page_size = 1024')
-    connection.pragma('journal_mode = WAL')
-    connection.pragma('synchronous = FULL')
-    connection.pragma('foreign_keys = ON')
-    reuseStatements(connection, scheduleCheckpoints(connection, note))
-    done()
-  }
-  return {
-    client: 'better-sqlite3',
-    connection: { filename: sqliteFile(dataDir) },
-    useNullAsDefault: true,
-    pool: { min: 1, max: 1, afterCreate }
-  }
-}
+const sqliteOptions = (dataDir) => ({
+  client: SqliteClient,
+  connection: { filename: sqliteFile(dataDir) },
+  useNullAsDefault: true,
+  pool: { min: 1, max: 1 }
+})
 
 async function postgresOptions(connectionString) {
   const { types, TypeOverrides } = await import('pg')
@@ -96,7 +62,7 @@ export async function connect(settings, log) {
   const db = knex({
     ...(databaseUrl
       ? await postgresOptions(databaseUrl)
-      : sqliteOptions(dataDir, note)),
+      : sqliteOptions(dataDir)),
     // Otherwise a failed query puts its values, secrets too, in the error.
     compileSqlOnError: false,
     log: { warn: note, error: note }
