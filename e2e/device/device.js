@@ -135,6 +135,12 @@ export async function reachDevice(command) {
         `! nft list table ${CUT_TABLE} >/dev/null 2>&1 || nft delete table ${CUT_TABLE}`
       ),
 
+    // A crash of netifd or hostapd looks like any other drop.
+    crashes: () =>
+      shell.run(
+        "dmesg | grep -iE 'segfault|SIGSEGV|traps:|out of memory' | tail -n 5"
+      ),
+
     // hostapd also logs whole configurations, with their passwords.
     logAbout: (mac) =>
       shell.run(

@@ -15,6 +15,7 @@ const SOURCES = {
     return JSON.stringify({ status, configFailure, radios })
   },
   "The device's log": ({ device, station }) => device.logAbout(station.mac),
+  'Programs that crashed on the device': ({ device }) => device.crashes(),
   "The station's log": ({ station }) => station.recentLog()
 }
 

@@ -32,12 +32,15 @@ export const filter = {
       clientMacs: [station.mac]
     })
     await waitUntilApplied(check, `/filters/${id}`)
-    assert.deepEqual(
-      {
-        [blockedDomain]: await station.lookUp(blockedDomain),
-        [otherDomain]: await station.lookUp(otherDomain)
-      },
-      { [blockedDomain]: 'unknown', [otherDomain]: 'found' }
+    // A slow router may still be reloading its firewall when it confirms.
+    await waitFor(
+      `${blockedDomain} to be unknown`,
+      async () => (await station.lookUp(blockedDomain)) === 'unknown'
+    )
+    assert.equal(
+      await station.lookUp(otherDomain),
+      'found',
+      `${otherDomain} no longer resolves`
     )
   }
 }
