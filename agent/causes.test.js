@@ -59,6 +59,16 @@ describe('a departure', needsProgram('busybox'), () => {
     assert.equal(device.isConnected(LAPTOP), true)
   })
 
+  it('is listened for without a say in who may join', async (t) => {
+    const { device } = await adoptedDevice(t, { ownNetwork: true })
+    assert.equal(device.askSubscribers(PHONE), 0)
+
+    // Even a yes would overrule a steering daemon.
+    device.startService('usteer')
+    await device.advance(2)
+    assert.equal(device.askSubscribers(PHONE), null)
+  })
+
   it('keeps the bytes that the client moved since the last report', async (t) => {
     const { device, owner, site, item } = await shopWith(t, ['Shop'])
     device.join(PHONE)

@@ -147,15 +147,17 @@ fetch_offered_files() {
 try_config() {
   local packages reason
   # The server offers it again once this trial is over, or a download has failed.
-  ! on_trial && [ "$NOW" -ge "$NEXT_TRIAL_AT" ] || return 0
+  ! on_trial || return 0
   # The same token may come again, and its last failure must not pass for a new one.
   forget_failure
   print_offer >"$RAM/offer"
   section_named uci <"$RAM/offer" >"$RAM/batch"
+  packages=$({ undo_commands && cat "$RAM/batch"; } | packages_in)
+  # shellcheck disable=SC2086 # A list of plain names.
+  [ "$NOW" -ge "$NEXT_REWIRING_AT" ] || ! rewires $packages || return 0
   fetch_offered_files "$1" || return 0
   # strongSwan does not bring a file of its own.
   ! grep -q '^set ipsec\.' "$RAM/batch" || : >>"$CONFIG/ipsec"
-  packages=$({ undo_commands && cat "$RAM/batch"; } | packages_in)
   # shellcheck disable=SC2086 # A list of plain names.
   if [ -n "$REPLY_UNKNOWN_PART" ]; then
     fail_config "$1" "This agent cannot apply $REPLY_UNKNOWN_PART"

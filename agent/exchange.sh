@@ -102,7 +102,8 @@ note_contact() {
 
 follow_acknowledgement() {
   is_number "$REPLY_ACK" && drop_acknowledged "$REPLY_ACK" || return 0
-  [ -z "$ON_PROBATION" ] || : >"$RAM/proven"
+  # The acknowledged reports may all be the old agent's.
+  [ -z "$ON_PROBATION" ] || [ -z "$HAS_REPORTED" ] || : >"$RAM/proven"
   if ! queue_is_empty; then
     SEND_WANTED=1
   elif is_number "$REPLY_NEXT" && [ "$REPLY_NEXT" -le 300 ]; then
@@ -155,6 +156,7 @@ finish_request() {
   REQUEST_PID=
   if ! read_reply; then
     note_contact "no answer. $(download_error)"
+    let_others_return
   elif [ "$REPLY_STATUS" = adopted ] || [ "$REPLY_STATUS" = pending ]; then
     note_contact "$REPLY_STATUS"
     [ -z "$REPLY_REFRESH" ] || forget_facts

@@ -41,6 +41,7 @@ run() {
   prepare_ram
   read_uptime
   ! follow_parts || reload_for_schedule
+  [ ! -f "$RAM/interrupted" ] || let_others_return
   REPORT_DUE=$NOW
   while :; do
     if [ "$NOW" -ge "$REPORT_DUE" ]; then

@@ -12,6 +12,7 @@ PACK_SIZE=30
 NAME_BASE=1000000000
 SEQUENCE=0
 ACKNOWLEDGED=0
+HAS_REPORTED=
 
 queue_report() {
   local file
@@ -19,6 +20,7 @@ queue_report() {
   file=$RAM/queue/$((NAME_BASE + SEQUENCE)).report
   if take_report "$SEQUENCE" && gzip <"$RAM/report" >"$RAM/report.gz" && mv "$RAM/report.gz" "$file"; then
     read -r LOG_CURSOR <"$RAM/log-end"
+    HAS_REPORTED=1
   else
     forget_facts
   fi

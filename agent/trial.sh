@@ -11,9 +11,8 @@ TRIAL_S=180
 RADAR_TRIAL_S=780
 # Longer than another device needs to undo a change of its own, and to report.
 OTHERS_TRIAL_S=240
-# For the devices that a trial cut off to be heard again, so that the next misses them too.
 OTHERS_RETURN_S=60
-NEXT_TRIAL_AT=0
+NEXT_REWIRING_AT=0
 
 on_trial() {
   [ -f "$TRIAL/applied" ]
@@ -45,13 +44,25 @@ silent_network() {
   done
 }
 
-# A change to these can cut other devices off, which only the server can see.
-describe_trial() {
-  local started package
-  on_trial && read_first started "$RAM/trial-started" || return 0
-  for package in network firewall ipsec; do
-    [ ! -f "$TRIAL/config/$package" ] || { echo "rewired $((NOW - started))" && return; }
+# rewires PACKAGE...: such a change can cut other devices off, which only the server can see.
+rewires() {
+  local package
+  for package; do
+    case ${package##*/} in network | firewall | ipsec) return 0 ;; esac
   done
+  return 1
+}
+
+# The server misses only the devices that it was hearing when a trial began. After
+# an outage or a rollback, those behind this one must first be heard again.
+let_others_return() {
+  NEXT_REWIRING_AT=$((NOW + OTHERS_RETURN_S))
+}
+
+describe_trial() {
+  local started
+  on_trial && rewires "$TRIAL/config/"* && read_first started "$RAM/trial-started" || return 0
+  echo "rewired $((NOW - started))"
 }
 
 # confirm_trial UPTIME AWAITED: the server has answered a request sent at that
@@ -82,7 +93,6 @@ watch_trial() {
   [ "$age" -ge "$TRIAL_S" ] || return 0
   if [ -n "$awaited" ]; then
     [ "$age" -ge "$OTHERS_TRIAL_S" ] || return 0
-    NEXT_TRIAL_AT=$((NOW + OTHERS_RETURN_S))
     roll_back "$awaited could not reach the server after the change"
   elif [ -f "$RAM/reached" ] && [ "$age" -lt "$RADAR_TRIAL_S" ] && listening_for_radar; then
     return 0
@@ -92,6 +102,7 @@ watch_trial() {
     roll_back "The device could not reach the server after the change"
   fi
   reload_services "a rollback"
+  let_others_return
 }
 
 # roll_back REASON: safe to repeat, should the power fail in the middle.

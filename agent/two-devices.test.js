@@ -107,6 +107,20 @@ describe('an access point behind a router', needsProgram('busybox'), () => {
     assert.equal((await owner.get(site)).deviceCounts.online, 2)
   })
 
+  it('is missed in the next trial too, if the power fails in the first', async (t) => {
+    const setting = await routerAndAccessPoint(t)
+    const { router, owner, item, advance, adoptAp, setPortVlan } = setting
+    await adoptAp()
+    await setPortVlan()
+    await advance(70)
+
+    await router.reboot()
+    await advance(130)
+
+    assert.equal(setting.isApCutOff(), true)
+    assert.equal((await owner.get(item)).status, 'updating')
+  })
+
   it('holds back no change if it was offline already', async (t) => {
     const setting = await routerAndAccessPoint(t)
     const { ap, owner, item, advance, adoptAp, setPortVlan } = setting

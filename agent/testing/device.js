@@ -54,6 +54,7 @@ export async function createDevice({
   const requests = []
   const errors = []
   const serviceCalls = []
+  const otherServices = {}
   const faults = {
     uplink: 'up', // or 'down', or 'stalled': connections hang
     cutOffBySsid: null, // the uplink is down while this network is on the air
@@ -149,6 +150,7 @@ export async function createDevice({
         board: () => systemBoard(hardware),
         reboot: () => void reboot()
       },
+      ...otherServices,
       ...procd.objects(),
       ...log.objects(),
       ...wifi.objects(),
@@ -235,6 +237,11 @@ export async function createDevice({
     plugIn: wired.plugIn,
     join: wifi.join,
     leave: wifi.leave,
+    askSubscribers: wifi.askSubscribers,
+    startService(name) {
+      otherServices[name] = {}
+      radio.emit('ubus.object.add', { path: name })
+    },
     isConnected: (mac) => Boolean(wifi.station(mac)),
     /** Bytes as the client sees them. */
     transfer(mac, { down = 0, up = 0 }) {

@@ -76,6 +76,13 @@ export function createStations({ log, radio }) {
     say,
     remove,
 
+    /** With `notify_response` on, a subscriber's answer is hostapd's. Null if there is none. */
+    askSubscribers(network, mac) {
+      const notice = { type: 'auth', data: { address: mac }, answer: null }
+      radio.emit(`hostapd.${network.ifname}`, notice)
+      return notice.answer
+    },
+
     admit(network, mac, signal) {
       const sae = network.settings.encryption.startsWith('sae')
       network.stations.set(mac, { signal, sae, down: 0, up: 0 })

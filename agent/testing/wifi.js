@@ -209,6 +209,7 @@ export function createWifi({ faults, log, time, radio: events, release }) {
     },
     leave: (mac, reasonCode = 3) =>
       stations.leave(networkOf(mac), mac, reasonCode),
+    askSubscribers: (mac) => stations.askSubscribers(visible()[0], mac),
     station: (mac) => networkOf(mac)?.stations.get(mac)
   }
 }

@@ -14,8 +14,10 @@ const AGENT_FOLDER = ARGV[2];
 const TURN_MS = 10000;
 // A netlink socket that has overflowed stays deaf, and says nothing of it.
 const TURNS_PER_RUN = 60;
-// The log is a small ring, and anyone in range can be refused as often as they like.
-const REFUSALS_PER_TURN = 20;
+// The log is a small ring, and anyone in range can be turned away as often as they like.
+const REBUFFS_PER_TURN = 40;
+// These have hostapd ask its subscribers about each client, and the last answer counts.
+const STEERING_DAEMONS = ['usteer', 'dawn'];
 
 // An IEEE 802.11 management frame.
 const DISASSOCIATION = 0xa0;
@@ -26,8 +28,11 @@ const BODY = 24;
 // Besides success, WPA3 has statuses that only ask for another round or name a method.
 const NO_REFUSAL = [0, 76, 77, 126, 127];
 
+// A client that was sent no more than this only got as far as authenticating.
+const JOIN_BYTES = 500;
+
 let turns = 0;
-let refused = {};
+let rebuffed = {};
 
 function endIfUnwanted() {
   const isWanted =
@@ -42,12 +47,16 @@ function say(ifname, mac, text) {
   services.call('log', 'write', { event });
 }
 
+function sayOnce(ifname, mac, text) {
+  if (rebuffed[mac + text] || length(rebuffed) >= REBUFFS_PER_TURN) return;
+  rebuffed[mac + text] = true;
+  say(ifname, mac, text);
+}
+
 function noteAnswer(ifname, mac, frame) {
   const word = (n) => octets.wordAt(frame, BODY + 2 * n);
   if (length(frame) < BODY + 6 || index(NO_REFUSAL, word(2)) >= 0) return;
-  if (refused[mac] || length(refused) >= REFUSALS_PER_TURN) return;
-  refused[mac] = true;
-  say(
+  sayOnce(
     ifname,
     mac,
     `was refused: auth_alg=${word(0)} seq=${word(1)} status=${word(2)}`
@@ -63,7 +72,7 @@ function noteSentFrame(ifname, frame) {
     noteAnswer(ifname, octets.macAt(frame, RECEIVER), frame);
   } else if (kind == DEAUTHENTICATION || kind == DISASSOCIATION) {
     const reason = octets.wordAt(frame, BODY);
-    say(
+    sayOnce(
       ifname,
       octets.macAt(frame, RECEIVER),
       `was sent away: reason=${reason}`
@@ -72,8 +81,7 @@ function noteSentFrame(ifname, frame) {
 }
 
 function noteRemoval(ifname, mac, counters) {
-  // An entry that only got as far as authenticating has sent nothing.
-  if (!counters?.tx_bytes64) return;
+  if (!(counters?.tx_bytes64 > JOIN_BYTES)) return;
   say(
     ifname,
     mac,
@@ -94,9 +102,12 @@ function noteKernelEvent(event) {
 // Our own networks log goodbyes themselves, and a subscriber hears every probe request too.
 function followGoodbyes(ubus, ifname) {
   if (ifname == null || index(ifname, 'sw-') == 0) return;
+  if (length(filter(STEERING_DAEMONS, services.isRunning)) > 0) return;
   const subscriber = ubus.subscriber((notice) => {
     if (notice.type == 'deauth')
       say(ifname, notice.data.address, 'said goodbye');
+    // Should hostapd be asking, any other answer would refuse the client.
+    return 0;
   });
   subscriber.subscribe(`hostapd.${ifname}`);
 }
@@ -104,15 +115,16 @@ function followGoodbyes(ubus, ifname) {
 function takeTurn() {
   endIfUnwanted();
   if (++turns > TURNS_PER_RUN) exit(0);
-  refused = {};
+  rebuffed = {};
   uloop.timer(TURN_MS, takeTurn);
 }
 
 uloop.init();
 const events = require('ubus').connect();
-events.listener('ubus.object.add', (name, object) =>
-  followGoodbyes(events, services.interfaceOf(object.path))
-);
+events.listener('ubus.object.add', (name, object) => {
+  if (index(STEERING_DAEMONS, object.path) >= 0) exit(0);
+  followGoodbyes(events, services.interfaceOf(object.path));
+});
 map(services.accessPoints(), (ifname) => followGoodbyes(events, ifname));
 nl80211.listener(noteKernelEvent, [
   nl80211.const.NL80211_CMD_FRAME_TX_STATUS,

@@ -15,6 +15,7 @@ const interfaceOf = (object) =>
 return {
   call,
   interfaceOf,
+  isRunning: (object) => index(ubus.list() ?? [], object) >= 0,
   callHostapd: (ifname, method, message) =>
     call(HOSTAPD + ifname, method, message),
   accessPoints: () => sort(filter(map(ubus.list() ?? [], interfaceOf), length))

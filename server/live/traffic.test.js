@@ -83,6 +83,35 @@ test('a new association counts from zero, logged or not', async () => {
   assert.deepEqual(bytesOf({ totals: higher }), [5000, 70])
 })
 
+test("a client's last counters never count its session again", async () => {
+  const before = listing(5e9, 5e9)
+  const counted = (seconds, fields) =>
+    logged('counted', seconds, {
+      rxCounter: 5e9 + 1000,
+      txCounter: 5e9,
+      ...fields
+    })
+  const guest = { ssid: 'Guest' }
+  const cases = {
+    'it leaves': { stations: [], events: [logged('left', 5), counted(6)] },
+    'it starts its join again as the report is taken': listing(5e9 + 900, 5e9, {
+      events: [counted(10)]
+    }),
+    'it has joined another network': {
+      stations: [station(guest)],
+      events: [
+        logged('left', 4),
+        logged('joined', 4, guest),
+        counted(5),
+        counted(6)
+      ]
+    }
+  }
+  for (const [name, second] of Object.entries(cases)) {
+    assert.equal((await totalsAcross(before, second)).rxBytes, 1000, name)
+  }
+})
+
 test('idle time is zero traffic, and time away or unobserved has no points', async () => {
   const site = await world.addSite()
   const ap = await site.add('Hall')

@@ -50,7 +50,10 @@ export function createModules({ ubusObjects, radio, time }, process) {
       subscribe(path) {
         let isGone = false
         on('ubus.object.remove', (object) => (isGone ||= object.path === path))
-        on(path, (notice) => isGone || work(notice))
+        on(path, (notice) => {
+          // ucode answers 5 for a callback that returns nothing.
+          if (!isGone) notice.answer = work(notice) ?? 5
+        })
       }
     })
   }

@@ -1,5 +1,5 @@
 import { SECOND } from '#rules/time.js'
-import { hasCounters } from './counters.js'
+import { hasCounters, setCounters } from './counters.js'
 
 // A client's counters go when it does, between two reports. The kernel states them once more
 // as it removes the client, a few seconds later at most. Until then the client is a leaver.
@@ -19,7 +19,8 @@ export function countLastBytes(leavers, event, listed) {
     leaver.mac === mac && !leaver.traffic && (!band || leaver.band === band)
   if (!leavers.some(isWaiting) && hasCounters(listed)) {
     addLeaver(leavers, listed, event.at)
-    listed.rxCounter = listed.txCounter = 0
+    // The report's own reading may be from before the removal or after it.
+    setCounters(listed, null)
   }
   const leaver = leavers.findLast(isWaiting)
   if (!leaver) return

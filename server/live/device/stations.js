@@ -90,12 +90,17 @@ function applyAsItIs(round, event, kind) {
   round.facts.push(factAbout(event, kind, at, { reason, reasonCode, evidence }))
 }
 
+function applyCount(round, event) {
+  const listing = listingFor(round, event)
+  const isItsOwn = listing && sameNetwork(listing, event)
+  countLastBytes(round.leavers, event, isItsOwn ? listing : null)
+}
+
 function applyEvent(round, event) {
   if (event.revised) applyAsItIs(round, event, 'revised')
   else if (event.kind === 'left') applyLeave(round, event)
   else if (event.kind === 'refused') applyAsItIs(round, event, 'refused')
-  else if (event.kind === 'counted')
-    countLastBytes(round.leavers, event, listingFor(round, event))
+  else if (event.kind === 'counted') applyCount(round, event)
   // Without a band, the station list will say more.
   else if (event.band) applyJoin(round, event)
 }

@@ -45,16 +45,22 @@ function sectionsOf(rule, number, zones) {
   }))
 }
 
-/** The ports that a device needs in order to call the server at one of these addresses. */
-function portsFor(serverUrls) {
+/** What a device needs to call the server at one of these URLs. A name may lead anywhere. */
+function needsOf(serverUrls) {
   const urls = serverUrls
     .filter((url) => URL.canParse(url))
     .map((url) => new URL(url))
-  const isNamed = ({ hostname }) => !isIP(hostname.replace(/^\[|]$/g, ''))
-  return {
-    server: distinct(urls.map(({ port }) => port || HTTPS_PORT)),
-    dns: urls.some(isNamed) ? [DNS_PORT] : []
+  if (urls.length === 0) return {}
+  const hosts = distinct(
+    urls.map(({ hostname }) => hostname.replace(/^\[|]$/g, ''))
+  )
+  const server = {
+    proto: 'tcp',
+    dest_port: distinct(urls.map(({ port }) => port || HTTPS_PORT))
   }
+  return hosts.every(isIP)
+    ? { server: { ...server, dest_ip: hosts } }
+    : { server, dns: { proto: 'tcp udp', dest_port: [DNS_PORT] } }
 }
 
 /** Ahead of every rule, so that none can cut the site's other devices off from the server. */
@@ -65,24 +71,21 @@ function pathsToServer(
 ) {
   const macs = macsOf(equipment.filter((one) => one.deviceId !== deviceId))
   if (macs.length === 0) return []
-  return Object.entries(portsFor(serverUrls))
-    .filter(([, ports]) => ports.length > 0)
-    .flatMap(([service, ports]) =>
-      zones.map((zone, index) => ({
-        config: 'firewall',
-        section: `sitewave_devices_${service}_${index}`,
-        type: 'rule',
-        options: {
-          name: 'Sitewave devices',
-          src: zone,
-          dest: '*',
-          proto: service === 'dns' ? 'tcp udp' : 'tcp',
-          src_mac: macs,
-          dest_port: ports,
-          target: 'ACCEPT'
-        }
-      }))
-    )
+  return Object.entries(needsOf(serverUrls)).flatMap(([service, match]) =>
+    zones.map((zone, index) => ({
+      config: 'firewall',
+      section: `sitewave_devices_${service}_${index}`,
+      type: 'rule',
+      options: {
+        name: 'Sitewave devices',
+        src: zone,
+        dest: '*',
+        src_mac: macs,
+        ...match,
+        target: 'ACCEPT'
+      }
+    }))
+  )
 }
 
 export function firewallChanges(configuration, device) {

@@ -79,17 +79,23 @@ test("no rule comes between the site's other devices and the server", () => {
     )
       .map(({ options }) => options)
       .filter(({ src }) => src === 'lan')
-      .map((rule) => [rule.target, rule.proto, rule.src_mac, rule.dest_port])
+      .map((rule) => [
+        rule.target,
+        rule.proto,
+        rule.src_mac,
+        rule.dest_port,
+        rule.dest_ip
+      ])
   const { macs } = equipment[1]
-  const blocked = ['REJECT', 'all', undefined, undefined]
+  const blocked = ['REJECT', 'all', undefined, undefined, undefined]
 
   assert.deepEqual(fromLan('https://[2001:db8::1]:7443', undefined), [
-    ['ACCEPT', 'tcp', macs, ['7443']],
+    ['ACCEPT', 'tcp', macs, ['7443'], ['2001:db8::1']],
     blocked
   ])
   assert.deepEqual(fromLan('https://192.0.2.1:7443', 'https://wifi.example'), [
-    ['ACCEPT', 'tcp', macs, ['7443', '443']],
-    ['ACCEPT', 'tcp udp', macs, ['53']],
+    ['ACCEPT', 'tcp', macs, ['7443', '443'], undefined],
+    ['ACCEPT', 'tcp udp', macs, ['53'], undefined],
     blocked
   ])
 })
