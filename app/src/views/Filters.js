@@ -83,6 +83,7 @@ export default function Filters() {
     }
   ]
 
+  const ofSite = query.items.filter((one) => one.siteId === site.id)
   const siteId = item?.siteId ?? site.id
   const ItemDialog = mayEdit(siteId) ? FilterDialog : item?.id && FilterDetails
 
@@ -104,7 +105,9 @@ export default function Filters() {
     >
       <RouterStatus
         feature="filters"
-        hidesSuccess={!query.items.some((one) => one.siteId === site.id)}
+        hidesSuccess={
+          ofSite.length === 0 || ofSite.some((one) => one.listGaps?.length)
+        }
       />
       <ListGaps filters={query.items} />
       <Row>

@@ -74,10 +74,8 @@ const DETAILS = {
     data.ongoing ? 'No contact since then' : 'Lost contact',
   channel: ({ band, data }) =>
     `${band} GHz moved from channel ${data.from} to ${data.channel}`,
-  radioDown: ({ band }) =>
-    `The ${band} GHz radio should be on, but carries no network`,
-  radioUp: ({ at, band, data }) =>
-    `The ${band} GHz radio is back after ${duration(at - data.downSince)}`,
+  radioDown: () => 'It should be on, but carries no network',
+  radioUp: ({ at, data }) => `Back after ${duration(at - data.downSince)}`,
   link: linkDetail,
   deploy: deployDetail,
   change: personal,
