@@ -5,7 +5,7 @@ const UNCOMPILED = [
   'standard-navigation',
   '@gluestack',
   '@expo',
-  '@sentry',
+  '@sentry/react-native',
   '@legendapp',
   'lucide-react-native',
   '@reduxjs',
@@ -21,13 +21,21 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src'],
   modulePaths: ['<rootDir>/src'],
+  moduleNameMapper: {
+    '^@gluestack-ui/themed$': '<rootDir>/src/testing/gluestack.js'
+  },
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     './src/testing/nativeModules.js'
   ],
   setupFilesAfterEnv: ['./src/testing/setup.js'],
-  transform: { '\\.(m?js|jsx|tsx?)$': ['babel-jest', { cwd: __dirname }] },
+  transform: {
+    '\\.(m?js|jsx|tsx?)$': [
+      'babel-jest',
+      { cwd: __dirname, inputSourceMap: false }
+    ]
+  },
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')}))`],
   // The first test of a run compiles the whole app.
   testTimeout: 240_000

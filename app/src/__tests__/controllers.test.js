@@ -6,7 +6,8 @@ import {
   anSsid,
   aSite,
   aUser,
-  FINGERPRINT
+  FINGERPRINT,
+  listOf
 } from 'testing/fixtures'
 import { expectText, fill, launchAt, press } from 'testing/phone'
 
@@ -15,26 +16,29 @@ const offeredSites = [
   { key: 'depot', name: 'Depot', assumedCountry: 'NO' }
 ]
 
-test('acceptance 12: a controller on port 8443 of an unreachable host shows the message and imports nothing', async () => {
-  const fake = await launchAt('Sites', { sites: [], offeredSites })
-  await press('Add local controller')
-  expect(await screen.findByLabelText('Port')).toHaveDisplayValue('443')
-  await fill({ Host: 'unifi.test', Port: '8443', Name: 'Back office' })
-  await press('Test connection')
-
-  await expectText('Controller unreachable at unifi.test:8443')
-  await press('Retry')
-  expect(api.controllers.retry).toHaveBeenCalledTimes(1)
-  expect(fake.data.controllers).toMatchObject([{ status: 'offline' }])
-  expect(fake.data.sites).toEqual([])
+/** The server's answer when a test of the address waits for the owner. */
+const waitingFor = (needs, certificate, signIn) => ({
+  needs,
+  product: 'unifi',
+  fingerprint: FINGERPRINT,
+  credentialKinds: ['apiKey', 'password'],
+  steps: [
+    { step: 'lookup', state: 'passed' },
+    { step: 'port', state: 'passed' },
+    { step: 'certificate', state: certificate },
+    { step: 'product', state: signIn === 'notRun' ? 'notRun' : 'passed' },
+    { step: 'signIn', state: signIn }
+  ]
 })
 
 test('a pasted URL leads through approval and sign-in to the chosen sites', async () => {
-  const fake = await launchAt('Sites', {
-    sites: [],
-    offeredSites,
-    controllerPort: 11443
-  })
+  const fake = await launchAt('Sites', { sites: [] })
+  fake.answer('controllers.sites', listOf(offeredSites))
+  fake.fail(
+    'controllers.add',
+    428,
+    waitingFor('fingerprint', 'waiting', 'notRun')
+  )
   await press('Add local controller')
   await fill({ Host: 'https://unifi.test:11443/network', Name: 'Back office' })
   await press('Test connection')
@@ -42,13 +46,20 @@ test('a pasted URL leads through approval and sign-in to the chosen sites', asyn
   await press('Trust certificate')
   await expectText('Compare the fingerprints, then tick this box')
   await press('The fingerprints match', 'checkbox')
+  fake.fail(
+    'controllers.add',
+    428,
+    waitingFor('credentials', 'passed', 'waiting')
+  )
   await press('Trust certificate')
   await press('Local account', 'radio')
   await fill({ Username: 'sitewave', Password: ' as typed ' })
+  fake.answer('controllers.add', { controller: aController() })
   await press('Connect')
   await expectText(/names no country for Depot, so it gets Norway/)
   await press('Depot', 'checkbox')
   expect(screen.queryByText(/names no country/)).toBeNull()
+  fake.answer('controllers.importSites', listOf([aSite()]))
   await press('Import')
 
   await expectText('1 site was imported.')
@@ -60,7 +71,9 @@ test('a pasted URL leads through approval and sign-in to the chosen sites', asyn
     fingerprint: FINGERPRINT,
     credentials: { username: 'sitewave', password: ' as typed ' }
   })
-  expect(fake.data.sites).toMatchObject([{ name: 'Corner shop' }])
+  expect(api.controllers.importSites).toHaveBeenCalledWith(aController().id, [
+    'default'
+  ])
 })
 
 test('a read-only site says why, and offers no edit', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 
 import { api, POLL_MS } from 'api'
 import { tokenStore } from 'platform/tokenStore'
-import { aClient, aSite, anSsid } from 'testing/fixtures'
+import { aClient, aSite, anSsid, listOf } from 'testing/fixtures'
 import {
   chooseFromMenu,
   expectText,
@@ -39,10 +39,12 @@ test('a save that times out keeps what was typed', async () => {
 
   fake.recover()
   await wait(POLL_MS)
+  api.ssids.create.mockClear()
+  fake.answer('ssids.list', listOf([anSsid()]))
   await press('Save')
   await expectText('Draft')
-  expect(fake.data.ssids).toMatchObject([
-    { name: 'Staff', password: 'long enough' }
+  expect(api.ssids.create.mock.calls).toMatchObject([
+    [aSite().id, { name: 'Staff', password: 'long enough' }]
   ])
 })
 
@@ -62,7 +64,7 @@ test('a 403 says "not allowed" and takes the edit controls away', async () => {
     params: { mac: aClient().mac }
   })
   fake.fail('clients.updateMany', 403)
-  fake.data.sites = [aSite({ role: 'viewer' })]
+  fake.answer('sites.list', listOf([aSite({ role: 'viewer' })]))
   await chooseFromMenu('Actions for till', 'Block')
   await press('Block')
 
@@ -73,7 +75,7 @@ test('a 403 says "not allowed" and takes the edit controls away', async () => {
 
 test("a 422 shows the server's message at its field", async () => {
   const fake = await launchAt('Wifi')
-  fake.fail('ssids.create', 422, { name: 'This name is taken' })
+  fake.fail('ssids.create', 422, { fields: { name: 'This name is taken' } })
   await press('Add network')
   await fill({ Name: 'Staff', Password: 'long enough' })
   await press('Save')
@@ -87,7 +89,7 @@ test("a 422 shows the server's message at its field", async () => {
 test('a refused deploy says why on its network', async () => {
   const fake = await launchAt('Wifi', { ssids: [anSsid()] })
   fake.fail('ssids.deploy', 422, {
-    sixGhzAllowedChannels: 'No 6 GHz channel is left'
+    fields: { sixGhzAllowedChannels: 'No 6 GHz channel is left' }
   })
   await press('Deploy Staff')
 

@@ -2,10 +2,10 @@ import Clipboard from '@react-native-clipboard/clipboard'
 import { screen } from '@testing-library/react-native'
 
 import { api } from 'api'
-import { aController, aUser, NOW } from 'testing/fixtures'
+import { aController, anSshKey, aUser, listOf, NOW } from 'testing/fixtures'
 import { expectText, fill, launchAt, press } from 'testing/phone'
 
-const KEY = `ssh-ed25519 AAAAC3NzaC1lZDI1NTE5AAAAI${'A'.repeat(43)}`
+const KEY = anSshKey().publicKey
 
 function launchAtController(product) {
   const controller = aController({ product })
@@ -25,15 +25,18 @@ test('an SSH key is added from the clipboard and removed; options are refused', 
 
   Clipboard.getString.mockResolvedValueOnce(`${KEY} admin@laptop\n`)
   await press('Paste from clipboard')
+  fake.answer('sshKeys.list', listOf([anSshKey()]))
   await press('Add key')
   await expectText('Opens the console')
-  expect(fake.data.sshKeys).toMatchObject([
-    { publicKey: KEY, label: 'admin@laptop' }
+  expect(api.sshKeys.create.mock.calls).toMatchObject([
+    [aController().id, { publicKey: `${KEY} admin@laptop` }]
   ])
 
   await press('Remove key: admin@laptop')
+  fake.answer('sshKeys.list', listOf([]))
   await press('Remove key')
   await expectText(/the SSH port is closed/)
+  expect(api.sshKeys.remove).toHaveBeenCalledWith(anSshKey().id)
 })
 
 test('a UniFi controller says that it takes no keys', async () => {
@@ -54,13 +57,15 @@ test('the operator gets a pairing code with the fingerprint', async () => {
 test('a linked controller names its backend, and asks before it unlinks', async () => {
   const sites = [{ id: 'shop', name: 'Corner shop' }]
   const backend = { name: 'hq.test', since: NOW, lastContactAt: NOW, sites }
-  await launchAt('Settings', { user, backend })
+  const fake = await launchAt('Settings', { user, backend })
   await expectText('hq.test')
   await expectText('Corner shop')
 
   await press('Unlink and take over')
   await expectText('Unlink from hq.test?')
   expect(api.server.unlink).not.toHaveBeenCalled()
+  fake.answer('server.link', { backend: null })
   await press('Unlink')
+  expect(api.server.unlink).toHaveBeenCalledTimes(1)
   await expectText('Unlinked. You manage these sites here now.')
 })

@@ -2,12 +2,26 @@ import { screen, within } from '@testing-library/react-native'
 import { Modal } from 'react-native'
 
 import { api } from 'api'
-import { aPort } from 'testing/fakePorts'
-import { aDevice, aSite } from 'testing/fixtures'
+import { aDevice, aPort, aPortLabel, aSite, listOf } from 'testing/fixtures'
 import { expectText, fill, launchAt, press } from 'testing/phone'
+import { palettes } from 'theme/palettes'
 
 const device = aDevice({ type: 'switch', ports: [aPort()] })
 const atDevice = { devices: [device], params: { deviceId: device.id } }
+
+test('acceptance 10: 140 W of a 150 W budget is an amber bar', async () => {
+  const device = aDevice({ type: 'switch', poeUsedW: 140, poeBudgetW: 150 })
+  await launchAt('Device', {
+    devices: [device],
+    params: { deviceId: device.id }
+  })
+
+  await expectText('140 / 150 W')
+  expect(screen.getByText('Near budget')).toBeOnTheScreen()
+  expect(
+    screen.UNSAFE_getByProps({ width: `${(140 / 150) * 100}%` }).props.fill
+  ).toBe(palettes.light.warningMark)
+})
 
 test('a port label gets a name of up to 24 characters', async () => {
   const fake = await launchAt('Device', atDevice)
@@ -18,16 +32,19 @@ test('a port label gets a name of up to 24 characters', async () => {
   await expectText('Name must be at most 24 characters')
   await fill({ Name: 'Cameras' })
   await press('Red', 'radio')
+  fake.answer('portLabels.list', listOf([aPortLabel()]))
   await press('Save')
 
   await expectText('Cameras')
-  expect(fake.data.portLabels).toMatchObject([{ color: '#dc2626' }])
+  expect(api.portLabels.create.mock.calls).toMatchObject([
+    [device.siteId, { name: 'Cameras', color: '#dc2626' }]
+  ])
 })
 
 test('deleting a label is asked, and refused, inside the dialog that covers the page', async () => {
-  const portLabels = [{ id: '1', name: 'Cameras', color: '#dc2626' }]
+  const portLabels = [aPortLabel()]
   const fake = await launchAt('Device', { ...atDevice, portLabels })
-  fake.fail('portLabels.remove', 422, { id: 'It is in use' })
+  fake.fail('portLabels.remove', 422, { fields: { id: 'It is in use' } })
   await press('Labels')
   const dialog = within(screen.UNSAFE_getByType(Modal))
 
@@ -39,10 +56,14 @@ test('deleting a label is asked, and refused, inside the dialog that covers the 
 
   fake.recover()
   await press('Delete Cameras')
+  fake.answer('portLabels.list', listOf([]))
   await press('Delete')
   await expectText('“Cameras” was deleted.')
   expect(screen.queryByText('It is in use')).toBeNull()
-  expect(fake.data.portLabels).toEqual([])
+  expect(api.portLabels.remove.mock.calls).toEqual([
+    [aPortLabel().id],
+    [aPortLabel().id]
+  ])
 })
 
 test('a viewer sees ports and labels, and no way to change them', async () => {

@@ -5,7 +5,15 @@ import Share from 'react-native-share'
 
 import { api } from 'api'
 import { tokenStore } from 'platform/tokenStore'
-import { aClient, aDevice, anSsid, aSite, aUser, idOf } from 'testing/fixtures'
+import {
+  aClient,
+  aDevice,
+  anSsid,
+  aSite,
+  aUser,
+  idOf,
+  listOf
+} from 'testing/fixtures'
 import {
   chooseFromMenu,
   expectText,
@@ -38,28 +46,37 @@ test('the install line is copied, and a pending device adopted', async () => {
   )
 
   await expectText(/deployed Wi-Fi networks will be sent to it/)
+  fake.answer('devices.list', listOf([aDevice({ status: 'adopting' })]))
   await press('Adopt Loading bay')
   await expectText('Adopting')
-  expect(api.devices.adopt).toHaveBeenCalledWith(fake.data.devices[0].id)
+  expect(api.devices.adopt).toHaveBeenCalledWith(aDevice().id)
 })
 
 test('a device is forgotten only after a yes', async () => {
-  await launchAt('Devices', { devices: [aDevice()] })
-  for (const answer of ['Cancel', 'Forget']) {
-    expect(api.devices.forget).not.toHaveBeenCalled()
-    await chooseFromMenu('Actions for Loading bay', 'Forget')
-    await press(answer)
-  }
+  const fake = await launchAt('Devices', { devices: [aDevice()] })
+  await chooseFromMenu('Actions for Loading bay', 'Forget')
+  await press('Cancel')
+  expect(api.devices.forget).not.toHaveBeenCalled()
+
+  await chooseFromMenu('Actions for Loading bay', 'Forget')
+  fake.answer('devices.list', listOf([]))
+  await press('Forget')
+  expect(api.devices.forget).toHaveBeenCalledWith(aDevice().id)
   await expectText('No devices yet')
 })
 
 test("a client's new name is in the list on going back", async () => {
-  await launchAt('Clients', { clients: [aClient()] })
+  const { siteId, mac } = aClient()
+  const fake = await launchAt('Clients', { clients: [aClient()] })
   await press(/^till/, 'link')
   await screen.findByRole('heading', { name: 'till' })
   await chooseFromMenu('Actions for till', 'Rename')
   await fill({ Name: 'Front till' })
+  fake.answer('clients.list', listOf([aClient({ label: 'Front till' })]))
   await press('Save')
+  expect(api.clients.update.mock.calls).toMatchObject([
+    [siteId, mac, { name: 'Front till' }]
+  ])
   await press('Back to Clients', 'link')
 
   expect(
@@ -68,18 +85,16 @@ test("a client's new name is in the list on going back", async () => {
 })
 
 test('a CSV export reaches the share sheet, whatever the site is called', async () => {
-  await launchAt('Clients', {
+  const fake = await launchAt('Clients', {
     sites: [aSite({ name: 'Shop #1 / back' })],
     clients: [aClient()]
   })
+  const csv = 'mac\r\n00:00:5e:00:53:10'
+  fake.answer('clients.csv', csv)
   await chooseFromMenu('List actions', 'Export CSV')
 
   const path = '/caches/exports/Shop-1-back-clients.csv'
-  expect(writeFile).toHaveBeenCalledWith(
-    path,
-    'mac\r\n00:00:5e:00:53:10',
-    'utf8'
-  )
+  expect(writeFile).toHaveBeenCalledWith(path, csv, 'utf8')
   expect(Share.open).toHaveBeenCalledWith(
     expect.objectContaining({ url: `file://${path}`, type: 'text/csv' })
   )
@@ -97,14 +112,16 @@ test('a failed deploy names the device and its reason', async () => {
     { id: idOf(12), name: 'Yard', state: 'pending' }
   ]
   const deployment = { applied: 1, total: 3, devices }
-  await launchAt('Wifi', {
+  const fake = await launchAt('Wifi', {
     ssids: [anSsid({ deployState: 'failed', deployment })]
   })
 
   await expectText('1 of 3 applied')
   expect(screen.getByText('radio1 did not start')).toBeOnTheScreen()
   expect(screen.getByText('Pending until it reconnects')).toBeOnTheScreen()
+  fake.answer('ssids.list', listOf([anSsid({ deployState: 'deploying' })]))
   await press('Deploy again Staff')
+  expect(api.ssids.deploy).toHaveBeenCalledWith(anSsid().id)
   await expectText('Deploying')
 })
 
@@ -137,16 +154,17 @@ test('a viewer sees no edit controls', async () => {
 })
 
 test('an invite link is made for chosen sites', async () => {
-  const fake = await launchAt('Members')
+  await launchAt('Members')
   await press('Invite someone')
   await press('Manager', 'radio')
   await press('Warehouse', 'checkbox')
   await press('Create invite link')
 
   await expectText('https://sitewave.test/app/invite#fake')
-  expect(fake.data.invites).toMatchObject([
-    { role: 'manager', siteIds: [aSite().id] }
-  ])
+  expect(api.invites.create).toHaveBeenCalledWith(aSite().accountId, {
+    role: 'manager',
+    siteIds: [aSite().id]
+  })
 })
 
 test('signing out empties the keychain, and exports outlive neither it nor a restart', async () => {

@@ -1,7 +1,6 @@
 import { api, ApiError, UnreachableError } from 'api'
 import { announce, announceFailure } from 'api/http'
-import { fakeResources } from './fakeResources'
-import { aUser } from './fixtures'
+import { answersOf } from './answers'
 
 const MESSAGES = {
   401: 'Sign in to continue',
@@ -9,71 +8,45 @@ const MESSAGES = {
   422: 'Some fields need correcting'
 }
 
-const NO_LISTS = {
-  sites: [],
-  controllers: [],
-  offeredSites: [],
-  devices: [],
-  clients: [],
-  ssids: [],
-  portLabels: [],
-  portSettings: [],
-  firewallGroups: [],
-  firewallRules: [],
-  vpnTunnels: [],
-  schedules: [],
-  filters: [],
-  categoryLists: [],
-  audit: [],
-  members: [],
-  invites: [],
-  sshKeys: [],
-  sessions: []
-}
-
-// As on the wire, so that no screen shares an object with the fake's own lists.
+// As on the wire, so that no screen shares an object with a fixture.
 const copyOf = (value) => value && JSON.parse(JSON.stringify(value))
 
 /**
- * Puts a fake behind every method of `api`, until Jest restores its mocks.
- * `fail('ssids.create', 422, fields)` makes one method throw, and `fail('*', 'timeout')` all.
+ * Makes every method of `api` return a fixture, until Jest restores its mocks.
+ * The fake ignores arguments and remembers no write: a test checks what the app
+ * sent with Jest's matchers, and says itself what the server answers next.
  */
 export function installFakeApi(fixtures) {
-  const data = copyOf({
-    user: aUser(),
-    settings: { signUp: 'local', privateControllers: 'operator' },
-    ...NO_LISTS,
-    ...fixtures
-  })
+  const answers = answersOf(fixtures)
   const failures = new Map()
 
-  const answering =
-    (name, method) =>
-    async (...args) => {
-      const failure = failures.get(name) ?? failures.get('*')
-      if (!(failure instanceof UnreachableError))
-        announce('answered', { build: null })
-      if (!failure) return copyOf(method(...args))
-      announceFailure(failure)
-      throw failure
-    }
+  async function reply(name) {
+    const failure = failures.get(name) ?? failures.get('*')
+    if (!(failure instanceof UnreachableError))
+      announce('answered', { build: null })
+    if (!failure) return copyOf(answers[name])
+    announceFailure(failure)
+    throw failure
+  }
 
-  for (const [resource, methods] of Object.entries(fakeResources(data))) {
-    for (const [name, method] of Object.entries(methods)) {
-      jest
-        .spyOn(api[resource], name)
-        .mockImplementation(answering(`${resource}.${name}`, method))
-    }
+  for (const name of Object.keys(answers)) {
+    const [resource, method] = name.split('.')
+    jest.spyOn(api[resource], method).mockImplementation(() => reply(name))
   }
 
   return {
-    data,
-    fail: (name, kind, fields) =>
+    /** From now on: `answer('ssids.list', listOf([anSsid()]))`. */
+    answer(name, fixture) {
+      answers[name] = fixture
+      failures.delete(name)
+    },
+    /** `fail('ssids.create', 422, { fields })` makes one method throw, and `fail('*', 'timeout')` all. */
+    fail: (name, kind, body) =>
       failures.set(
         name,
         kind === 'timeout'
           ? new UnreachableError(kind)
-          : new ApiError(kind, { message: MESSAGES[kind], fields })
+          : new ApiError(kind, { message: MESSAGES[kind], ...body })
       ),
     recover: () => failures.clear()
   }

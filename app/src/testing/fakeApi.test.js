@@ -1,13 +1,9 @@
 import { api } from 'api'
-import { fakeResources } from './fakeResources'
-
-const methodsOf = (client) =>
-  Object.entries(client)
-    .flatMap(([resource, methods]) =>
-      Object.keys(methods).map((name) => `${resource}.${name}`)
-    )
-    .sort()
+import { answersOf } from './answers'
 
 test('the fake client has exactly the methods of the real one', () => {
-  expect(methodsOf(fakeResources({}))).toEqual(methodsOf(api))
+  const real = Object.entries(api).flatMap(([resource, methods]) =>
+    Object.keys(methods).map((name) => `${resource}.${name}`)
+  )
+  expect(Object.keys(answersOf()).sort()).toEqual(real.sort())
 })

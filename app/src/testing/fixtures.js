@@ -1,5 +1,6 @@
 // Answers as the server gives them. realServer.test.js keeps their fields equal to the real ones.
 
+export const SERVER = 'https://sitewave.test'
 export const NOW = '2027-01-05T12:00:00.000Z'
 const HOUR_AGO = '2027-01-05T11:00:00.000Z'
 
@@ -11,6 +12,8 @@ export const listOf = (items) => ({ items, next: null, total: items.length })
 const ACCOUNT_ID = idOf(1)
 const SITE_ID = idOf(2)
 const DEVICE_ID = idOf(3)
+
+export const NO_DEVICES = { applied: 0, total: 0, devices: [] }
 
 export const aUser = (fields) => ({
   id: idOf(4),
@@ -96,6 +99,20 @@ export const aDevice = (fields) => ({
   ...fields
 })
 
+export const aPort = (fields) => ({
+  name: 'lan1',
+  index: 1,
+  role: 'lan',
+  up: true,
+  speedMbps: 1000,
+  vlanIds: [],
+  poeW: null,
+  colorLabelId: null,
+  colorLabel: null,
+  setting: null,
+  ...fields
+})
+
 export const aClient = (fields) => ({
   mac: '00:00:5e:00:53:10',
   siteId: SITE_ID,
@@ -146,20 +163,84 @@ export const anSsid = (fields) => ({
   deployState: 'draft',
   failure: null,
   readOnly: null,
-  deployment: { applied: 0, total: 0, devices: [] },
+  deployment: NO_DEVICES,
   ...fields
 })
 
-export const anAuditEvent = (fields) => ({
-  id: '1',
-  at: NOW,
-  actorId: idOf(4),
-  actorName: 'Account Owner',
-  siteId: SITE_ID,
+const ofSite = (number) => ({ id: idOf(number), siteId: SITE_ID, revision: 1 })
+
+export const aPortLabel = (fields) => ({
+  ...ofSite(6),
+  name: 'Cameras',
+  color: '#dc2626',
+  ...fields
+})
+
+export const aSchedule = (fields) => ({
+  ...ofSite(7),
+  name: 'Night',
+  blocks: [],
+  ssidNames: [],
+  clientCount: 0,
+  deployment: NO_DEVICES,
+  ...fields
+})
+
+export const aFilter = (fields) => ({
+  ...ofSite(8),
   siteName: 'Warehouse',
-  action: 'site.create',
-  target: 'Warehouse',
-  detail: {},
+  name: 'Children',
+  categories: [],
+  blockedDomains: [],
+  allowedDomains: [],
+  clientMacs: [],
+  clients: [],
+  deployment: NO_DEVICES,
+  ...fields
+})
+
+export const aFirewallGroup = (fields) => ({
+  ...ofSite(13),
+  name: 'Cameras',
+  kind: 'address',
+  members: ['192.168.1.20'],
+  ...fields
+})
+
+export const aFirewallRule = (fields) => ({
+  ...ofSite(14),
+  label: 'Block any to any on port 554',
+  order: 1,
+  action: 'block',
+  protocol: 'any',
+  srcGroupId: null,
+  dstGroupId: null,
+  dstPort: '554',
+  mode: 'simple',
+  enabled: true,
+  ...fields
+})
+
+export const aVpnTunnel = (fields) => ({
+  ...ofSite(15),
+  peer: '203.0.113.9',
+  dhGroups: [19],
+  remoteSubnets: ['10.20.0.0/24'],
+  state: 'pending',
+  problem: null,
+  ...fields
+})
+
+export const anSshKey = (fields) => ({
+  id: idOf(16),
+  controllerId: aController().id,
+  label: 'admin@laptop',
+  publicKey: `ssh-ed25519 AAAAC3NzaC1lZDI1NTE5AAAAI${'A'.repeat(43)}`,
+  fingerprint: `SHA256:${'k'.repeat(43)}`,
+  type: 'ED25519',
+  bits: 256,
+  createdAt: NOW,
+  deployment: NO_DEVICES,
   ...fields
 })
 

@@ -11,9 +11,7 @@ import App from 'App'
 import { navigate } from 'navigation'
 import { tokenStore } from 'platform/tokenStore'
 import { installFakeApi } from './fakeApi'
-import { aSite, NOW } from './fixtures'
-
-const SERVER = 'https://sitewave.test'
+import { aSite, aUser, NOW, SERVER } from './fixtures'
 
 /** Starts the whole app on a phone that remembers what is `stored`, and nothing else. */
 export async function launch({ token, ...stored } = {}) {
@@ -32,6 +30,10 @@ function installFakes(fixtures) {
 
 export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms))
 
+/** Lets what is due at once happen, on a fake clock or the real one. */
+const nextTick = () =>
+  'clock' in setTimeout ? wait(0) : new Promise((done) => setTimeout(done))
+
 export async function launchSignedOut(fixtures) {
   const fake = installFakes(fixtures)
   await launch({ serverUrl: SERVER })
@@ -39,12 +41,14 @@ export async function launchSignedOut(fixtures) {
 }
 
 /** Starts signed in against the fake API, and goes to a screen of the first site. */
-export async function launchAt(route, { params, ...fixtures } = {}) {
-  const fake = installFakes({ sites: [aSite()], ...fixtures })
-  await launch({ serverUrl: SERVER, user: fake.data.user, token: 'fake-token' })
+export async function launchAt(
+  route,
+  { params, user = aUser(), sites = [aSite()], ...fixtures } = {}
+) {
+  const fake = installFakes({ user, sites, ...fixtures })
+  await launch({ serverUrl: SERVER, user, token: 'fake-token' })
   await screen.findByRole('heading', { name: 'Sites' })
-  if (route !== 'Sites')
-    await goTo(route, { siteId: fake.data.sites[0].id, ...params })
+  if (route !== 'Sites') await goTo(route, { siteId: sites[0].id, ...params })
   return fake
 }
 
@@ -65,7 +69,7 @@ export async function fill(values) {
 /** Turns the picker wheel of iOS to the option labelled `option`. */
 export async function pick(label, option) {
   await press(label)
-  await wait(0)
+  await nextTick()
   const wheel = screen.UNSAFE_getAllByType(Picker).at(-1)
   const index = wheel.props.children.findIndex(
     ({ props }) => props.label === option
@@ -78,7 +82,7 @@ export async function chooseFromMenu(menu, item) {
   await press(menu)
   await press(item, 'menuitem')
   // The item acts once the menu is gone.
-  await wait(0)
+  await nextTick()
 }
 
 export async function signUp({ name, email }) {
