@@ -20,7 +20,7 @@ async function inviteTo(owner, role) {
   return pathOf(url)
 }
 
-test('a new server opens on sign-up, and its first person stays signed in over a reload, and signs out', async ({
+test('a new server opens on sign-up, and its first person stays signed in over a reload, and signs out @smoke', async ({
   page,
   context
 }) => {

@@ -94,7 +94,7 @@ test('clients are filtered, and found by a MAC in any spelling', async ({
   await expect(rowsOf(page)).toHaveText([/till/])
 })
 
-test('a client is renamed, blocked and unblocked', async ({
+test('a client is renamed, blocked and unblocked @smoke', async ({
   page,
   server,
   owner

@@ -76,7 +76,7 @@ test('acceptance 12: an unreachable controller shows the message, is kept offlin
   expect((await owner.get('/controllers')).total).toBe(1)
 })
 
-test('a pasted URL leads step by step to the sites, and more can be imported later', async ({
+test('a pasted URL leads step by step to the sites, and more can be imported later @smoke', async ({
   page,
   owner,
   plain

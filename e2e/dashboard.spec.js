@@ -27,7 +27,7 @@ test('a site with no devices says what to do next', async ({
   await expect(page.getByRole('link', { name: 'Review devices' })).toBeHidden()
 })
 
-test('an outage is counted and listed, and opens on the chart', async ({
+test('an outage is counted and listed, and opens on the chart @smoke', async ({
   page,
   site
 }) => {

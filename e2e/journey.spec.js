@@ -26,7 +26,7 @@ test.use({
   permissions: ['clipboard-read', 'clipboard-write']
 })
 
-test('sign up, add a site, adopt a device, watch it live and deploy a network', async ({
+test('sign up, add a site, adopt a device, watch it live and deploy a network @smoke', async ({
   page,
   device
 }) => {

@@ -28,7 +28,7 @@ const stored = (page) =>
   page.evaluate(() => JSON.stringify({ ...localStorage, ...sessionStorage }))
 const isApiCall = ({ pathname }) => !pathname.startsWith('/app')
 
-test('without the server the last data stays, edits are off, and it recovers by itself', async ({
+test('without the server the last data stays, edits are off, and it recovers by itself @smoke', async ({
   page,
   server,
   owner,

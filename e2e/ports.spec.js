@@ -6,7 +6,7 @@ import { button, field, radio } from './support/shell.js'
 const portNamed = (page, name) =>
   page.getByRole('list', { name: 'Ports' }).getByRole('button', { name })
 
-test('a port gets a named color and a VLAN', async ({ page, site }) => {
+test('a port gets a named color and a VLAN @smoke', async ({ page, site }) => {
   await site.open(`/devices/${site.device('Router').id}`)
   await button(page, 'Labels').click()
   await button(page, 'Add label').click()

@@ -3,7 +3,7 @@ import { createServer } from 'node:http'
 import { expect, test } from './support/fixtures.js'
 import { titleOf } from './support/shell.js'
 
-test('the page runs no inline script, and scripts cannot read the cookie', async ({
+test('the page runs no inline script, and scripts cannot read the cookie @smoke', async ({
   page,
   owner,
   consoleErrors

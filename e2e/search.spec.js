@@ -10,7 +10,7 @@ async function openSearch(page, key) {
   ).toBeFocused()
 }
 
-test('finds screens, sites, devices, networks and clients of any site', async ({
+test('finds screens, sites, devices, networks and clients of any site @smoke', async ({
   page,
   server,
   owner

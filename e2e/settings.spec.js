@@ -86,7 +86,7 @@ test('nobody else is offered that choice', async ({ page, server }) => {
   await expect(page.getByText('Who may sign up')).toHaveCount(0)
 })
 
-test('someone is invited, given another role, and removed', async ({
+test('someone is invited, given another role, and removed @smoke', async ({
   page,
   server,
   owner

@@ -4,7 +4,7 @@ import { field } from './support/shell.js'
 
 const BUDGET_BYTES = 340_000
 
-test('the sign-in form needs at most 340 kB of gzipped JavaScript, all from this server', async ({
+test('the sign-in form needs at most 340 kB of gzipped JavaScript, all from this server @smoke', async ({
   page,
   server
 }) => {

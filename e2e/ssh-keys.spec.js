@@ -11,7 +11,7 @@ import { button, field } from './support/shell.js'
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] })
 
-test('a key is pasted, shown where it is installed, and removed', async ({
+test('a key is pasted, shown where it is installed, and removed @smoke', async ({
   page,
   owner,
   secondServer: onSite

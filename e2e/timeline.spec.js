@@ -21,7 +21,7 @@ const eventsOf = (page) => page.getByTestId('events').getByRole('listitem')
 test.describe(() => {
   test.use({ startsAt: '2027-01-05T13:50:00Z' })
 
-  test('answers why a client dropped at 14:10 yesterday', async ({
+  test('answers why a client dropped at 14:10 yesterday @smoke', async ({
     page,
     site,
     clock,

@@ -26,7 +26,7 @@ const test = base.extend({
   }
 })
 
-test('an imported UniFi site can be read, and says where it is managed', async ({
+test('an imported UniFi site can be read, and says where it is managed @smoke', async ({
   page,
   cafe
 }) => {
