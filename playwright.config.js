@@ -9,6 +9,8 @@ export default defineConfig({
   testDir: 'e2e',
   testIgnore: '**/device/**',
   outputDir: process.env.E2E_OUTPUT_DIR ?? 'test-results',
+  // Plain JavaScript, which Playwright need not compile.
+  build: { external: ['**/{agent,rules,server,simulator}/**'] },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: '50%',

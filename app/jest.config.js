@@ -24,7 +24,7 @@ module.exports = {
   moduleNameMapper: {
     '^@gluestack-ui/themed$': '<rootDir>/src/testing/gluestack.js'
   },
-  resolver: 'react-native-reanimated/jest/resolver',
+  resolver: './src/testing/resolver.js',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     './src/testing/nativeModules.js'

@@ -39,7 +39,12 @@ const QUICK = {
   smoke: () => browserJob('smoke'),
   native: () => ({
     name: 'Jest',
-    command: ['jest', '--config=app/jest.config.js', '--runInBand'],
+    command: [
+      'jest',
+      '--config=app/jest.config.js',
+      '--runInBand',
+      '--forceExit'
+    ],
     counts: {
       passed: /^Tests:.*?(\d+) passed/gm,
       failed: /^Tests:.*?(\d+) failed/gm,
