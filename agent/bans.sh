@@ -27,7 +27,7 @@ refresh_bans() {
   fi
   mv "$RAM/banned.new" "$RAM/banned"
   read_neighbours
-  enforce_cuts
+  block_at_router
 }
 
 enforce_bans() {
@@ -36,7 +36,7 @@ enforce_bans() {
     [ $((NOW - BANS_RENEWED)) -lt "$BAN_RENEWAL_S" ] || renew=renew BANS_RENEWED=$NOW
     run_ucode bans "$RAM/banned" /dev/null "$renew"
   fi
-  enforce_cuts
+  block_at_router
 }
 
 # replace_bans TOKEN

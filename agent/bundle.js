@@ -22,7 +22,7 @@ const ucodeWriters = readdirSync(new URL('ucode', import.meta.url))
 // One file can be replaced in one step, so an update is never half done.
 const bundled = withChecksum(
   read('main.sh')
-    .replace(/^\. \.\/(\w+\.sh)$/gm, (line, name) => read(name))
+    .replace(/^\. \.\/([\w-]+\.sh)$/gm, (line, name) => read(name))
     .replace(/^ +cp \.\/ucode\/.*$/m, () => ucodeWriters.join('\n'))
 )
 const installScript = read('install.sh')

@@ -104,5 +104,5 @@ prepare_ram() {
   forget_facts
   AGENT_CHECKSUM=$(checksum "$0")
   read -r BOOT_ID <"$ROOT/proc/sys/kernel/random/boot_id"
-  [ ! -f "$RAM/position" ] || read -r SEQUENCE LOG_CURSOR <"$RAM/position"
+  [ ! -f "$RAM/position" ] || read -r SEQUENCE LAST_LOG_ID <"$RAM/position"
 }

@@ -44,7 +44,7 @@ print_envelope() {
   describe_config
   find_bans
   field_from bans "$BANS_FILE"
-  field_from uncut "$RAM/uncut"
+  field_from uncut "$RAM/block-failure"
   print_file "$RAM/lists"
   describe_trial
 }

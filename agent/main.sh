@@ -19,7 +19,7 @@ INTERVAL_S=10
 . ./queue.sh
 . ./exchange.sh
 . ./bans.sh
-. ./cuts.sh
+. ./router-blocks.sh
 . ./uci.sh
 . ./files.sh
 . ./downtime.sh
@@ -72,7 +72,7 @@ show_status() {
   echo "Server: $SERVER"
   echo "Last contact: $(cat "$RAM/contact" 2>/dev/null || echo none)"
   describe_config
-  field_from "Clients on a cable are not cut off:" "$RAM/uncut"
+  field_from "Clients on a cable are not cut off:" "$RAM/block-failure"
   ! grep -qs ^unsaved "$RAM/lists" || echo "A domain list does not fit on flash, and is kept in RAM."
   ! grep -qs ^missing "$RAM/lists" || echo "A domain list is not enforced until the server sends it."
   ! lacks_clock || echo "The time is unknown, so scheduled downtime is not enforced."

@@ -19,12 +19,12 @@ queue_report() {
   SEQUENCE=$((SEQUENCE + 1))
   file=$RAM/queue/$((NAME_BASE + SEQUENCE)).report
   if take_report "$SEQUENCE" && gzip <"$RAM/report" >"$RAM/report.gz" && mv "$RAM/report.gz" "$file"; then
-    read -r LOG_CURSOR <"$RAM/log-end"
+    read -r LAST_LOG_ID <"$RAM/log-end"
     HAS_REPORTED=1
   else
     forget_facts
   fi
-  echo "$SEQUENCE $LOG_CURSOR" >"$RAM/position"
+  echo "$SEQUENCE $LAST_LOG_ID" >"$RAM/position"
 
   set -- "$RAM/queue/"*.report
   [ $# -ge "$PACK_SIZE" ] || return 0

@@ -1,7 +1,7 @@
 # shellcheck shell=dash
 # Reading the device. ucode/report.uc asks ubus, and takes the rest from files made here.
 
-LOG_CURSOR=-1
+LAST_LOG_ID=-1
 PROBE_PID=
 LISTENER_PID=
 LISTENER_RETRY_S=60
@@ -32,7 +32,7 @@ take_report() {
   print_tunnels >"$RAM/tunnels"
   read_original_settings
   {
-    run_ucode report "$ROOT" "$RAM" "$1" "$LOG_CURSOR" || return
+    run_ucode report "$ROOT" "$RAM" "$1" "$LAST_LOG_ID" || return
     print_file "$RAM/probe"
     ! lacks_clock || echo @no-clock
   } >"$RAM/report"

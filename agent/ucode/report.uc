@@ -7,7 +7,7 @@ const shapes = require('shapes');
 const ROOT = ARGV[0];
 const RAM = ARGV[1];
 const SEQUENCE = ARGV[2];
-const LOG_CURSOR = int(ARGV[3]);
+const LAST_LOG_ID = int(ARGV[3]);
 
 const UPTIME = split(fs.readfile(`${ROOT}/proc/uptime`), ' ')[0];
 const accessPoints = services.accessPoints();
@@ -109,7 +109,7 @@ function noteRadarWait(line) {
 function printLog() {
   const read = (lines) =>
     services.call('log', 'read', { lines, stream: false })?.log;
-  const log = require('syslog')(read, LOG_CURSOR);
+  const log = require('syslog')(read, LAST_LOG_ID);
   if (log.lost || length(log.lines) > 0) {
     printf('@log%s\n%J\n', log.lost ? ' lost' : '', { log: log.lines });
   }

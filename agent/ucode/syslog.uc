@@ -27,11 +27,11 @@ function isUnderstood(text) {
   return match(text, hostapdLine) != null;
 }
 
-/** `{ lines, lost, end }` after the id `cursor`. `read(count)` gives the newest lines. */
-return (read, cursor) => {
-  const end = read(1)?.[0]?.id ?? cursor;
+/** `{ lines, lost, end }` after the id `lastId`. `read(count)` gives the newest lines. */
+return (read, lastId) => {
+  const end = read(1)?.[0]?.id ?? lastId;
   // Ids start again when logd does.
-  const after = end < cursor ? -1 : cursor;
+  const after = end < lastId ? -1 : lastId;
   if (end == after) return { lines: [], lost: false, end };
   const fresh = filter(
     read(end - after + MARGIN) ?? [],

@@ -2,16 +2,16 @@
 # Stops banned clients at the router, which a ban on Wi-Fi cannot do for those on
 # a cable. The table is our own, so it needs no trial and outlasts fw4's reloads.
 
-CUT_TABLE='inet sitewave'
+BLOCK_TABLE='inet sitewave'
 
-# Writes the table to $RAM/cuts, and fails if it is the same as before.
+# Writes the table to $RAM/block-table, and fails if it is the same as before.
 # - All that comes from the internet bears a gateway's MAC, so that is left out.
 # - A packet on its way to a client has no MAC yet. A client can claim any
 #   address, so each holds only on the interface where it did.
 # - The chain is ahead of fw4's, which offloads and accepts open connections before any rule.
-write_cut_table() {
+write_block_table() {
   { ip -4 route show; ip -6 route show; } >"$RAM/routes"
-  awk -v table="$CUT_TABLE" -v file="$RAM/cuts" '
+  awk -v table="$BLOCK_TABLE" -v file="$RAM/block-table" '
     function refuse(what, values) {
       if (values == "") return ""
       what = "    " what " { " values " } "
@@ -25,7 +25,7 @@ write_cut_table() {
     END {
       for (mac in banned) macs = macs mac ", "
       for (place in owner) if (owner[place] in banned) places[place ~ /:/] = places[place ~ /:/] place ", "
-      text = "table " table "\ndelete table " table "\ntable " table " {\n  chain cut {\n"
+      text = "table " table "\ndelete table " table "\ntable " table " {\n  chain blocks {\n"
       text = text "    type filter hook forward priority filter - 2;\n" refuse("ether saddr", macs)
       text = text refuse("oifname . ip daddr", places[0]) refuse("oifname . ip6 daddr", places[1]) "  }\n}\n"
       while ((getline line <file) > 0) before = before line "\n"
@@ -41,27 +41,27 @@ recall_offloaded() {
   ! nft list flowtables | grep -q flowtable || fw4 reload
 }
 
-lift_cuts() {
-  nft delete table "$CUT_TABLE" 2>/dev/null
-  rm -f "$RAM/cuts" "$RAM/uncut"
+lift_router_blocks() {
+  nft delete table "$BLOCK_TABLE" 2>/dev/null
+  rm -f "$RAM/block-table" "$RAM/block-failure"
 }
 
-# A failure is kept in $RAM/uncut for the server, and tried again.
-enforce_cuts() {
+# A failure is kept in $RAM/block-failure for the server, and tried again.
+block_at_router() {
   local errors
   has_program nft || return 0
   if [ ! -s "$RAM/banned" ]; then
-    [ ! -f "$RAM/cuts" ] || lift_cuts
+    [ ! -f "$RAM/block-table" ] || lift_router_blocks
     return 0
   fi
   # Stopping or flushing the firewall deletes every table.
-  if ! write_cut_table && [ ! -f "$RAM/uncut" ]; then
-    ! nft list table "$CUT_TABLE" >/dev/null 2>&1 || return 0
+  if ! write_block_table && [ ! -f "$RAM/block-failure" ]; then
+    ! nft list table "$BLOCK_TABLE" >/dev/null 2>&1 || return 0
   fi
-  if errors=$({ nft -f "$RAM/cuts" && recall_offloaded; } 2>&1); then
-    rm -f "$RAM/uncut"
+  if errors=$({ nft -f "$RAM/block-table" && recall_offloaded; } 2>&1); then
+    rm -f "$RAM/block-failure"
   else
     errors=${errors#*Error: }
-    printf '%.200s\n' "${errors:-no reason given}" | head -n 1 >"$RAM/uncut"
+    printf '%.200s\n' "${errors:-no reason given}" | head -n 1 >"$RAM/block-failure"
   fi
 }

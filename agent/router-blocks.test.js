@@ -127,7 +127,7 @@ const FIREWALL = `table inet fw4 {
 const AGENT = fileURLToPath(new URL('.', import.meta.url))
 
 // One turn of the agent, with a MAC that is blocked and one that is in its downtime.
-const ENFORCE = `cd "$1"; for part in bans cuts downtime report; do . ./$part.sh; done
+const ENFORCE = `cd "$1"; for part in bans router-blocks downtime report; do . ./$part.sh; done
   RAM=/run FLASH=/run
   has_program() { :; }; run_ucode() { :; }; config_part() { :; }
   printf 'token\\n%s\\n' "$2" >/run/bans
