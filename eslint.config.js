@@ -98,9 +98,21 @@ export default [
     }
   },
   {
-    // Temporary: the list of drivers is yet to be handed in from the top.
-    files: ['server/controllers/drivers.js'],
-    rules: { 'sitewave/imports-point-down': 'off' }
+    // A driver only translates. What it needs of stored data is handed to it.
+    files: ['server/drivers/**'],
+    ignores: ['**/*.test.js', '**/testing/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'Identifier[name=/^(db|trx)$/]',
+          ':matches(ImportDeclaration, ImportExpression) > Literal[value=/^knex|\\W(db|accounts|inventory|history|network)\\u002F/]'
+        ].map((selector) => ({
+          selector,
+          message: 'A driver runs no SQL. See docs/drivers.md.'
+        }))
+      ]
+    }
   },
   {
     files: ['rules/**', 'simulator/**'],

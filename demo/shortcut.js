@@ -9,8 +9,10 @@ export function createShortcut({ clock, equipment, live }, everyMs) {
   async function post(path, text) {
     const request = readRequest(text)
     const { device } = await equipment.identify(request.key)
-    const read = (cursor) => {
-      const taken = takeReports(request, cursor, { receivedAt: clock.now() })
+    const read = (driverState) => {
+      const taken = takeReports(request, driverState, {
+        receivedAt: clock.now()
+      })
       for (const each of taken.observations) each.intervalS = everyMs / 1000
       return taken
     }

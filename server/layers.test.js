@@ -52,3 +52,19 @@ test('imports that point down or stay in a layer pass, as do those of tests', as
     assert.equal(await complaints(file, `import '${specifier}'`), '', file)
   }
 })
+
+test('a driver can reach neither the database nor the code that queries it', async () => {
+  for (const code of [
+    "export const list = ({ db }) => db('ssids')",
+    "export const list = (services) => services.db('ssids')",
+    "import '#server/platform/db/bulk.js'",
+    "import '../../inventory/devices.js'",
+    "await import('#server/network/configuration.js')"
+  ]) {
+    assert.match(
+      await complaints('drivers/acme/new.js', code),
+      /^A driver runs no SQL/,
+      code
+    )
+  }
+})

@@ -19,7 +19,7 @@ const ROUTE_SETS = [
   [timeline, []],
   [network, ['vault', 'live', 'timeline', 'supportFor']],
   [controllers, ['settings', 'log', 'db', 'clock', 'vault', 'authority', 'urls', 'equipment', 'series', 'timeline', 'live', 'controllers']],
-  [openwrt, ['settings', 'log', 'db', 'clock', 'vault', 'authority', 'urls', 'equipment', 'live']],
+  [openwrt, ['settings', 'log', 'clock', 'authority', 'urls', 'equipment', 'live', 'fleet']],
   [management, ['clock', 'vault', 'authority', 'urls', 'series', 'timeline', 'live', 'supportFor', 'controllers']],
   [link, ['vault', 'authority', 'urls', 'timeline']],
   [ssh, ['live', 'controllers', 'sshConsole']],

@@ -1,11 +1,14 @@
 import { mkdirSync } from 'node:fs'
 import { HOUR } from '#rules/time.js'
 import { createGoogle } from './accounts/google/provider.js'
-import { createControllers } from './controllers/index.js'
+import { createControllers, createFleet } from './controllers/index.js'
+import { driver as openwrt } from './drivers/openwrt/index.js'
+import { driver as unifi } from './drivers/unifi/index.js'
 import { createLive } from './history/live/index.js'
 import { createSeries } from './history/telemetry/index.js'
 import { createTimeline } from './history/timeline/index.js'
 import { createEquipment } from './inventory/equipment.js'
+import { driver as sitewave } from './link/backend/index.js'
 import { createSshConsole } from './link/ssh/console/service.js'
 import { removeKeysAddedBy } from './link/ssh/key-routes.js'
 import { keepScheduleLog } from './network/schedules/log.js'
@@ -18,6 +21,8 @@ import { openVault } from './platform/db/vault.js'
 import { webBuildId } from './platform/http/web-app.js'
 import { createLog } from './platform/log.js'
 import { openAuthority } from './platform/tls/authority.js'
+
+export const DRIVERS = { builtIn: openwrt, local: [sitewave, unifi] }
 
 /** Builds each service from the ones that it names. A lower layer gets only single functions of a higher one. */
 async function wire({ settings, clock, log, db }) {
@@ -39,19 +44,23 @@ async function wire({ settings, clock, log, db }) {
     clock,
     recordEvents: timeline.record
   })
-  const controllers = createControllers({
-    settings,
-    log,
-    db,
-    clock,
-    vault,
-    authority,
-    urls,
-    equipment,
-    series,
-    timeline,
-    live
-  })
+  const fleet = createFleet({ db, clock, vault, live })
+  const controllers = createControllers(
+    {
+      settings,
+      log,
+      db,
+      clock,
+      vault,
+      authority,
+      urls,
+      equipment,
+      series,
+      timeline,
+      live
+    },
+    DRIVERS
+  )
   /** What a site's controller can do, and which edits it would not apply. */
   const supportFor = async (query, site) =>
     (await controllers.ofSites(query, [site])).get(site.id)
@@ -74,7 +83,7 @@ async function wire({ settings, clock, log, db }) {
   return {
     ...{ settings, clock, log, db, vault, authority, clockWatch, webBuild },
     ...{ urls, jobs, google, equipment, series, timeline, live, supportFor },
-    ...{ controllers, sshConsole, metrics },
+    ...{ fleet, controllers, sshConsole, metrics },
     removeSshKeysAddedBy: removeKeysAddedBy,
     async close() {
       for (const service of [jobs, controllers, sshConsole, live]) {

@@ -25,6 +25,7 @@ const TIMELINE_PARAMS = ['range', 'from', 'to', 'at', 'event', 'show']
  * pane     on a wide screen it opens beside its parent
  * needs    a permission from rules/roles.js
  * edits    the permission that its changes need; a site's `limits` on it are explained
+ * capability  what the site's controller must be able to do for it to have anything to show
  * access   'guest' (signed out only) or 'anyone'; by default, signed in only
  */
 export const routes = [
@@ -104,6 +105,7 @@ export const routes = [
     group: 'site',
     icon: Funnel,
     edits: 'filters.edit',
+    capability: 'filters',
     load: () => import('views/Filters')
   },
   {
@@ -120,6 +122,7 @@ export const routes = [
     group: 'site',
     icon: Shield,
     edits: 'firewall.edit',
+    capability: 'firewall',
     load: () => import('views/Firewall')
   },
   {
@@ -128,6 +131,7 @@ export const routes = [
     group: 'site',
     icon: Lock,
     edits: 'vpn.edit',
+    capability: 'vpn',
     load: () => import('views/Vpn')
   },
   {

@@ -1,6 +1,7 @@
 import { TEST_STEPS } from '#rules/controller-address.js'
 import { CREDENTIAL_SCHEMAS } from '#rules/schemas/controller.js'
 import {
+  capabilitiesAnswer,
   controllerErrorAnswer,
   controllerStatusAnswer
 } from '#server/inventory/answers.js'
@@ -38,7 +39,8 @@ export const builtInAnswer = named(
     name: text(),
     host: text(),
     port: integer(),
-    status: controllerStatusAnswer
+    status: controllerStatusAnswer,
+    capabilities: capabilitiesAnswer
   }
 )
 
@@ -51,6 +53,7 @@ export const controllerAnswer = named('Controller', 'A local controller', {
   port: integer(),
   product,
   version: text().allow(null),
+  capabilities: capabilitiesAnswer.allow(null),
   fingerprint,
   credentialKinds,
   allowChanges: boolean(

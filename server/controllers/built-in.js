@@ -11,7 +11,8 @@ function presentBuiltIn({ services }) {
     name: 'Built in',
     host: hostname,
     port: Number(port || 443),
-    status: 'online'
+    status: 'online',
+    capabilities: services.controllers.capabilitiesOf(null)
   }
 }
 

@@ -17,8 +17,12 @@ import { isDifferent, versionOf } from './sessions.js'
 
 const TEST_LIMIT_MS = 9000
 
-const NOT_A_CONTROLLER =
-  'A web server answered, but it is neither Sitewave nor UniFi Network. For Sitewave, use its controller port: 7443 unless TLS_PORT is set.'
+function notAController({ services }) {
+  const labels = services.controllers.drivers.map(({ label }) => label)
+  return unreachable(
+    `A web server answered, but it is neither ${labels.join(' nor ')}. For Sitewave, use its controller port: 7443 unless TLS_PORT is set.`
+  )
+}
 
 const asks = (needs, message) =>
   new ControllerFailure('question', message, { needs })
@@ -35,7 +39,7 @@ async function recognise(test) {
     const traits = await driver.recognise(test.connection)
     if (traits) return Object.assign(test, { driver, traits })
   }
-  throw unreachable(NOT_A_CONTROLLER)
+  throw notAController(test)
 }
 
 async function checkIdentity(test, { identity }) {
@@ -77,7 +81,7 @@ function checkCertificate(test) {
     if (certificate.publiclyTrusted) test.fingerprint = null
     return
   }
-  if (!test.fingerprint) throw unreachable(NOT_A_CONTROLLER)
+  if (!test.fingerprint) throw notAController(test)
   if (fingerprint || known?.product) throw certificateChanged()
   throw asks('fingerprint', "Approve the controller's certificate to continue")
 }

@@ -68,3 +68,33 @@ export function asFailure(error, log) {
     "Its answer could not be used. The server's log has the cause."
   )
 }
+
+/** The controller works, but one thing cannot be done. Everything else carries on. */
+export const refused = (message, details) =>
+  new ControllerFailure('refused', message, details)
+
+export const isRefusal = (error) => error?.kind === 'refused'
+
+const nullFor = (kind) => (promise) =>
+  promise.catch((error) => {
+    if (error.kind === kind) return null
+    throw error
+  })
+
+/** Null in place of something that this controller does not have or allow. */
+export const unlessRefused = nullFor('refused')
+
+/** Null in place of an answer that was too slow or too large, where the rest must go on. */
+export const unlessUnreachable = nullFor('unreachable')
+
+export const ifPossible = (promise) => unlessUnreachable(unlessRefused(promise))
+
+/** Why `work` was refused, or null if it succeeded. */
+export const reasonAgainst = (work) =>
+  work.then(
+    () => null,
+    (error) => {
+      if (isRefusal(error)) return error.message
+      throw error
+    }
+  )

@@ -1,2 +1,3 @@
 export { controllerRoutes as routes } from './routes.js'
+export { createFleet } from './fleet.js'
 export { createControllers } from './service.js'

@@ -10,7 +10,7 @@ export async function passOn({ services, db, site, now }, action, details) {
   const controller = await db('controllers')
     .where({ id: site.controllerId })
     .first()
-  if (!controllers.driverOf(controller)?.actsAtOnce) return
+  if (!controllers.capabilitiesOf(controller)?.actsAtOnce) return
   // One request may pass on several things, and they share its time.
   const leftMs = Math.max(0, now + CONTROLLER_WAIT_MS - services.clock.now())
   await controllers.withSession(

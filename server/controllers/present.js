@@ -16,6 +16,7 @@ export async function presentControllers({ db, now, services }, rows) {
     )
     .orderBy('name')
     .select('id', 'name', 'controllerId')
+  const { capabilitiesOf } = services.controllers
   return rows.map((row) => ({
     id: row.id,
     accountId: row.accountId,
@@ -25,10 +26,11 @@ export async function presentControllers({ db, now, services }, rows) {
     port: row.port,
     product: row.product,
     version: row.version,
+    capabilities: capabilitiesOf(row),
     fingerprint: row.fingerprint,
     credentialKinds: JSON.parse(row.traits)?.credentials ?? [],
     // Null where changes need no switch.
-    allowChanges: services.controllers.driverOf(row)?.startsReadOnly
+    allowChanges: capabilitiesOf(row)?.startsReadOnly
       ? Boolean(row.allowChanges)
       : null,
     status: row.status,

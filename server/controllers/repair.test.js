@@ -199,8 +199,8 @@ test('what a site cannot do is refused with the reason, until changes are on', a
       password: '12345678'
     })
   assert.deepEqual(
-    [site.limits, site.unserved],
-    [{ 'wifi.edit': 'Plain is read-only' }, ['vpn.edit']]
+    [site.limits, site.capabilities.filters, site.capabilities.vpn],
+    [{ 'wifi.edit': 'Plain is read-only' }, true, false]
   )
   const { status, body } = await addSsid('Staff')
   assert.deepEqual([status, body.message], [409, 'Plain is read-only'])

@@ -1,6 +1,5 @@
 import { conflict } from '#server/platform/http/errors.js'
 import { within } from './deadline.js'
-import { DRIVERS } from './drivers.js'
 import { asFailure } from './failures.js'
 import { limitsOf } from './limits.js'
 import { refusalFor } from './replies.js'
@@ -11,12 +10,20 @@ import { canSync } from './sync.js'
 
 const ANSWER_LIMIT_MS = 9000
 
-/** Local controllers: their sessions, their syncing, and what they mean for a site. */
-export function createControllers(services) {
+/**
+ * Local controllers: their sessions, their syncing, and what they mean for a site.
+ * `builtIn` is the driver of sites that have none, and `local` lists the other drivers.
+ */
+export function createControllers(services, { builtIn, local }) {
   const { db, log } = services
-  const drivers = [...DRIVERS]
+  const drivers = [...local]
   const driverOf = (controller) =>
-    drivers.find(({ product }) => product === controller?.product)
+    controller
+      ? drivers.find(({ product }) => product === controller.product)
+      : builtIn
+  /** Null for a controller that was never reached. */
+  const capabilitiesOf = (controller) =>
+    driverOf(controller)?.capabilities(controller) ?? null
   const sessions = createSessions(services, driverOf)
   const scheduler = createScheduler(services, { sessions, driverOf })
 
@@ -35,29 +42,29 @@ export function createControllers(services) {
     }
   }
 
-  /** For each site's id: its `controller` row if any, its `limits` and what is `unserved`. */
+  /** For each site's id: its `controller` row if any, its `limits` and its `capabilities`. */
   async function ofSites(query, sites) {
     const ids = new Set(sites.flatMap((site) => site.controllerId ?? []))
     const rows = ids.size
       ? await query('controllers').whereIn('id', [...ids])
       : []
     const byId = new Map(rows.map((row) => [row.id, row]))
-    const standingOf = (site) => {
+    const supportOf = (site) => {
       const controller = byId.get(site.controllerId)
-      const driver = driverOf(controller)
       return {
         controller,
-        limits: limitsOf(site, controller, driver),
-        unserved: driver?.unserved ?? []
+        limits: limitsOf(site, controller, driverOf(controller)),
+        capabilities: capabilitiesOf(controller)
       }
     }
-    return new Map(sites.map((site) => [site.id, standingOf(site)]))
+    return new Map(sites.map((site) => [site.id, supportOf(site)]))
   }
 
   return {
     ...scheduler,
     drivers,
     driverOf,
+    capabilitiesOf,
     adoptSession: sessions.adopt,
     withSession,
     ofSites

@@ -1,5 +1,6 @@
 import { BANDS } from '#rules/channels.js'
 import { roleAnswer } from '#server/accounts/answers.js'
+import { capabilitiesSchema } from '#server/contracts/capabilities.js'
 import {
   arrayOf,
   boolean,
@@ -25,6 +26,12 @@ export const wanStatusAnswer = named(
   'WanStatus',
   'Whether the internet answers. A site that has fallen silent is down.',
   oneOf(['up', 'degraded', 'down'])
+)
+
+export const capabilitiesAnswer = named(
+  'Capabilities',
+  'What a controller can do',
+  capabilitiesSchema.prefs({ presence: 'required' })
 )
 
 export const controllerStatusAnswer = named(
@@ -75,7 +82,7 @@ export const siteAnswer = named('Site', 'A place with a network', {
     text(),
     'For each permission that cannot be used here, the reason'
   ),
-  unserved: arrayOf(text()),
+  capabilities: capabilitiesAnswer,
   name: text(),
   timezone: text('An IANA name, such as Europe/Berlin'),
   country: text('An ISO 3166 code, which decides the legal channels'),

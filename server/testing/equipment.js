@@ -56,7 +56,7 @@ export async function callingDevice(server, owner, site, options = {}) {
     }
     await live.record((await identify()).device, () => ({
       observations: [observation],
-      cursor: {}
+      driverState: {}
     }))
   }
 

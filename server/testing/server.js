@@ -1,6 +1,8 @@
+import assert from 'node:assert/strict'
 import { mkdtempSync, rmSync } from 'node:fs'
 import os from 'node:os'
 import path from 'node:path'
+import { checkObservations } from '#server/contracts/testing/check.js'
 import { readSettings } from '#server/platform/settings.js'
 import { startServer } from '#server/start.js'
 import { createMigratedDatabase } from './database.js'
@@ -88,7 +90,18 @@ export async function startTestServer({
   )
   settings.commitWindowMs = commitWindowMs
   settings.passwordCost = CHEAP_PASSWORD_COST
-  let running = await startServer(settings, { clock, log })
+  const contractFaults = new Set()
+  async function start(changes) {
+    const started = await startServer(
+      { ...settings, ...changes },
+      { clock, log }
+    )
+    // Benchmarks use this server too, and must not pay for the check.
+    if (process.env.NODE_TEST_CONTEXT)
+      checkObservations(started.services.live, contractFaults)
+    return started
+  }
+  let running = await start()
   const { url, deviceUrl } = running
   // A restart comes back on the same ports.
   settings.port = running.ports.people
@@ -98,18 +111,20 @@ export async function startTestServer({
     url,
     deviceUrl,
     settings,
+    contractFaults,
     get services() {
       return running.services
     },
     ...peopleHelpers(url),
     stop: () => running.close(),
     async start(changes) {
-      running = await startServer({ ...settings, ...changes }, { clock, log })
+      running = await start(changes)
     },
     async close() {
       await running.close()
       await database.drop()
       rmSync(dataDir, { recursive: true, force: true })
+      assert.equal([...contractFaults].join('\n'), '')
     }
   }
 }

@@ -90,10 +90,9 @@ test('a read-only site says why, and offers no edit', async () => {
 test('a tab that UniFi cannot serve says so', async () => {
   const site = aSite({
     controller: aController(),
-    limits: { 'wifi.edit': 'Open UniFi to change it.' },
-    unserved: ['wifi.edit']
+    limits: { 'vpn.edit': 'Open UniFi to change it.' }
   })
-  await launchAt('Wifi', { sites: [site] })
+  await launchAt('Vpn', { sites: [site] })
   await expectText('Managed in UniFi')
 })
 

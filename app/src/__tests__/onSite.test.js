@@ -41,7 +41,7 @@ test('an SSH key is added from the clipboard and removed; options are refused', 
 
 test('a UniFi controller says that it takes no keys', async () => {
   await launchAtController('unifi')
-  await expectText(/cannot install SSH keys on a UniFi/)
+  await expectText(/cannot install SSH keys on this .* in UniFi/)
   expect(screen.queryByRole('button', { name: 'Add SSH key' })).toBeNull()
 })
 

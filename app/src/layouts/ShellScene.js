@@ -5,7 +5,7 @@ import { View } from 'react-native'
 
 import { ScreenVisible, useSites } from 'api'
 import {
-  isUnserved,
+  isManagedElsewhere,
   ManagedElsewhere
 } from 'components/controllers/ManagedElsewhere'
 import { SiteBanner } from 'components/controllers/SiteBanner'
@@ -47,7 +47,7 @@ function Admitted({ route, params, site, placement, sites }) {
     )
   }
   if (!mayOpen(route, user, site)) return <Refusal status={403} />
-  if (isUnserved(route, site))
+  if (isManagedElsewhere(route, site))
     return <ManagedElsewhere route={route} site={site} />
   return (
     <>

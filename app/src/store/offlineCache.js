@@ -12,7 +12,7 @@ import { ignoreStorageFailure } from './remembered'
 export const KEPT_FOR_MS = 7 * 24 * 3600_000
 const KEY = 'sitewave.cache'
 // Raise it when the shape of a kept answer changes.
-const FORMAT = 1
+const FORMAT = 2
 const SAVE_EVERY_MS = 3000
 // Android reads no stored value over 2 MB.
 const MOST_ANSWERS = 40

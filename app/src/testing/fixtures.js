@@ -26,13 +26,42 @@ export const aUser = (fields) => ({
   ...fields
 })
 
+const UNIFI = {
+  filters: false,
+  firewall: false,
+  vpn: false,
+  ports: false,
+  sixGhzChannels: false,
+  createsVlans: false,
+  blocksAtRouter: false,
+  installLine: false,
+  sshKeys: false,
+  ownHistory: false,
+  startsReadOnly: true,
+  actsAtOnce: true,
+  needsUpgrade: []
+}
+
+const OPENWRT = {
+  ...UNIFI,
+  ...{ filters: true, firewall: true, vpn: true, ports: true },
+  ...{ sixGhzChannels: true, createsVlans: true, blocksAtRouter: true },
+  ...{ installLine: true, startsReadOnly: false, actsAtOnce: false }
+}
+
+export const CAPABILITIES = {
+  unifi: UNIFI,
+  openwrt: OPENWRT,
+  sitewave: { ...OPENWRT, sshKeys: true, ownHistory: true }
+}
+
 export const aSite = (fields) => ({
   id: SITE_ID,
   accountId: ACCOUNT_ID,
   controllerId: 'built-in',
   controller: null,
   limits: {},
-  unserved: [],
+  capabilities: fields?.controller?.capabilities ?? OPENWRT,
   name: 'Warehouse',
   timezone: 'Europe/Berlin',
   country: 'DE',
@@ -60,6 +89,7 @@ export const aController = (fields) => ({
   port: 8443,
   product: 'unifi',
   version: '9.0.114',
+  capabilities: CAPABILITIES[fields?.product ?? 'unifi'],
   fingerprint: FINGERPRINT,
   credentialKinds: ['apiKey', 'password'],
   allowChanges: false,

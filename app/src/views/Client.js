@@ -7,7 +7,7 @@ import {
   makerOf
 } from 'components/clients/ClientCells'
 import { ClientFacts } from 'components/clients/ClientFacts'
-import { CutNotice } from 'components/clients/CutNotice'
+import { WiredBlockNotice } from 'components/clients/WiredBlockNotice'
 import { useClientActions } from 'components/clients/useClientActions'
 import { SubjectTimeline } from 'components/timeline'
 import { Button, Menu, Page, QueryState, Row, Text } from 'components/ui'
@@ -57,7 +57,7 @@ export default function Client() {
       <QueryState query={query}>
         {() => (
           <>
-            <CutNotice client={client} />
+            <WiredBlockNotice client={client} />
             <ClientFacts client={client} />
             <SubjectTimeline kind="client" siteId={siteId} id={client.mac} />
           </>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { api, exportCsv, useDevices } from 'api'
 import { AddButton, filterOf, TwoLines, useCan } from 'components/common'
+import { brandOf } from 'components/controllers/words'
 import {
   DeviceCard,
   DeviceName,
@@ -75,9 +76,8 @@ export default function Devices() {
   const devices = useDevices(site.id, state.params)
   const { menuOf, bulkActions, dialog } = useDeviceActions()
 
-  const context = site.controller?.product
-  // UniFi discovers its devices, so there is nothing to install.
-  const mayInstall = mayManage && context !== 'unifi'
+  const { installLine } = site.capabilities
+  const mayInstall = mayManage && installLine
   const adding = mayManage && add
   const close = () => setParams({ add: undefined })
   const addButton = (label) => (
@@ -138,7 +138,8 @@ export default function Devices() {
             icon={Router}
             title={t('empty.title')}
             message={t(mayManage ? 'empty.message' : 'empty.askOwner', {
-              context
+              context: installLine ? undefined : 'discovered',
+              brand: brandOf(t, site.controller)
             })}
             action={mayInstall && addButton(t('empty.action'))}
           />

@@ -2,6 +2,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { SITE_EDITS } from '#rules/roles.js'
+import { capabilitiesSchema } from '#server/contracts/capabilities.js'
+import { assertFits } from '#server/contracts/testing/check.js'
 import { manualClock, startTestServer } from '#server/testing/server.js'
 import { importSites, linkController } from './link.js'
 import { startRelay } from './relay.js'
@@ -95,15 +97,19 @@ export function driverContract(start) {
     assert.equal((await owner.get('/sites')).total, 2)
   })
 
-  test('names its limits by known permissions', async (t) => {
-    const { owner, site } = await linked(t)
-    const { limits, unserved } = await owner.get(`/sites/${site.id}`)
+  test('names its limits by known permissions, and gives one for all that it cannot apply', async (t) => {
+    const { owner, site, path } = await linked(t)
+    const { limits, capabilities } = await owner.get(`/sites/${site.id}`)
+    assertFits(capabilitiesSchema, capabilities)
+    assert.deepEqual((await owner.get(path)).capabilities, capabilities)
     assert.deepEqual(
       Object.keys(limits).filter((key) => !SITE_EDITS.includes(key)),
       []
     )
     assert.deepEqual(
-      unserved.filter((permission) => !limits[permission]),
+      ['filters', 'firewall', 'vpn', 'ports'].filter(
+        (name) => !capabilities[name] && !limits[`${name}.edit`]
+      ),
       []
     )
   })

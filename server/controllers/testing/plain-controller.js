@@ -6,6 +6,7 @@ import {
   createAuthority,
   issueCertificate
 } from '#server/platform/tls/authority.js'
+import { declareCapabilities } from '#server/contracts/capabilities.js'
 import { credentialsRefused, throttled, unreachable } from '../failures.js'
 
 export const API_KEY = 'the right key'
@@ -18,8 +19,8 @@ export const plainDriver = {
   label: 'Plain',
   pins: 'certificate',
   syncEveryMs: 5000,
-  startsReadOnly: true,
-  unserved: ['vpn.edit'],
+  capabilities: () =>
+    declareCapabilities({ startsReadOnly: true, filters: true }),
   limits: ({ allowChanges }) =>
     allowChanges ? {} : { 'wifi.edit': 'Plain is read-only' },
 

@@ -3,10 +3,8 @@ import { normalizeMac } from '#rules/mac.js'
 import { SECOND } from '#rules/time.js'
 import { program } from '#agent/bundle.js'
 import { invalid, notFound } from '#server/platform/http/errors.js'
-import { fleetSize } from './caches.js'
 import { fileOf, reconcile } from './configure.js'
 import { secondsToNextReport } from './pacing.js'
-import { awaitedDevice } from './others.js'
 import { chooseProbeHost } from './probe.js'
 import { isOvertaken, takeReports } from './reports.js'
 
@@ -45,13 +43,13 @@ export async function answerEnrolment(services, request, arrival) {
 async function answerAdopted(services, known, request, arrival) {
   const { device, site } = known
   const context = { ...arrival, siteHost: site.probeHost }
-  const cursor = await services.live.record(
+  const state = await services.live.record(
     device,
     (stored) => takeReports(request, stored, context),
     // A backlog comes one request at a time, so it must not wait for company.
     { urgent: request.reports.length > 1 }
   )
-  const stable = cursor?.stable
+  const stable = state?.stable
   const fields = {
     status: 'adopted',
     ack: request.reports.at(-1)?.sequence,
@@ -59,10 +57,10 @@ async function answerAdopted(services, known, request, arrival) {
     refresh: !stable?.factsAreCurrent,
     probe:
       stable && chooseProbeHost(stable.facts, stable.probes, site.probeHost),
-    awaited: await awaitedDevice(services, device, request)
+    awaited: await services.fleet.awaitedDevice(device, request.rewiredS)
   }
   // Nobody waits for the answer to a request that was overtaken, and its news is stale.
-  if (!cursor || isOvertaken(request, cursor)) return { fields }
+  if (!state || isOvertaken(request, state)) return { fields }
 
   const sections = stable.factsAreCurrent
     ? await reconcile(services, known, request, stable.facts)
@@ -74,8 +72,8 @@ async function answerAdopted(services, known, request, arrival) {
   )
   fields.next = secondsToNextReport({
     deviceId: device.id,
-    fleetSize: await fleetSize(services),
-    takenAt: cursor.at,
+    fleetSize: await services.fleet.size(),
+    takenAt: state.at,
     now: services.clock.now()
   })
   fields.restart = (await services.equipment.takeCommand(device)) === 'restart'

@@ -1,4 +1,5 @@
-// Facts arrive only when they change, so the cursor keeps what is needed of them. Never raw text.
+// A device's facts are what seldom changes about it, such as its board, radios and interfaces.
+// They arrive only when they change, so the driver state keeps what is needed. Never raw text.
 import { BANDS } from '#rules/channels.js'
 import { parseBoard, parseHardware } from './parse/board.js'
 import { parseLeases, parseNeighbours, parseSoleMacs } from './parse/hosts.js'

@@ -148,7 +148,7 @@ function describeWan(wan, { links, probe, seenAddress }) {
 
 /**
  * Returns the observation, and the `recentLog` and `memory` that the next report needs.
- * `previous` is the cursor, or null at the first report of a boot.
+ * `previous` is the driver state, or null at the first report of a boot.
  */
 export function observe(report, context) {
   const { at, bootId, facts, previous, seenAddress } = context

@@ -94,7 +94,7 @@ describe('radios and stations', () => {
     assert.equal(ports.length, 2)
   })
 
-  test('the cursor holds no password', () => {
+  test('the driver state holds no password', () => {
     const device = observer()
     const { uci } = accessPoint()
     device.next(

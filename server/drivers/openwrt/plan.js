@@ -4,7 +4,7 @@
 // find the one at fault. The device keeps what it last applied of a feature that fails.
 import { digest } from './names.js'
 import { FEATURES } from './render/index.js'
-import { NOTHING } from './wish.js'
+import { NOTHING } from './desired.js'
 
 const NO_REASON = 'The device gave no reason'
 
@@ -20,6 +20,9 @@ export function splitToken(token = '') {
 
 const UNTOUCHED = Object.fromEntries(FEATURES.map((name) => [name, NOTHING]))
 
+/** A feature's progress is stored with its failed try under this key. */
+export const storedTry = (progress) => progress?.setback
+
 /** Feature to its token, for those that the device's last failure tried to change. */
 function lastTried(request, applied) {
   const failed = Object.entries(splitToken(request.failed) ?? {})
@@ -34,10 +37,11 @@ const deservesRetry = (known, { request, occasion }) =>
   request.interrupted ? !known : known && known.occasion !== occasion
 
 /**
- * `{ mark, occasion, reason }` if this very content has failed. Without a reason it is still
+ * The failed try, as `{ mark, occasion, reason }`, if this very content has failed: `mark` is a
+ * digest of the content, and `occasion` of the boot and setup. Without a reason it is still
  * to be tried alone. The device remembers its last failure, and `earlier` those before.
  */
-function setbackOf({ name, token, hasDeploy }, earlier, situation) {
+function failedTryOf({ name, token, hasDeploy }, earlier, situation) {
   const { request, tried, occasion } = situation
   // This is stored, and a plain token could be used to guess a password.
   const mark = digest(request.key + token).slice(0, 16)
@@ -54,10 +58,10 @@ function setbackOf({ name, token, hasDeploy }, earlier, situation) {
   return { mark, occasion, reason }
 }
 
-function failureOf({ hasDeploy }, setback) {
-  if (!setback?.reason) return undefined
-  if (hasDeploy) return setback.reason
-  return `${setback.reason.replace(/\.$/, '')}. Restart the device to try again.`
+function failureOf({ hasDeploy }, failedTry) {
+  if (!failedTry?.reason) return undefined
+  if (hasDeploy) return failedTry.reason
+  return `${failedTry.reason.replace(/\.$/, '')}. Restart the device to try again.`
 }
 
 /** A tunnel lets in whatever the rules do not stop, so it must not get ahead of them. */
@@ -75,7 +79,7 @@ function offerOf(features, applied) {
   const open = features.filter(
     ({ name, token, failure }) => !failure && token !== applied[name]
   )
-  const isRetry = open.some(({ setback }) => setback)
+  const isRetry = open.some(({ failedTry }) => failedTry)
   const next = isRetry ? open.slice(0, 1) : open
   const tokens = { ...applied }
   for (const { name, token } of next) tokens[name] = token
@@ -102,7 +106,7 @@ function listGapsOf({ lists = [] }, { missingLists, unsavedLists }) {
 
 function blocksOf(bans, request) {
   const uncut =
-    bans.cuts && request.uncut
+    bans.blocksWired && request.uncut
       ? `It could not cut off clients on a cable: ${request.uncut}`
       : null
   const failure = bans.failure ?? uncut
@@ -111,10 +115,10 @@ function blocksOf(bans, request) {
 }
 
 /**
- * The `sections` to send, and `outcomes`: `{ name, isInForce, failure, setback }` for each
- * feature and for blocks. `standings` is what `progressOf` last made of those.
+ * The `sections` to send, and `outcomes`: `{ name, isInForce, failure, failedTry }` for each
+ * feature and for blocks. `progress` is the `features` that `progressOf` last made of those.
  */
-export function planFor(wish, request, standings) {
+export function planFor(desired, request, progress) {
   const running = request.applied ?? joinTokens(UNTOUCHED)
   // Of another site's configuration, nothing is in force and nothing is kept.
   const known = splitToken(running)
@@ -123,9 +127,9 @@ export function planFor(wish, request, standings) {
   const situation = {
     request,
     tried: lastTried(request, applied),
-    occasion: digest(request.key + request.bootId + wish.setup).slice(0, 16)
+    occasion: digest(request.key + request.bootId + desired.setup).slice(0, 16)
   }
-  const features = wish.features.map((feature) => {
+  const features = desired.features.map((feature) => {
     const { name, token, failure } = feature
     if (failure) return feature
     if (token === known?.[name] && token === onTrial[name]) {
@@ -135,12 +139,16 @@ export function planFor(wish, request, standings) {
         listGaps: listGapsOf(feature, request)
       }
     }
-    const setback = setbackOf(feature, standings?.[name]?.setback, situation)
-    return { ...feature, setback, failure: failureOf(feature, setback) }
+    const failedTry = failedTryOf(
+      feature,
+      storedTry(progress?.[name]),
+      situation
+    )
+    return { ...feature, failedTry, failure: failureOf(feature, failedTry) }
   })
   holdTunnels(features)
 
-  const { bans } = wish
+  const { bans } = desired
   const sections = []
   if (bans.token !== request.bans) {
     sections.push({ heading: `bans ${bans.token}`, lines: bans.lines })

@@ -5,10 +5,10 @@ import { fuzzRuns } from '#server/testing/fuzz.js'
 import { planFor } from './plan.js'
 import { progressOf } from './progress.js'
 import { FEATURES } from './render/index.js'
-import { NOTHING } from './wish.js'
+import { NOTHING } from './desired.js'
 
 // A feature's token is also its content here. A device refuses "bad".
-const WISHES = {
+const DESIRED = {
   old: { token: 'old', parts: [{ heading: 'uci', text: 'old' }] },
   good: { token: 'good', parts: [{ heading: 'uci', text: 'good' }] },
   bad: { token: 'bad', parts: [{ heading: 'uci', text: 'bad' }] },
@@ -19,9 +19,9 @@ const FAILING = ['bad', 'unwritable']
 
 /** Plays a device that runs "old" of everything, until the server has nothing more to send. */
 function settle(kinds) {
-  const wish = {
+  const desired = {
     version: 2,
-    features: FEATURES.map((name) => ({ name, ...WISHES[kinds[name]] })),
+    features: FEATURES.map((name) => ({ name, ...DESIRED[kinds[name]] })),
     bans: { token: 'none' }
   }
   const applied = FEATURES.map(() => 'old').join('.')
@@ -29,8 +29,8 @@ function settle(kinds) {
   let running = Object.fromEntries(FEATURES.map((name) => [name, 'old']))
   let row = { appliedVersion: 1, failedVersion: 0 }
   for (let tries = 0; tries <= FEATURES.length + 1; tries++) {
-    const { sections, outcomes } = planFor(wish, request, row.features)
-    row = progressOf(outcomes, wish.version, request, row)
+    const { sections, outcomes } = planFor(desired, request, row.features)
+    row = progressOf(outcomes, desired.version, request, row)
     if (sections.length === 0) return { running, row }
 
     const [[, token], ...parts] = sections.map(({ heading, lines = [] }) => [
@@ -51,7 +51,7 @@ function settle(kinds) {
 }
 
 test('whichever features fail, they keep what they had and the others apply', () => {
-  const kind = fc.constantFrom(...Object.keys(WISHES))
+  const kind = fc.constantFrom(...Object.keys(DESIRED))
   const sites = fc.record(
     Object.fromEntries(FEATURES.map((name) => [name, kind]))
   )
@@ -73,12 +73,12 @@ test('whichever features fail, they keep what they had and the others apply', ()
 
 /** A device whose rules and filters both fail. `offersAfter` counts the tries that follow a change. */
 function failingDevice({ crashes }) {
-  const wish = {
+  const desired = {
     version: 2,
     setup: 'stock',
     features: FEATURES.map((name) => ({
       name,
-      ...WISHES[['firewall', 'filters'].includes(name) ? 'bad' : 'removed']
+      ...DESIRED[['firewall', 'filters'].includes(name) ? 'bad' : 'removed']
     })),
     bans: { token: 'none' }
   }
@@ -90,15 +90,15 @@ function failingDevice({ crashes }) {
   function offersAfter(change) {
     change()
     for (let offers = 0; offers < 10; offers++) {
-      const { sections, outcomes } = planFor(wish, request, row.features)
-      row = progressOf(outcomes, wish.version, request, row)
+      const { sections, outcomes } = planFor(desired, request, row.features)
+      row = progressOf(outcomes, desired.version, request, row)
       if (sections.length === 0) return offers
       request.failed = sections[0].heading.split(' ')[1]
       if (crashes) restart(true)
     }
     assert.fail('The server goes on sending')
   }
-  return { wish, restart, offersAfter }
+  return { desired, restart, offersAfter }
 }
 
 test('failed features get one more try for a restart or a new package, even if they crash the device', () => {
@@ -109,7 +109,7 @@ test('failed features get one more try for a restart or a new package, even if t
     assert.deepEqual(changes.map(offersAfter), [3, 0, 2, 0])
   }
 
-  const { offersAfter, wish } = failingDevice({ crashes: false })
-  const install = () => (wish.setup = 'with strongSwan')
+  const { offersAfter, desired } = failingDevice({ crashes: false })
+  const install = () => (desired.setup = 'with strongSwan')
   assert.deepEqual([nothing, install, nothing].map(offersAfter), [3, 2, 0])
 })

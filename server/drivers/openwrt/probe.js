@@ -2,7 +2,7 @@
 // one, it is a host that the router talks to anyway. Some of those ignore pings, so
 // silence counts only once one has answered, or all have been tried.
 import { distinct } from '#server/platform/collections.js'
-import { addressOf, publicAddress } from '#server/drivers/addresses.js'
+import { addressOf, publicAddress } from '#server/platform/ip.js'
 import { cleanText } from '#server/drivers/values.js'
 import { parsePing } from './parse/ping.js'
 

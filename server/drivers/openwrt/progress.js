@@ -1,7 +1,7 @@
 // Turns the outcomes of a plan into site versions, which is how the rest of the server counts.
-import { splitToken } from './plan.js'
+import { splitToken, storedTry } from './plan.js'
 
-function standingOf({ isInForce, failure }, version, before, request) {
+function versionsOf({ isInForce, failure }, version, before, request) {
   if (isInForce) return { appliedVersion: version }
   // A device that was reset has lost whatever it once confirmed.
   const appliedVersion = splitToken(request.applied) ? before.appliedVersion : 0
@@ -17,8 +17,8 @@ function standingOf({ isInForce, failure }, version, before, request) {
 }
 
 /** A failure that still stands is no news, though it moves on with every version of the site. */
-const isNew = ({ failure, setback }, before) =>
-  failure !== before?.failure || setback?.reason !== before.setback?.reason
+const isNew = ({ failure, failedTry }, before) =>
+  failure !== before?.failure || failedTry?.reason !== storedTry(before)?.reason
 
 /** How far the device has got, as the inventory stores it. `features` only while they differ. */
 export function progressOf(outcomes, version, request, device) {
@@ -29,15 +29,19 @@ export function progressOf(outcomes, version, request, device) {
     isInForce: outcomes.every(({ isInForce }) => isInForce),
     failure: shown?.failure
   }
-  const progress = standingOf(whole, version, device, request)
+  const progress = versionsOf(whole, version, device, request)
   if (whole.isInForce && !outcomes.some(({ listGaps }) => listGaps))
     return progress
   const features = outcomes.map((outcome) => {
-    const { name, setback, listGaps } = outcome
+    const { name, failedTry, listGaps } = outcome
     const before = device.features?.[name] ?? device
     return [
       name,
-      { ...standingOf(outcome, version, before, request), setback, listGaps }
+      {
+        ...versionsOf(outcome, version, before, request),
+        setback: failedTry,
+        listGaps
+      }
     ]
   })
   const news = failed.find((one) => isNew(one, device.features?.[one.name]))

@@ -1,8 +1,8 @@
-// Takes each report once and in order. Pure: all that is remembered is in the cursor,
+// Takes each report once and in order. Pure: all that is remembered is in the driver state,
 // which is committed together with the observations. What seldom changes is under
-// `cursor.stable`, which is written to disk only when it does.
+// its `stable`, which is written to disk only when it does.
 import { MINUTE, SECOND } from '#rules/time.js'
-import { publicAddress } from '#server/drivers/addresses.js'
+import { publicAddress } from '#server/platform/ip.js'
 import { hasEveryFact, NO_FACTS, updateFacts } from './facts.js'
 import { observe } from './observation.js'
 import { INTERVAL_MS } from './pacing.js'
@@ -13,21 +13,21 @@ const REMEMBERED_BOOTS = 4
 // A boot that still calls after its successor has been silent this long is the real one.
 const SUCCESSOR_SILENCE_MS = 10 * MINUTE
 
-const ifSameBoot = (cursor, { bootId }) =>
-  cursor?.stable.bootId === bootId ? cursor : null
+const ifSameBoot = (state, { bootId }) =>
+  state?.stable.bootId === bootId ? state : null
 
 // Uptime decides, because an agent that is installed again counts from the start.
-const isAfter = (report, cursor) =>
-  report.uptimeMs > cursor.uptimeMs ||
-  (report.uptimeMs === cursor.uptimeMs && report.sequence > cursor.sequence)
+const isAfter = (report, state) =>
+  report.uptimeMs > state.uptimeMs ||
+  (report.uptimeMs === state.uptimeMs && report.sequence > state.sequence)
 
 /** Whether a later request has been taken already, which makes this one's envelope old news. */
-export const isOvertaken = (request, cursor) =>
-  !ifSameBoot(cursor, request) || request.uptimeMs < cursor.sentUptimeMs
+export const isOvertaken = (request, state) =>
+  !ifSameBoot(state, request) || request.uptimeMs < state.sentUptimeMs
 
-const isFromEarlierBoot = (request, cursor, receivedAt) =>
-  cursor?.stable.earlierBoots.includes(request.bootId) &&
-  receivedAt - (cursor.bootAt + cursor.sentUptimeMs) < SUCCESSOR_SILENCE_MS
+const isFromEarlierBoot = (request, state, receivedAt) =>
+  state?.stable.earlierBoots.includes(request.bootId) &&
+  receivedAt - (state.bootAt + state.sentUptimeMs) < SUCCESSOR_SILENCE_MS
 
 function earlierBootsOf(stable, bootId) {
   if (!stable) return []
@@ -36,19 +36,19 @@ function earlierBootsOf(stable, bootId) {
     .slice(0, REMEMBERED_BOOTS)
 }
 
-function takeReport(report, cursor, context) {
+function takeReport(report, state, context) {
   const { request, bootAt, receivedAt, seenAddress, siteHost } = context
   const { bootId } = request
-  const previous = ifSameBoot(cursor, request)
-  const at = reportTime(report, { bootAt, previousAt: cursor?.at, receivedAt })
-  const facts = updateFacts(cursor?.stable.facts ?? NO_FACTS, report)
+  const previous = ifSameBoot(state, request)
+  const at = reportTime(report, { bootAt, previousAt: state?.at, receivedAt })
+  const facts = updateFacts(state?.stable.facts ?? NO_FACTS, report)
   const { observation, recentLog, memory } = observe(report, {
     at,
     bootAt,
     bootId,
     facts,
     previous,
-    probes: cursor?.stable.probes ?? NO_PROBES,
+    probes: state?.stable.probes ?? NO_PROBES,
     seenAddress,
     siteHost
   })
@@ -61,7 +61,7 @@ function takeReport(report, cursor, context) {
   }
   return {
     observation,
-    cursor: {
+    state: {
       sequence: report.sequence,
       uptimeMs: report.uptimeMs,
       sentUptimeMs: request.uptimeMs,
@@ -71,7 +71,7 @@ function takeReport(report, cursor, context) {
       recentLog,
       stable: {
         bootId,
-        earlierBoots: earlierBootsOf(cursor?.stable, bootId),
+        earlierBoots: earlierBootsOf(state?.stable, bootId),
         // A report that was missed may have held a changed fact.
         factsAreCurrent:
           hasEveryFact(report) || (follows && previous.stable.factsAreCurrent),
@@ -83,30 +83,30 @@ function takeReport(report, cursor, context) {
 }
 
 /**
- * `{ observations, cursor }` for the reports of a request that the cursor has not seen.
+ * `{ observations, driverState }` for the reports of a request that `state` has not seen.
  * `arrival` has `receivedAt`, the caller's `address`, and the site's probe host as `siteHost`.
  */
-export function takeReports(request, cursor, arrival) {
+export function takeReports(request, state, arrival) {
   const { receivedAt, address, siteHost } = arrival
   const observations = []
-  if (isFromEarlierBoot(request, cursor, receivedAt)) {
-    return { observations, cursor }
+  if (isFromEarlierBoot(request, state, receivedAt)) {
+    return { observations, driverState: state }
   }
   const context = {
     request,
     receivedAt,
     siteHost,
-    bootAt: estimateBoot(request, receivedAt, ifSameBoot(cursor, request)),
+    bootAt: estimateBoot(request, receivedAt, ifSameBoot(state, request)),
     seenAddress: publicAddress(address)
   }
   for (const report of request.reports) {
-    if (ifSameBoot(cursor, request) && !isAfter(report, cursor)) continue
-    const taken = takeReport(report, cursor, context)
-    cursor = taken.cursor
+    if (ifSameBoot(state, request) && !isAfter(report, state)) continue
+    const taken = takeReport(report, state, context)
+    state = taken.state
     // Until the facts come, any device would be described as a nameless switch.
-    if (cursor.stable.factsAreCurrent || cursor.stable.facts.board) {
+    if (state.stable.factsAreCurrent || state.stable.facts.board) {
       observations.push(taken.observation)
     }
   }
-  return { observations, cursor }
+  return { observations, driverState: state }
 }

@@ -1,100 +1,144 @@
-import { throttled, unreachable } from '#server/controllers/failures.js'
-import { codeOf, refusalOf, refused } from './errors.js'
-import { keySignIn, passwordSignIn } from './sign-in.js'
+// UniFi's endpoints, as the client that controllers/polling/index.js describes.
+import pMap from 'p-map'
+import { HOUR } from '#rules/time.js'
+import { unlessRefused, unreachable } from '#server/controllers/failures.js'
+import { createApi } from './api.js'
+import { readLog } from './log.js'
+import { parseClients, parseStations } from './parse/clients.js'
+import { parseDevices } from './parse/devices.js'
+import { parseHealth } from './parse/health.js'
+import { attributesOf, parseReport } from './parse/reports.js'
+import { parseSettings, parseSites, parseSystem } from './parse/sites.js'
+import { parseNetworks, parseWlans } from './parse/wlans.js'
+import { doubtNewlyWired } from './wired.js'
+import { settingsOf, startingSettings } from './wlan-settings.js'
 
-const CONSOLE_PREFIX = '/proxy/network'
-const SITES_PATH = '/api/self/sites'
-const STARTING = [502, 503, 504]
+// A console also routes and records video, and has stalled under eager pollers.
+const FEW_AT_ONCE = { concurrency: 4 }
+const SITE_DETAILS_LIMIT_MS = 4000
 
-// Below this, a difference is the Date header's rounding and the reply's travel.
-const CLOCK_TOLERANCE_MS = 15_000
+const NO_SITES = 'It shows this account no site. Give the account one in UniFi.'
 
-/** Its traits if UniFi answers here. Any web server may have a front page, so the API is asked too. */
-export async function recognise(connection) {
-  const isConsole = (await connection.request('/')).status === 200
-  const prefix = isConsole ? CONSOLE_PREFIX : ''
-  const { status, json } = await connection.request(prefix + SITES_PATH)
-  if (status !== 401) return null
-  if (isConsole) return { isConsole, credentials: ['apiKey', 'password'] }
-  const isClassic = codeOf(json) === 'api.err.LoginRequired'
-  return isClassic ? { isConsole, credentials: ['password'] } : null
-}
+function readsOf(api, memory, clock) {
+  const inOurTime = (field) => (record) => ({
+    ...record,
+    [field]: record[field] && api.toOurTime(record[field])
+  })
 
-const isSignedOut = ({ status, json }) =>
-  status === 401 &&
-  !['api.err.NoSiteContext', 'api.err.NoPermission'].includes(codeOf(json))
-
-function jsonOf(reply) {
-  const { status, json } = reply
-  if (status === 429) throw throttled()
-  if (STARTING.includes(status) || (status === 200 && json === undefined)) {
-    throw unreachable('UniFi Network is not running. It may be starting.')
-  }
-  if (status >= 300 || json?.meta?.rc === 'error') throw refusalOf(reply)
-  return json
-}
-
-function rowsOf(json) {
-  if (Array.isArray(json?.data)) return json.data
-  throw refused('UniFi sent an answer that Sitewave does not understand.')
-}
-
-/** UniFi's classic and v2 APIs, on the seam's pinned connection. */
-export function createClient({ services, connection, traits, credentials }) {
-  const prefix = traits.isConsole ? CONSOLE_PREFIX : ''
-  const signIn = credentials.apiKey
-    ? keySignIn(credentials)
-    : passwordSignIn(connection, traits, credentials)
-  let clockOffsetMs = 0
-
-  function noteClock({ headers }) {
-    const offset = services.clock.now() - Date.parse(headers.date)
-    if (Math.abs(offset - clockOffsetMs) > CLOCK_TOLERANCE_MS) {
-      clockOffsetMs = offset
-    }
+  async function connectedClients() {
+    const listed = parseStations(await api.get('stat/sta'))
+      .map(inOurTime('seenAt'))
+      .map(inOurTime('joinedAt'))
+    const { stations, doubts } = doubtNewlyWired(
+      listed,
+      memory.doubts,
+      clock.now()
+    )
+    memory.doubts = doubts
+    return stations
   }
 
-  async function send(path, options) {
-    const { headers, accept, expire } = await signIn.pass()
-    const reply = await connection.request(prefix + path, {
-      ...options,
-      headers
+  async function report(subject, { from, to, stepMs }) {
+    const scale = stepMs < HOUR ? '5minutes' : 'hourly'
+    const rows = await unlessRefused(
+      api.post(`stat/report/${scale}.${subject}`, {
+        attrs: attributesOf(subject),
+        start: api.toTheirTime(from) - stepMs,
+        end: api.toTheirTime(to)
+      })
+    )
+    return parseReport(subject, rows).map(inOurTime('at'))
+  }
+
+  return {
+    networks: async () => parseNetworks(await api.get('rest/networkconf')),
+    devices: async (networks) =>
+      parseDevices(await api.get('stat/device'), networks).map(
+        inOurTime('seenAt')
+      ),
+    wlans: async (networks = []) =>
+      parseWlans(await api.get('rest/wlanconf'), networks),
+    clients: async () =>
+      parseClients(await api.get('rest/user')).map(inOurTime('seenAt')),
+    connectedClients,
+    health: async () => parseHealth(await api.get('stat/health')),
+    log: (from, to) => readLog(api, memory, from, to),
+    usage: async (range) => ({
+      site: await report('site', range),
+      accessPoints: await report('ap', range),
+      clients: await report('user', range)
     })
-    await signIn.noteReply(reply)
-    noteClock(reply)
-    if (!isSignedOut(reply)) accept?.()
-    return { reply, expire }
+  }
+}
+
+function writesOf(api) {
+  // Open-source clients name the device in either of these ways.
+  const command = (cmd) => (mac) =>
+    api.post('cmd/devmgr', { cmd, mac, macs: [mac] })
+  const rename =
+    (path) =>
+    ({ remoteId }, name) =>
+      api.put(`${path}/${remoteId}`, { name: name ?? '' })
+
+  return {
+    async createWlan(fields, networks) {
+      const settings = settingsOf(fields, networks)
+      const [created] = await api.post('rest/wlanconf', {
+        ...(await startingSettings(api)),
+        ...settings
+      })
+      return created?._id
+    },
+    updateWlan: async (id, fields, networks) =>
+      api.put(`rest/wlanconf/${id}`, settingsOf(fields, networks)),
+    deleteWlan: (id) => api.delete(`rest/wlanconf/${id}`),
+    enableWlan: (id, enabled) => api.put(`rest/wlanconf/${id}`, { enabled }),
+    blockClient: (mac, blocked) =>
+      api.post('cmd/stamgr', {
+        cmd: blocked ? 'block-sta' : 'unblock-sta',
+        mac
+      }),
+    renameClient: rename('rest/user'),
+    adoptDevice: command('adopt'),
+    restartDevice: command('restart'),
+    renameDevice: rename('rest/device')
+  }
+}
+
+export function createClient(context) {
+  const api = createApi(context)
+  const memories = new Map()
+  let system
+
+  async function describe() {
+    const [first] = parseSites(await api.listSites())
+    if (!first) throw unreachable(NO_SITES)
+    const rows = await unlessRefused(api.site(first.key).get('stat/sysinfo'))
+    system = parseSystem(rows)
+    return system
   }
 
-  async function classic(path, options) {
-    const first = await send(path, options)
-    const mayRenew = isSignedOut(first.reply) && first.expire
-    if (mayRenew) first.expire()
-    const { reply } = mayRenew ? await send(path, options) : first
-    if (isSignedOut(reply)) throw signIn.failure()
-    return rowsOf(jsonOf(reply))
+  /** A site whose settings are slow or hidden is still offered. */
+  async function listSites() {
+    const sites = parseSites(await api.listSites())
+    const signal = AbortSignal.timeout(SITE_DETAILS_LIMIT_MS)
+    const withDetails = async (site) => {
+      const settings = api.site(site.key, signal).get('rest/setting')
+      const [rows] = await Promise.allSettled([settings])
+      const { country, timezone } = parseSettings(rows.value)
+      return { ...site, country, timezone: timezone ?? system?.timezone }
+    }
+    return pMap(sites, withDetails, FEW_AT_ONCE)
   }
 
-  /** The calls for one site. Each resolves with its rows, except `v2`. */
   function site(key, signal) {
-    const name = encodeURIComponent(key)
-    const using = (method) => (path, json) =>
-      classic(`/api/s/${name}/${path}`, { method, json, signal })
+    if (!memories.has(key)) memories.set(key, {})
+    const calls = api.site(key, signal)
     return {
-      get: using('GET'),
-      post: using('POST'),
-      put: using('PUT'),
-      delete: using('DELETE'),
-      // Some accounts and keys may not use v2, so its 401 says nothing about the sign-in.
-      async v2(path, json) {
-        const options = { method: json ? 'POST' : 'GET', json, signal }
-        const { reply } = await send(`/v2/api/site/${name}/${path}`, options)
-        return jsonOf(reply)
-      },
-      toOurTime: (theirs) => theirs + clockOffsetMs,
-      toTheirTime: (ours) => ours - clockOffsetMs
+      ...readsOf(calls, memories.get(key), context.clock),
+      ...writesOf(calls)
     }
   }
 
-  return { site, listSites: () => classic(SITES_PATH) }
+  return { describe, listSites, check: api.listSites, site }
 }

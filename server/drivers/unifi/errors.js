@@ -1,4 +1,4 @@
-import { ControllerFailure } from '#server/controllers/failures.js'
+import { refused } from '#server/controllers/failures.js'
 import { textOf } from './parse/values.js'
 
 const REASONS = {
@@ -9,12 +9,6 @@ const REASONS = {
   'api.err.TooManyWirelessNetwork':
     'The access points cannot carry another Wi-Fi network.'
 }
-
-/** UniFi works, but one thing cannot be done. Everything else carries on. */
-export const refused = (message, details) =>
-  new ControllerFailure('refused', message, details)
-
-export const isRefusal = (error) => error?.kind === 'refused'
 
 /** The code of an error reply. Its free text is never kept: it may quote a password. */
 export function codeOf(json) {
@@ -29,27 +23,3 @@ export function refusalOf({ status, json }) {
     : `UniFi refused it (${code ?? `HTTP ${status}`}).`
   return refused(reason, { status })
 }
-
-const nullFor = (kind) => (promise) =>
-  promise.catch((error) => {
-    if (error.kind === kind) return null
-    throw error
-  })
-
-/** Null in place of something that this controller does not have or allow. */
-export const unlessRefused = nullFor('refused')
-
-/** Null in place of an answer that was too slow or too large, where the rest must go on. */
-export const unlessUnreachable = nullFor('unreachable')
-
-export const ifPossible = (promise) => unlessUnreachable(unlessRefused(promise))
-
-/** Why `work` was refused, or null if it succeeded. */
-export const reasonAgainst = (work) =>
-  work.then(
-    () => null,
-    (error) => {
-      if (isRefusal(error)) return error.message
-      throw error
-    }
-  )

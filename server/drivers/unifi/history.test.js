@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { DAY, HOUR, MINUTE } from '#rules/time.js'
-import { planHistory } from './history.js'
 import { error } from './testing/endpoints.js'
 import { MACS } from './testing/estate.js'
 import { startImported } from './testing/imported.js'
@@ -178,15 +177,4 @@ test('a report that is too large is read in smaller pieces', async (t) => {
   await poll(4)
   const { coveredS } = await totalsOf(`${path}/clients/${phone}`, '24h')
   assert.ok(coveredS >= 3 * 3600 - 600, `${coveredS} s`)
-})
-
-test('a month is planned in slices of at most 12 buckets, so that none holds up requests', () => {
-  const slices = planHistory({
-    polledAt: null,
-    now: 1000 * 24 * HOUR,
-    fineHours: 24
-  })
-  const buckets = slices.map(({ from, to, stepMs }) => (to - from) / stepMs)
-  assert.equal(Math.max(...buckets), 12)
-  assert.equal(slices.at(-1).from, 970 * 24 * HOUR)
 })

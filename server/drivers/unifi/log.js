@@ -1,5 +1,5 @@
 import { HOUR } from '#rules/time.js'
-import { isRefusal } from './errors.js'
+import { isRefusal } from '#server/controllers/failures.js'
 import { parseLog, parseOldLog } from './parse/events.js'
 import { listOf, timeOf, uniqueBy, wholeOf } from './parse/values.js'
 

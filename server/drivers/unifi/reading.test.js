@@ -219,8 +219,8 @@ test('only imported sites are polled, and a slow one leaves the other fresh', as
 
 test('the firewall is said to be managed in UniFi, and no rule is ever written', async (t) => {
   const { owner, path, writes } = await startImported(t, { allowChanges: true })
-  const { unserved, limits } = await owner.get(path)
-  assert.ok(unserved.includes('firewall.edit'))
+  const { capabilities, limits } = await owner.get(path)
+  assert.equal(capabilities.firewall, false)
   assert.match(limits['firewall.edit'], /managed in UniFi/)
   const { status } = await owner.request('POST', `${path}/firewall-rules`, {})
   assert.deepEqual([status, writes()], [409, []])

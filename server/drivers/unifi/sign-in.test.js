@@ -145,7 +145,7 @@ test("UniFi's secrets reach neither the database nor a message", async (t) => {
     'devices',
     'device_parts',
     'ssids',
-    'unifi_wlans'
+    'polled_wlans'
   ]
   for (const table of tables) stored.push(await server.services.db(table))
   for (const secret of [DEVICE_SECRET, API_KEY, 'flat white']) {

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util'
 import { distinct } from '#server/platform/collections.js'
 import { batchOf } from './batches.js'
 import {
@@ -7,50 +8,22 @@ import {
   noteClients
 } from './client-directory.js'
 import { digest } from './device/digest.js'
-import { packState, unpackState } from './device/state.js'
+import { packState } from './device/state.js'
 import { chooseWanSources, lockSites } from './site-sources.js'
 import { loadStaleStations } from './stale-stations.js'
 import { loadDevices, saveDevices } from './stored-devices.js'
 
-// After an outage every device sends its backlog at once, and one commit of it all
-// would keep requests waiting. A small site's devices still go together, so that
-// its roams are known before its series are written.
-const OBSERVATIONS_PER_COMMIT = 300
-const SMALL_SITE_DEVICES = 10
-
-function mustWait({ device: { siteId } }, taken, observationCount) {
-  if (observationCount < OBSERVATIONS_PER_COMMIT) return false
-  const hasBegun = [...taken.values()].some((other) => other.siteId === siteId)
-  return !hasBegun || taken.size >= SMALL_SITE_DEVICES
-}
-
-/** Works on a copy of the device's state, so a report that throws leaves no trace. */
-function takeReport({ device, read }, earlier, { loaded, stale, now }) {
-  const { id, siteId } = device
-  const state = unpackState(earlier?.packed ?? loaded)
+/** Moves the state that a report was read against on by its observations. */
+function takeReport(report, { stale, now }) {
+  const { id, siteId, loaded, state, observations } = report
   const knownMacs = state.at && String(state.macs)
-  const { observations, cursor } = read(state.cursor)
   const result = digest(state, observations, {
     now,
     staleAt: (listing) => stale.staleAt(id, listing)
   })
-  state.cursor = cursor
-  for (const part of Object.keys(result)) {
-    result[part] = earlier?.[part].concat(result[part]) ?? result[part]
-  }
-  const { length: observationCount } = observations
   const packed = packState(state, loaded.parts)
-  const hasNewMacs = earlier?.hasNewMacs || knownMacs !== String(state.macs)
-  return {
-    id,
-    siteId,
-    loaded,
-    state,
-    packed,
-    observationCount,
-    hasNewMacs,
-    ...result
-  }
+  const hasNewMacs = knownMacs !== String(state.macs)
+  return { id, siteId, loaded, state, packed, hasNewMacs, ...result }
 }
 
 async function recordEvents({ timeline }, trx, devices) {
@@ -84,27 +57,25 @@ async function recordSeries({ series }, trx, devices, { sites, stale }) {
 }
 
 /**
- * Commits the state, cursor, events and series of many reports in `trx`.
- * Returns `{ cursor }` or `{ error }` for each, or null for one that must wait.
+ * Commits the state, events and series of what `readReports` gave, in `trx`.
+ * Returns `{ driverState }` or `{ error }` for each, or null for one that must be read again.
  */
 export async function commitReports(services, trx, reports) {
-  const idsOf = (key) => distinct(reports.map(({ device }) => device[key]))
+  const idsOf = (key) => distinct(reports.flatMap((one) => one?.[key] ?? []))
   const sites = await lockSites(trx, idsOf('siteId'))
   const stored = await loadDevices(trx, idsOf('id'))
   const stale = await loadStaleStations(trx, idsOf('id'))
   const now = services.clock.now()
 
   const byId = new Map()
-  let observationCount = 0
   const outcomes = reports.map((report) => {
-    if (mustWait(report, byId, observationCount)) return null
-    const { id } = report.device
+    // Another process may have taken the same report since this one was read.
+    if (!report || !isDeepStrictEqual(stored.get(report.id), report.loaded))
+      return null
+    if (report.error) return { error: report.error }
     try {
-      const loaded = stored.get(id)
-      const taken = takeReport(report, byId.get(id), { loaded, stale, now })
-      byId.set(id, taken)
-      observationCount += taken.observationCount
-      return { cursor: taken.state.cursor }
+      byId.set(report.id, takeReport(report, { stale, now }))
+      return { driverState: report.state.driverState }
     } catch (error) {
       return { error }
     }

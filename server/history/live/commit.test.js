@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { createServices } from '#server/services.js'
 import { testOnPostgres } from '#server/testing/engines.js'
+import { createLive } from './index.js'
 import {
   brief,
   every,
@@ -13,11 +14,11 @@ import {
 
 const world = useWorld({ commitWindowMs: 50 })
 
-/** Takes the report if it is the next one, as a driver does with its cursor. */
-const numbered = (number, observation) => (cursor) =>
-  number === (cursor?.number ?? 0) + 1
-    ? { observations: [observation], cursor: { number } }
-    : { observations: [], cursor }
+/** Takes the report if it is the next one, as a driver does with its driverState. */
+const numbered = (number, observation) => (driverState) =>
+  number === (driverState?.number ?? 0) + 1
+    ? { observations: [observation], driverState: { number } }
+    : { observations: [], driverState }
 
 async function statementsDuring(work) {
   // Background work would add statements of its own.
@@ -66,7 +67,7 @@ test('one bad report fails alone, and leaves nothing behind', async () => {
   const { record } = world.services.live
   const halfRead = () => ({
     observations: [broken.observation(0), broken.observation(NaN)],
-    cursor: { number: 9 }
+    driverState: { number: 9 }
   })
   const outcomes = await Promise.allSettled([
     record(broken, halfRead),
@@ -77,6 +78,7 @@ test('one bad report fails alone, and leaves nothing behind', async () => {
     outcomes.map(({ status }) => status),
     ['rejected', 'rejected', 'fulfilled']
   )
+  assert.ok(world.server.contractFaults.delete('"at" must be a number: null'))
   assert.deepEqual(
     (await site.events(site.path)).map(({ apName }) => apName),
     ['Good']
@@ -84,6 +86,41 @@ test('one bad report fails alone, and leaves nothing behind', async () => {
   assert.deepEqual(await record(broken, numbered(1, broken.observation(0))), {
     number: 1
   })
+})
+
+test('a report is read outside the transaction, and again if another process was first', async (t) => {
+  const site = await world.addSite()
+  const ap = await site.add('Hall')
+  const { db, live, jobs, controllers } = world.services
+  await Promise.all([jobs.close(), controllers.close()])
+  const open = new Set()
+  function follow({ sql, __knexTxId: id }) {
+    if (/^begin/i.test(sql)) open.add(id)
+    if (/^commit/i.test(sql)) open.delete(id)
+  }
+  db.on('query', follow)
+  t.after(() => db.off('query', follow))
+
+  await live.record(ap, (state) => {
+    assert.equal(open.size, 0)
+    return numbered(1, ap.observation(0))(state)
+  })
+  const seen = []
+  const read = (state) => {
+    seen.push(state.number)
+    return numbered(2, ap.observation(10))(state)
+  }
+  // The other process takes the same report between this one's reading and its commit.
+  let first
+  const overtaken = Object.assign((table) => db(table), {
+    async transaction(work) {
+      await (first ??= live.record(ap, read))
+      return db.transaction(work)
+    }
+  })
+  const late = createLive({ ...world.services, db: overtaken })
+  assert.deepEqual(await late.record(ap, read), { number: 2 })
+  assert.deepEqual(seen, [1, 1, 2])
 })
 
 test('a steady report rewrites only the readings', async () => {
@@ -94,7 +131,7 @@ test('a steady report rewrites only the readings', async () => {
       observations: [
         ap.observation(s, { stations: [station({ rxCounter: s })] })
       ],
-      cursor: { s, stable: { board: 'unchanged' } }
+      driverState: { s, stable: { board: 'unchanged' } }
     }))
   world.clock.advance(10_000)
   await report(0)
@@ -104,7 +141,7 @@ test('a steady report rewrites only the readings', async () => {
     .filter((table) => table && !/inbox/.test(table))
   assert.deepEqual(written, ['device_status'])
 
-  const unchanged = (cursor) => ({ observations: [], cursor })
+  const unchanged = (driverState) => ({ observations: [], driverState })
   assert.deepEqual(await world.services.live.record(ap, unchanged), {
     s: 10,
     stable: { board: 'unchanged' }

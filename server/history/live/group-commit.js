@@ -5,7 +5,7 @@ const MOST_PER_COMMIT = 100
 
 /**
  * Gathers work for `windowMs`, so that many reports share one write to disk.
- * `commit(items)` returns `{ cursor }` or `{ error }` for each item, or null
+ * `commit(items)` returns `{ driverState }` or `{ error }` for each item, or null
  * to have it offered again in the next commit.
  */
 export function createGroupCommit(commit, windowMs) {
@@ -27,7 +27,7 @@ export function createGroupCommit(commit, windowMs) {
     entries.forEach(({ resolve, reject }, index) => {
       const outcome = outcomes[index]
       if (outcome?.error) reject(outcome.error)
-      else if (outcome) resolve(outcome.cursor)
+      else if (outcome) resolve(outcome.driverState)
     })
     const putOff = entries.filter((_, index) => !outcomes[index])
     if (putOff.length === 0) return

@@ -1,5 +1,6 @@
 import { commitReports } from './commit.js'
 import { createGroupCommit } from './group-commit.js'
+import { readReports, readStableDriverState } from './read-reports.js'
 import {
   readDevice,
   readDevices,
@@ -16,19 +17,24 @@ const COMMIT_WINDOW_MS = 2000
 
 /** Takes drivers' observations, and knows the present state of every site. */
 export function createLive(services) {
-  const { clock, settings } = services
+  const { db, clock, settings } = services
+  async function commit(waiting) {
+    const reports = await readReports(db, waiting)
+    return db.transaction((trx) => commitReports(services, trx, reports))
+  }
   const commits = createGroupCommit(
-    (reports) =>
-      services.db.transaction((trx) => commitReports(services, trx, reports)),
+    commit,
     settings.commitWindowMs ?? COMMIT_WINDOW_MS
   )
   return {
     /**
-     * `read(cursor)` returns `{ observations, cursor }`, and may be called again
-     * if a commit is retried. Resolves with the new cursor once all is on disk.
-     * `cursor.stable` is written only when it changes. `urgent` skips the window.
+     * `read(driverState)` returns `{ observations, driverState }`. It runs outside any
+     * transaction, and again if the stored state changes before the commit. Resolves with the
+     * new state once all is on disk. Its `stable` is written only when that changes.
+     * `urgent` skips the window.
      */
     record: (device, read, options) => commits.add({ device, read }, options),
+    stableDriverState: readStableDriverState,
     devices: (db, siteIds) => readDevices(db, siteIds, clock.now()),
     device: (db, deviceId) => readDevice(db, deviceId, clock.now()),
     sites: (db, siteIds) => readSites(db, siteIds, clock.now()),

@@ -7,6 +7,7 @@ import {
   iso,
   ms,
   PHONE,
+  port,
   station,
   TILL,
   useWorld,
@@ -110,7 +111,7 @@ test("equipment's silences, restarts, channels and links become events", async (
   const ap = await site.add('Hall')
   const state = (channel, speedMbps) => ({
     radios: [{ name: 'radio0', band: '5', channel, up: true, ssids: [] }],
-    ports: [{ name: 'lan1', up: true, speedMbps }]
+    ports: [port({ speedMbps })]
   })
   await ap.report(0, state(36, 1000))
   await ap.report(10, state(100, 100))

@@ -4,6 +4,7 @@ import {
   every,
   logged,
   secondsOf,
+  port,
   station,
   TILL,
   useWorld,
@@ -38,9 +39,7 @@ test("what a port sends to a wired client is that client's download", async () =
   const router = await site.add('Router', 'router')
   await router.report(every(10, 0, 60), (s) => ({
     hosts: [{ mac: TILL, ip: '10.0.0.5', present: true, wired: null }],
-    ports: [
-      { name: 'lan1', clientMac: TILL, txCounter: s * 10e6, rxCounter: s * 1e5 }
-    ]
+    ports: [port({ clientMac: TILL, txCounter: s * 10e6, rxCounter: s * 1e5 })]
   }))
   const series = await site.telemetry(site.client(TILL))
   assert.deepEqual(bytesOf(series), [600e6, 6e6])

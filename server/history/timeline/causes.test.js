@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict'
+import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
 import {
   brief,
@@ -6,10 +7,13 @@ import {
   logged,
   ms,
   PHONE,
+  port,
   station,
   useWorld,
   wan
 } from '#server/history/live/testing/site.js'
+
+const STAFF_ID = randomUUID()
 
 const world = useWorld()
 
@@ -117,7 +121,7 @@ test('a block explains the drop and the refusals, until it is lifted', async () 
 
 test('a schedule explains drops from its own client or network alone', async () => {
   const causeWith = async (target) => {
-    const { site, cause, leave } = await connectedPhone({ ssidId: 'staff' })
+    const { site, cause, leave } = await connectedPhone({ ssidId: STAFF_ID })
     await site.note(7, {
       kind: 'scheduledOff',
       scheduleName: 'Night',
@@ -131,10 +135,10 @@ test('a schedule explains drops from its own client or network alone', async () 
     'The schedule Night switched this client off.'
   )
   assert.equal(
-    await causeWith({ ssidId: 'staff' }),
+    await causeWith({ ssidId: STAFF_ID }),
     'The schedule Night switched Staff off.'
   )
-  assert.match(await causeWith({ ssidId: 'guest' }), /^Cause unknown/)
+  assert.match(await causeWith({ ssidId: randomUUID() }), /^Cause unknown/)
 })
 
 test('a deploy that waited for a day is named when it takes effect, and only then', async () => {
@@ -158,7 +162,9 @@ test("a wired client's drop is put down to its port losing its link", async () =
   const router = await site.add('Router', 'router')
   await router.report(every(10, 0, 60), (s) => ({
     hosts: [{ mac: PHONE, ip: '10.0.0.5', present: s < 60 }],
-    ports: [{ name: 'lan2', up: s < 20, clientMac: s < 20 ? PHONE : null }]
+    ports: [
+      port({ name: 'lan2', up: s < 20, clientMac: s < 20 ? PHONE : null })
+    ]
   }))
   const [{ cause }] = await site.events(site.client(), 'type=disconnect')
   assert.equal(verdict(cause), 'likely linkDown')

@@ -85,7 +85,9 @@ function live(turns, aps) {
       for (const entry of radio.listed.values()) {
         if (entry.staleUntil <= s) unlist(entry, entry.staleUntil, 'idle')
       }
-      const stations = [...radio.listed.values()].map(station)
+      const stations = [...radio.listed.values()].map(
+        ({ ap, staleUntil, ...fields }) => station(fields)
+      )
       const events = radio.log.splice(0)
       radio.reports.push(aps[index].observation(s, { stations, events }))
     })

@@ -21,9 +21,9 @@ async function replay(world, file) {
     const line = { at: START + at - lines[0].at, text }
     const log = readLog([line], recent)
     recent = log.recent
-    for (const event of log.events) {
-      const name = event.ifname.split('-')[0]
-      const ssid = event.ifname.endsWith('-1') ? 'Second' : 'First'
+    for (const { ifname, sent, ...event } of log.events) {
+      const name = ifname.split('-')[0]
+      const ssid = ifname.endsWith('-1') ? 'Second' : 'First'
       aps[name] ??= await site.add(name)
       await aps[name].report((line.at - START + index + 1) / 1000, {
         stations: null,

@@ -1,5 +1,6 @@
 // Sitewave on site, as a backend sees it. Its own end is server/link/on-site.
 import { SITE_EDITS } from '#rules/roles.js'
+import { declareCapabilities } from '#server/contracts/capabilities.js'
 import { storedProblem } from '#server/controllers/status.js'
 import { isRecognised, pairWith } from './client.js'
 import { openSession } from './session.js'
@@ -26,11 +27,24 @@ function limits(controller, site) {
   return Object.fromEntries(LIMITED.map((edit) => [edit, reason]))
 }
 
+const CAPABILITIES = declareCapabilities({
+  filters: true,
+  firewall: true,
+  vpn: true,
+  ports: true,
+  sixGhzChannels: true,
+  createsVlans: true,
+  blocksAtRouter: true,
+  installLine: true,
+  sshKeys: true,
+  ownHistory: true
+})
+
 export const driver = {
   product: 'sitewave',
   label: 'Sitewave',
   pins: 'authority',
-  takesSshKeys: true,
+  capabilities: () => CAPABILITIES,
   syncEveryMs: 5000,
   syncLimitMs: 120_000,
   limits,

@@ -21,7 +21,7 @@ import { cryptoKeyOf, fingerprintOf } from './key-crypto.js'
 const LONGEST_LABEL = 64
 
 const takesKeys = ({ services }, controller) =>
-  Boolean(services.controllers.driverOf(controller)?.takesSshKeys)
+  Boolean(services.controllers.capabilitiesOf(controller)?.sshKeys)
 
 const sitesOf = (db, controllerId) =>
   db('sites').where({ controllerId }).orderBy(['name', 'id'])

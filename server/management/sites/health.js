@@ -91,7 +91,7 @@ const presentSite = (
   site,
   state,
   devices,
-  { controller, limits, unserved }
+  { controller, limits, capabilities }
 ) => ({
   id: site.id,
   accountId: site.accountId,
@@ -100,7 +100,7 @@ const presentSite = (
     ? pick(controller, ['id', 'name', 'product', 'status'])
     : null,
   limits,
-  unserved,
+  capabilities,
   name: site.name,
   timezone: site.timezone,
   country: site.country,

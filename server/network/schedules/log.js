@@ -14,11 +14,11 @@ const LOOK_EVERY_MS = 3 * SECOND
 const LATEST_DUE_MS = 8 * DAY
 const NO_PLAN = { timezone: 'UTC', schedules: {}, subjects: [] }
 
-/** A linked controller logs its own sites, and a read-only one switches nothing. */
+/** A controller with its own history logs its sites, and a read-only one switches nothing. */
 async function isLoggedHere({ services, db }, site) {
   if (!site.controllerId) return true
-  const { controller, limits } = await services.supportFor(db, site)
-  return controller.product !== 'sitewave' && !limits['schedules.edit']
+  const { capabilities, limits } = await services.supportFor(db, site)
+  return !capabilities.ownHistory && !limits['schedules.edit']
 }
 
 /** Subjects that lost their schedule are included, since that may switch them on. */

@@ -167,7 +167,7 @@ test('after the server was away, clients are logged by where their backlog puts 
 
   await server.services.live.record(device, () => ({
     observations: backlog,
-    cursor: {}
+    driverState: {}
   }))
   await at('06T08:01')
   await at('06T08:02')

@@ -28,9 +28,23 @@ function knownPart(value, recorded) {
   )
 }
 
+/** 0.1.0 gave a site an undocumented list of what its controller lacks. `capabilities` says that now. */
+function withCapabilities(key, value) {
+  if (!value?.unserved) return value
+  const { unserved, ...site } = value
+  const able = ['filters', 'firewall', 'vpn'].map((name) => [
+    name,
+    !unserved.includes(`${name}.edit`)
+  ])
+  return { ...site, capabilities: Object.fromEntries(able) }
+}
+
 for (const version of readdirSync(FIXTURES)) {
   async function assertWhole(settings) {
-    const { answers, ...asked } = JSON.parse(unpack(version, 'answers.json'))
+    const { answers, ...asked } = JSON.parse(
+      unpack(version, 'answers.json'),
+      withCapabilities
+    )
     const paths = Object.keys(answers)
     const given = await answersOf(settings, { ...asked, paths })
     for (const url of paths) {

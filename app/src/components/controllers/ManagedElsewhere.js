@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next'
 
 import { Card, Empty, Page } from 'components/ui'
 import { editsOf } from 'routes'
+import { brandOf } from './words'
 
-export const isUnserved = (route, site) =>
-  Boolean(site?.unserved.includes(editsOf(route)))
+export const isManagedElsewhere = (route, site) =>
+  site?.capabilities[route.capability] === false
 
 /** In place of a screen that the site's controller has nothing for. */
 export function ManagedElsewhere({ route, site }) {
@@ -15,7 +16,7 @@ export function ManagedElsewhere({ route, site }) {
       <Card>
         <Empty
           icon={Lock}
-          title={t('managedIn', { context: site.controller.product })}
+          title={t('managedIn', { brand: brandOf(t, site.controller) })}
           message={site.limits[editsOf(route)]}
         />
       </Card>

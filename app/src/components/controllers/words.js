@@ -11,6 +11,10 @@ export const STATUS_TONES = {
 export const productWords = (t, product) =>
   product && t(`controllers:products.${product}`, { defaultValue: product })
 
+/** What a sentence calls a controller's product, as in "Change it in UniFi". */
+export const brandOf = (t, controller) =>
+  t('controllers:brand', { context: controller?.product })
+
 export const whereWords = (t, controller) =>
   joined(productWords(t, controller.product), formatAddress(controller))
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { useAddDeviceBySerial } from 'api'
+import { brandOf } from 'components/controllers/words'
 import { FormDialog, TextField } from 'components/form'
 import { Text, useToast } from 'components/ui'
 import { useSite } from 'navigation'
@@ -10,7 +11,7 @@ const schema = () =>
 
 export function SerialDialog({ siteId, onClose }) {
   const { t } = useTranslation('devices')
-  const { controller } = useSite()
+  const { controller, capabilities } = useSite()
   const toast = useToast()
   const add = useAddDeviceBySerial(siteId)
 
@@ -37,7 +38,10 @@ export function SerialDialog({ siteId, onClose }) {
       />
       <TextField name="name" label={t('serial.name')} />
       <Text color="muted">
-        {t('serial.help', { context: controller?.product })}
+        {t('serial.help', {
+          context: capabilities.installLine ? undefined : 'discovered',
+          brand: brandOf(t, controller)
+        })}
       </Text>
     </FormDialog>
   )

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useSshConsole, useSshKeys } from 'api'
 import { CopyBlock, ListCard, ListNote, ListRow } from 'components/common'
+import { brandOf } from 'components/controllers/words'
 import { Card, Notice, Stack, Text } from 'components/ui'
 import { AddKeyDialog } from './AddKeyDialog'
 import { KeyRow } from './KeyRow'
@@ -48,7 +49,7 @@ function Keys({ controller, keys }) {
   )
 }
 
-function SitewaveAdmins({ controller }) {
+function KeysCard({ controller }) {
   const { t } = useTranslation('ssh')
   return (
     <ListCard
@@ -66,11 +67,15 @@ function SitewaveAdmins({ controller }) {
 
 export function AdminsCard({ controller }) {
   const { t } = useTranslation('ssh')
-  if (controller.product === 'sitewave')
-    return <SitewaveAdmins controller={controller} />
+  const { capabilities } = controller
+  if (capabilities?.sshKeys) return <KeysCard controller={controller} />
   return (
     <Card flush title={t('title')}>
-      <ListNote>{t('otherProduct', { context: controller.product })}</ListNote>
+      <ListNote>
+        {capabilities
+          ? t('takesNoKeys', { brand: brandOf(t, controller) })
+          : t('neverConnected')}
+      </ListNote>
     </Card>
   )
 }

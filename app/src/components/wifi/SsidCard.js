@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useDeploySsid, useRemoveSsid } from 'api'
 import { confirmed, CopyButton, joined, RemoveButton } from 'components/common'
+import { brandOf } from 'components/controllers/words'
 import { standingInWords } from 'components/schedules/standing'
 import {
   Badge,
@@ -108,21 +109,25 @@ function UnroutedVlan({
   ssid: { vlanId, vlanSubnet, deployState, deployment }
 }) {
   const { t } = useTranslation('wifi')
-  const { controller } = useSite()
-  // UniFi refuses a VLAN that it has no network for.
-  if (controller?.product === 'unifi' || vlanSubnet || !(vlanId > 1))
-    return null
+  const { capabilities } = useSite()
+  // A controller that creates no VLAN refuses one that it does not have.
+  if (!capabilities.createsVlans || vlanSubnet || !(vlanId > 1)) return null
   if (deployState !== 'deployed' || deployment.applied < deployment.total)
     return null
   return <Notice tone="warning">{t('vlanUnrouted', { vlanId })}</Notice>
 }
 
 /** A controller that keeps its own settings may refuse a network, or keep it to itself. */
-function Standing({ ssid }) {
+function DeployStatus({ ssid }) {
   const { t } = useTranslation('wifi')
+  const brand = brandOf(t, useSite().controller)
   const { readOnly, failure } = ssid
   if (readOnly)
-    return <Text color="muted">{t('managedThere', { reason: readOnly })}</Text>
+    return (
+      <Text color="muted">
+        {t('managedThere', { reason: readOnly, brand })}
+      </Text>
+    )
   if (failure) return <Notice tone="error">{failure}</Notice>
   return <Deployment ssid={ssid} />
 }
@@ -168,7 +173,7 @@ export function SsidCard({ ssid, onEdit }) {
       </Row>
       {ssid.password ? <Password ssid={ssid} /> : null}
       <View style={styles.card}>
-        <Standing ssid={ssid} />
+        <DeployStatus ssid={ssid} />
       </View>
       <UnroutedVlan ssid={ssid} />
       {onEdit && !ssid.readOnly && <Actions ssid={ssid} onEdit={onEdit} />}

@@ -10,6 +10,7 @@ import {
 import { DEFAULT_SECURITY, SECURITY_MODES } from '#rules/wifi-security.js'
 import { useSaveSsid } from 'api'
 import { optionsOf } from 'components/common'
+import { brandOf } from 'components/controllers/words'
 import {
   ChipsField,
   ChoiceField,
@@ -46,13 +47,17 @@ function Security() {
   )
 }
 
-function SixGhzChannels({ country, product }) {
+function SixGhzChannels({ site: { country, capabilities, controller } }) {
   const { t } = useTranslation('wifi')
   const legal = sixGhzChannels(country)
   if (!useWatch({ name: 'bands' }).includes('6') || legal.length === 0)
     return null
-  if (product === 'unifi')
-    return <Text color="muted">{t('channels.inUnifi')}</Text>
+  if (!capabilities.sixGhzChannels)
+    return (
+      <Text color="muted">
+        {t('channels.managedThere', { brand: brandOf(t, controller) })}
+      </Text>
+    )
   const label = t('channels.label')
   return (
     <Field
@@ -70,8 +75,7 @@ export function SsidDialog({ site, ssid, onClose }) {
   const { t } = useTranslation('wifi')
   const toast = useToast()
   const save = useSaveSsid(site.id)
-  const { country } = site
-  const product = site.controller?.product
+  const { country, capabilities } = site
   const {
     id,
     name = '',
@@ -103,10 +107,9 @@ export function SsidDialog({ site, ssid, onClose }) {
         hidden,
         vlanId: vlanId ?? '',
         scheduleProfileId,
-        sixGhzAllowedChannels:
-          product === 'unifi'
-            ? defaultSixGhzChannels(country)
-            : sixGhzAllowedChannels
+        sixGhzAllowedChannels: capabilities.sixGhzChannels
+          ? sixGhzAllowedChannels
+          : defaultSixGhzChannels(country)
       }}
       revision={ssid.revision}
       onSubmit={submit}
@@ -128,12 +131,16 @@ export function SsidDialog({ site, ssid, onClose }) {
         }))}
       />
       <Security />
-      <SixGhzChannels country={country} product={product} />
+      <SixGhzChannels site={site} />
       <TextField
         name="vlanId"
         kind="number"
         label={t('form.vlan')}
-        hint={t('form.vlanHint', { context: product })}
+        hint={
+          capabilities.createsVlans
+            ? t('form.vlanHint')
+            : t('form.existingVlanHint', { brand: brandOf(t, site.controller) })
+        }
       />
       <SwitchField
         name="hidden"

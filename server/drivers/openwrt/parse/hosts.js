@@ -1,5 +1,5 @@
-// These lists are stored in the cursor, so their rows are short arrays.
-import { addressOf } from '#server/drivers/addresses.js'
+// These lists are stored in the driver state, so their rows are short arrays.
+import { addressOf } from '#server/platform/ip.js'
 import { cleanText, macOf } from '#server/drivers/values.js'
 import { LIMITS } from '../limits.js'
 

@@ -1,6 +1,6 @@
 import ipaddr from 'ipaddr.js'
 import { distinct } from '#server/platform/collections.js'
-import { addressOf, publicAddress } from '#server/drivers/addresses.js'
+import { addressOf, publicAddress } from '#server/platform/ip.js'
 import {
   cleanText,
   integerIn,

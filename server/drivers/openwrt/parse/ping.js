@@ -1,4 +1,4 @@
-import { publicAddress } from '#server/drivers/addresses.js'
+import { publicAddress } from '#server/platform/ip.js'
 import { numberIn } from '#server/drivers/values.js'
 
 const TARGET = /^PING \S+ \(([^)\s]+)\)/

@@ -1,4 +1,6 @@
 // Requests as the agent writes them, and what the driver makes of them.
+import { observationSchema } from '#server/contracts/observation.js'
+import { assertFits } from '#server/contracts/testing/check.js'
 import { readRequest } from '../message.js'
 import { takeReports } from '../reports.js'
 
@@ -30,20 +32,20 @@ export function requestText(fields, reports = []) {
   return [...envelope, ...reports, '@end\n'].join('')
 }
 
-/** Feeds one device's reports to the driver, keeping the cursor as the database would. */
+/** Feeds one device's reports to the driver, keeping the driver state as the database would. */
 export function observer(arrival) {
   let stored = 'null'
   let sequence = 0
 
   function send(fields, reports, more) {
     const receivedAt = BOOTED_AT + fields.uptime * 1000
-    const { observations, cursor } = takeReports(
+    const { observations, driverState } = takeReports(
       readRequest(requestText(fields, reports)),
       JSON.parse(stored),
       { receivedAt, ...arrival, ...more }
     )
-    stored = JSON.stringify(cursor)
-    return observations
+    stored = JSON.stringify(driverState)
+    return observations.map((one) => assertFits(observationSchema, one))
   }
 
   return {

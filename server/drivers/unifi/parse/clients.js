@@ -1,4 +1,4 @@
-import { addressOf } from '#server/drivers/addresses.js'
+import { addressOf } from '#server/platform/ip.js'
 import {
   bandOf,
   idOf,

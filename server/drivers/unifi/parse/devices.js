@@ -1,5 +1,5 @@
 import { BANDS } from '#rules/channels.js'
-import { addressOf } from '#server/drivers/addresses.js'
+import { addressOf } from '#server/platform/ip.js'
 import { parsePorts, poeOf } from './ports.js'
 import {
   bandOf,

@@ -2,7 +2,9 @@ import {
   importSites,
   linkController
 } from '#server/controllers/testing/link.js'
+import { usePolledDriver } from '#server/controllers/testing/polled.js'
 import { manualClock, startTestServer } from '#server/testing/server.js'
+import { driver } from '../index.js'
 import { isWrite } from './endpoints.js'
 import { startUnifi } from './stand-in.js'
 
@@ -16,6 +18,7 @@ export async function startImported(t, options = {}) {
   const theirClock = { now: () => clock.now() + (options.aheadMs ?? 0) }
   const server = await startTestServer({ clock, log })
   t.after(() => server.close())
+  usePolledDriver(server, driver)
   const unifi = await startUnifi({
     historyHours: 0,
     ...options,

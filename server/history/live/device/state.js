@@ -43,11 +43,16 @@ function without(item, fields) {
 }
 
 // In the order that lets a reader stop after the parts that it has loaded.
-const readingGroups = ({ wan, ports = [] }, listings, cursor, countNames) => [
+const readingGroups = (
+  { wan, ports = [] },
+  listings,
+  driverState,
+  countNames
+) => [
   [wan ? [wan] : [], WAN_READINGS],
   [ports, PORT_READINGS],
   [listings, STATION_READINGS],
-  [cursor ? [cursor] : [], countNames]
+  [driverState ? [driverState] : [], countNames]
 ]
 
 // `true` is shorter than `false`, and would move all the text after it.
@@ -57,10 +62,10 @@ const isCount = (value) => Number.isSafeInteger(value) && value >= 0
 
 /** `earlierParts` are those that are stored now. */
 export function packState(state, earlierParts) {
-  const { ports, wan, slot, cursor, poe } = state
+  const { ports, wan, slot, driverState, poe } = state
   const listings = [...state.listings.values()]
-  const countNames = Object.keys(cursor ?? {}).filter((name) =>
-    isCount(cursor[name])
+  const countNames = Object.keys(driverState ?? {}).filter((name) =>
+    isCount(driverState[name])
   )
   const equipment = {
     ports: ports?.map((port) => without(port, PORT_READINGS)),
@@ -71,9 +76,9 @@ export function packState(state, earlierParts) {
     equipment,
     stations: toRows(listings, STATION_NAMES),
     hosts: toRows([...state.hosts.values()].map(ofSteadyLength), HOST_FIELDS),
-    stable: { stable: cursor?.stable },
+    stable: { stable: driverState?.stable },
     progress: {
-      cursor: cursor && without(cursor, ['stable', ...countNames]),
+      cursor: driverState && without(driverState, ['stable', ...countNames]),
       countNames,
       owed: slot?.owed,
       leavers: state.leavers
@@ -93,7 +98,9 @@ export function packState(state, earlierParts) {
       poeUsedW: poe?.usedW,
       slotEnd: slot?.end,
       slotFilledAt: slot?.filledAt,
-      readings: packReadings(readingGroups(state, listings, cursor, countNames))
+      readings: packReadings(
+        readingGroups(state, listings, driverState, countNames)
+      )
     },
     parts
   }
@@ -109,13 +116,13 @@ export const poeOf = ({ poeBudgetW, poeUsedW }) =>
 export function unpackState({ status = {}, parts }) {
   const equipment = JSON.parse(parts.equipment ?? '{}')
   const {
-    cursor,
+    cursor: driverState,
     countNames = [],
     owed,
     leavers
   } = JSON.parse(parts.progress ?? '{}')
   const listings = fromRows(parts.stations, STATION_NAMES)
-  const groups = readingGroups(equipment, listings, cursor, countNames)
+  const groups = readingGroups(equipment, listings, driverState, countNames)
   if (status.readings) unpackReadings(status.readings, groups)
   const { slotEnd: end, slotFilledAt: filledAt } = status
   return {
@@ -128,7 +135,9 @@ export function unpackState({ status = {}, parts }) {
     uptimeS: status.uptimeS,
     poe: poeOf(status),
     slot: end ? { end, filledAt, owed } : undefined,
-    cursor: cursor ? { ...cursor, ...JSON.parse(parts.stable) } : null,
+    driverState: driverState
+      ? { ...driverState, ...JSON.parse(parts.stable) }
+      : null,
     leavers,
     listings: indexBy(listings, listingKey),
     hosts: indexBy(fromRows(parts.hosts, HOST_FIELDS), (host) => host.mac)

@@ -32,6 +32,15 @@ export const logged = (kind, seconds, fields) => ({
   ...fields
 })
 
+export const port = (fields) => ({
+  name: 'lan1',
+  index: 1,
+  role: 'lan',
+  up: true,
+  vlanIds: [],
+  ...fields
+})
+
 export const wan = (fields) => ({
   linkUp: true,
   address: '192.168.0.2',
@@ -83,7 +92,7 @@ async function addDevice({ services, clock }, siteId, name, type) {
   /** Moves the clock on to the last observation, if it is behind. */
   function send(observations) {
     clock.set(Math.max(clock.now(), observations.at(-1).at))
-    const read = (cursor) => ({ observations, cursor })
+    const read = (driverState) => ({ observations, driverState })
     return services.live.record(device, read, { urgent: true })
   }
 

@@ -1,4 +1,4 @@
-import { publicAddress } from '#server/drivers/addresses.js'
+import { publicAddress } from '#server/platform/ip.js'
 import { addTraffic } from '#server/history/live/device/counters.js'
 import { clientsAt } from './presence.js'
 
@@ -32,7 +32,7 @@ function withClientMacs(ports, wired) {
   })
 }
 
-function clientParts(device, poll, step) {
+function clientFields(device, poll, step) {
   const { stationsOf, stationsByMac, eventsOf, ssidIds, meter } = poll
   if (!stationsOf) return { stations: null, hosts: null, ports: device.ports }
   const clients = clientsAt(step.at, {
@@ -84,6 +84,6 @@ export function observe(device, poll, step) {
     })),
     poe: device.poe,
     wan: wanOf(device, poll, step),
-    ...clientParts(device, poll, step)
+    ...clientFields(device, poll, step)
   }
 }

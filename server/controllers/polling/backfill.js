@@ -1,35 +1,33 @@
 import { DAY, HOUR, MINUTE } from '#rules/time.js'
-import { groupBy } from '#server/platform/collections.js'
+import { groupBy, indexBy } from '#server/platform/collections.js'
 import { addTraffic } from '#server/history/live/device/counters.js'
 import { ceilTo, floorTo } from '#server/history/telemetry/tiers.js'
-import { unlessRefused, unlessUnreachable } from './errors.js'
-import { inSite } from './inventory.js'
-import { attributesOf, parseReport } from './parse/reports.js'
-import { uniqueBy } from './parse/values.js'
+import { unlessRefused, unlessUnreachable } from '../failures.js'
+import { inSite } from './writes.js'
 
-// UniFi's reports fill the charts for the time before an import, and for any gap
-// since. They are read a slice at a time, newest first. A slice has a row for each
+// A controller's own usage figures fill the charts for the time before an import, and for
+// any gap since. They are read a slice at a time, newest first. A slice has a row for each
 // client and bucket, and requests wait while it is parsed, so it is kept small.
 
-const FINE = { name: '5minutes', stepMs: 5 * MINUTE, sliceMs: HOUR }
-const HOURLY = { name: 'hourly', stepMs: HOUR, sliceMs: 12 * HOUR }
+const FINE = { stepMs: 5 * MINUTE, sliceMs: HOUR }
+const HOURLY = { stepMs: HOUR, sliceMs: 12 * HOUR }
 const KEPT_MS = 30 * DAY
-// UniFi writes a bucket some minutes after it ends.
+// A bucket is written some minutes after it ends.
 const SETTLED_AFTER_MS = 5 * MINUTE
 // Devices' first reports after a gap may be this old, and count from then on.
 const OLDEST_REPORT_MS = 2 * MINUTE
 const GRID_MS = 10_000
 
-function slicesOf({ name, stepMs, sliceMs }, from, to) {
+function slicesOf({ stepMs, sliceMs }, from, to) {
   const slices = []
   for (let end = to; end > from; end -= sliceMs) {
-    slices.push({ name, stepMs, from: Math.max(from, end - sliceMs), to: end })
+    slices.push({ stepMs, from: Math.max(from, end - sliceMs), to: end })
   }
   return slices
 }
 
 /** Whole buckets only, so that nothing that was polled is counted again. */
-export function planHistory({ polledAt, now, fineHours }) {
+export function planBackfill({ polledAt, now, fineHours }) {
   const from = Math.max(polledAt ?? 0, now - KEPT_MS)
   const start = ceilTo(from, FINE.stepMs)
   const end = floorTo(now - OLDEST_REPORT_MS, FINE.stepMs)
@@ -42,20 +40,17 @@ export function planHistory({ polledAt, now, fineHours }) {
   ]
 }
 
-async function readReport({ api }, slice, subject) {
-  const { name, stepMs, from, to } = slice
-  const rows = await unlessRefused(
-    api.post(`stat/report/${name}.${subject}`, {
-      attrs: attributesOf(subject),
-      start: api.toTheirTime(from) - stepMs,
-      end: api.toTheirTime(to)
-    })
-  )
-  const records = parseReport(subject, rows)
-    .map((row) => ({ ...row, at: floorTo(api.toOurTime(row.at), GRID_MS) }))
+/** Bucket start to its records, for the buckets of `slice`. */
+function byBucket(records, { from, to }) {
+  const within = records
+    .map((record) => ({ ...record, at: floorTo(record.at, GRID_MS) }))
     .filter(({ at }) => at >= from && at < to)
-  return groupBy(records, (record) => record.at)
+  return groupBy(within, (record) => record.at)
 }
+
+const oneForEachMac = (records = []) => [
+  ...indexBy(records, (record) => record.mac).values()
+]
 
 const measured = ({ rxBytes = null, txBytes = null, clients = null } = {}) => ({
   rxBytes,
@@ -88,17 +83,19 @@ function bucketBatches(siteId, devices, { site, accessPoints, clients }) {
 
 async function readSlice(job, slice, devices) {
   const siteId = job.site.id
-  const sites = await readReport(job, slice, 'site')
-  const accessPoints = await readReport(job, slice, 'ap')
-  const users = await readReport(job, slice, 'user')
+  const usage = await unlessRefused(job.remote.usage(slice))
+  if (!usage) return []
+  const sites = byBucket(usage.site, slice)
+  const accessPoints = byBucket(usage.accessPoints, slice)
+  const users = byBucket(usage.clients, slice)
   const starts = new Set(
     [sites, accessPoints, users].flatMap((m) => [...m.keys()])
   )
   return [...starts].flatMap((from) =>
     bucketBatches(siteId, devices, {
       site: sites.get(from)?.[0],
-      accessPoints: uniqueBy(accessPoints.get(from) ?? [], 'mac'),
-      clients: uniqueBy(users.get(from) ?? [], 'mac')
+      accessPoints: oneForEachMac(accessPoints.get(from)),
+      clients: oneForEachMac(users.get(from))
     }).map((batch) => ({
       siteId,
       from,
@@ -119,18 +116,18 @@ function halvesOf(slice) {
 }
 
 /** Reads slices of `backlog` until `deadline`. The rest wait for the next sync. */
-export async function readHistory(job, backlog, devices, deadline) {
-  const { services, site } = job
+export async function backfill(job, backlog, devices, deadline) {
+  const { series, clock, site } = job
   let left = backlog
-  const isDue = ({ to }) => to <= services.clock.now() - SETTLED_AFTER_MS
+  const isDue = ({ to }) => to <= clock.now() - SETTLED_AFTER_MS
   for (const slice of backlog.filter(isDue)) {
     if (performance.now() > deadline) return
     const batches = await unlessUnreachable(readSlice(job, slice, devices))
     left = left.filter((other) => other !== slice)
     if (!batches) left.push(...halvesOf(slice))
     await inSite(job, async (trx) => {
-      await services.series.append(trx, batches ?? [])
-      await trx('unifi_sites')
+      await series.append(trx, batches ?? [])
+      await trx('polled_sites')
         .where({ siteId: site.id })
         .update({ backlog: JSON.stringify(left) })
     })

@@ -1,44 +1,49 @@
 import { DAY } from '#rules/time.js'
 import { indexBy } from '#server/platform/collections.js'
 import { insertRows } from '#server/platform/db/bulk.js'
-import { differences, inSite } from './inventory.js'
+import { differences, inSite } from './writes.js'
 
-// UniFi remembers every passing phone for ever.
+// A controller may remember every passing phone for ever.
 const RECENT_MS = 31 * DAY
 
 const isWorthListing = ({ name, blocked, seenAt }, now) =>
   name || blocked || seenAt === null || now - seenAt < RECENT_MS
 
-/** Names and blocks as they are before UniFi is asked, so that an edit made meanwhile is kept. */
-export async function loadClients({ services, site }) {
-  const rows = await services.db('clients').where({ siteId: site.id })
+/** Names and blocks as they are before the controller is asked, so that an edit made meanwhile is kept. */
+export async function loadClients({ db, site }) {
+  const rows = await db('clients').where({ siteId: site.id })
   return indexBy(rows, (row) => row.mac)
 }
 
-async function updateClient({ services, site }, trx, row, changes) {
+async function updateClient(
+  { timeline, clock, brand, site },
+  trx,
+  row,
+  changes
+) {
   const { mac, revision } = row
   const isEdit = 'name' in changes || 'blocked' in changes
   const updated = await trx('clients')
     .where({ siteId: site.id, mac, revision })
     .update({ ...changes, revision: revision + Number(isEdit) })
   if (!updated || !('blocked' in changes)) return
-  await services.timeline.record(trx, [
+  await timeline.record(trx, [
     {
       siteId: site.id,
-      at: services.clock.now(),
+      at: clock.now(),
       kind: changes.blocked ? 'blocked' : 'unblocked',
       mac,
-      actorName: 'Someone in UniFi'
+      actorName: `Someone in ${brand}`
     }
   ])
 }
 
 /**
- * Takes over what UniFi says of `clients`. `rows` is from `loadClients`, and
+ * Takes over what the controller says of `clients`. `rows` is from `loadClients`, and
  * `editsOf(client)` picks the name and block, from a list that can be trusted with them.
  */
 export async function storeClients(job, rows, clients, editsOf = () => ({})) {
-  const now = job.services.clock.now()
+  const now = job.clock.now()
   const added = []
   const changed = []
   for (const client of clients) {

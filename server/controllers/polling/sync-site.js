@@ -1,31 +1,29 @@
-import { readClients } from './changes/actions.js'
-import { noteProvisioned, sendChanges } from './changes/deploy.js'
-import { followSchedules, loadSwitchedOff } from './changes/schedules.js'
-import { readNetworks, readWlans } from './changes/wlans.js'
+import { ifPossible, reasonAgainst, unlessUnreachable } from '../failures.js'
+import { backfill, planBackfill } from './backfill.js'
 import { loadClients, storeClients } from './clients.js'
-import { ifPossible, reasonAgainst, unlessUnreachable } from './errors.js'
-import { planHistory, readHistory } from './history.js'
-import { inSite } from './inventory.js'
-import { GAP_MS, pollSite, readDevices } from './poll.js'
+import { noteProvisioned, sendChanges } from './deploy.js'
+import { GAP_MS, pollSite } from './poll.js'
+import { followSchedules, loadSwitchedOff } from './schedules.js'
 import { storeWlans } from './ssids.js'
+import { inSite } from './writes.js'
 
 const SETTINGS_EVERY_MS = 55_000
 
 async function loadProgress(job) {
   const where = { siteId: job.site.id }
-  const stored = await job.services.db('unifi_sites').where(where).first()
+  const stored = await job.db('polled_sites').where(where).first()
   if (stored) return stored
   return inSite(job, async (trx) => {
-    await trx('unifi_sites').insert(where)
-    return trx('unifi_sites').where(where).first()
+    await trx('polled_sites').insert(where)
+    return trx('polled_sites').where(where).first()
   })
 }
 
 async function syncWlans(job, switchedOff) {
-  const { api, memory, site, progress } = job
-  const networks = await readNetworks(api)
+  const { remote, memory, site, progress } = job
+  const networks = await remote.networks()
   memory.networks = networks
-  const wlans = await readWlans(api, networks)
+  const wlans = await remote.wlans(networks)
   await storeWlans(job, wlans, switchedOff)
   if (site.configVersion > progress.sentVersion) {
     await sendChanges(job, { wlans, networks, switchedOff })
@@ -36,16 +34,16 @@ async function syncClients(job, switchedOff) {
   const rows = await loadClients(job)
   const editsOf = ({ mac, name, blocked }) =>
     switchedOff.has(mac) ? { name } : { name, blocked }
-  const clients = await readClients(job.api)
-  // An edit of ours that UniFi has and we are about to save is no news from UniFi.
-  if (job.services.clock.now() < job.memory.editedUntil) return
+  const clients = await job.remote.clients()
+  // An edit of ours that the controller has and we are about to save is no news from there.
+  if (job.clock.now() < job.memory.editedUntil) return
   await storeClients(job, rows, clients, editsOf)
 }
 
 /** Settings change seldom and their lists are long, so every other poll skips them. */
 async function syncSettings(job) {
-  const { services, memory, site, progress } = job
-  const now = services.clock.now()
+  const { db, clock, memory, site, progress } = job
+  const now = clock.now()
   const isFresh = Math.abs(now - memory.settingsAt) < SETTINGS_EVERY_MS
   if (isFresh && site.configVersion <= progress.sentVersion) return
   const switchedOff = await loadSwitchedOff(job)
@@ -53,8 +51,7 @@ async function syncSettings(job) {
     reasonAgainst(syncWlans(job, switchedOff.wlan))
   )
   if (failure) {
-    await services
-      .db('ssids')
+    await db('ssids')
       .where({ siteId: site.id })
       .where('deployedVersion', '>', progress.sentVersion)
       .update({ failure })
@@ -64,36 +61,32 @@ async function syncSettings(job) {
 }
 
 /** Returns the slices of history to read, with those of a gap that this poll ended. */
-async function notePoll({ services, site, progress, fineHours }) {
+async function notePoll({ db, clock, site, progress, fineHours }) {
   const { polledAt } = progress
-  const now = services.clock.now()
+  const now = clock.now()
   const hadGap = now - polledAt > GAP_MS
   const backlog = [
-    ...(hadGap ? planHistory({ polledAt, now, fineHours }) : []),
+    ...(hadGap ? planBackfill({ polledAt, now, fineHours }) : []),
     ...JSON.parse(progress.backlog)
   ]
-  await services
-    .db('unifi_sites')
+  await db('polled_sites')
     .where({ siteId: site.id })
     .update({ polledAt: now, backlog: JSON.stringify(backlog) })
   return backlog
 }
 
-/**
- * One round for one site. `task` is `{ services, controller, site, api, memory,
- * fineHours }`. Resolves with a function that reads some of its history, which can wait.
- */
+/** One round for one site. Resolves with a function that reads some of its history, which can wait. */
 export async function syncSite(task) {
   const job = { ...task, progress: await loadProgress(task) }
   if (!job.progress) return () => {}
   // A first poll needs the site's networks, to name SSIDs and VLANs.
   const isFirst = !job.memory.settingsAt
   if (isFirst) await syncSettings(job)
-  const devices = await readDevices(job)
+  const devices = await job.remote.devices(job.memory.networks)
   const rows = await pollSite(job, devices)
   await noteProvisioned(job, devices, rows)
   const backlog = await notePoll(job)
   if (!isFirst) await syncSettings(job)
   await followSchedules(job)
-  return (deadline) => readHistory(job, backlog, rows, deadline)
+  return (deadline) => backfill(job, backlog, rows, deadline)
 }

@@ -1,29 +1,12 @@
 import { randomUUID } from 'node:crypto'
 import { HOUR, MINUTE } from '#rules/time.js'
 import { indexBy } from '#server/platform/collections.js'
+import { differences, inSite } from './writes.js'
 
 // A controller that is starting may list only some of its devices.
 const FORGET_AFTER_MS = HOUR
-// UniFi goes on calling a device pending for a moment after it was told to adopt it.
+// It may go on calling a device pending for a moment after it was told to adopt it.
 const ADOPTION_DELAY_MS = MINUTE
-
-/** A write of ours to a site, which takes its turn with people's edits. Skipped if the site is gone. */
-export const inSite = ({ services, site }, write) =>
-  services.db.transaction(async (trx) => {
-    const isThere = await trx('sites')
-      .where({ id: site.id, controllerId: site.controllerId })
-      .forNoKeyUpdate()
-      .first('id')
-    return isThere && write(trx)
-  })
-
-/** Those of `columns` that `row` does not hold already, or null. */
-export function differences(row, columns) {
-  const changed = Object.entries(columns).filter(
-    ([name, value]) => value !== undefined && value !== row[name]
-  )
-  return changed.length > 0 ? Object.fromEntries(changed) : null
-}
 
 function columnsOf(device, row, now) {
   const { abilities, ...identity } = device.identity
@@ -46,20 +29,20 @@ function columnsOf(device, row, now) {
     : { ...columns, ...identity, abilities: JSON.stringify(abilities) }
 }
 
-async function forgetUnlisted({ services, site }, trx, unlisted) {
+async function forgetUnlisted({ live, clock, site }, trx, unlisted) {
   if (unlisted.length === 0) return
-  const states = await services.live.devices(trx, [site.id])
-  const longAgo = services.clock.now() - FORGET_AFTER_MS
+  const states = await live.devices(trx, [site.id])
+  const longAgo = clock.now() - FORGET_AFTER_MS
   const gone = unlisted.filter(
     ({ id }) => (states.get(id)?.lastContactAt ?? 0) < longAgo
   )
   for (const { id } of gone) await trx('devices').where({ id }).delete()
 }
 
-/** Makes the site's devices those that UniFi lists. Returns their rows by MAC. */
+/** Makes the site's devices those that the controller lists. Returns their rows by MAC. */
 export function storeDevices(job, devices) {
-  const { services, site } = job
-  const now = services.clock.now()
+  const { clock, site } = job
+  const now = clock.now()
   return inSite(job, async (trx) => {
     const load = async () =>
       indexBy(await trx('devices').where({ siteId: site.id }), (r) => r.serial)

@@ -1,26 +1,15 @@
 import { DAY } from '#rules/time.js'
 import { groupBy, indexBy } from '#server/platform/collections.js'
+import { ifPossible, unlessRefused } from '../failures.js'
 import { loadClients, storeClients } from './clients.js'
-import { ifPossible, unlessRefused, unlessUnreachable } from './errors.js'
-import { storeDevices } from './inventory.js'
-import { readLog } from './log.js'
+import { storeDevices } from './devices.js'
+import { LOG_OVERLAP_MS, readerOf } from './events.js'
 import { observe } from './observation.js'
-import { parseStations } from './parse/clients.js'
-import { parseDevices } from './parse/devices.js'
-import { parseHealth } from './parse/health.js'
-import { doubtNewlyWired } from './presence.js'
-import { LOG_OVERLAP_MS, readerOf } from './reader.js'
 
 const LOG_KEPT_MS = 7 * DAY
 
-/** A site that was not polled for this long has a gap, which UniFi's history fills. */
+/** A site that was not polled for this long has a gap, which the controller's history fills. */
 export const GAP_MS = 90_000
-
-const inOurTime = (api) => (record) => ({
-  ...record,
-  seenAt: record.seenAt && api.toOurTime(record.seenAt),
-  joinedAt: record.joinedAt && api.toOurTime(record.joinedAt)
-})
 
 /** A wired client behind a switch of another make belongs to the gateway. */
 function placeStations(stations, devices) {
@@ -40,17 +29,9 @@ function placeStations(stations, devices) {
 }
 
 async function readStations(job, devices) {
-  const { api, memory, services } = job
-  const rows = await unlessRefused(api.get('stat/sta'))
-  if (!rows) return {}
-  const listed = parseStations(rows).map(inOurTime(api))
-  await storeClients(job, await loadClients(job), listed)
-  const { stations, doubts } = doubtNewlyWired(
-    listed,
-    memory.doubts,
-    services.clock.now()
-  )
-  memory.doubts = doubts
+  const stations = await unlessRefused(job.remote.connectedClients())
+  if (!stations) return {}
+  await storeClients(job, await loadClients(job), stations)
   return {
     stationsOf: placeStations(stations, devices),
     stationsByMac: indexBy(stations, (station) => station.mac)
@@ -65,15 +46,15 @@ function replayStart(log, polledAt, now) {
 }
 
 async function readPoll(job, devices) {
-  const { services, api, site, memory, progress } = job
-  const now = services.clock.now()
+  const { db, clock, remote, site, memory, progress } = job
+  const now = clock.now()
   const stations = await readStations(job, devices)
-  const health = await ifPossible(api.get('stat/health').then(parseHealth))
+  const health = await ifPossible(remote.health())
   const polledAt = progress.polledAt ?? 0
   const from = Math.max(polledAt - LOG_OVERLAP_MS, now - LOG_KEPT_MS)
-  const log = await unlessUnreachable(readLog(api, memory, from, now))
+  const log = await ifPossible(remote.log(from, now))
   const events = log?.events ?? []
-  const ssids = await services.db('ssids').where({ siteId: site.id })
+  const ssids = await db('ssids').where({ siteId: site.id })
   return {
     ...stations,
     health,
@@ -86,9 +67,9 @@ async function readPoll(job, devices) {
   }
 }
 
-/** Counters move only when a device reports to UniFi, so its report sets the time. */
-function recordReport({ services, memory }, device, row, poll) {
-  const now = services.clock.now()
+/** Counters move only when a device reports to its controller, so its report sets the time. */
+function recordReport({ live, clock, memory }, device, row, poll) {
+  const now = clock.now()
   const at = Math.min(device.seenAt ?? now, now)
   const before = memory.reports.get(device.mac)
   if (device.seenAt && device.seenAt === before?.seenAt) return null
@@ -96,17 +77,12 @@ function recordReport({ services, memory }, device, row, poll) {
   const seconds = before ? (at - before.at) / 1000 : null
   const observation = observe(device, poll, { at, seconds })
   const read = readerOf(observation, device, poll)
-  return services.live.record(row, read, { urgent: true })
-}
-
-export async function readDevices({ api, memory }) {
-  const rows = await api.get('stat/device')
-  return parseDevices(rows, memory.networks).map(inOurTime(api))
+  return live.record(row, read, { urgent: true })
 }
 
 /** Records what the site's devices last reported. Returns their rows by MAC. */
 export async function pollSite(job, devices) {
-  const { services, memory } = job
+  const { log, clock, memory } = job
   const rows = await storeDevices(job, devices)
   if (!rows) return new Map()
   const poll = await readPoll(job, devices)
@@ -118,9 +94,9 @@ export async function pollSite(job, devices) {
       )
   )
   for (const { reason: err } of outcomes.filter(({ reason }) => reason)) {
-    services.log.error({ err }, "A UniFi device's report was not recorded")
+    log.error({ err }, "A polled device's report was not recorded")
   }
-  memory.meter.prune(services.clock.now())
+  memory.meter.prune(clock.now())
   for (const mac of memory.reports.keys()) {
     if (!rows.has(mac)) memory.reports.delete(mac)
   }

@@ -2,7 +2,7 @@ import { MINUTE } from '#rules/time.js'
 
 const UNKNOWN = Object.freeze({ rxBytes: null, txBytes: null })
 
-// A client appears in UniFi's list up to two minutes after it joined.
+// A client appears in a controller's list up to two minutes after it joined.
 const LISTING_DELAY_S = 120
 const KEPT_MS = 30 * MINUTE
 

@@ -13,7 +13,7 @@ const tokenOf = (...texts) => digest(...texts).slice(0, 16)
  * is confirmed with nothing sent. Deploying an SSID again changes its version, which gives
  * networks that failed another try.
  */
-function featureWish(name, configuration, device) {
+function desiredFeature(name, configuration, device) {
   const { parts, files, failure } = renderFeature(name, configuration, device)
   if (failure) return { name, failure }
   if (parts.length === 0) return { name, parts, token: NOTHING }
@@ -26,26 +26,26 @@ function featureWish(name, configuration, device) {
   return { name, parts, lists, token, hasDeploy: deployed.length > 0 }
 }
 
-/** Access points ban clients from Wi-Fi. A router `cuts` them off too, which holds on a cable. */
-function bansWish(configuration, { facts }) {
+/** Access points ban clients from Wi-Fi. A router blocks them too, which holds on a cable. */
+function desiredBans(configuration, { facts }) {
   const lines = configuration.blockedMacs
-  const cuts =
+  const blocksWired =
     Boolean(facts.layout?.wan) &&
     (lines.length > 0 || hasScheduledClients(configuration))
   const failure =
-    cuts && !facts.installed.includes('fw4')
+    blocksWired && !facts.installed.includes('fw4')
       ? 'Cutting off a client on a cable needs the package firewall4. Install it on the router.'
       : null
-  return { token: tokenOf(lines.join()), lines, cuts, failure }
+  return { token: tokenOf(lines.join()), lines, blocksWired, failure }
 }
 
 /** Only what our own changes cannot alter, or a failed try could bring on the next. */
 const setupOf = ({ board, installed, ownConfig }) =>
   JSON.stringify([board, installed, ownConfig])
 
-export const wishFor = (configuration, device) => ({
+export const desiredFor = (configuration, device) => ({
   version: configuration.version,
   setup: setupOf(device.facts),
-  features: FEATURES.map((name) => featureWish(name, configuration, device)),
-  bans: bansWish(configuration, device)
+  features: FEATURES.map((name) => desiredFeature(name, configuration, device)),
+  bans: desiredBans(configuration, device)
 })

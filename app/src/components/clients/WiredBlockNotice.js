@@ -9,11 +9,11 @@ function RouterNotice({ siteId, feature }) {
   const { t } = useTranslation('clients')
   const { data } = useRouterDeployment(siteId, feature)
   if (!data) return null
-  const title = t(`uncut.${feature}`)
+  const title = t(`wiredBlock.${feature}`)
   if (data.total === 0) {
     return (
       <Notice tone="warning" title={title}>
-        {t('uncut.noRouter')}
+        {t('wiredBlock.noRouter')}
       </Notice>
     )
   }
@@ -22,7 +22,7 @@ function RouterNotice({ siteId, feature }) {
   return (
     <Notice
       tone={isIn('failed') ? 'error' : 'warning'}
-      title={isIn('failed') ? title : t('uncut.offline')}
+      title={isIn('failed') ? title : t('wiredBlock.offline')}
     >
       <DevicesBehind siteId={siteId} devices={data.devices} />
     </Notice>
@@ -30,10 +30,9 @@ function RouterNotice({ siteId, feature }) {
 }
 
 /** Says so if no router cuts off a wired client that is blocked or on a schedule. */
-export function CutNotice({ client: { wired, blocked, schedule } }) {
-  const { id, controller } = useSite()
-  // UniFi does its own blocking.
-  if (!wired || controller?.product === 'unifi') return null
+export function WiredBlockNotice({ client: { wired, blocked, schedule } }) {
+  const { id, capabilities } = useSite()
+  if (!wired || !capabilities.blocksAtRouter) return null
   if (!blocked && !schedule) return null
   return <RouterNotice siteId={id} feature={blocked ? 'blocks' : 'schedules'} />
 }

@@ -1,11 +1,11 @@
 import { MINUTE } from '#rules/time.js'
 import { patienceMs } from '#server/history/live/device/step.js'
 
-/** UniFi may log an event minutes after its time, so each poll reads this far back. */
+/** A controller may log an event minutes after its time, so each poll reads this far back. */
 export const LOG_OVERLAP_MS = 10 * MINUTE
 
 /**
- * What the log says of a stretch in which UniFi watched and we did not. The device's
+ * What the log says of a stretch in which the controller watched and we did not. The device's
  * uptime vouches for it since its last start. Nothing vouches for the WAN.
  */
 function replay(observation, events, since) {
@@ -57,41 +57,43 @@ function withWiredJoins(observation, { stationsByMac }) {
 }
 
 /**
- * The `read` that live takes for one report. Its cursor holds the ids of the
+ * The `read` that live takes for one report. Its state holds the ids of the
  * latest events, so that each is stored once although polls overlap.
  */
-export const readerOf = (observation, device, poll) => (cursor) => {
+export const readerOf = (observation, device, poll) => (last) => {
   const { at, intervalS } = observation
   const { seenAt } = device
-  if (cursor && (at <= cursor.at || (seenAt && seenAt === cursor.seenAt))) {
-    return { observations: [], cursor }
+  if (last && (at <= last.at || (seenAt && seenAt === last.seenAt))) {
+    return { observations: [], driverState: last }
   }
   const logged = (poll.eventsOf.get(device.mac) ?? []).filter((e) => e.at <= at)
-  const stored = new Set(cursor?.stable)
+  const stored = new Set(last?.stable)
   const listed = poll.stationsOf?.get(device.mac) ?? []
   const events = [
-    ...(cursor ? [] : earlierJoins(listed, poll.events)),
+    ...(last ? [] : earlierJoins(listed, poll.events)),
     ...logged.filter(
       (event) =>
-        !cursor ||
-        (event.at > cursor.at - LOG_OVERLAP_MS && !stored.has(event.id))
+        !last || (event.at > last.at - LOG_OVERLAP_MS && !stored.has(event.id))
     )
   ]
     .filter((event) => event.at <= at)
-    .map((event) => ({ ...event, ssidId: poll.ssidIds.get(event.ssid) }))
+    .map(({ id, deviceMac, ...event }) => ({
+      ...event,
+      ssidId: poll.ssidIds.get(event.ssid)
+    }))
 
-  const latest = cursor ? observation : withWiredJoins(observation, poll)
-  const wasMissed = !cursor || at - cursor.at > patienceMs(intervalS)
-  const since = Math.max(poll.replaySince, (cursor?.at ?? 0) + 1)
+  const latest = last ? observation : withWiredJoins(observation, poll)
+  const wasMissed = !last || at - last.at > patienceMs(intervalS)
+  const since = Math.max(poll.replaySince, (last?.at ?? 0) + 1)
   const recent = logged.filter((event) => event.at > at - LOG_OVERLAP_MS)
   return {
     observations: wasMissed
       ? replay(latest, events, since)
       : [{ ...observation, events }],
-    cursor: {
+    driverState: {
       at,
       seenAt,
-      stable: poll.hasLog ? recent.map(({ id }) => id) : cursor?.stable
+      stable: poll.hasLog ? recent.map(({ id }) => id) : last?.stable
     }
   }
 }

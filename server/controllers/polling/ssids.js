@@ -5,10 +5,10 @@ import { ssidSchema } from '#rules/schemas/ssid.js'
 import { validate } from '#rules/validate.js'
 import { ssidResource } from '#server/network/ssids.js'
 import { indexBy } from '#server/platform/collections.js'
-import { inSite } from './inventory.js'
+import { inSite } from './writes.js'
 
-// Brings UniFi's WLANs into the site's SSIDs. Each is compared with how it was
-// last seen, so a change made in UniFi arrives without undoing an edit made here.
+// Brings a controller's WLANs into the site's SSIDs. Each is compared with how it was
+// last seen, so a change made there arrives without undoing an edit made here.
 
 const UNEDITABLE = {
   open: 'It is an open network.',
@@ -17,15 +17,16 @@ const UNEDITABLE = {
 }
 
 const unseal = (vault, sealed) => JSON.parse(vault.open(sealed))
-export const seal = (vault, fields) => vault.seal(JSON.stringify(fields))
+const seal = (vault, fields) => vault.seal(JSON.stringify(fields))
 
 /** Why Sitewave must leave a WLAN alone, or null. */
-function readOnlyReason(wlan, { site, isNamesake, isSwitchedOff }) {
+function readOnlyReason(wlan, { site, brand, isNamesake, isSwitchedOff }) {
   const { fields, enabled, hasManyPasswords } = wlan
   if (!enabled && !isSwitchedOff) return 'It is paused, and not on the air.'
   if (UNEDITABLE[fields.security]) return UNEDITABLE[fields.security]
   if (hasManyPasswords) return 'It has several passwords.'
-  if (!fields.password) return 'UniFi does not show this account its password.'
+  if (!fields.password)
+    return `${brand} does not show this account its password.`
   if (isNamesake) return 'Another network has the same name.'
   const [problem] = Object.values(
     validate(ssidSchema, fields, site).fields ?? {}
@@ -33,7 +34,7 @@ function readOnlyReason(wlan, { site, isNamesake, isSwitchedOff }) {
   return problem ? `Its settings break a rule here. ${problem}.` : null
 }
 
-/** `ours` with UniFi's changes since `seen`, except to fields that were changed here too. */
+/** `ours` with the controller's changes since `seen`, except to fields that were changed here too. */
 function merge(ours, seen, theirs) {
   const merged = { ...ours }
   for (const [field, value] of Object.entries(theirs)) {
@@ -57,24 +58,23 @@ const asDeployed = (fields, site) => ({
   sixGhzAllowedChannels: defaultSixGhzChannels(site.country)
 })
 
-async function addSsid({ services, site }, trx, fields, readOnly) {
+async function addSsid({ vault, clock, site }, trx, fields, readOnly) {
   const id = randomUUID()
   const name = await freeName(trx, site, id, fields.name)
   const deployed = asDeployed({ ...fields, name }, site)
   await trx('ssids').insert({
-    ...ssidResource.toColumns(deployed, services.vault),
+    ...ssidResource.toColumns(deployed, vault),
     id,
     siteId: site.id,
-    deployed: seal(services.vault, deployed),
+    deployed: seal(vault, deployed),
     deployedVersion: 0,
     readOnly,
-    createdAt: services.clock.now()
+    createdAt: clock.now()
   })
   return id
 }
 
-async function updateSsid({ services, site }, trx, row, change) {
-  const { vault } = services
+async function updateSsid({ vault, site }, trx, row, change) {
   const { seen, theirs, readOnly } = change
   const draft = merge(ssidResource.fieldsOfRow(row, vault), seen, theirs)
   const deployed = row.deployed
@@ -93,72 +93,82 @@ async function updateSsid({ services, site }, trx, row, change) {
     .increment('revision')
 }
 
-export async function loadLinks({ services, site }, db = services.db) {
-  const rows = await db('unifi_wlans').where({ siteId: site.id })
-  return rows.map((row) => ({ ...row, seen: unseal(services.vault, row.seen) }))
+/** Which SSID each WLAN is, and how the WLAN was last `seen`. */
+export async function loadMappings({ db, vault, site }, query = db) {
+  const rows = await query('polled_wlans').where({ siteId: site.id })
+  return rows.map((row) => ({ ...row, seen: unseal(vault, row.seen) }))
 }
 
-export const saveLink = ({ services, site }, db, ssidId, wlan) =>
-  db('unifi_wlans')
+export const saveMapping = ({ vault, site }, db, ssidId, wlan) =>
+  db('polled_wlans')
     .insert({
       siteId: site.id,
       remoteId: wlan.id,
       ssidId,
-      seen: seal(services.vault, wlan.fields)
+      seen: seal(vault, wlan.fields)
     })
     .onConflict(['siteId', 'remoteId'])
     .merge()
 
-export const dropLink = ({ site }, db, remoteId) =>
-  db('unifi_wlans').where({ siteId: site.id, remoteId }).delete()
+export const dropMapping = ({ site }, db, remoteId) =>
+  db('polled_wlans').where({ siteId: site.id, remoteId }).delete()
 
-async function takeWlan(job, trx, wlan, { link, row, readOnly }) {
+async function takeWlan(job, trx, wlan, { mapping, row, readOnly }) {
   const theirs = wlan.fields
   if (!row) {
-    return saveLink(job, trx, await addSsid(job, trx, theirs, readOnly), wlan)
+    return saveMapping(
+      job,
+      trx,
+      await addSsid(job, trx, theirs, readOnly),
+      wlan
+    )
   }
-  const isSame = isDeepStrictEqual(link?.seen, theirs)
+  const isSame = isDeepStrictEqual(mapping?.seen, theirs)
   if (isSame && row.readOnly === readOnly) return null
-  const seen = link?.seen ?? theirs
+  const seen = mapping?.seen ?? theirs
   await updateSsid(job, trx, row, { seen, theirs, readOnly })
-  return saveLink(job, trx, row.id, wlan)
+  return saveMapping(job, trx, row.id, wlan)
 }
 
 /** `switchedOff` holds the ids of the WLANs that a schedule of ours has paused. */
 export function storeWlans(job, wlans, switchedOff) {
-  const { site, progress } = job
+  const { site, brand, progress } = job
   return inSite(job, async (trx) => {
-    const links = indexBy(await loadLinks(job, trx), (link) => link.remoteId)
+    const mappings = indexBy(
+      await loadMappings(job, trx),
+      (mapping) => mapping.remoteId
+    )
     const ssids = () => trx('ssids').where({ siteId: site.id })
-    for (const { remoteId, ssidId } of links.values()) {
+    for (const { remoteId, ssidId } of mappings.values()) {
       if (wlans.some(({ id }) => id === remoteId)) continue
-      await dropLink(job, trx, remoteId)
+      await dropMapping(job, trx, remoteId)
       // One with a deploy on its way is made anew.
       await ssids()
         .where({ id: ssidId })
         .where('deployedVersion', '<=', progress.sentVersion)
         .delete()
     }
-    const linked = trx('unifi_wlans')
+    const mapped = trx('polled_wlans')
       .where({ siteId: site.id })
       .select('ssidId')
     for (const wlan of wlans) {
       const { name } = wlan.fields
-      const link = links.get(wlan.id)
+      const mapping = mappings.get(wlan.id)
       // A draft of the same name becomes an edit of this WLAN.
       const row = await (
-        link
-          ? ssids().where({ id: link.ssidId })
-          : ssids().where({ name }).whereNotIn('id', linked)
+        mapping
+          ? ssids().where({ id: mapping.ssidId })
+          : ssids().where({ name }).whereNotIn('id', mapped)
       ).first()
-      const isBeingDeleted = link && !row
+      const isBeingDeleted = mapping && !row
       if (isBeingDeleted) continue
       const readOnly = readOnlyReason(wlan, {
         site,
+        brand,
         isNamesake: wlans.some((w) => w !== wlan && w.fields.name === name),
         isSwitchedOff: switchedOff.has(wlan.id)
       })
-      await takeWlan(job, trx, wlan, { link, row, readOnly })
+      await takeWlan(job, trx, wlan, { mapping, row, readOnly })
     }
   })
 }
