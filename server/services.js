@@ -35,8 +35,12 @@ async function wire({ settings, clock, log, db }) {
   // Filled in once the ports are open.
   const urls = {}
 
+  /** What a site's controller can do, and which edits it would not apply. */
+  const supportFor = async (query, site) =>
+    (await controllers.ofSites(query, [site])).get(site.id)
+
   const jobs = createJobs({ db, log, clockWatch, noteJob: metrics?.noteJob })
-  const series = createSeries({ db, clock, jobs })
+  const series = createSeries({ db, clock, jobs, supportFor })
   const timeline = createTimeline({ db, clock, jobs })
   const live = createLive({ settings, db, clock, series, timeline })
   const equipment = createEquipment({
@@ -61,9 +65,6 @@ async function wire({ settings, clock, log, db }) {
     },
     DRIVERS
   )
-  /** What a site's controller can do, and which edits it would not apply. */
-  const supportFor = async (query, site) =>
-    (await controllers.ofSites(query, [site])).get(site.id)
   const sshConsole = createSshConsole({
     settings,
     log,

@@ -26,7 +26,7 @@ function takeReport(report, { stale, now }) {
   return { id, siteId, loaded, state, packed, hasNewMacs, ...result }
 }
 
-async function recordEvents({ timeline }, trx, devices) {
+async function recordEvents(timeline, trx, devices) {
   await ignoreOwnEquipment(trx, devices)
   const all = (part) =>
     devices.flatMap(({ id: deviceId, siteId, state, [part]: items }) => {
@@ -39,7 +39,7 @@ async function recordEvents({ timeline }, trx, devices) {
   return timeline.record(trx, facts)
 }
 
-async function recordSeries({ series }, trx, devices, { sites, stale }) {
+async function recordSeries(series, trx, devices, { sites, stale }) {
   const wiredMacs = await loadWiredMacs(trx, devices)
   const batches = devices.flatMap((device) => {
     const context = {
@@ -60,12 +60,12 @@ async function recordSeries({ series }, trx, devices, { sites, stale }) {
  * Commits the state, events and series of what `readReports` gave, in `trx`.
  * Returns `{ driverState }` or `{ error }` for each, or null for one that must be read again.
  */
-export async function commitReports(services, trx, reports) {
+export async function commitReports({ clock, series, timeline }, trx, reports) {
   const idsOf = (key) => distinct(reports.flatMap((one) => one?.[key] ?? []))
   const sites = await lockSites(trx, idsOf('siteId'))
   const stored = await loadDevices(trx, idsOf('id'))
   const stale = await loadStaleStations(trx, idsOf('id'))
-  const now = services.clock.now()
+  const now = clock.now()
 
   const byId = new Map()
   const outcomes = reports.map((report) => {
@@ -84,10 +84,10 @@ export async function commitReports(services, trx, reports) {
 
   const devices = [...byId.values()]
   await chooseWanSources(trx, sites, byId)
-  const { superseded } = await recordEvents(services, trx, devices)
+  const { superseded } = await recordEvents(timeline, trx, devices)
   await stale.add(superseded)
   await stale.prune(byId)
-  await recordSeries(services, trx, devices, { sites, stale })
+  await recordSeries(series, trx, devices, { sites, stale })
   await saveDevices(trx, devices)
   await forgetNewEquipment(trx, devices)
   return outcomes

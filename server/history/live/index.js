@@ -16,11 +16,12 @@ import {
 const COMMIT_WINDOW_MS = 2000
 
 /** Takes drivers' observations, and knows the present state of every site. */
-export function createLive(services) {
-  const { db, clock, settings } = services
+export function createLive({ settings, db, clock, series, timeline }) {
   async function commit(waiting) {
     const reports = await readReports(db, waiting)
-    return db.transaction((trx) => commitReports(services, trx, reports))
+    return db.transaction((trx) =>
+      commitReports({ clock, series, timeline }, trx, reports)
+    )
   }
   const commits = createGroupCommit(
     commit,

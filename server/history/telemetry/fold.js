@@ -16,17 +16,24 @@ const STEP_BYTES = 200_000
 const STEP_INBOX_ROWS = 1000
 const STEP_CHUNKS = 200
 
-const sitesToFold = fixedQuery((db, lastDue) => {
-  // A linked site's rows are copies, which its controller folds.
-  const copied = db('sites')
-    .whereNotNull('controllerId')
-    .whereNotNull('mirroredAt')
-    .select('id')
-  return db('series_inbox')
-    .whereNotIn('siteId', copied)
-    .where('start', '<=', lastDue)
-    .distinct('siteId')
-})
+const sitesDue = fixedQuery((db, lastDue) =>
+  db('series_inbox').where('start', '<=', lastDue).distinct('siteId')
+)
+
+/** The rows of a controller that keeps its own history are copies, which it folds itself. */
+async function sitesToFold({ db, supportFor }, lastDue) {
+  const due = new Set((await sitesDue(db, lastDue)).map((row) => row.siteId))
+  for (const some of chunksOf([...due])) {
+    const imported = db('sites')
+      .whereIn('id', some)
+      .whereNotNull('controllerId')
+    for (const site of await imported) {
+      const { capabilities } = await supportFor(db, site)
+      if (capabilities.ownHistory) due.delete(site.id)
+    }
+  }
+  return [...due]
+}
 
 /** The start of the last window that the next step should take, or undefined. */
 async function lastWindowOfStep(db, site, lastDue) {
@@ -100,10 +107,9 @@ async function foldStep({ db, catalog }, siteId, lastDue, pause) {
  * does not hold up the others, and one that fails does not stop them.
  */
 export async function foldDue(store, deadline = Infinity) {
-  const { db, clock } = store
-  const now = Math.floor(clock.now() / SLOT_MS)
+  const now = Math.floor(store.clock.now() / SLOT_MS)
   const lastDue = now - GRACE_SLOTS - RAW.window
-  const waiting = (await sitesToFold(db, lastDue)).map((row) => row.siteId)
+  const waiting = await sitesToFold(store, lastDue)
   const pause = createPacer()
   const failures = []
   while (waiting.length > 0 && performance.now() < deadline) {

@@ -15,8 +15,8 @@ const RETENTION_EVERY_MS = 600_000
 // A backlog is left for the next run, so that shutting down never waits long.
 const LONGEST_RUN_MS = 5000
 
-export function createSeries({ db, clock, jobs }) {
-  const store = { db, clock, catalog: createCatalog(db) }
+export function createSeries({ db, clock, jobs, supportFor }) {
+  const store = { db, clock, supportFor, catalog: createCatalog(db) }
   const deadline = () => performance.now() + LONGEST_RUN_MS
 
   jobs.every('telemetry.fold', FOLD_EVERY_MS, () => foldDue(store, deadline()))
