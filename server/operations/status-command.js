@@ -42,13 +42,13 @@ async function contentsOf(db, settings) {
 export const status = (settings) =>
   withExistingDatabase(settings, async (db) => {
     const isRunning = await isInUse(db, settings)
-    const facts = {
+    const lines = {
       Server: isRunning ? 'running' : 'not running',
       Version: VERSION,
       Database: databaseName(settings),
       ...(await contentsOf(db, settings))
     }
-    for (const [name, value] of Object.entries(facts)) {
+    for (const [name, value] of Object.entries(lines)) {
       console.log(`${name}:`.padEnd(13) + value)
     }
     if (!isRunning) process.exitCode = NOT_RUNNING

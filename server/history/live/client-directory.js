@@ -19,13 +19,14 @@ const KEEP_CURRENT = `on conflict ("siteId", mac) do update set
 /** The router sees the site's own equipment as hosts, but it is not clients. */
 export async function ignoreOwnEquipment(trx, devices) {
   const seeHosts = devices.filter(
-    ({ facts, sightings }) =>
-      sightings.length > 0 || facts.some((fact) => fact.band === WIRED)
+    ({ occurrences, sightings }) =>
+      sightings.length > 0 ||
+      occurrences.some((occurrence) => occurrence.band === WIRED)
   )
   for (const device of seeHosts) {
     const macs = new Set(macsOf(await equipmentOf(trx, device.siteId)))
     device.sightings = device.sightings.filter(({ mac }) => !macs.has(mac))
-    device.facts = device.facts.filter(
+    device.occurrences = device.occurrences.filter(
       ({ band, mac }) => band !== WIRED || !macs.has(mac)
     )
   }

@@ -21,22 +21,22 @@ function takeReport(report, { stale, now }) {
     now,
     staleAt: (listing) => stale.staleAt(id, listing)
   })
-  const packed = packState(state, loaded.parts)
+  const packed = packState(state, loaded.sections)
   const hasNewMacs = knownMacs !== String(state.macs)
   return { id, siteId, loaded, state, packed, hasNewMacs, ...result }
 }
 
 async function recordEvents(timeline, trx, devices) {
   await ignoreOwnEquipment(trx, devices)
-  const all = (part) =>
-    devices.flatMap(({ id: deviceId, siteId, state, [part]: items }) => {
+  const all = (name) =>
+    devices.flatMap(({ id: deviceId, siteId, state, [name]: items }) => {
       const { knowsWiring } = state.identity ?? {}
       return items.map((item) => ({ siteId, deviceId, knowsWiring, ...item }))
     })
-  const facts = all('facts')
-  const aboutClients = facts.filter((fact) => fact.mac)
+  const occurrences = all('occurrences')
+  const aboutClients = occurrences.filter((occurrence) => occurrence.mac)
   await noteClients(trx, [...aboutClients, ...all('sightings')])
-  return timeline.record(trx, facts)
+  return timeline.record(trx, occurrences)
 }
 
 async function recordSeries(series, trx, devices, { sites, stale }) {

@@ -70,7 +70,7 @@ async function releaseForgotten(trx, sites) {
   for (const site of gone) await appoint(trx, site, null)
 }
 
-const isWanFact = (fact) => fact.kind === 'wan'
+const isWanOccurrence = (occurrence) => occurrence.kind === 'wan'
 
 /** Settles each site's WAN source, and drops what other devices say about the WAN. */
 export async function chooseWanSources(trx, sites, devices) {
@@ -82,12 +82,14 @@ export async function chooseWanSources(trx, sites, devices) {
     const site = sites.get(device.siteId)
     if (!(await shouldTakeOver(trx, site, device, devices))) continue
     await appoint(trx, site, device)
-    if (device.facts.some(isWanFact)) continue
+    if (device.occurrences.some(isWanOccurrence)) continue
     const { at, wanHealth } = device.state
-    device.facts.push({ kind: 'wan', at, state: wanHealth.state })
+    device.occurrences.push({ kind: 'wan', at, state: wanHealth.state })
   }
   for (const device of candidates) {
     if (sites.get(device.siteId).wanDeviceId === device.id) continue
-    device.facts = device.facts.filter((fact) => !isWanFact(fact))
+    device.occurrences = device.occurrences.filter(
+      (occurrence) => !isWanOccurrence(occurrence)
+    )
   }
 }

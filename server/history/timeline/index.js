@@ -1,7 +1,7 @@
 import { HOUR, MINUTE } from '#rules/time.js'
 import { readAvailability } from './read/availability.js'
 import { readFlags } from './read/flags.js'
-import { recordFacts } from './store/record.js'
+import { recordOccurrences } from './store/record.js'
 import { clearRemovedSites } from './store/removed-sites.js'
 import { expireHistory } from './store/retention.js'
 
@@ -14,7 +14,7 @@ export function createTimeline({ db, clock, jobs }) {
   })
   jobs.every('timeline.clear', MINUTE, () => clearRemovedSites({ db }))
   return {
-    record: recordFacts,
+    record: recordOccurrences,
     flags: (db, siteId) => readFlags(db, siteId, clock.now()),
     availability: (db, siteId, from, to) =>
       readAvailability(db, siteId, { from, to }, clock.now())

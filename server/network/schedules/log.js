@@ -82,7 +82,7 @@ export async function logSwitches(call) {
   const missed = replay(ledger.plan, ledger.loggedUntil, now)
   const plan = isLogged ? await loadPlan(db, site, ledger.plan) : NO_PLAN
   const switches = [...missed, ...takeOver(ledger.plan, plan, now)]
-  const { facts, spells } = await advanceSpells(
+  const { occurrences, spells } = await advanceSpells(
     { ...call, now },
     ledger.spells,
     switches,
@@ -90,7 +90,10 @@ export async function logSwitches(call) {
   )
   await services.timeline.record(
     db,
-    [...switches, ...facts].map((fact) => ({ siteId: site.id, ...fact }))
+    [...switches, ...occurrences].map((occurrence) => ({
+      siteId: site.id,
+      ...occurrence
+    }))
   )
 
   const times = [...nextSwitches(plan, now), ...nextLooks(spells, now)]

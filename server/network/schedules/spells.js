@@ -9,7 +9,7 @@ const LONGEST_PAUSE_MS = 10 * MINUTE
 // A device's clock may be a little ahead, so its clients may seem to leave early.
 const JUST_BEFORE_MS = 2 * SECOND
 
-function clientFacts(spell, kind, macs) {
+function clientOccurrences(spell, kind, macs) {
   const { ssidId, ssid, scheduleName } = spell
   const at = kind === 'scheduledOff' ? spell.offAt : spell.onAt
   if (at === null) return []
@@ -25,7 +25,7 @@ function follow(spells, { at, kind, ssidId, ssid, scheduleName }, start) {
   }
   const spell = spells.findLast((one) => one.ssidId === ssidId)
   spell.onAt = at
-  return clientFacts(spell, 'scheduledOn', spell.macs)
+  return clientOccurrences(spell, 'scheduledOn', spell.macs)
 }
 
 async function hearFromDevices({ db, site, now }, spell, devices) {
@@ -47,27 +47,27 @@ async function hearFromDevices({ db, site, now }, spell, devices) {
     .filter((mac) => !spell.macs.includes(mac))
   spell.macs.push(...macs)
   return [
-    ...clientFacts(spell, 'scheduledOff', macs),
-    ...clientFacts(spell, 'scheduledOn', macs)
+    ...clientOccurrences(spell, 'scheduledOff', macs),
+    ...clientOccurrences(spell, 'scheduledOn', macs)
   ]
 }
 
-/** Takes in new `switches`. Returns the clients' `facts`, and the `spells` to keep. */
+/** Takes in new `switches`. Returns the clients' `occurrences`, and the `spells` to keep. */
 export async function advanceSpells(call, earlier, switches, subjects) {
   const { services, db, site, now } = call
   const devices = await services.live.devices(db, [site.id])
   const start = { startedAt: now, awaited: [...devices.keys()] }
   const spells = [...earlier]
-  const facts = switches
+  const occurrences = switches
     .filter(({ ssidId }) => ssidId)
     .flatMap((change) => follow(spells, change, start))
   for (const spell of spells) {
-    facts.push(...(await hearFromDevices(call, spell, devices)))
+    occurrences.push(...(await hearFromDevices(call, spell, devices)))
   }
   const isOngoing = ({ onAt, ssidId }) =>
     onAt === null && subjects.some((subject) => subject.ssidId === ssidId)
   return {
-    facts,
+    occurrences,
     spells: spells.filter((spell) => spell.awaited.length || isOngoing(spell))
   }
 }

@@ -10,7 +10,7 @@ const keyOf = (subject) => subject.ssidId ?? subject.mac
 const forEachSchedule = ({ schedules }, compute) =>
   new Map(Object.entries(schedules).map(([id, one]) => [id, compute(one)]))
 
-/** Brings `subject` to the state `off`, and returns the fact if that is news. */
+/** Brings `subject` to the state `off`, and returns the occurrence if that is news. */
 function turn(subject, { at, off }, name) {
   // A block beats a schedule, so the schedule has nothing to switch.
   if (subject.blocked || off === (subject.offBy !== null)) return []

@@ -85,11 +85,11 @@ function digestOne(state, observation, context) {
 
 /**
  * Moves one device's `state` on by its observations, oldest first. Returns
- * timeline `facts`, `samples` for the series, and `sightings` of hosts.
+ * timeline `occurrences`, `samples` for the series, and `sightings` of hosts.
  * `staleAt(listing)` is when a listed client is known to have moved elsewhere.
  */
 export function digest(state, observations, { now, staleAt }) {
-  const result = { facts: [], samples: [], sightings: [] }
+  const result = { occurrences: [], samples: [], sightings: [] }
   for (const given of observations) {
     if (!Number.isFinite(given.at)) {
       throw new TypeError('An observation needs a time')

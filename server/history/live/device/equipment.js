@@ -2,25 +2,25 @@ import { fromOtherEnd, interfaceTraffic } from './counters.js'
 
 const sameName = (items, item) => items?.find(({ name }) => name === item.name)
 
-export function noteContact(state, { step, facts }) {
+export function noteContact(state, { step, occurrences }) {
   if (step.isFirst || !step.watched) state.onlineSince = step.at
   if (step.isFirst) {
     state.firstAt = step.at
-    facts.push({ kind: 'online', at: step.at })
+    occurrences.push({ kind: 'online', at: step.at })
     return
   }
   if (!step.watched) {
     const { previousAt: silentSince, restarted } = step
-    facts.push({ kind: 'offline', at: silentSince })
-    facts.push({ kind: 'online', at: step.at, silentSince, restarted })
+    occurrences.push({ kind: 'offline', at: silentSince })
+    occurrences.push({ kind: 'online', at: step.at, silentSince, restarted })
   }
-  if (step.restarted) facts.push({ kind: 'restart', at: step.from })
+  if (step.restarted) occurrences.push({ kind: 'restart', at: step.from })
 }
 
-export function trackClock(state, lacksClock, { step, facts }) {
+export function trackClock(state, lacksClock, { step, occurrences }) {
   if (lacksClock === undefined) return
   if (lacksClock && !state.lacksClock)
-    facts.push({ kind: 'deploy', at: step.at, outcome: 'noClock' })
+    occurrences.push({ kind: 'deploy', at: step.at, outcome: 'noClock' })
   state.lacksClock = lacksClock
 }
 
@@ -36,7 +36,7 @@ function uplinkOf(ports) {
 }
 
 /** Returns the traffic of the uplink, and of each client that has a port to itself. */
-export function trackPorts(state, ports, { step, facts }) {
+export function trackPorts(state, ports, { step, occurrences }) {
   if (!ports) return { portClients: [] }
   const previous = state.ports
   const trafficOf = (port) =>
@@ -46,7 +46,7 @@ export function trackPorts(state, ports, { step, facts }) {
     const { name, up, speedMbps } = port
     if (before && (before.up !== up || before.speedMbps !== speedMbps)) {
       const { clientMac } = before
-      facts.push({
+      occurrences.push({
         kind: 'link',
         at: step.at,
         port: name,

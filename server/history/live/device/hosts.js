@@ -7,10 +7,16 @@ const isOnCable = (host, before) =>
  * Follows the router's leases and neighbours. Every present host is offered as
  * a wired client, and the timeline drops those that an access point has seen.
  */
-export function trackHosts(state, hosts, { step, facts, sightings }) {
+export function trackHosts(state, hosts, { step, occurrences, sightings }) {
   if (!hosts) return
   const note = (kind, mac, at) =>
-    facts.push({ kind, at: at ?? step.at, mac, band: WIRED, inferred: true })
+    occurrences.push({
+      kind,
+      at: at ?? step.at,
+      mac,
+      band: WIRED,
+      inferred: true
+    })
   const previous = state.hosts
   state.hosts = new Map()
   for (const host of hosts) {

@@ -7,20 +7,21 @@ const LONGEST_START_MS = MINUTE
 function trackChannel(
   { channels },
   { name, band, channel, up },
-  { step, facts }
+  { step, occurrences }
 ) {
   // A radio that is down has at most a setting, so remember its last channel.
   const from = channels[name]
   if (up === false || !channel || channel === from) return
   channels[name] = channel
-  if (from) facts.push({ kind: 'channel', at: step.at, band, from, channel })
+  if (from)
+    occurrences.push({ kind: 'channel', at: step.at, band, from, channel })
 }
 
 /** A radio is down once it has been `wanted` and silent for longer than a start takes. */
-function trackFailure(radio, before = {}, { step, facts }) {
+function trackFailure(radio, before = {}, { step, occurrences }) {
   const { band, up, wanted, listening } = radio
   if (up && before.downSince) {
-    facts.push({
+    occurrences.push({
       kind: 'radioUp',
       at: step.at,
       band,
@@ -33,13 +34,13 @@ function trackFailure(radio, before = {}, { step, facts }) {
   const wasWatched = step.watched && !step.restarted
   const silentSince = (wasWatched && before.silentSince) || step.at
   if (step.at - silentSince < LONGEST_START_MS) return { ...radio, silentSince }
-  facts.push({ kind: 'radioDown', at: silentSince, band })
+  occurrences.push({ kind: 'radioDown', at: silentSince, band })
   return { ...radio, downSince: silentSince }
 }
 
 export function trackRadios(state, { radios, reloads = [] }, context) {
   for (const reload of reloads)
-    context.facts.push({ kind: 'reload', ...reload })
+    context.occurrences.push({ kind: 'reload', ...reload })
   if (!radios) return
   const earlier = state.radios ?? []
   state.radios = radios.map((radio) => {

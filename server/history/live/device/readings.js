@@ -6,7 +6,7 @@ import {
 } from '#server/history/telemetry/format/bytes.js'
 
 // The numbers that change with every report, packed so that two access points fit
-// one database page. Their names and count are in the device's other parts.
+// one database page. Their names and count are in the device's other sections.
 
 const COUNT = { encode: Math.round, decode: (code) => code }
 

@@ -4,7 +4,7 @@ import { listingKey } from './stations.js'
 import { DEFAULT_INTERVAL_S, patienceMs } from './step.js'
 
 // A device's state is stored by how often it changes, to spare SD cards: its
-// `status` with every report, and each of its `parts` only when the text differs.
+// `status` with every report, and each of its `sections` only when the text differs.
 
 const STATION_NAMES = ['mac', 'band', 'ssid', 'ssidId', 'joinedAt']
 const STATION_READINGS = ['rxCounter', 'txCounter', 'rssiDbm']
@@ -42,7 +42,7 @@ function without(item, fields) {
   return rest
 }
 
-// In the order that lets a reader stop after the parts that it has loaded.
+// In the order that lets a reader stop after the sections that it has loaded.
 const readingGroups = (
   { wan, ports = [] },
   listings,
@@ -60,8 +60,8 @@ const ofSteadyLength = (host) => ({ ...host, present: Number(host.present) })
 
 const isCount = (value) => Number.isSafeInteger(value) && value >= 0
 
-/** `earlierParts` are those that are stored now. */
-export function packState(state, earlierParts) {
+/** `earlierSections` are those that are stored now. */
+export function packState(state, earlierSections) {
   const { ports, wan, slot, driverState, poe } = state
   const listings = [...state.listings.values()]
   const countNames = Object.keys(driverState ?? {}).filter((name) =>
@@ -72,7 +72,7 @@ export function packState(state, earlierParts) {
     wan: wan && without(wan, WAN_READINGS)
   }
   for (const field of EQUIPMENT_FIELDS) equipment[field] = state[field]
-  const parts = {
+  const sections = {
     equipment,
     stations: toRows(listings, STATION_NAMES),
     hosts: toRows([...state.hosts.values()].map(ofSteadyLength), HOST_FIELDS),
@@ -84,8 +84,11 @@ export function packState(state, earlierParts) {
       leavers: state.leavers
     }
   }
-  for (const name in parts) {
-    parts[name] = padded(JSON.stringify(parts[name]), earlierParts[name])
+  for (const name in sections) {
+    sections[name] = padded(
+      JSON.stringify(sections[name]),
+      earlierSections[name]
+    )
   }
   return {
     status: {
@@ -102,7 +105,7 @@ export function packState(state, earlierParts) {
         readingGroups(state, listings, driverState, countNames)
       )
     },
-    parts
+    sections
   }
 }
 
@@ -111,17 +114,17 @@ export const poeOf = ({ poeBudgetW, poeUsedW }) =>
 
 /**
  * With no `status`, the device is new. A reader may load only `equipment`, or
- * that and `stations`; the other parts then come back empty.
+ * that and `stations`; the other sections then come back empty.
  */
-export function unpackState({ status = {}, parts }) {
-  const equipment = JSON.parse(parts.equipment ?? '{}')
+export function unpackState({ status = {}, sections }) {
+  const equipment = JSON.parse(sections.equipment ?? '{}')
   const {
     cursor: driverState,
     countNames = [],
     owed,
     leavers
-  } = JSON.parse(parts.progress ?? '{}')
-  const listings = fromRows(parts.stations, STATION_NAMES)
+  } = JSON.parse(sections.progress ?? '{}')
+  const listings = fromRows(sections.stations, STATION_NAMES)
   const groups = readingGroups(equipment, listings, driverState, countNames)
   if (status.readings) unpackReadings(status.readings, groups)
   const { slotEnd: end, slotFilledAt: filledAt } = status
@@ -136,10 +139,10 @@ export function unpackState({ status = {}, parts }) {
     poe: poeOf(status),
     slot: end ? { end, filledAt, owed } : undefined,
     driverState: driverState
-      ? { ...driverState, ...JSON.parse(parts.stable) }
+      ? { ...driverState, ...JSON.parse(sections.stable) }
       : null,
     leavers,
     listings: indexBy(listings, listingKey),
-    hosts: indexBy(fromRows(parts.hosts, HOST_FIELDS), (host) => host.mac)
+    hosts: indexBy(fromRows(sections.hosts, HOST_FIELDS), (host) => host.mac)
   }
 }

@@ -22,24 +22,29 @@ function sameNetwork(a, b) {
   return !a.ssid || !b.ssid || a.ssid === b.ssid
 }
 
-function factAbout({ mac, band, ssid, ssidId, rssiDbm }, kind, at, details) {
+function occurrenceAbout(
+  { mac, band, ssid, ssidId, rssiDbm },
+  kind,
+  at,
+  details
+) {
   return { kind, at, mac, band, ssid, ssidId, rssiDbm, ...details }
 }
 
 function open(round, station, at, details) {
   const { mac, band, ssid, ssidId, rssiDbm } = station
   const listing = { mac, band, ssid, ssidId, rssiDbm, joinedAt: at }
-  const fact = factAbout(listing, 'joined', at, details)
+  const occurrence = occurrenceAbout(listing, 'joined', at, details)
   round.listings.set(listingKey(listing), listing)
-  round.facts.push(fact)
-  return { listing, fact }
+  round.occurrences.push(occurrence)
+  return { listing, occurrence }
 }
 
 function close(round, listing, at, details) {
   round.listings.delete(listingKey(listing))
   const leftAt = Math.max(at, listing.joinedAt)
   addLeaver(round.leavers, listing, leftAt)
-  round.facts.push(factAbout(listing, 'left', leftAt, details))
+  round.occurrences.push(occurrenceAbout(listing, 'left', leftAt, details))
 }
 
 function reasonFromRadios(radios, { band, ssid }) {
@@ -66,8 +71,10 @@ function applyJoin(round, event) {
     if (sameNetwork(before, event) && event.at <= round.step.previousAt) return
   }
   const at = Math.max(event.at, before?.joinedAt ?? 0)
-  const { listing, fact } = open(round, event, at, { evidence: event.evidence })
-  round.logged.set(listingKey(listing), { fact, before })
+  const { listing, occurrence } = open(round, event, at, {
+    evidence: event.evidence
+  })
+  round.logged.set(listingKey(listing), { occurrence, before })
   if (round.step.counted) setCounters(listing, 0)
 }
 
@@ -87,7 +94,9 @@ function applyLeave(round, event) {
 
 function applyAsItIs(round, event, kind) {
   const { at, reason, reasonCode, evidence } = event
-  round.facts.push(factAbout(event, kind, at, { reason, reasonCode, evidence }))
+  round.occurrences.push(
+    occurrenceAbout(event, kind, at, { reason, reasonCode, evidence })
+  )
 }
 
 function applyCount(round, event) {
@@ -105,8 +114,8 @@ function applyEvent(round, event) {
   else if (event.band) applyJoin(round, event)
 }
 
-function trafficAfterJoin({ step }, station, { fact, before }) {
-  const seconds = (step.at - fact.at + SKEW_MS) / SECOND
+function trafficAfterJoin({ step }, station, { occurrence, before }) {
+  const seconds = (step.at - occurrence.at + SKEW_MS) / SECOND
   if (couldHaveMoved(station, seconds)) return trafficFromZero(station)
   // These are still the previous association's counters.
   return trafficBetween(before, station, step)
@@ -130,7 +139,7 @@ function follow(round, station) {
     return rejoin(isNew ? trafficFromZero(station) : NO_TRAFFIC_KNOWN)
   }
   if (logged) {
-    logged.fact.rssiDbm = station.rssiDbm
+    logged.occurrence.rssiDbm = station.rssiDbm
     return { listing, traffic: trafficAfterJoin(round, station, logged) }
   }
   const traffic = trafficBetween(listing, station, {
@@ -186,10 +195,14 @@ function readStations(round, stations) {
 }
 
 /**
- * Updates `state.listings` and adds to `facts`. Returns `stations`, a sample for each listed
+ * Updates `state.listings` and adds to `occurrences`. Returns `stations`, a sample for each listed
  * client or null when the list could not be read, and the last traffic of the `departed`.
  */
-export function trackStations(state, observation, { step, facts, staleAt }) {
+export function trackStations(
+  state,
+  observation,
+  { step, occurrences, staleAt }
+) {
   const { radios, lostEvents, events, stations } = observation
   const round = {
     listings: state.listings,
@@ -199,7 +212,7 @@ export function trackStations(state, observation, { step, facts, staleAt }) {
     radios,
     lostEvents,
     step,
-    facts,
+    occurrences,
     staleAt
   }
   if (step.restarted) {

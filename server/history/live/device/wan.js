@@ -53,10 +53,10 @@ function dampen({ wanHealth: health, wan: before }, wan, step) {
   return { ...(settled.state === health.state ? health : settled), doubts: [] }
 }
 
-function changeHealth(state, health, facts, details) {
+function changeHealth(state, health, occurrences, details) {
   if (health.state !== state.wanHealth?.state) {
     const { state: now, since: at } = health
-    facts.push({
+    occurrences.push({
       kind: 'wan',
       at,
       state: now,
@@ -69,16 +69,16 @@ function changeHealth(state, health, facts, details) {
 }
 
 /** One outage, from when the router went down until the internet answers it again. */
-function beginRestartOutage(state, { downAt, from: bootAt }, facts) {
+function beginRestartOutage(state, { downAt, from: bootAt }, occurrences) {
   if (state.wanHealth?.state === 'down') return
   const since = bootAt - downAt <= BOOT_MS ? downAt : bootAt
-  changeHealth(state, { state: 'down', since, doubts: [] }, facts, {
+  changeHealth(state, { state: 'down', since, doubts: [] }, occurrences, {
     restarted: true
   })
 }
 
 /** The agent starts ahead of the network, so a device's first word on the WAN is about itself. */
-function allowForBoot(state, { wan, uptimeS }, { step, facts }) {
+function allowForBoot(state, { wan, uptimeS }, { step, occurrences }) {
   if (step.isFirst || (uptimeS ?? Infinity) * SECOND > BOOT_MS)
     return { wan, step }
   const condition = conditionOf(wan)
@@ -87,7 +87,7 @@ function allowForBoot(state, { wan, uptimeS }, { step, facts }) {
     return { wan: isEarly ? { ...wan, lossPct: null } : wan, step }
   }
   if (!step.restarted) return { wan, step }
-  beginRestartOutage(state, step, facts)
+  beginRestartOutage(state, step, occurrences)
   return {
     wan: condition === 'unknown' ? { ...wan, linkUp: false } : wan,
     step: { ...step, watched: true }
@@ -100,7 +100,7 @@ export function trackWan(state, observation, context) {
   const { wan, step } = allowForBoot(state, observation, context)
   const { linkUp, latencyMs = null, lossPct = null, probeHost } = wan
   const details = { linkUp, latencyMs, lossPct, probeHost }
-  changeHealth(state, dampen(state, wan, step), context.facts, details)
+  changeHealth(state, dampen(state, wan, step), context.occurrences, details)
   const traffic = interfaceTraffic(state.wan, wan, step)
   const { rxCounter, txCounter } = (!hasCounters(wan) && state.wan) || wan
   const publicIp = wan.publicIp ?? state.wan?.publicIp ?? null

@@ -135,9 +135,9 @@ async function addSite(world, fields) {
       await services.series.foldAll()
       return get(subject, 'telemetry')
     },
-    note: (seconds, fact) =>
+    note: (seconds, occurrence) =>
       services.timeline.record(services.db, [
-        { siteId: id, at: ms(seconds), ...fact }
+        { siteId: id, at: ms(seconds), ...occurrence }
       ])
   }
 }

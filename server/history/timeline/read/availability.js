@@ -42,15 +42,15 @@ function outagesOf(wanSpans, silences, range) {
   const silent = clip(silences.ofSite, range)
   const reported = wanSpans.filter((span) => span.state === 'down')
   const outages = []
-  const parts = [
+  const spans = [
     ...reported.map(({ from, to }) => ({ from, to, reason: 'wanDown' })),
     ...silent.map(({ from, to }) => ({ from, to, reason: 'noContact' }))
   ]
   // A site that falls silent during an outage is having the same outage.
-  for (const part of parts.sort((a, b) => a.from - b.from)) {
+  for (const span of spans.sort((a, b) => a.from - b.from)) {
     const last = outages.at(-1)
-    if (last?.to >= part.from) last.to = Math.max(last.to, part.to)
-    else outages.push(part)
+    if (last?.to >= span.from) last.to = Math.max(last.to, span.to)
+    else outages.push(span)
   }
   return outages
 }

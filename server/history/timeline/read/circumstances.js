@@ -16,7 +16,7 @@ import {
 } from './wifi-changes.js'
 
 // What else was going on at a site around a client's event. It is looked up when
-// events are read, so that facts that arrived later are taken into account.
+// events are read, so that occurrences that arrived later are taken into account.
 
 // Devices' clocks are aligned with the server's to about a second.
 const SLACK_MS = 5 * SECOND

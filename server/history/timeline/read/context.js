@@ -106,13 +106,13 @@ export function outageNotes(spans, wanSpans, words) {
   const sat = wanSpans
     .filter((span) => span.state === 'down')
     .map((outage) => intersect([outage], connected))
-    .filter((parts) => parts.length > 0)
+    .filter((overlaps) => overlaps.length > 0)
   const how = connected.some((span) => span.apId) ? 'on Wi-Fi' : 'connected'
   const notes = sat
     .slice(-MOST_NOTES)
     .map(
-      (parts) =>
-        `Stayed ${how} while the internet was down, for ${duration(totalMs(parts))} from ${words.dateTime(parts[0].from)}.`
+      (overlaps) =>
+        `Stayed ${how} while the internet was down, for ${duration(totalMs(overlaps))} from ${words.dateTime(overlaps[0].from)}.`
     )
   if (sat.length <= MOST_NOTES) return notes
   const earlier = plural(sat.length - MOST_NOTES, 'earlier outage')

@@ -15,10 +15,13 @@ import { inOrder, packed, rowOf, unpacked, WIRED } from './rows.js'
 const CHANGEABLE = ['type', 'previousDeviceId', 'connectedAt', 'remark', 'data']
 const ARRIVALS = ['connect', 'roam']
 
-async function loadPresence(trx, facts) {
+async function loadPresence(trx, occurrences) {
   const rows = []
-  for (const [siteId, ofSite] of groupBy(facts, (fact) => fact.siteId)) {
-    const macs = distinct(ofSite.map((fact) => fact.mac))
+  for (const [siteId, ofSite] of groupBy(
+    occurrences,
+    (occurrence) => occurrence.siteId
+  )) {
+    const macs = distinct(ofSite.map((occurrence) => occurrence.mac))
     rows.push(
       await selectInChunks(macs, (some) =>
         trx('client_presence').where({ siteId }).whereIn('mac', some)
@@ -28,7 +31,7 @@ async function loadPresence(trx, facts) {
   return indexBy(rows.flat(), clientKey)
 }
 
-/** The last connect or roam before `at`, which no fact from `at` on can change, and all after it. */
+/** The last connect or roam before `at`, which no occurrence from `at` on can change, and all after it. */
 async function loadHistory(trx, { siteId, mac, joinedAt }, at) {
   const ofClient = () => trx('events').where({ siteId, mac })
   let start = joinedAt ?? 0
@@ -70,17 +73,20 @@ function presenceOf({ arrival, departure }) {
  * the router's word on it is dropped, also in hindsight. Equipment that
  * `knowsWiring` does not guess, so its clients may move between cable and Wi-Fi.
  */
-async function preferWifi(trx, facts, presence) {
-  if (facts.some((fact) => fact.knowsWiring)) return { facts, presence }
-  const wifiFacts = facts.filter((fact) => fact.band !== WIRED)
+async function preferWifi(trx, occurrences, presence) {
+  if (occurrences.some((occurrence) => occurrence.knowsWiring))
+    return { occurrences, presence }
+  const wifiOccurrences = occurrences.filter(
+    (occurrence) => occurrence.band !== WIRED
+  )
   const wasWired = presence?.band === WIRED
-  if (wifiFacts.length === 0 && (wasWired || !presence)) {
-    return { facts, presence }
+  if (wifiOccurrences.length === 0 && (wasWired || !presence)) {
+    return { occurrences, presence }
   }
-  if (!wasWired) return { facts: wifiFacts, presence }
+  if (!wasWired) return { occurrences: wifiOccurrences, presence }
   const { siteId, mac } = presence
   await trx('events').where({ siteId, mac, band: WIRED }).delete()
-  return { facts: wifiFacts }
+  return { occurrences: wifiOccurrences }
 }
 
 /** A departure's reason may be logged seconds after it, and so come with the next report. */
@@ -93,8 +99,8 @@ function reviseDeparture(rows, { at, deviceId, data }) {
     departure.data = { ...departure.data, reason, reasonCode, evidence }
 }
 
-async function deriveClient(trx, { facts, presence }) {
-  const given = facts.map((fact) => rowOf(fact)).sort(byTime)
+async function deriveClient(trx, { occurrences, presence }) {
+  const given = occurrences.map((occurrence) => rowOf(occurrence)).sort(byTime)
   const { anchor, later = [] } = presence
     ? await loadHistory(trx, presence, given[0].at)
     : {}
@@ -115,18 +121,19 @@ async function deriveClient(trx, { facts, presence }) {
   }
 }
 
-/** Stores `joined`, `left` and `revised` facts, and returns the joins that are now superseded. */
-export async function recordAssociations(trx, facts) {
-  const known = await loadPresence(trx, facts)
+/** Stores `joined`, `left` and `revised` occurrences, and returns the joins that are now superseded. */
+export async function recordAssociations(trx, occurrences) {
+  const known = await loadPresence(trx, occurrences)
   const results = []
-  for (const [key, ofClient] of groupBy(facts, clientKey)) {
+  for (const [key, ofClient] of groupBy(occurrences, clientKey)) {
     const client = await preferWifi(trx, ofClient, known.get(key))
     const hasHistory =
-      client.presence || client.facts.some(({ kind }) => kind !== 'revised')
-    if (client.facts.length > 0 && hasHistory)
+      client.presence ||
+      client.occurrences.some(({ kind }) => kind !== 'revised')
+    if (client.occurrences.length > 0 && hasHistory)
       results.push(await deriveClient(trx, client))
   }
-  const all = (part) => results.flatMap((result) => result[part])
+  const all = (name) => results.flatMap((result) => result[name])
   // In time order, so that a stretch of history lies together on disk.
   await insertRows(trx, 'events', all('fresh').sort(byTime).map(packed))
   await upsertRows(

@@ -3,7 +3,7 @@ import { WIRED } from './rows.js'
 
 // Turns what each access point says about one client (joined, left) into what
 // the client did (connect, roam, disconnect). The result depends only on the
-// facts and their times, never on the order in which they arrived.
+// occurrences and their times, never on the order in which they arrived.
 
 const WEAK_SIGNAL_DBM = -80
 const ROAM_WITHIN_MS = 10 * SECOND
@@ -27,7 +27,7 @@ const sameNetwork = (a, b) =>
   (a.band === WIRED) === (b.band === WIRED) &&
   (!a.ssid || !b.ssid || a.ssid === b.ssid)
 
-/** A stable sort with this keeps each device's facts in the order it gave them. */
+/** A stable sort with this keeps each device's occurrences in the order it gave them. */
 export const byTime = (a, b) =>
   a.at - b.at || (a.deviceId > b.deviceId) - (a.deviceId < b.deviceId)
 
@@ -90,34 +90,42 @@ function applyLeave(position, leave) {
 }
 
 /**
- * Sets the derived columns of `facts`, which are sorted and follow the connect
+ * Sets the derived columns of `occurrences`, which are sorted and follow the connect
  * or roam `anchor`, if any. Returns the client's last `{ arrival, departure }`.
  */
-export function deriveMovements(anchor, facts) {
+export function deriveMovements(anchor, occurrences) {
   let position = { arrival: anchor }
-  for (const fact of facts) {
-    fact.type = fact.previousDeviceId = fact.connectedAt = fact.remark = null
-    const apply = fact.kind === 'joined' ? applyJoin : applyLeave
-    position = apply(position, fact)
+  for (const occurrence of occurrences) {
+    occurrence.type =
+      occurrence.previousDeviceId =
+      occurrence.connectedAt =
+      occurrence.remark =
+        null
+    const apply = occurrence.kind === 'joined' ? applyJoin : applyLeave
+    position = apply(position, occurrence)
   }
   return position
 }
 
 /** The joins that a later one elsewhere replaced, and whether the old radio has let go. */
-export function supersededJoins(facts) {
+export function supersededJoins(occurrences) {
   const superseded = []
   let listed = []
   let latest = null
-  for (const fact of facts) {
-    if (fact.kind === 'joined' && latest && !sameRadio(latest, fact)) {
+  for (const occurrence of occurrences) {
+    if (
+      occurrence.kind === 'joined' &&
+      latest &&
+      !sameRadio(latest, occurrence)
+    ) {
       const { deviceId, mac, band, at: joinedAt } = latest
-      const entry = { deviceId, mac, band, joinedAt, staleAt: fact.at }
+      const entry = { deviceId, mac, band, joinedAt, staleAt: occurrence.at }
       superseded.push(entry)
       listed.push(entry)
     }
-    listed = listed.filter((entry) => !sameRadio(entry, fact))
-    if (fact.kind === 'joined') latest = fact
-    else if (latest && sameRadio(latest, fact)) latest = null
+    listed = listed.filter((entry) => !sameRadio(entry, occurrence))
+    if (occurrence.kind === 'joined') latest = occurrence
+    else if (latest && sameRadio(latest, occurrence)) latest = null
   }
   for (const entry of listed) entry.stillListed = true
   return superseded

@@ -13,26 +13,29 @@ const GROUPS = {
   refused: 'refusals'
 }
 
-function plainRow(fact) {
+function plainRow(occurrence) {
   // It explains drops, but is no event of its own.
-  if (fact.kind === 'reload') return rowOf(fact, 'note')
-  if (fact.kind !== 'wan') return rowOf(fact, 'note', fact.kind)
+  if (occurrence.kind === 'reload') return rowOf(occurrence, 'note')
+  if (occurrence.kind !== 'wan')
+    return rowOf(occurrence, 'note', occurrence.kind)
   // A WAN that is first seen working starts the record, but is no news.
-  const isNews = fact.state !== 'up' || fact.previous
-  return rowOf(fact, 'wan', isNews ? WAN_TYPES[fact.state] : null)
+  const isNews = occurrence.state !== 'up' || occurrence.previous
+  return rowOf(occurrence, 'wan', isNews ? WAN_TYPES[occurrence.state] : null)
 }
 
 /**
- * Stores facts, each `{ siteId, at, kind, ... }`: a client's `joined`, `left`,
+ * Stores occurrences, each `{ siteId, at, kind, ... }`: a client's `joined`, `left`,
  * `revised` or `refused`, the site's `wan`, or any other event type as it is.
- * The caller must hold the site's lock for a client's facts.
+ * The caller must hold the site's lock for a client's occurrences.
  */
-export async function recordFacts(trx, facts) {
+export async function recordOccurrences(trx, occurrences) {
   const {
     moves = [],
     refusals = [],
     plain = []
-  } = Object.fromEntries(groupBy(facts, (fact) => GROUPS[fact.kind] ?? 'plain'))
+  } = Object.fromEntries(
+    groupBy(occurrences, (occurrence) => GROUPS[occurrence.kind] ?? 'plain')
+  )
   await insertRows(trx, 'events', plain.map(plainRow).map(packed))
   await recordRefusals(trx, refusals)
   return { superseded: await recordAssociations(trx, moves) }

@@ -28,10 +28,14 @@ function mergeRuns(rows) {
   return runs
 }
 
-async function recordOfClient(trx, facts) {
-  const fresh = facts
-    .map((fact) => ({ ...fact, attempts: 1, lastAt: fact.at }))
-    .map((fact) => rowOf(fact, 'refused', 'failedJoin'))
+async function recordOfClient(trx, occurrences) {
+  const fresh = occurrences
+    .map((occurrence) => ({
+      ...occurrence,
+      attempts: 1,
+      lastAt: occurrence.at
+    }))
+    .map((occurrence) => rowOf(occurrence, 'refused', 'failedJoin'))
     .sort((a, b) => a.at - b.at)
   const { siteId, mac } = fresh[0]
   const stored = () =>
@@ -51,8 +55,8 @@ async function recordOfClient(trx, facts) {
   await insertRows(trx, 'events', added)
 }
 
-export async function recordRefusals(trx, facts) {
-  for (const ofClient of groupBy(facts, clientKey).values()) {
+export async function recordRefusals(trx, occurrences) {
+  for (const ofClient of groupBy(occurrences, clientKey).values()) {
     await recordOfClient(trx, ofClient)
   }
 }

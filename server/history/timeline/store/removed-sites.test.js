@@ -10,8 +10,12 @@ test("a removed site's events are out of reach at once, and cleared afterwards",
   const [removed, kept] = [await world.addSite(), await world.addSite()]
   const countOf = ({ id }) => countRows(db('events').where({ siteId: id }))
   for (const { id: siteId } of [removed, kept]) {
-    const fact = (_, seconds) => ({ siteId, at: ms(seconds), kind: 'change' })
-    await timeline.record(db, Array.from({ length: 1200 }, fact))
+    const occurrence = (_, seconds) => ({
+      siteId,
+      at: ms(seconds),
+      kind: 'change'
+    })
+    await timeline.record(db, Array.from({ length: 1200 }, occurrence))
   }
 
   await world.owner.delete(removed.path)

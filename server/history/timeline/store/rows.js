@@ -6,9 +6,9 @@ export const WIRED = 'wired'
 /** The types of event that say where a client is. */
 export const MOVES = ['connect', 'roam', 'disconnect']
 
-/** A fact as a row. Whatever has no column of its own goes in `data`. */
-export function rowOf(fact, kind = fact.kind, type = null) {
-  const { siteId, at, mac, deviceId, band, ssid, ...rest } = fact
+/** An occurrence as a row. Whatever has no column of its own goes in `data`. */
+export function rowOf(occurrence, kind = occurrence.kind, type = null) {
+  const { siteId, at, mac, deviceId, band, ssid, ...rest } = occurrence
   const { kind: _, knowsWiring: __, ...data } = rest
   return {
     siteId,
