@@ -9,7 +9,7 @@ export { createTransport } from './agent/transport.js'
 
 const REPORT_EVERY_MS = 10 * SECOND
 
-/** A site's equipment and clients, with an agent on each device. See docs/simulator.md. */
+/** A site's equipment and clients, with an agent on each device. See docs/maintainers/simulator.md. */
 export function createSimulatedSite({ clock, existingSsid, ...options }) {
   const world = createWorld({ ...options, start: clock.now() })
   const agents = world.devices.map((device) =>

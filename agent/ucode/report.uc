@@ -1,4 +1,4 @@
-// Prints one report, as docs/agent-protocol.md describes it. All of ubus is read in this one
+// Prints one report, as docs/maintainers/agent-protocol.md describes it. All of ubus is read in this one
 // process, since starting a program for each call would take most of a small router's time.
 const fs = require('fs');
 const services = require('services');

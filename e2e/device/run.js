@@ -1,5 +1,5 @@
 // `npm run test:device`: a user's whole path, on a real OpenWrt device and station.
-// See docs/device-check.md.
+// See docs/manual/device-check.md.
 import assert from 'node:assert/strict'
 import { MINUTE } from '#rules/time.js'
 import { bandAt, reachDevice } from './device.js'

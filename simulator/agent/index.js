@@ -8,7 +8,7 @@ import { createReporter, uptimeAt } from './reporter.js'
 
 const REPORTS_PER_REQUEST = 120
 
-/** The agent on one simulated device, as docs/agent-protocol.md describes it. */
+/** The agent on one simulated device, as docs/maintainers/agent-protocol.md describes it. */
 export function createAgent(world, device, { clock, existingSsid }) {
   const original = originalConfig(device, existingSsid)
   const envelope = { protocol: 1, key: world.random.hex(32), agent: 'unknown' }

@@ -26,7 +26,7 @@ function renewLeases(world) {
 
 /**
  * One site's equipment and clients. It knows nothing of the server, and its
- * time moves only in `advanceTo`. The options are listed in docs/simulator.md.
+ * time moves only in `advanceTo`. The options are listed in docs/maintainers/simulator.md.
  */
 export function createWorld({
   start,

@@ -1,4 +1,4 @@
-// What one device may send. docs/agent-protocol.md says what happens beyond each.
+// What one device may send. docs/maintainers/agent-protocol.md says what happens beyond each.
 export const LIMITS = {
   requestBytes: 512 * 1024,
   inflatedBytes: 16 * 1024 * 1024,

@@ -1,4 +1,4 @@
-// The framing of docs/agent-protocol.md: fields, then sections, then `@end`.
+// The framing of docs/maintainers/agent-protocol.md: fields, then sections, then `@end`.
 import { gunzipSync } from 'node:zlib'
 import { SECOND } from '#rules/time.js'
 import { cleanText, integerIn } from '#server/drivers/values.js'

@@ -1,4 +1,4 @@
-// The series store. docs/telemetry.md describes its format and guarantees.
+// The series store. docs/maintainers/series-store.md describes its format and guarantees.
 import { append } from './append.js'
 import { createCatalog } from './catalog.js'
 import { prepareCopy } from './copy/receive.js'

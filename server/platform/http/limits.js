@@ -1,4 +1,4 @@
-// What any one caller may ask of the server. docs/security.md lists these.
+// What any one caller may ask of the server. docs/manual/security.md lists these.
 import RateLimiterMemory from 'rate-limiter-flexible/lib/RateLimiterMemory.js'
 import { networkOf, rangeOf } from '#server/platform/ip.js'
 import { ApiError } from './errors.js'

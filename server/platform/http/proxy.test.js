@@ -11,7 +11,7 @@ import { freePort } from '#server/testing/ports.js'
 import { findProgram, needsProgram } from '#server/testing/programs.js'
 import { PASSWORD, startTestServer } from '#server/testing/server.js'
 
-const MANUAL = new URL('../../../docs/operating.md', import.meta.url)
+const MANUAL = new URL('../../../docs/manual/operating.md', import.meta.url)
 
 /** The manual's own example, moved to this test's ports and files. */
 function nginxConfiguration({ folder, port, upstream }) {

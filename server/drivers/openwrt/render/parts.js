@@ -1,4 +1,4 @@
-// The parts of a configuration, as docs/agent-protocol.md gives them.
+// The parts of a configuration, as docs/maintainers/agent-protocol.md gives them.
 import { digest } from '../names.js'
 import { batchText, RenderError } from './batch.js'
 
