@@ -1,10 +1,10 @@
 import { once } from 'node:events'
-import { lockDataFolder } from './platform/db/lock.js'
 import { createApi } from './app.js'
-import { createServices } from './services.js'
+import { lockDataFolder } from './platform/db/lock.js'
 import { SetupError } from './platform/setup-error.js'
 import { lanUrl, urlOf } from './platform/tls/addresses.js'
 import { createControllerServer } from './platform/tls/controller-port.js'
+import { createServices } from './services.js'
 
 const DRAIN_MS = 10_000
 

@@ -1,4 +1,7 @@
 import { serverSettingsSchema } from '#rules/schemas/account.js'
+import { readValue, writeValue } from '#server/platform/db/values.js'
+import { planEdit } from '#server/platform/http/edits.js'
+import { VERSION } from '#server/platform/settings.js'
 import {
   authorityAnswer,
   connectionAnswer,
@@ -6,9 +9,6 @@ import {
   serverSettingsAnswer
 } from './answers.js'
 import { privateReach } from './reach-policy.js'
-import { readValue, writeValue } from '#server/platform/db/values.js'
-import { planEdit } from '#server/platform/http/edits.js'
-import { VERSION } from '#server/platform/settings.js'
 import { findCaller } from './sessions.js'
 import { signUpNeeds, signUpPolicy } from './sign-up-policy.js'
 

@@ -1,10 +1,10 @@
 import Joi from 'joi'
 import { visibleSites } from '#server/accounts/access.js'
 import { searchAnswer } from '#server/inventory/answers.js'
-import { distinct } from '#server/platform/collections.js'
-import { chunksOf, selectMany } from '#server/platform/db/bulk.js'
 import { clientLabel } from '#server/inventory/clients.js'
 import { deviceName } from '#server/inventory/devices.js'
+import { distinct } from '#server/platform/collections.js'
+import { chunksOf, selectMany } from '#server/platform/db/bulk.js'
 import {
   foldText,
   matcherFor,

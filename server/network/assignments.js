@@ -1,9 +1,9 @@
 // What follows when a profile is given to a client or an SSID, or taken away.
 // Call these after the site's configuration has advanced.
 import { MOST_FILTERS_IN_USE } from '#rules/filters.js'
-import { refuseLimited } from './limits.js'
-import { conflict } from '#server/platform/http/errors.js'
 import { distinct } from '#server/platform/collections.js'
+import { conflict } from '#server/platform/http/errors.js'
+import { refuseLimited } from './limits.js'
 import { logSwitches } from './schedules/log.js'
 
 /** A profile counts as applied once devices have the version that last assigned it. */

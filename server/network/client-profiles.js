@@ -1,8 +1,8 @@
 // Which filter and schedule profile each client has.
-import { chunksOf } from '#server/platform/db/bulk.js'
 import { clientLabel } from '#server/inventory/clients.js'
-import { invalid } from '#server/platform/http/errors.js'
 import { groupBy } from '#server/platform/collections.js'
+import { chunksOf } from '#server/platform/db/bulk.js'
+import { invalid } from '#server/platform/http/errors.js'
 
 /** A client's field, and the table of the profile that it names. */
 export const PROFILE_TABLES = {

@@ -1,10 +1,10 @@
 import { equipmentOf, macsOf } from '#server/history/live/own-equipment.js'
-import { authorizedKeys } from './ssh-keys.js'
 import { clientPolicies } from './client-profiles.js'
 import { filtersInUse } from './filters/configuration.js'
 import { firewallOf } from './firewall/index.js'
 import { dedicatedPorts } from './ports/read.js'
 import { schedulesInUse } from './schedules/configuration.js'
+import { authorizedKeys } from './ssh-keys.js'
 import { vpnTunnelsOf } from './vpn/index.js'
 
 /** The SSIDs of a site as last deployed, with the schedule they have now, oldest first. */

@@ -9,9 +9,9 @@ import {
 } from './firewall/index.js'
 import { portLabelResource } from './ports/labels.js'
 import { portSettingResource } from './ports/settings.js'
+import { routerRoutes } from './routers.js'
 import { scheduleResource } from './schedules/index.js'
 import { passwordRoutes } from './ssid-passwords.js'
-import { routerRoutes } from './routers.js'
 import { ssidResource, ssidRoutes } from './ssids.js'
 import { vpnTunnelResource } from './vpn/index.js'
 

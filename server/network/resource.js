@@ -6,7 +6,6 @@ import {
   revision,
   uuid
 } from '#server/platform/http/answers.js'
-import { advanceConfiguration } from './version.js'
 import {
   changesBetween,
   fieldsOf,
@@ -20,6 +19,7 @@ import {
   sortBy
 } from '#server/platform/http/lists.js'
 import { refuseForeign, refuseUsed, withNames } from './references.js'
+import { advanceConfiguration } from './version.js'
 
 /** How a field is kept in its column. Any other field is stored as it is. */
 export const STORED_AS = {

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { DAY, HOUR } from '#rules/time.js'
+import { createClockWatch } from '#server/platform/clock-watch.js'
 import { createJobs } from '#server/platform/db/jobs.js'
 import { emptyPlace } from '#server/testing/place.js'
 import { serveInProcess } from '#server/testing/process.js'
 import { manualClock, startTestServer } from '#server/testing/server.js'
 import { until } from '#server/testing/until.js'
 import { adoptSimulatedSite } from '../../simulator/adopt.js'
-import { createClockWatch } from '#server/platform/clock-watch.js'
 import { WITH_SHIFTED_CLOCK } from './testing/load.js'
 
 /** Two clocks that `pass` together, and a watch for each start of a server. */

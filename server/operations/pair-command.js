@@ -1,11 +1,11 @@
 import { recordAudit } from '#server/accounts/audit/record.js'
-import { inCommandTransaction } from './command-services.js'
-import { SetupError } from '#server/platform/setup-error.js'
 import { operatorAccountId } from '#server/link/on-site/linked-sites.js'
 import {
   CODE_LIFETIME_MS,
   createPairingCode
 } from '#server/link/on-site/pairing.js'
+import { SetupError } from '#server/platform/setup-error.js'
+import { inCommandTransaction } from './command-services.js'
 
 async function createCode(call) {
   const { services, db } = call

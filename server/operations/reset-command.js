@@ -1,10 +1,10 @@
-import { recordAudit } from '#server/accounts/audit/record.js'
-import { newToken } from '#server/platform/db/tokens.js'
-import { inCommandTransaction } from './command-services.js'
-import { SetupError } from '#server/platform/setup-error.js'
 import { accountsOf } from '#server/accounts/access.js'
+import { recordAudit } from '#server/accounts/audit/record.js'
 import { replacePassword } from '#server/accounts/password-resets.js'
 import { hashPassword } from '#server/accounts/passwords.js'
+import { newToken } from '#server/platform/db/tokens.js'
+import { SetupError } from '#server/platform/setup-error.js'
+import { inCommandTransaction } from './command-services.js'
 
 async function reset({ services, db, now }, email, passwordHash) {
   const user = await db('users').where({ email }).first()

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { createLog } from '#server/platform/log.js'
 import { onlineDevice } from '#server/testing/equipment.js'
 import { httpClient } from '#server/testing/http-client.js'
 import { startTestServer } from '#server/testing/server.js'
-import { createLog } from '#server/platform/log.js'
 
 const metricsToken = 'a token for the metrics'
 

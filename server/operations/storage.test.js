@@ -5,8 +5,8 @@ import { test } from 'node:test'
 import { emptyPlace } from '#server/testing/place.js'
 import { CLI } from '#server/testing/process.js'
 import { needsProgram } from '#server/testing/programs.js'
-import { startPostgres } from '../../scripts/support/postgres.js'
 import { until } from '#server/testing/until.js'
+import { startPostgres } from '../../scripts/support/postgres.js'
 import { createLoad, restartableServer } from './testing/load.js'
 
 const onPostgres = Boolean(process.env.TEST_DATABASE_URL)

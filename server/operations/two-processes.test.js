@@ -2,15 +2,15 @@ import assert from 'node:assert/strict'
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
 import { test } from 'node:test'
+import { endOf, startLinked } from '#server/link/backend/testing/linked.js'
 import { connect } from '#server/platform/db/open.js'
 import { countRows } from '#server/platform/db/schema.js'
-import { endOf, startLinked } from '#server/link/backend/testing/linked.js'
 import { httpClient } from '#server/testing/http-client.js'
 import { emptyPlace, scratchFolder } from '#server/testing/place.js'
 import { serveInProcess } from '#server/testing/process.js'
+import { until } from '#server/testing/until.js'
 import { adoptSimulatedSite } from '../../simulator/adopt.js'
 import { WITH_SHIFTED_CLOCK } from './testing/load.js'
-import { until } from '#server/testing/until.js'
 
 const HANDOVER_MS = 30_000
 

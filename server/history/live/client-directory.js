@@ -1,11 +1,11 @@
-import { insertRows } from '#server/platform/db/bulk.js'
+import { WIRED } from '#server/history/timeline/store/rows.js'
 import { clientKey, distinct, groupBy } from '#server/platform/collections.js'
+import { insertRows } from '#server/platform/db/bulk.js'
 import {
   equipmentOf,
   forgetEquipmentAsClients,
   macsOf
 } from './own-equipment.js'
-import { WIRED } from '#server/history/timeline/store/rows.js'
 
 // Leaves an unchanged row alone, since most sightings bring nothing new.
 const KEEP_CURRENT = `on conflict ("siteId", mac) do update set

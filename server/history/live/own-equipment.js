@@ -1,8 +1,8 @@
 // A router sees the site's other devices as hosts, and did so before their adoption too.
-import { invalid } from '#server/platform/http/errors.js'
 import { WIRED } from '#server/history/timeline/store/rows.js'
 import { clientLabel } from '#server/inventory/clients.js'
 import { deviceNames } from '#server/inventory/devices.js'
+import { invalid } from '#server/platform/http/errors.js'
 
 /** `{ deviceId, macs }` for each device of a site that has reported. */
 export async function equipmentOf(db, siteId) {

@@ -1,5 +1,5 @@
-import { selectInChunks, upsertRows } from '#server/platform/db/bulk.js'
 import { indexBy } from '#server/platform/collections.js'
+import { selectInChunks, upsertRows } from '#server/platform/db/bulk.js'
 
 const IDENTITY_COLUMNS = ['model', 'type', 'firmware', 'ip', 'hostname']
 

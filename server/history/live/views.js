@@ -1,8 +1,8 @@
-import { selectInChunks, selectMany } from '#server/platform/db/bulk.js'
-import { groupBy, indexBy } from '#server/platform/collections.js'
 import { WIRED } from '#server/history/timeline/store/rows.js'
-import { poeOf, unpackState } from './device/state.js'
+import { groupBy, indexBy } from '#server/platform/collections.js'
+import { selectInChunks, selectMany } from '#server/platform/db/bulk.js'
 import { describeRadio } from './device/radios.js'
+import { poeOf, unpackState } from './device/state.js'
 import { listingKey } from './device/stations.js'
 import { loadDevices } from './stored-devices.js'
 

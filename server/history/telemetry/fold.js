@@ -1,7 +1,7 @@
 // Moves closed windows from the inbox into chunks, a bounded step at a time.
+import { groupBy } from '#server/platform/collections.js'
 import { chunksOf } from '#server/platform/db/bulk.js'
 import { fixedQuery } from '#server/platform/db/fixed.js'
-import { groupBy } from '#server/platform/collections.js'
 import { createPacer } from '#server/platform/pacer.js'
 import { computeFold } from './fold-work.js'
 import { enrolSite, writeFolded } from './folded.js'

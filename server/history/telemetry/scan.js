@@ -1,6 +1,6 @@
 // Fetches a range of one site: chunks up to the fold mark, inbox rows past it.
-import { selectRows } from '#server/platform/db/fixed.js'
 import { groupBy } from '#server/platform/collections.js'
+import { selectRows } from '#server/platform/db/fixed.js'
 import { partOf } from './format/inbox.js'
 import { RAW, TIERS, ceilTo, floorTo, shardOf } from './tiers.js'
 

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
-import { fuzzRuns } from '#server/testing/fuzz.js'
 import {
   every,
   logged,
@@ -9,6 +8,7 @@ import {
   station,
   useWorld
 } from '#server/history/live/testing/site.js'
+import { fuzzRuns } from '#server/testing/fuzz.js'
 
 // A phone lives a random life among three access points. Each of them reports
 // what hostapd would show, and the reports arrive in any order between devices,

@@ -1,5 +1,4 @@
 import { noteOnTimeline } from '#server/history/timeline/notes.js'
-import { refuseForeign } from '#server/network/references.js'
 import {
   noteFilterMembers,
   noteScheduled
@@ -8,6 +7,7 @@ import {
   PROFILE_TABLES,
   updateClients
 } from '#server/network/client-profiles.js'
+import { refuseForeign } from '#server/network/references.js'
 import { logSwitches } from '#server/network/schedules/log.js'
 import { advanceConfiguration } from '#server/network/version.js'
 

@@ -1,6 +1,8 @@
 // Finding, ordering and exporting a site's clients.
 import Joi from 'joi'
 import { id } from '#rules/schemas/common.js'
+import { deviceNames } from '#server/inventory/devices.js'
+import { indexBy } from '#server/platform/collections.js'
 import { selectInChunks, selectMany } from '#server/platform/db/bulk.js'
 import {
   csvReply,
@@ -15,9 +17,7 @@ import {
   sortBy,
   wordsOf
 } from '#server/platform/http/lists.js'
-import { indexBy } from '#server/platform/collections.js'
 import { clientsOf, presentClient } from './present.js'
-import { deviceNames } from '#server/inventory/devices.js'
 
 const SORTS = {
   name: (client) => client.label,

@@ -1,11 +1,18 @@
 import { bulkClientsSchema, clientSchema } from '#rules/schemas/equipment.js'
 import { passOn } from '#server/controllers/pass-on.js'
+import { refuseOwnEquipment } from '#server/history/live/own-equipment.js'
 import {
   bulkEditAnswer,
   clientAnswer,
   clientListAnswer,
   CONTROLLER_REFUSALS
 } from '#server/inventory/answers.js'
+import { clientLabel, findClient } from '#server/inventory/clients.js'
+import {
+  knownClients,
+  PROFILE_TABLES
+} from '#server/network/client-profiles.js'
+import { refuseForeign, withNames } from '#server/network/references.js'
 import { orCsv } from '#server/platform/http/answers.js'
 import {
   changesBetween,
@@ -13,16 +20,9 @@ import {
   pick,
   planEdit
 } from '#server/platform/http/edits.js'
-import { refuseForeign, withNames } from '#server/network/references.js'
-import {
-  knownClients,
-  PROFILE_TABLES
-} from '#server/network/client-profiles.js'
 import { editClients } from './edits.js'
 import { clientQuery, listClients } from './list.js'
-import { clientLabel, findClient } from '#server/inventory/clients.js'
 import { clientsOf, presentClient } from './present.js'
-import { refuseOwnEquipment } from '#server/history/live/own-equipment.js'
 
 async function readClient(call) {
   const [client] = await clientsOf(call, [await findClient(call)])

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { afterEach, beforeEach, test } from 'node:test'
+import { createEnrolmentCode } from '#server/inventory/enrolment.js'
 import { callingDevice, onlineDevice } from '#server/testing/equipment.js'
 import { manualClock, startTestServer } from '#server/testing/server.js'
-import { createEnrolmentCode } from '#server/inventory/enrolment.js'
 
 let server, clock, owner, site, devices
 beforeEach(async () => {

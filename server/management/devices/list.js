@@ -1,5 +1,6 @@
 // Finding, ordering and exporting a site's devices.
 import Joi from 'joi'
+import { devicesOf } from '#server/history/live/devices.js'
 import {
   csvReply,
   formatParameter,
@@ -13,7 +14,6 @@ import {
   sortBy
 } from '#server/platform/http/lists.js'
 import { presentDevice } from './present.js'
-import { devicesOf } from '#server/history/live/devices.js'
 
 const STATUSES = ['pending', 'offline', 'adopting', 'updating', 'online']
 

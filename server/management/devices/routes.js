@@ -1,31 +1,31 @@
 import { randomUUID } from 'node:crypto'
 import { adoptionSchema, deviceSchema } from '#rules/schemas/equipment.js'
-import { noteOnTimeline } from '#server/history/timeline/notes.js'
 import { controllersInstallLine } from '#server/controllers/install-line.js'
 import { passOn } from '#server/controllers/pass-on.js'
 import { installLine } from '#server/drivers/openwrt/index.js'
+import { withState } from '#server/history/live/devices.js'
+import { noteOnTimeline } from '#server/history/timeline/notes.js'
 import {
   CONTROLLER_REFUSALS,
   deviceDetailAnswer,
   deviceListAnswer,
   installLineAnswer
 } from '#server/inventory/answers.js'
-import { orderDevice } from '#server/inventory/orders.js'
-import { orCsv } from '#server/platform/http/answers.js'
-import { planEdit } from '#server/platform/http/edits.js'
-import { conflict, invalid } from '#server/platform/http/errors.js'
-import { isoTime } from '#server/platform/http/range.js'
-import { withSettings } from '#server/network/ports/read.js'
-import { deviceQuery, listDevices } from './list.js'
 import { deviceName, updateDevice } from '#server/inventory/devices.js'
-import { presentDevice } from './present.js'
-import { withState } from '#server/history/live/devices.js'
 import {
   adoptionChanges,
   createEnrolmentCode,
   dismissClaim,
   forgetDevices
 } from '#server/inventory/enrolment.js'
+import { orderDevice } from '#server/inventory/orders.js'
+import { withSettings } from '#server/network/ports/read.js'
+import { orCsv } from '#server/platform/http/answers.js'
+import { planEdit } from '#server/platform/http/edits.js'
+import { conflict, invalid } from '#server/platform/http/errors.js'
+import { isoTime } from '#server/platform/http/range.js'
+import { deviceQuery, listDevices } from './list.js'
+import { presentDevice } from './present.js'
 
 async function readDevice({ db, services }, id) {
   const row = await db('devices').where({ id }).first()

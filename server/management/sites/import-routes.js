@@ -3,17 +3,17 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { importSchema } from '#rules/schemas/controller.js'
 import { offeredSitesAnswer } from '#server/controllers/answers.js'
 import {
+  assumedCountry,
+  offeredSites
+} from '#server/controllers/offered-sites.js'
+import { presentOffer } from '#server/controllers/present.js'
+import {
   CONTROLLER_REFUSALS,
   siteListAnswer
 } from '#server/inventory/answers.js'
 import { invalid } from '#server/platform/http/errors.js'
 import { wholeList } from '#server/platform/http/lists.js'
 import { healthOf } from './health.js'
-import {
-  assumedCountry,
-  offeredSites
-} from '#server/controllers/offered-sites.js'
-import { presentOffer } from '#server/controllers/present.js'
 
 // Long enough for a site to arrive with its devices; its history may follow.
 const FIRST_SYNC_WAIT_MS = 5000

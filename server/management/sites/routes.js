@@ -3,17 +3,20 @@ import { getCountryForTimezone } from 'countries-and-timezones'
 import { RANGES } from '#rules/ranges.js'
 import { newSiteSchema, siteSchema } from '#rules/schemas/site.js'
 import { ownedAccountIds, visibleSites } from '#server/accounts/access.js'
-import { noteOnTimeline } from '#server/history/timeline/notes.js'
 import { assumedCountry } from '#server/controllers/offered-sites.js'
 import { passOn } from '#server/controllers/pass-on.js'
+import { devicesOf } from '#server/history/live/devices.js'
+import { noteOnTimeline } from '#server/history/timeline/notes.js'
 import {
   CONTROLLER_REFUSALS,
   siteAnswer,
   siteListAnswer
 } from '#server/inventory/answers.js'
-import { presentDevice } from '#server/management/devices/present.js'
-import { devicesOf } from '#server/history/live/devices.js'
 import { forgetDevices } from '#server/inventory/enrolment.js'
+import { presentDevice } from '#server/management/devices/present.js'
+import { deployedSsids } from '#server/network/configuration.js'
+import { sixGhzClash } from '#server/network/ssids.js'
+import { advanceConfiguration } from '#server/network/version.js'
 import { changesBetween, planEdit } from '#server/platform/http/edits.js'
 import { forbidden, invalid } from '#server/platform/http/errors.js'
 import {
@@ -23,9 +26,6 @@ import {
   sortBy
 } from '#server/platform/http/lists.js'
 import { isoTime } from '#server/platform/http/range.js'
-import { deployedSsids } from '#server/network/configuration.js'
-import { sixGhzClash } from '#server/network/ssids.js'
-import { advanceConfiguration } from '#server/network/version.js'
 import { dashboardAnswer } from '../answers.js'
 import { healthOf, severityOf } from './health.js'
 

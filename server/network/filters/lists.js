@@ -10,9 +10,9 @@ import {
   categoryFileSchema,
   categoryListSchema
 } from '#rules/schemas/filter.js'
+import { defineResource } from '#server/network/resource.js'
 import { invalid } from '#server/platform/http/errors.js'
 import { wholeList } from '#server/platform/http/lists.js'
-import { defineResource } from '#server/network/resource.js'
 import { categoriesAnswer, newCategoryListAnswer } from '../answers.js'
 import { advanceConfiguration } from '../version.js'
 import { BUILT_IN } from './categories.js'

@@ -1,7 +1,7 @@
 import { describeRule } from '#rules/firewall.js'
 import { firewallGroupSchema } from '#rules/schemas/firewall.js'
-import { invalid } from '#server/platform/http/errors.js'
 import { STORED_AS, defineResource } from '#server/network/resource.js'
+import { invalid } from '#server/platform/http/errors.js'
 import { FIREWALL_GROUP_FIELDS } from '../answers.js'
 import { canNeverMatch, groupsOf, rulesUsing } from './stored.js'
 

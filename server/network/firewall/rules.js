@@ -1,7 +1,7 @@
 import { describeRule, GROUP_FIELDS } from '#rules/firewall.js'
 import { firewallRuleSchema } from '#rules/schemas/firewall.js'
-import { invalid } from '#server/platform/http/errors.js'
 import { STORED_AS, defineResource } from '#server/network/resource.js'
+import { invalid } from '#server/platform/http/errors.js'
 import { FIREWALL_RULE_FIELDS } from '../answers.js'
 import { canNeverMatch, groupIdsOf, groupsOf } from './stored.js'
 

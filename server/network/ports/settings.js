@@ -1,7 +1,7 @@
 import { portSettingSchema } from '#rules/schemas/ports.js'
 import { deviceName } from '#server/inventory/devices.js'
-import { conflict, invalid } from '#server/platform/http/errors.js'
 import { defineResource } from '#server/network/resource.js'
+import { conflict, invalid } from '#server/platform/http/errors.js'
 import { PORT_SETTING_FIELDS } from '../answers.js'
 
 async function refuseUnfit({ db, services }, { id, value }) {

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { createServices } from '#server/services.js'
-import { onlineDevice, station } from '#server/testing/equipment.js'
 import { testOnPostgres } from '#server/testing/engines.js'
+import { onlineDevice, station } from '#server/testing/equipment.js'
 import { manualClock, startTestServer } from '#server/testing/server.js'
 
 const [PHONE, TABLET, TILL] = ['11', '12', '13'].map(

@@ -1,6 +1,6 @@
 import { vpnTunnelSchema } from '#rules/schemas/vpn.js'
-import { invalid } from '#server/platform/http/errors.js'
 import { STORED_AS, defineResource } from '#server/network/resource.js'
+import { invalid } from '#server/platform/http/errors.js'
 import { VPN_TUNNEL_FIELDS } from '../answers.js'
 import { tunnelStates } from './state.js'
 

@@ -1,4 +1,5 @@
 import { mkdirSync, rmSync } from 'node:fs'
+import { restartLinkedHistory } from '#server/link/on-site/linked-sites.js'
 import { withExistingDatabase } from '#server/platform/db/existing.js'
 import { isInUse, lockDataFolder } from '#server/platform/db/lock.js'
 import { connect, databaseName, isPostgres } from '#server/platform/db/open.js'
@@ -9,7 +10,6 @@ import {
   refuseNewer
 } from '#server/platform/db/upgrade.js'
 import { writeDataKey } from '#server/platform/db/vault.js'
-import { restartLinkedHistory } from '#server/link/on-site/linked-sites.js'
 import { SetupError } from '#server/platform/setup-error.js'
 import { FORMAT, describe, dump, inSnapshot, totalRows } from './dump.js'
 import { readEncrypted, writeEncrypted } from './file.js'

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict'
 import path from 'node:path'
 import { test } from 'node:test'
-import { separateIndexes } from '#server/platform/db/schema.js'
 import {
   assertSame,
   endOf,
   startLinked
 } from '#server/link/backend/testing/linked.js'
 import { WIFI_PASSWORD } from '#server/network/testing/every-resource.js'
+import { separateIndexes } from '#server/platform/db/schema.js'
 import { startInstallation } from '#server/testing/installation.js'
 import { emptyPlace, scratchFolder } from '#server/testing/place.js'
 import { restoreBackup, writeBackup } from './index.js'

@@ -13,12 +13,12 @@ import {
   testDevice
 } from '#server/drivers/openwrt/testing/caller.js'
 import { restartableServer } from '#server/operations/testing/load.js'
-import { until } from '#server/testing/until.js'
 import { fuzzRuns } from '#server/testing/fuzz.js'
 import { httpClient } from '#server/testing/http-client.js'
 import { emptyPlace } from '#server/testing/place.js'
 import { CLI } from '#server/testing/process.js'
 import { manualClock } from '#server/testing/server.js'
+import { until } from '#server/testing/until.js'
 import { LIMITS, refuseOversized } from './limits.js'
 
 const CAPPED = [process.execPath, '--max-old-space-size=128', CLI]

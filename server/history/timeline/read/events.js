@@ -1,6 +1,6 @@
 import { clientLabels } from '#server/inventory/clients.js'
-import { isoTime } from '#server/platform/http/range.js'
 import { distinct } from '#server/platform/collections.js'
+import { isoTime } from '#server/platform/http/range.js'
 import {
   during,
   newestFirst,

@@ -1,14 +1,14 @@
 import {
-  insertRows,
-  selectInChunks,
-  upsertRows
-} from '#server/platform/db/bulk.js'
-import {
   clientKey,
   distinct,
   groupBy,
   indexBy
 } from '#server/platform/collections.js'
+import {
+  insertRows,
+  selectInChunks,
+  upsertRows
+} from '#server/platform/db/bulk.js'
 import { byTime, deriveMovements, supersededJoins } from './movements.js'
 import { inOrder, packed, rowOf, unpacked, WIRED } from './rows.js'
 

@@ -1,5 +1,5 @@
-import { insertRows } from '#server/platform/db/bulk.js'
 import { groupBy } from '#server/platform/collections.js'
+import { insertRows } from '#server/platform/db/bulk.js'
 import { recordAssociations } from './associations.js'
 import { recordRefusals } from './refusals.js'
 import { packed, rowOf } from './rows.js'

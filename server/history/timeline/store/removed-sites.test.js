@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { countRows } from '#server/platform/db/schema.js'
 import { ms, useWorld } from '#server/history/live/testing/site.js'
+import { countRows } from '#server/platform/db/schema.js'
 
 const world = useWorld()
 

@@ -3,11 +3,11 @@ import { readFileSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { gunzipSync } from 'node:zlib'
+import { createApi } from '#server/app.js'
 import { sqliteFile } from '#server/platform/db/open.js'
 import { notFound } from '#server/platform/http/errors.js'
-import { createApi } from '#server/app.js'
-import { createServices } from '#server/services.js'
 import { readSettings } from '#server/platform/settings.js'
+import { createServices } from '#server/services.js'
 import { emptyPlace } from '#server/testing/place.js'
 
 export const FIXTURES = fileURLToPath(new URL('fixtures', import.meta.url))
