@@ -22,7 +22,11 @@ const LAYERS = [
 const forbidImports = (...group) => ({
   'no-restricted-imports': [
     'error',
-    { patterns: [{ group, message: 'See "Imports" in docs/architecture.md.' }] }
+    {
+      patterns: [
+        { group, message: 'See "Imports" in docs/maintainers/architecture.md.' }
+      ]
+    }
   ]
 })
 

@@ -25,7 +25,7 @@ export const importsPointDown = {
     schema: [{ type: 'array', items: { type: 'string' } }],
     messages: {
       upward:
-        '{{from}} may not import from {{to}}, which is above it. See "Imports" in docs/architecture.md.',
+        '{{from}} may not import from {{to}}, which is above it. See "Imports" in docs/maintainers/architecture.md.',
       unlisted: 'Add {{from}} to the layers in eslint.config.js.'
     }
   },
