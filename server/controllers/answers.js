@@ -54,7 +54,8 @@ export const controllerAnswer = named('Controller', 'A local controller', {
   product,
   version: text().allow(null),
   capabilities: capabilitiesAnswer.allow(null),
-  fingerprint,
+  // The `current` of a stale edit leaves it out.
+  fingerprint: fingerprint.optional(),
   credentialKinds,
   allowChanges: boolean(
     'Whether Sitewave may change it. Null where no permission is needed.'
