@@ -1,6 +1,7 @@
 import { BANDS } from '#rules/channels.js'
 import { roleAnswer } from '#server/accounts/answers.js'
 import { capabilitiesSchema } from '#server/contracts/capabilities.js'
+import * as observed from '#server/contracts/observation.js'
 import {
   arrayOf,
   boolean,
@@ -135,13 +136,7 @@ export const deviceAnswer = named(
     awaitingApproval: boolean('It called with a new key, as after a reset'),
     firmware: text().allow(null),
     ip: text().allow(null),
-    abilities: object({
-      bands: arrayOf(bandAnswer),
-      wifi: text('Its Wi-Fi generation, such as 6E').allow(null),
-      poe: boolean(),
-      routing: boolean(),
-      ssh: boolean('Whether it can take SSH keys').optional()
-    }).allow(null),
+    abilities: observed.identity.extract('abilities').allow(null),
     since: time('When it got its status'),
     lastContactAt: time().allow(null),
     clientCount: integer().allow(null),
@@ -155,32 +150,38 @@ export const deviceAnswer = named(
 
 export const deviceListAnswer = listOf('Device', deviceAnswer)
 
+/** The fields that are shown just as a driver observed them. */
+const asObserved = (schema, names) =>
+  Object.fromEntries(names.map((name) => [name, schema.extract(name)]))
+
 const radio = named('Radio', "One of an access point's radios", {
-  name: text(),
-  band: bandAnswer.allow(null),
-  channel: integer().allow(null),
-  widthMhz: integer('Megahertz').allow(null),
-  up: boolean(),
+  ...asObserved(observed.radio, [
+    'name',
+    'band',
+    'channel',
+    'widthMhz',
+    'up',
+    'ssids'
+  ]),
   status: oneOf(
     ['on', 'off', 'starting', 'listening', 'down'],
     'It is `listening` while it checks for radar'
   ),
-  downSince: time().allow(null),
-  ssids: arrayOf(
-    object({ name: text(), ssidId: uuid().allow(null).optional() })
-  )
+  downSince: time().allow(null)
 })
 
 const port = named('Port', "One of a device's sockets", {
   deviceId: uuid(),
-  name: text(),
-  index: integer('Its position on the device'),
-  role: oneOf(['lan', 'wan']),
-  up: boolean(),
-  speedMbps: integer('Mbit/s').allow(null),
-  vlanIds: arrayOf(integer(), 'A WAN port never lists a LAN VLAN'),
-  poeW: number('Watts').allow(null),
-  clientMac: mac('The client that is alone on it').allow(null).optional(),
+  ...asObserved(observed.port, [
+    'name',
+    'index',
+    'role',
+    'up',
+    'speedMbps',
+    'vlanIds',
+    'poeW',
+    'clientMac'
+  ]),
   colorLabelId: uuid().allow(null),
   colorLabel: object({ name: text(), color: text() }).allow(null),
   setting: object(

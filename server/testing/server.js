@@ -5,6 +5,7 @@ import path from 'node:path'
 import { checkObservations } from '#server/contracts/testing/check.js'
 import { readSettings } from '#server/platform/settings.js'
 import { startServer } from '#server/start.js'
+import './check-traffic.js'
 import { createMigratedDatabase } from './database.js'
 import { httpClient } from './http-client.js'
 

@@ -65,6 +65,17 @@ export const errorAnswer = named('Error', 'A refusal or a failure', {
   fields: mapOf(text(), 'A message for each faulty field of the request')
 })
 
-/** For a route's `refusals`: these statuses, each with this body. */
-export const refusedWith = (statuses, schema = errorAnswer) =>
-  Object.fromEntries(statuses.map((status) => [status, schema]))
+const upgradeError = named(
+  'UpgradeError',
+  'A refusal that an upgrade would end',
+  errorAnswer.keys({ version: text("This server's") })
+)
+
+/** For a route's `refusals`: these statuses, with the usual body unless one is given. */
+export const refusedWith = (statuses, schema) =>
+  Object.fromEntries(
+    statuses.map((status) => [
+      status,
+      schema ?? (status === 426 ? upgradeError : errorAnswer)
+    ])
+  )

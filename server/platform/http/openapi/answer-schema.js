@@ -65,7 +65,8 @@ export function answerSchema(node, inherited) {
     node.metas?.findLast((meta) => meta.component)?.component ?? {}
   const own = name ? { component: name, description, ...shape } : shape
   const schema = node.allow?.includes(null) ? orNull(own) : own
-  const note = node.flags?.description
+  const { description: meaning, unit } = node.flags ?? {}
+  const note = [meaning, unit].filter(Boolean).join(', in ')
   if (!note) return schema
   return schema.component
     ? { note, ...schema }

@@ -1,6 +1,6 @@
 // One route entry as an OpenAPI operation. routes.js explains an entry.
 import Joi from 'joi'
-import { errorAnswer, pascalCase } from '../answers.js'
+import { pascalCase, refusedWith } from '../answers.js'
 import { answerSchema } from './answer-schema.js'
 import { requestSchema } from './request-schema.js'
 
@@ -182,7 +182,8 @@ function usualRefusals({ method, path, access, query, body, edits }) {
     503: true,
     507: true
   }
-  return Object.keys(applies).filter((status) => applies[status])
+  const statuses = Object.keys(applies).map(Number)
+  return refusedWith(statuses.filter((status) => applies[status]))
 }
 
 function responseOf(status, answer) {
@@ -200,7 +201,7 @@ function responsesOf(route) {
   const { answer, status = answer ? 200 : 204, edits, refusals } = route
   const answers = {
     [status]: answer,
-    ...Object.fromEntries(usualRefusals(route).map((s) => [s, errorAnswer])),
+    ...usualRefusals(route),
     ...refusals
   }
   const responses = mapValues(answers, (one, key) => responseOf(key, one))
