@@ -8,7 +8,7 @@ import { DeviceFacts } from 'components/devices/DeviceFacts'
 import { PoeCard } from 'components/devices/PoeCard'
 import { PortsCard } from 'components/devices/PortsCard'
 import { RadiosCard } from 'components/devices/RadiosCard'
-import { awaitsOwner, standingOf } from 'components/devices/status'
+import { awaitsOwner, stateOf } from 'components/devices/status'
 import { useDeviceActions } from 'components/devices/useDeviceActions'
 import { WaitingDevice } from 'components/devices/WaitingDevice'
 import { SubjectTimeline } from 'components/timeline'
@@ -28,13 +28,13 @@ const EXPLAINED = { reserved: 'info', adopting: 'info', offline: 'error' }
 function Notices({ device }) {
   const { t } = useTranslation('devices')
   const { timezone } = useSite()
-  const standing = standingOf(device)
+  const state = stateOf(device)
   return (
     <>
       {awaitsOwner(device) && <WaitingDevice device={device} />}
-      {EXPLAINED[standing] && (
-        <Notice tone={EXPLAINED[standing]}>
-          {t(`explained.${standing}`, {
+      {EXPLAINED[state] && (
+        <Notice tone={EXPLAINED[state]}>
+          {t(`explained.${state}`, {
             time: formatTime(device.lastContactAt, timezone, 'full')
           })}
         </Notice>

@@ -23,7 +23,7 @@ const TONES = {
   offline: 'neutral'
 }
 
-function standingOf({ blocked, online, unobserved, schedule }) {
+function stateOf({ blocked, online, unobserved, schedule }) {
   if (blocked) return 'blocked'
   if (online) return 'online'
   if (unobserved) return 'unobserved'
@@ -43,7 +43,7 @@ export function ClientName({ client, children }) {
   return (
     <Identity
       icon={client.blocked ? Ban : client.wired ? Cable : Wifi}
-      tone={TONES[standingOf(client)]}
+      tone={TONES[stateOf(client)]}
       name={client.label}
       detail={makerOf(t, client)}
     >
@@ -54,10 +54,8 @@ export function ClientName({ client, children }) {
 
 export function ClientBadge({ client }) {
   const { t } = useTranslation('clients')
-  const standing = standingOf(client)
-  return (
-    <Badge tone={TONES[standing]} label={t(`filters.status.${standing}`)} />
-  )
+  const state = stateOf(client)
+  return <Badge tone={TONES[state]} label={t(`filters.status.${state}`)} />
 }
 
 /** Why this client deserves a look, or when it left. */

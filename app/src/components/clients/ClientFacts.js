@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { standingInWords } from 'components/schedules/standing'
+import { stateInWords } from 'components/schedules/stateInWords'
 import { Card, Facts, factsOf, formatTime, Link, Text } from 'components/ui'
 import { useSite } from 'navigation'
 import { hasSignal, networkOf } from './ClientCells'
@@ -20,7 +20,7 @@ export function ClientFacts({ client }) {
     signal: hasSignal(client) ? <Signal rssiDbm={client.rssiDbm} /> : null,
     connectedSince: online && since ? formatTime(since, timezone) : null,
     filter: client.filter?.name,
-    schedule: client.schedule && standingInWords(client.schedule, timezone),
+    schedule: client.schedule && stateInWords(client.schedule, timezone),
     ip: client.ip,
     mac: client.mac,
     hostname: client.hostname === client.label ? null : client.hostname

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { Identity, joined } from 'components/common'
 import { Badge, formatDuration, Stack, Text } from 'components/ui'
-import { iconOfDevice, isReporting, standingOf, toneOfDevice } from './status'
+import { iconOfDevice, isReporting, stateOf, toneOfDevice } from './status'
 
 export function DeviceName({ device, children }) {
   const { t } = useTranslation('devices')
@@ -24,10 +24,7 @@ export function DeviceName({ device, children }) {
 export function DeviceBadge({ device }) {
   const { t } = useTranslation('devices')
   return (
-    <Badge
-      tone={toneOfDevice(device)}
-      label={t(`standings.${standingOf(device)}`)}
-    />
+    <Badge tone={toneOfDevice(device)} label={t(`states.${stateOf(device)}`)} />
   )
 }
 

@@ -16,14 +16,14 @@ const TONES = {
 }
 
 /** The API's status, with the two kinds of waiting that it flags apart. */
-export function standingOf({ status, reserved, awaitingApproval }) {
+export function stateOf({ status, reserved, awaitingApproval }) {
   if (awaitingApproval) return 'reset'
   return reserved ? 'reserved' : status
 }
 
 export const awaitsOwner = (device) =>
-  ['pending', 'reset'].includes(standingOf(device))
+  ['pending', 'reset'].includes(stateOf(device))
 export const isReporting = ({ status }) =>
   ['online', 'updating'].includes(status)
-export const toneOfDevice = (device) => TONES[standingOf(device)]
+export const toneOfDevice = (device) => TONES[stateOf(device)]
 export const iconOfDevice = (device) => ICONS[device.type] ?? CircleHelp

@@ -13,9 +13,9 @@ import {
 } from 'api'
 import { confirmed, RenameDialog, useAction, useCan } from 'components/common'
 import { useToast } from 'components/ui'
-import { standingOf } from './status'
+import { stateOf } from './status'
 
-const standing = (wanted) => (device) => standingOf(device) === wanted
+const isIn = (wanted) => (device) => stateOf(device) === wanted
 
 /** What this person may do to one device or to many, and the dialog that it may open. */
 export function useDeviceActions({ onForgotten } = {}) {
@@ -58,10 +58,10 @@ export function useDeviceActions({ onForgotten } = {}) {
   })
   const adopt =
     mayManage &&
-    action('adopt', adoption, { icon: Check, fits: standing('pending') })
+    action('adopt', adoption, { icon: Check, fits: isIn('pending') })
   const approve =
     mayManage &&
-    action('approve', adoption, { icon: Check, fits: standing('reset') })
+    action('approve', adoption, { icon: Check, fits: isIn('reset') })
   const restart =
     mayOperate &&
     action('restart', restarting, {

@@ -11,7 +11,7 @@ const TONES = {
   failed: 'error'
 }
 
-function standingOf({ clientMacs, deployment, listGaps = [] }) {
+function stateOf({ clientMacs, deployment, listGaps = [] }) {
   const { applied, total, devices } = deployment
   if (total === 0) return 'noRouter'
   if (clientMacs.length === 0) return 'unused'
@@ -22,8 +22,8 @@ function standingOf({ clientMacs, deployment, listGaps = [] }) {
 
 export function FilterStatus({ filter }) {
   const { t } = useTranslation('filters')
-  const standing = standingOf(filter)
-  return <Badge tone={TONES[standing]} label={t(`standings.${standing}`)} />
+  const state = stateOf(filter)
+  return <Badge tone={TONES[state]} label={t(`states.${state}`)} />
 }
 
 export const FilterName = ({ filter, children }) => (

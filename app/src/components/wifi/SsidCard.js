@@ -14,7 +14,7 @@ import { StyleSheet, View } from 'react-native'
 import { useDeploySsid, useRemoveSsid } from 'api'
 import { confirmed, CopyButton, joined, RemoveButton } from 'components/common'
 import { brandOf } from 'components/controllers/words'
-import { standingInWords } from 'components/schedules/standing'
+import { stateInWords } from 'components/schedules/stateInWords'
 import {
   Badge,
   Button,
@@ -168,7 +168,7 @@ export function SsidCard({ ssid, onEdit }) {
         )}
         {ssid.hidden && <Chip icon={EyeOff} label={t('hidden')} />}
         {schedule && (
-          <Chip icon={Moon} label={standingInWords(schedule, timezone)} />
+          <Chip icon={Moon} label={stateInWords(schedule, timezone)} />
         )}
       </Row>
       {ssid.password ? <Password ssid={ssid} /> : null}
