@@ -2,7 +2,6 @@
 import { isIP } from 'node:net'
 import { sidesOf } from '#rules/firewall.js'
 import { distinct } from '#server/platform/collections.js'
-import { macsOf } from '#server/history/live/own-equipment.js'
 import { RenderError } from './batch.js'
 import { vlanZoneChange, zonesBySide } from './zones.js'
 
@@ -69,7 +68,9 @@ function pathsToServer(
   { deviceId, serverUrls = [] },
   zones
 ) {
-  const macs = macsOf(equipment.filter((one) => one.deviceId !== deviceId))
+  const macs = equipment
+    .filter((one) => one.deviceId !== deviceId)
+    .flatMap((one) => one.macs)
   if (macs.length === 0) return []
   return Object.entries(needsOf(serverUrls)).flatMap(([service, match]) =>
     zones.map((zone, index) => ({

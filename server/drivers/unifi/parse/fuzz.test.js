@@ -73,7 +73,7 @@ for (const [name, [parse, sample]] of Object.entries(PARSERS)) {
         node[key] = value
       }
       for (const [node, key] of placesIn(parse(rows))) {
-        // The seam checks a site's key, which must stay as it is.
+        // Importing checks a site's key, which must stay as it is.
         if (key !== 'key') assertStorable(node[key])
       }
     }
