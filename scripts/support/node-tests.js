@@ -4,8 +4,10 @@ import { filesUnder } from './files.js'
 import { IN_MEMORY } from './temporary.js'
 
 const FOLDERS = ['agent', 'server', 'simulator', 'demo', 'rules', 'bench']
-const FILES_PER_PROCESS = 8
 const HANG_MS = 20 * 60_000
+
+// The agent's files are slow, and would hold up the end of a run.
+const filesPerProcess = (folder) => (folder === 'agent' ? 3 : 8)
 
 export const isLong = (file) => file.endsWith('.long.test.js')
 
@@ -31,7 +33,8 @@ function groupsOf(files) {
   for (const file of files) {
     const folder = path.dirname(file).split(path.sep).slice(0, 2).join('/')
     const group = groups.find(
-      (one) => one.folder === folder && one.files.length < FILES_PER_PROCESS
+      (one) =>
+        one.folder === folder && one.files.length < filesPerProcess(folder)
     )
     if (group) group.files.push(file)
     else groups.push({ folder, files: [file] })
