@@ -53,6 +53,7 @@ test('a pasted URL leads through approval and sign-in to the chosen sites', asyn
   )
   await press('Trust certificate')
   await press('Local account', 'radio')
+  await expectText(/A local UniFi account/)
   await fill({ Username: 'sitewave', Password: ' as typed ' })
   fake.answer('controllers.add', { controller: aController() })
   await press('Connect')
@@ -114,4 +115,14 @@ test("a failed deploy shows UniFi's reason, and can be sent again", async () => 
   expect(
     screen.getByRole('button', { name: 'Deploy again Staff' })
   ).toBeOnTheScreen()
+})
+
+test("changing a controller's sign-in gives its product's hint", async () => {
+  const controller = aController()
+  await launchAt('Controller', {
+    controllers: [controller],
+    params: { controllerId: controller.id }
+  })
+  await press('Change sign-in')
+  await expectText(/Made in UniFi Network/)
 })

@@ -135,7 +135,9 @@ export default function ConnectDialog({ connect }) {
         />
       )}
       {stage === 'confirmation' && <ConfirmationFields report={report} />}
-      {stage === 'credentials' && <CredentialFields kinds={kinds} />}
+      {stage === 'credentials' && (
+        <CredentialFields product={(report ?? known).product} kinds={kinds} />
+      )}
       {stage === 'sites' && (
         <QueryState query={offer}>
           {(sites) => <SiteChoices offer={sites} />}

@@ -104,11 +104,11 @@ export function ConfirmationFields({ report }) {
 export const kindAmong = (kinds, chosen) =>
   kinds.includes(chosen) ? chosen : kinds[0]
 
-export function CredentialFields({ kinds }) {
+export function CredentialFields({ kinds, product }) {
   const { t } = useTranslation('controllers')
   const kind = kindAmong(kinds, useWatch({ name: 'kind' }))
   const labelled = (name) => ({ name, label: t(`credentials.${name}`) })
-  const hint = t(`credentials.hints.${kind}`)
+  const hint = t(`credentials.hints.${kind}`, { context: product })
   return (
     <>
       {kinds.length > 1 && (
