@@ -113,7 +113,7 @@ export default [
           ':matches(ImportDeclaration, ImportExpression) > Literal[value=/^knex|\\W(db|accounts|inventory|history|network)\\u002F/]'
         ].map((selector) => ({
           selector,
-          message: 'A driver runs no SQL. See docs/drivers.md.'
+          message: 'A driver runs no SQL. See docs/maintainers/drivers.md.'
         }))
       ]
     }
