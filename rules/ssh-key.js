@@ -69,6 +69,8 @@ const TYPES = new Map([
   ['sk-ecdsa-sha2-nistp256@openssh.com', ['ECDSA-SK', 3, ecdsaBits(256)]]
 ])
 
+export const KEY_TYPES = [...TYPES.keys()]
+
 /** Splits SSH's length-prefixed fields. Null unless the bytes end with a whole one. */
 export function splitFields(bytes) {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length)

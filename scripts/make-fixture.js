@@ -11,7 +11,6 @@ import {
   FIXTURE_KEY,
   answersOf
 } from '#server/platform/db/testing/fixture.js'
-import { FORMAT } from '#server/link/on-site/protocol.js'
 import { VERSION } from '#server/platform/settings.js'
 import { startInstallation } from '#server/testing/installation.js'
 import { emptyPlace } from '#server/testing/place.js'
@@ -27,7 +26,6 @@ async function makeFixture(t) {
   await backend.stop()
   rmSync(folder, { recursive: true, force: true })
   mkdirSync(folder, { recursive: true })
-  writeFileSync(path.join(folder, 'link-format'), FORMAT)
   const backup = {
     file: path.join(folder, 'backup.age'),
     passphrase: FIXTURE_KEY

@@ -5,8 +5,8 @@ import { routesWith } from './routes.js'
 /** The API and the web app, not yet listening. */
 export function createApi(services) {
   const { settings, log, db, clock, webBuild, metrics } = services
-  const { authority, controllers, supportFor } = services
-  const gate = createGate({ authority, controllers, supportFor })
+  const { authority, vault, controllers, supportFor } = services
+  const gate = createGate({ authority, vault, controllers, supportFor })
   const noteRequest = metrics?.noteRequest
   return createApp(
     { settings, log, db, clock, webBuild, gate, noteRequest },

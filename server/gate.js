@@ -8,7 +8,7 @@ import { notFound } from './platform/http/errors.js'
 const isRead = ({ request }) => ['GET', 'HEAD'].includes(request.method)
 
 /** What happens around every route. server/platform/http/routes.js calls it. */
-export function createGate({ authority, controllers, supportFor }) {
+export function createGate({ authority, vault, controllers, supportFor }) {
   return {
     identify(call, access) {
       if (access === 'public') return {}
@@ -31,6 +31,14 @@ export function createGate({ authority, controllers, supportFor }) {
     },
 
     audit: recordAudit,
+
+    async guardWrite({ db, site }, write) {
+      if (!site?.controllerId) return write()
+      const { controller } = await supportFor(db, site)
+      const guard = controllers.driverOf(controller)?.guardEdit
+      if (!guard) return write()
+      return guard({ services: { vault }, db, site }, controller, write)
+    },
 
     // Its controller should hear of a site's change now, not at the next sync.
     afterWrite({ site }) {

@@ -21,7 +21,7 @@ const ROUTE_SETS = [
   [controllers, ['settings', 'log', 'db', 'clock', 'vault', 'authority', 'urls', 'equipment', 'series', 'timeline', 'live', 'controllers']],
   [openwrt, ['settings', 'log', 'clock', 'authority', 'urls', 'equipment', 'live', 'fleet']],
   [management, ['clock', 'vault', 'authority', 'urls', 'series', 'timeline', 'live', 'supportFor', 'controllers']],
-  [link, ['vault', 'authority', 'urls', 'timeline']],
+  [link, ['log', 'vault', 'authority', 'urls', 'timeline']],
   [ssh, ['live', 'controllers', 'sshConsole']],
   [operations, ['settings', 'metrics']]
 ]

@@ -44,5 +44,7 @@ export const localDriverSchema = driverSchema.keys({
   syncLimitMs: milliseconds("When a sync's signal aborts; a minute unless given").optional(),
   recognise: call('(connection) -> null, or its traits: JSON that is stored, with the kinds of `credentials` that it takes, and its `identity` if known. Any web server may be answering, under a certificate not yet trusted'),
   pair: call('(context) -> the credentials to keep in place of those typed').optional(),
+  needsUpgradeFor: call("(controller's row) -> the features, in words, that it is too old for").optional(),
+  guardEdit: call("(call, controller's row, write) -> runs a site's write in its transaction, and throws if the controller could not apply the result").optional(),
   open: call('(context) -> a session, at once and without any request')
 })

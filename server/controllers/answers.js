@@ -56,6 +56,10 @@ export const controllerAnswer = named('Controller', 'A local controller', {
   capabilities: capabilitiesAnswer.allow(null),
   // The `current` of a stale edit leaves it out.
   fingerprint: fingerprint.optional(),
+  needsUpgradeFor: arrayOf(
+    text(),
+    'The features, in words, that need a newer controller'
+  ),
   credentialKinds,
   allowChanges: boolean(
     'Whether Sitewave may change it. Null where no permission is needed.'

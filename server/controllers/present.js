@@ -16,7 +16,7 @@ export async function presentControllers({ db, now, services }, rows) {
     )
     .orderBy('name')
     .select('id', 'name', 'controllerId')
-  const { capabilitiesOf } = services.controllers
+  const { capabilitiesOf, driverOf } = services.controllers
   return rows.map((row) => ({
     id: row.id,
     accountId: row.accountId,
@@ -27,6 +27,7 @@ export async function presentControllers({ db, now, services }, rows) {
     product: row.product,
     version: row.version,
     capabilities: capabilitiesOf(row),
+    needsUpgradeFor: driverOf(row)?.needsUpgradeFor?.(row) ?? [],
     fingerprint: row.fingerprint,
     credentialKinds: JSON.parse(row.traits)?.credentials ?? [],
     // Null where changes need no switch.

@@ -6,6 +6,7 @@ import {
   anSsid,
   aSite,
   aUser,
+  CAPABILITIES,
   FINGERPRINT,
   listOf
 } from 'testing/fixtures'
@@ -125,4 +126,28 @@ test("changing a controller's sign-in gives its product's hint", async () => {
   })
   await press('Change sign-in')
   await expectText(/Made in UniFi Network/)
+})
+
+test("an older controller's page says what needs a newer one", async () => {
+  const controller = aController({
+    product: 'sitewave',
+    needsUpgradeFor: ['VPN tunnels']
+  })
+  await launchAt('Controller', {
+    controllers: [controller],
+    params: { controllerId: controller.id }
+  })
+  await expectText('Some features need a newer controller')
+  await expectText('• VPN tunnels')
+})
+
+test('a tab that an older controller lacks says so', async () => {
+  const capabilities = {
+    ...CAPABILITIES.sitewave,
+    vpn: false,
+    needsUpgrade: ['vpn']
+  }
+  const controller = aController({ product: 'sitewave', capabilities })
+  await launchAt('Vpn', { sites: [aSite({ controller })] })
+  await expectText('Needs a newer controller')
 })

@@ -90,6 +90,7 @@ export const aController = (fields) => ({
   product: 'unifi',
   version: '9.0.114',
   capabilities: CAPABILITIES[fields?.product ?? 'unifi'],
+  needsUpgradeFor: [],
   fingerprint: FINGERPRINT,
   credentialKinds: ['apiKey', 'password'],
   allowChanges: false,

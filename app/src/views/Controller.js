@@ -7,6 +7,7 @@ import { OutagesCard } from 'components/controllers/OutagesCard'
 import { ProblemNotice } from 'components/controllers/ProblemNotice'
 import { SitesCard } from 'components/controllers/SitesCard'
 import { StatusCard } from 'components/controllers/StatusCard'
+import { UpgradeNotice } from 'components/controllers/UpgradeNotice'
 import { useControllerActions } from 'components/controllers/useControllerActions'
 import { whereWords } from 'components/controllers/words'
 import { AdminsCard } from 'components/ssh/AdminsCard'
@@ -54,6 +55,7 @@ export default function Controller() {
             {controller.problem && (
               <ProblemNotice controller={controller} actions={actions} />
             )}
+            <UpgradeNotice controller={controller} />
             <Grid minWidth={400}>
               <Stack>
                 <StatusCard

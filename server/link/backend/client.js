@@ -1,19 +1,19 @@
 // Requests to a controller's link routes, with its refusals as failures.
 import { promisify } from 'node:util'
 import { gunzip } from 'node:zlib'
-import Joi from 'joi'
 import { jsonOrUndefined } from '#server/controllers/connection.js'
 import {
   credentialsRefused,
   unreachable,
   versionMismatch
 } from '#server/controllers/failures.js'
+import { pairingAnswer } from '../messages/link.js'
 import {
-  FORMAT,
-  FORMAT_HEADER,
   MESSAGE_BYTES,
-  OTHER_FORMAT_STATUS
-} from '#server/link/on-site/protocol.js'
+  PROTOCOL,
+  PROTOCOL_HEADER,
+  UPGRADE_REQUIRED
+} from '../messages/protocol.js'
 import { VERSION } from '#server/platform/settings.js'
 
 const inflate = promisify(gunzip)
@@ -27,28 +27,14 @@ const WRONG_CODE = [
   'Run "sitewave pair" on the controller, or open its Settings, for a new one.'
 ]
 
-export const identitySchema = Joi.object({
-  product: Joi.valid('Sitewave').required(),
-  identity: Joi.string().max(128).required(),
-  version: Joi.string().max(64).required()
-})
-  .unknown()
-  .required()
-
-export const isRecognised = (json) => !identitySchema.validate(json).error
-
-const tokenSchema = Joi.object({
-  token: Joi.string().hex().max(128).required()
-})
-
 export const unusable = (why) =>
   unreachable(`Its answer could not be used: ${why}`)
 
-function otherVersion(theirs) {
+function tooOld(theirs) {
   const known = /^[\w.+-]{1,32}$/.test(theirs) && theirs !== VERSION
   return versionMismatch(
-    `The controller runs ${known ? `Sitewave ${theirs}` : 'another build of Sitewave'} and this server runs ${VERSION}, which cannot be linked`,
-    'Upgrade the older one. Its sites keep running, and their history arrives once both match.'
+    `The controller runs ${known ? `Sitewave ${theirs}` : 'an earlier build of Sitewave'} and this server runs ${VERSION}, so the controller must be upgraded`,
+    'Upgrade Sitewave on the controller. Its sites keep running, and you need not pair it again. Their history, your edits and any removal of an SSH key wait until then.'
   )
 }
 
@@ -78,14 +64,14 @@ async function send(connection, path, options) {
     ...request,
     maxBytes: MESSAGE_BYTES,
     headers: {
-      [FORMAT_HEADER]: FORMAT,
+      [PROTOCOL_HEADER]: PROTOCOL,
       'accept-encoding': 'gzip',
       ...(token && { authorization: `Bearer ${token}` })
     }
   })
   const { status } = reply
   if (status === 401) throw credentialsRefused(...refusal)
-  if (status === OTHER_FORMAT_STATUS) throw otherVersion(reply.json?.version)
+  if (status === UPGRADE_REQUIRED) throw tooOld(reply.json?.version)
   if (status === 404 && mayLack) return null
   if (status === 413) {
     throw unreachable(
@@ -100,7 +86,7 @@ async function send(connection, path, options) {
 }
 
 export async function pairWith(connection, json) {
-  const options = { method: 'POST', json, answer: tokenSchema }
+  const options = { method: 'POST', json, answer: pairingAnswer }
   const reply = await send(connection, '/link', {
     ...options,
     refusal: WRONG_CODE

@@ -2,8 +2,10 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
 import { DAY, HOUR } from '#rules/time.js'
+import { equipmentOf, macsOf } from '#server/history/live/own-equipment.js'
 import { restartLinkedHistory } from '#server/link/on-site/linked-sites.js'
-import { PAGE } from '#server/link/on-site/protocol.js'
+import { PAGE } from '#server/link/messages/protocol.js'
+import { interpose } from './testing/go-between.js'
 import { assertSame, endOf, startLinked } from './testing/linked.js'
 
 const clients = [{ kind: 'till', count: 2 }, { kind: 'printer' }]
@@ -109,6 +111,82 @@ test('an event that a late report changes is changed here too, under the same id
   )
 })
 
+test('a client that is removed on site goes here too, unless an edit of it is waiting', async (t) => {
+  const linked = await startLinked(t, { clients })
+  const { here, owner, onSite, simulated } = linked
+  const [gone, edited, kept] = simulated.clients.map(({ mac }) => mac)
+  const goBetween = await interpose(t, linked)
+  await owner.put(`${here.path}/clients/${gone}`, { name: 'Taken' })
+  await linked.sync()
+  async function remove(mac) {
+    for (const table of ['events', 'client_presence', 'clients']) {
+      await onSite.services.db(table).where({ mac }).delete()
+    }
+    await linked.sync()
+  }
+
+  await remove(gone)
+  // The edit is made while the answer is on its way.
+  goBetween.alter = async ({ body }) => {
+    if (!body.removedClients.includes(edited)) return
+    await owner.put(`${here.path}/clients/${edited}`, { blocked: true })
+  }
+  await remove(edited)
+  await linked.sync()
+  for (const end of [here, linked.there]) {
+    const blocked = (await end.list('/clients')).map((one) => [
+      one.mac,
+      one.blocked
+    ])
+    assert.deepEqual(
+      new Map(blocked),
+      new Map([
+        [edited, true],
+        [kept, false]
+      ])
+    )
+  }
+})
+
+test('a dead radio, and the MACs of a device, are known here too', async (t) => {
+  const linked = await startLinked(t)
+  const { here, backend, onSite, simulated, clock } = linked
+  const { db } = onSite.services
+  const stored = () =>
+    db('device_parts').where({
+      deviceId: simulated.device('Back').id,
+      name: 'equipment'
+    })
+  const equipment = JSON.parse((await stored().first()).json)
+  Object.assign(equipment.radios[0], {
+    up: false,
+    wanted: true,
+    downSince: clock.now()
+  })
+  Object.assign(equipment.radios[1], {
+    up: false,
+    wanted: true,
+    listening: true
+  })
+  await stored().update({ json: JSON.stringify(equipment) })
+  await linked.sync()
+
+  await assertSame(linked)
+  const { radios } = await here.api.get(
+    `/devices/${(await here.device('Back')).id}`
+  )
+  assert.deepEqual(
+    radios.slice(0, 2).map(({ status }) => status),
+    ['down', 'listening']
+  )
+  const macsAt = async ({ services }, { id }) =>
+    macsOf(await equipmentOf(services.db, id)).sort()
+  assert.deepEqual(
+    await macsAt(backend, linked.site),
+    await macsAt(onSite, simulated)
+  )
+})
+
 const WAYS_BACK = {
   'by the restore command': restartLinkedHistory,
   'by copying its files': (db) => db('series_sites').update({ version: 1 })
@@ -200,4 +278,15 @@ test('both ends agree after any run of cuts, folds and late reports', async (t) 
   const types = new Set(picture.events.map(({ type }) => type))
   assert.ok(types.has('roam') && types.has('failedJoin'), [...types].join())
   assert.ok(picture.siteSeries.totals.rxBytes > 0)
+
+  // Also what no answer of the API shows, such as hidden events and their details.
+  const storedAt = async ({ services: { db } }, order) =>
+    (await db('events').orderBy(order)).map(({ kind, type, remark, data }) => {
+      const { ssidId, ...details } = JSON.parse(data)
+      return [kind, type, remark, Boolean(ssidId), details]
+    })
+  assert.deepEqual(
+    await storedAt(linked.backend, 'remoteId'),
+    await storedAt(linked.onSite, 'id')
+  )
 })

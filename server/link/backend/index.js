@@ -1,8 +1,12 @@
 // Sitewave on site, as a backend sees it. Its own end is server/link/on-site.
 import { SITE_EDITS } from '#rules/roles.js'
-import { declareCapabilities } from '#server/contracts/capabilities.js'
 import { storedProblem } from '#server/controllers/status.js'
-import { isRecognised, pairWith } from './client.js'
+import { capabilitiesOf, featuresOf } from '../declaration.js'
+import { lackedBy } from '../messages/features.js'
+import { identityAnswer } from '../messages/link.js'
+import { RESOURCES } from '../stored-configuration.js'
+import { pairWith } from './client.js'
+import { guardEdit, needsUpgrade } from './edit-guard.js'
 import { openSession } from './session.js'
 
 const IMPORTING =
@@ -21,39 +25,42 @@ function reasonAgainstEdits(controller, site) {
   return site.mirroredAt ? null : IMPORTING
 }
 
-function limits(controller, site) {
-  const reason = reasonAgainstEdits(controller, site)
-  if (!reason) return {}
-  return Object.fromEntries(LIMITED.map((edit) => [edit, reason]))
+/** The permissions with nothing left to edit, since the controller lacks all their sections. */
+function limitsOfAge(controller) {
+  const features = featuresOf(controller)
+  const limits = {}
+  const sections = Object.entries(RESOURCES)
+  for (const [section, { editedWith }] of sections) {
+    const hasAny = sections.some(
+      ([other, resource]) =>
+        resource.editedWith === editedWith && features.has(other)
+    )
+    if (!hasAny) limits[editedWith] ??= needsUpgrade(controller, section)
+  }
+  return limits
 }
 
-const CAPABILITIES = declareCapabilities({
-  filters: true,
-  firewall: true,
-  vpn: true,
-  ports: true,
-  sixGhzChannels: true,
-  createsVlans: true,
-  blocksAtRouter: true,
-  installLine: true,
-  sshKeys: true,
-  ownHistory: true
-})
+function limits(controller, site) {
+  const reason = reasonAgainstEdits(controller, site)
+  if (!reason) return limitsOfAge(controller)
+  return Object.fromEntries(LIMITED.map((edit) => [edit, reason]))
+}
 
 export const driver = {
   product: 'sitewave',
   label: 'Sitewave',
   pins: 'authority',
-  capabilities: () => CAPABILITIES,
+  capabilities: capabilitiesOf,
   syncEveryMs: 5000,
   syncLimitMs: 120_000,
   limits,
+  guardEdit,
+  needsUpgradeFor: (controller) => lackedBy(featuresOf(controller)),
 
   async recognise(connection) {
     const { json } = await connection.request('/link/identity')
-    return isRecognised(json)
-      ? { credentials: ['pairingCode'], identity: json.identity }
-      : null
+    if (identityAnswer.required().validate(json).error) return null
+    return { credentials: ['pairingCode'], identity: json.identity }
   },
 
   pair: ({ services, connection, credentials }) =>

@@ -7,7 +7,7 @@ import {
   linkController
 } from '#server/controllers/testing/link.js'
 import { connect } from '#server/platform/db/open.js'
-import { PAGE } from '#server/link/on-site/protocol.js'
+import { PAGE } from '#server/link/messages/protocol.js'
 import { pairingCredentials } from '#server/link/on-site/testing/backend.js'
 import { onlineDevice } from '#server/testing/equipment.js'
 import { serveInProcess } from '#server/testing/process.js'

@@ -1,60 +1,83 @@
 // What has been done to a site here that its controller has not confirmed.
-import { readConfiguration } from '#server/link/on-site/configuration.js'
-import { digestOf } from '#server/link/on-site/protocol.js'
-import { readShared } from '#server/link/on-site/shared-settings.js'
-import { resources } from '#server/network/index.js'
-import { waitingOrders } from './orders.js'
+import { declarationOf } from '../declaration.js'
+import { withoutUnchosen } from '../messages/features.js'
+import { digestOf } from '../messages/protocol.js'
+import { RESOURCES, readConfiguration } from '../stored-configuration.js'
+import { sharedWith } from './mirror/configuration.js'
+import { waitingOrders } from './order-queue.js'
 
-const LARGE_TABLE_CHARACTERS = 64_000
+const LARGE_SECTION_CHARACTERS = 64_000
 
 /** Null if the site has been removed, or has left this controller. */
 export const lockSite = (db, { id, controllerId }) =>
   db('sites').where({ id, controllerId }).forNoKeyUpdate().first()
 
-/** Changes with every edit of the site, since every edit is audited. */
-async function editCountOf(db, site) {
+/**
+ * Changes with every edit of the site, since every edit is audited, and with an upgrade
+ * of the controller, which may now take what it had ignored.
+ */
+async function editStateOf({ db, site, controller }) {
   const latest = await db('audit_events')
     .where({ siteId: site.id })
     .max({ id: 'id' })
     .first()
-  return `${site.configVersion}.${latest.id}`
+  return `${site.configVersion}.${latest.id}.${digestOf(declarationOf(controller).tag)}`
 }
 
+// An edit tag is that state, and then the digests of the large sections.
+const splitTag = (tag) => tag?.split(' ') ?? []
+
+export const hasWaitingEdits = async (copy, { editTag }) =>
+  splitTag(editTag)[0] !== (await editStateOf(copy))
+
 /**
- * Drops the large tables, such as domain lists, that the controller has, so that an
- * edit does not send and write them again. Returns the digests of all large ones.
+ * Drops the large sections, such as domain lists, that the controller has, so that an
+ * edit does not send them again. Returns the digests of all large ones.
  */
-function omitHeld(tables, heldDigests) {
+function omitHeld(configuration, controller, heldDigests) {
   const digests = []
-  for (const { table, references } of resources) {
-    const isLarge =
-      JSON.stringify(tables[table]).length > LARGE_TABLE_CHARACTERS
-    if (references || !isLarge) continue
-    digests.push(digestOf([table, tables[table]]))
-    if (heldDigests.includes(digests.at(-1))) delete tables[table]
+  for (const [section, { references }] of Object.entries(RESOURCES)) {
+    const text = JSON.stringify(configuration[section] ?? [])
+    if (references || text.length <= LARGE_SECTION_CHARACTERS) continue
+    digests.push(digestOf([section, declarationOf(controller).tag, text]))
+    if (heldDigests.includes(digests.at(-1))) delete configuration[section]
   }
   return digests
 }
 
-/** `{ orders, edits }` as of one moment. The controller hands back the `mark` of the edits that it took. */
+async function readEdits(copy, mirror, hasOrders) {
+  const { services, db, site, controller, ids } = copy
+  const state = await editStateOf(copy)
+  const [heldState, ...heldDigests] = splitTag(mirror.editMark)
+  if (state === heldState && !hasOrders) return undefined
+  const configuration = withoutUnchosen(
+    await readConfiguration(services, db, site.id),
+    mirror.imported
+  )
+  const digests = omitHeld(configuration, controller, heldDigests)
+  return {
+    tag: [state, ...digests].join(' '),
+    previousTag: mirror.editMark,
+    features: [...mirror.imported],
+    configuration: ids.outward.all(configuration)
+  }
+}
+
+/** `{ orders, edits, wantsConfiguration }` of an exchange's request, as of one moment. */
 export async function readPending({ services, controller }, given, mirror) {
-  if (!mirror.term) return { orders: [] }
+  if (!mirror.term) return {}
   return services.db.transaction(async (db) => {
     const site = await lockSite(db, given)
-    if (!site) return { orders: [] }
-    const orders = await waitingOrders(db, site.id)
-    const count = await editCountOf(db, site)
-    const [heldCount, ...heldDigests] = mirror.editMark?.split(' ') ?? []
-    if (count === heldCount && orders.length === 0) return { orders }
-
-    const configuration = await readConfiguration(services, db, site.id)
-    const digests = omitHeld(configuration.resources, heldDigests)
-    const edits = {
-      after: mirror.editMark,
-      mark: [count, ...digests].join(' '),
-      configuration: mirror.ids.outward.all(configuration),
-      shared: await readShared(services, db, controller)
+    if (!site) return {}
+    const now = services.clock.now()
+    const copy = { services, db, now, site, controller, ids: mirror.ids }
+    const orders = await waitingOrders(copy)
+    return {
+      orders,
+      edits: await readEdits(copy, mirror, orders.length > 0),
+      wantsConfiguration: sharedWith(declarationOf(controller).features).some(
+        (feature) => !mirror.imported.has(feature)
+      )
     }
-    return { orders, edits }
   })
 }

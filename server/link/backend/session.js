@@ -1,84 +1,83 @@
-import Joi from 'joi'
-import { MOST_SSH_KEYS } from '#rules/schemas/ssh-key.js'
 import { isoTime } from '#server/platform/http/range.js'
-import { digestOf } from '#server/link/on-site/protocol.js'
-import { readShared } from '#server/link/on-site/shared-settings.js'
-import { copyConsoleAudit } from '#server/link/ssh/audit-copy.js'
-import { clientFor, identitySchema } from './client.js'
+import { declarationOf } from '../declaration.js'
+import {
+  consoleAnswer,
+  declarationAnswer,
+  identityAnswer,
+  installLineAnswer,
+  offeredSitesAnswer
+} from '../messages/link.js'
+import { digestOf } from '../messages/protocol.js'
+import { copyConsoleAudit } from '../ssh/audit-copy.js'
+import { keysOf } from '../ssh/shared-keys.js'
+import { clientFor } from './client.js'
 import { sitePath, syncSite } from './sync-site.js'
 
 // A backlog takes turns with the controller's other sites, which stay fresh meanwhile.
 const TURN_MS = 2000
 
-const sitesSchema = Joi.object({
-  sites: Joi.array().items(Joi.object()).required()
-})
-
-const installLineSchema = Joi.object({
-  // It is pasted into a shell, so it must be one line with nothing hidden in it.
-  installLine: Joi.string()
-    .max(4096)
-    .pattern(/^[ -~]+$/)
-    .required(),
-  expiresAt: Joi.date().timestamp().required()
-})
-
-const fingerprint = Joi.string().pattern(/^SHA256:[A-Za-z\d+/]{43}$/)
-
-const sshConsoleSchema = Joi.object({
-  port: Joi.number().port(),
-  hostFingerprint: fingerprint.allow(null),
-  fault: Joi.valid('inUse', 'notAllowed', 'failed', null),
-  keys: Joi.array()
-    .max(MOST_SSH_KEYS)
-    .items(
-      Joi.object({
-        fingerprint,
-        lastUsedAt: Joi.number().min(0).max(8e15).allow(null)
-      }).optional()
-    )
-}).prefs({ presence: 'required' })
-
 export function openSession({ services, connection, credentials }) {
+  const { db } = services
   const ask = clientFor(connection, credentials)
-  let sentScope
+  const read = async (path, answer, options) =>
+    (await ask(path, { answer, ...options })).body
+  // Digests of what this session has told the controller.
+  let sent = {}
 
-  async function describe() {
-    sentScope = undefined
-    return (await ask('/link', { answer: identitySchema })).body
+  function describe() {
+    sent = {}
+    return read('/link', identityAnswer)
   }
 
-  /** Lets go of sites that are gone, and passes on what all sites share. */
-  async function sendScope({ controller, sites, signal }) {
-    const json = {
-      siteIds: sites.map(({ remoteKey }) => remoteKey),
-      shared: await readShared(services, services.db, controller)
+  async function sendKeys({ controller, signal }, { always }) {
+    const json = { keys: await keysOf(db, controller) }
+    if (!always && sent.keys === digestOf(json)) return
+    sent.keys = undefined
+    await ask('/link/ssh-keys', { method: 'PUT', json, signal })
+    sent.keys = digestOf(json)
+  }
+
+  /** Lets go of sites that are gone. Returns the controller's row, with what it now declares. */
+  async function sendSites({ controller, sites, signal }) {
+    const json = { siteIds: sites.map(({ remoteKey }) => remoteKey) }
+    if (sent.sites === digestOf(json)) return controller
+    const options = { method: 'PUT', json, signal }
+    const declared = await read('/link', declarationAnswer, options)
+    const declaration = JSON.stringify(declared)
+    if (declaration !== controller.declaration) {
+      await db('controllers')
+        .where({ id: controller.id })
+        .update({ declaration })
     }
-    const digest = digestOf(json)
-    if (digest === sentScope) return
-    await ask('/link', { method: 'PUT', json, signal })
-    sentScope = digest
+    sent.sites = digestOf(json)
+    return { ...controller, declaration }
   }
 
   async function takeTurn(context, site, turnMs) {
     const until = performance.now() + turnMs
-    let more
-    do more = await syncSite(context, site)
-    while (more && performance.now() < until)
-    return more
+    let outcome
+    do outcome = await syncSite(context, site)
+    while (outcome.more && performance.now() < until)
+    // It was upgraded or put back between two syncs.
+    const { tag } = declarationOf(context.controller)
+    if ((outcome.declarationTag ?? tag) !== tag) sent = {}
+    return outcome
   }
 
   /** A site that fails does not hold up the others. */
-  async function sync({ controller, sites, signal }) {
-    await sendScope({ controller, sites, signal })
-    // With no site to ask about, only this shows that it is still there.
-    if (sites.length === 0) await ask('/link', { signal })
+  async function sync(job) {
+    const { sites, signal } = job
+    // First, so that no other fault can hold up a revocation. With no site to
+    // ask about, only this shows that the controller is still there.
+    await sendKeys(job, { always: sites.length === 0 })
+    const controller = await sendSites(job)
     const context = { services, ask, controller, signal }
+    context.sendKeys = (options) => sendKeys(job, options)
+    const outcomes = []
     const failures = []
-    let more = false
     for (const site of sites) {
       try {
-        if (await takeTurn(context, site, TURN_MS / sites.length)) more = true
+        outcomes.push(await takeTurn(context, site, TURN_MS / sites.length))
       } catch (error) {
         failures.push(error)
       }
@@ -87,24 +86,28 @@ export function openSession({ services, connection, credentials }) {
       throw failures[0]
     }
     await copyConsoleAudit(context).catch((error) => failures.push(error))
-    const upTo = more ? controller.syncedUpTo : undefined
-    return { more, upTo, error: failures[0] }
+    const more = outcomes.some((outcome) => outcome.more)
+    const disagreements = outcomes.flatMap((one) => one.disagreement ?? [])
+    return {
+      more,
+      upTo: more ? controller.syncedUpTo : undefined,
+      error: failures[0] ?? disagreements[0]
+    }
   }
 
   async function installLine({ site }) {
-    const options = { method: 'POST', answer: installLineSchema }
-    const { body } = await ask(`${sitePath(site)}/enrolment`, options)
-    return { ...body, expiresAt: isoTime(body.expiresAt.getTime()) }
+    const path = `${sitePath(site)}/enrolment`
+    const line = await read(path, installLineAnswer, { method: 'POST' })
+    return { ...line, expiresAt: isoTime(line.expiresAt) }
   }
 
   return {
     describe,
     listSites: async () =>
-      (await ask('/link/sites', { answer: sitesSchema })).body.sites,
+      (await read('/link/sites', offeredSitesAnswer)).sites,
     sync,
     installLine,
-    sshConsole: async () =>
-      (await ask('/link/ssh-console', { answer: sshConsoleSchema })).body,
+    sshConsole: () => read('/link/ssh-console', consoleAnswer),
     release: () => ask('/link', { method: 'DELETE' })
   }
 }

@@ -1,12 +1,13 @@
 // One exchange for one site: our edits go down, and a page of its changes comes up.
 import { DAY } from '#rules/time.js'
-import { unreachable } from '#server/controllers/failures.js'
-import { answerSchema } from './answer.js'
+import { unreachable, versionMismatch } from '#server/controllers/failures.js'
+import { exchangeAnswer } from '../messages/exchange.js'
+import { CODECS } from '../messages/series.js'
 import { unusable } from './client.js'
 import { idTranslators, newIdKey } from './ids.js'
 import { prepareChanges, storeAnswer } from './mirror/index.js'
+import { readProgress } from './mirror/progress.js'
 import { setHistoryAside, startAgain } from './mirror/start-again.js'
-import { presentOrder } from './orders.js'
 import { lockSite, readPending } from './pending.js'
 
 const EXCHANGE_LIMIT_MS = 30_000
@@ -18,6 +19,7 @@ export const sitePath = ({ remoteKey }) =>
 
 const mirrorOf = (db, site) => db('site_mirrors').where({ siteId: site.id })
 
+/** Its row, where `term` is the import's id, `editMark` the edit tag and `cursor` the progress. */
 async function loadMirror({ db, clock }, site) {
   const row = await mirrorOf(db, site).first()
   if (!row) {
@@ -31,30 +33,32 @@ async function loadMirror({ db, clock }, site) {
       `It has sent a day's limit of data for ${site.name}. Syncing goes on tomorrow.`
     )
   }
-  return { ...row, day, bytesToday, ids: idTranslators(row.idKey) }
+  return {
+    ...row,
+    day,
+    bytesToday,
+    ids: idTranslators(row.idKey),
+    progress: readProgress(row.cursor),
+    imported: new Set(JSON.parse(row.importedFeatures))
+  }
 }
 
-function askForChanges({ services, ask, signal }, site, mirror, pending) {
-  const now = services.clock.now()
-  const orders = pending.orders.map((row) => {
-    const { id, ...order } = presentOrder(row, now)
-    return { ...mirror.ids.outward.all(order), id }
-  })
-  return ask(`${sitePath(site)}/exchange`, {
+const askForChanges = ({ ask, signal }, site, mirror, pending) =>
+  ask(`${sitePath(site)}/exchange`, {
     method: 'POST',
     json: {
-      term: mirror.term,
-      cursor: JSON.parse(mirror.cursor),
-      orders,
-      edits: pending.edits
+      importId: mirror.term,
+      historyId: mirror.progress?.historyId,
+      positions: mirror.progress?.positions,
+      codecs: Object.values(CODECS),
+      ...pending
     },
-    answer: answerSchema,
+    answer: exchangeAnswer,
     // A site that its owner removed there keeps its history here.
     mayLack: true,
     timeoutMs: EXCHANGE_LIMIT_MS,
     signal
   })
-}
 
 /** Runs `work` under the site's lock, unless another process has moved the copy on. */
 const commit = ({ services, controller }, given, mirror, work) =>
@@ -65,32 +69,49 @@ const commit = ({ services, controller }, given, mirror, work) =>
     return work({ services, db, now: services.clock.now(), site, controller })
   })
 
-async function storePage(call, mirror, { answer, size, skewMs, ...page }) {
+async function storePage(context, site, mirror, { answer, size, pending }) {
+  const { services } = context
   const { ids, day, bytesToday } = mirror
-  const { cursor, behind } = await storeAnswer(
-    { ...call, ids, skewMs },
-    answer,
-    {
-      ...page,
-      cursor: JSON.parse(mirror.cursor)
-    }
-  )
-  await mirrorOf(call.db, call.site).update({
-    term: answer.term,
-    editMark: answer.editMark,
-    cursor: JSON.stringify(cursor),
-    day,
-    bytesToday: bytesToday + size
+  if (answer.importId !== mirror.term && !answer.configuration) {
+    throw unusable('an import lacks the configuration.')
+  }
+  const skewMs = services.clock.now() - answer.now
+  if (!mirror.cursor) await setHistoryAside(services.db, mirror)
+  const changes = await prepareChanges(services, { site, ids }, answer)
+  return commit(context, site, mirror, async (call) => {
+    const copy = { ...call, ids, skewMs }
+    const stored = await storeAnswer(copy, mirror, answer, { changes, pending })
+    await mirrorOf(call.db, site).update({
+      ...stored.columns,
+      day,
+      bytesToday: bytesToday + size
+    })
+    return stored.more
   })
-  return answer.more || behind
 }
 
-/** Resolves with whether another exchange is due at once. */
+/** What the two ends disagree about, though the rest of the exchange went through. */
+function disagreementIn({ refusal, series }, site) {
+  if (refusal) {
+    return versionMismatch(
+      `The controller did not take the edits of ${site.name}`,
+      `${refusal.replace(/\.$/, '')}. They are sent again until it does. Undo the last edit, or upgrade the controller.`
+    )
+  }
+  if (series) return undefined
+  return versionMismatch(
+    'The controller sends its charts in a form that this server cannot read',
+    'Upgrade Sitewave on this server. Everything else is kept up to date, and the charts then catch up.'
+  )
+}
+
+/** Resolves with `{ more, disagreement, declarationTag }`: `more` if another exchange is due at once. */
 export async function syncSite(context, site) {
-  const { services } = context
-  const { db, clock } = services
-  const mirror = await loadMirror(services, site)
+  const { db, clock } = context.services
+  const mirror = await loadMirror(context.services, site)
   const pending = await readPending(context, site, mirror)
+  // Devices must have a new key by the time that they confirm its version.
+  if (pending.edits) await context.sendKeys({ always: true })
   const reply = await askForChanges(context, site, mirror, pending)
   const isLost = !reply
   if (isLost !== Boolean(site.lostAt)) {
@@ -98,20 +119,20 @@ export async function syncSite(context, site) {
       .where({ id: site.id })
       .update({ lostAt: isLost ? clock.now() : null })
   }
-  if (isLost) return false
+  if (isLost) return {}
 
   const { body: answer, size } = reply
   if (answer.startAgain) {
     if (!mirror.cursor) throw unusable('it will not start its history.')
-    return commit(context, site, mirror, async (call) => {
+    const more = await commit(context, site, mirror, async (call) => {
       await mirrorOf(call.db, site).update(await startAgain(call, mirror))
       return true
     })
+    return { more }
   }
-  const skewMs = clock.now() - answer.now
-  if (!mirror.cursor) await setHistoryAside(db, mirror)
-  const { ids } = mirror
-  const changes = await prepareChanges(services, { site, ids }, answer.changes)
-  const page = { answer, size, skewMs, pending, changes }
-  return commit(context, site, mirror, (call) => storePage(call, mirror, page))
+  return {
+    more: await storePage(context, site, mirror, { answer, size, pending }),
+    disagreement: disagreementIn(answer, site),
+    declarationTag: answer.declarationTag
+  }
 }

@@ -4,18 +4,16 @@ import { test } from 'node:test'
 import { gzipSync } from 'node:zlib'
 import fc from 'fast-check'
 import { importSites } from '#server/controllers/testing/link.js'
-import { MESSAGE_BYTES } from '#server/link/on-site/protocol.js'
+import { MESSAGE_BYTES } from '#server/link/messages/protocol.js'
 import { onlineDevice } from '#server/testing/equipment.js'
 import { until } from '#server/testing/until.js'
-import { startGoBetween } from './testing/go-between.js'
+import { interpose } from './testing/go-between.js'
 import { assertSame, endOf, startLinked } from './testing/linked.js'
 
 async function start(t) {
   const linked = await startLinked(t, { clients: [{ kind: 'till', count: 2 }] })
-  const { backend, owner, onSite, controller, site } = linked
-  const goBetween = await startGoBetween(t, onSite)
-  await owner.put(`/controllers/${controller.id}`, { port: goBetween.port })
-  await linked.sync()
+  const { backend, owner, controller, site } = linked
+  const goBetween = await interpose(t, linked)
   // Each unusable answer is logged.
   backend.services.log.level = 'silent'
 
@@ -32,13 +30,13 @@ async function start(t) {
   return { ...linked, importAltered }
 }
 
-test('another version gets a message that names both', async (t) => {
+test('a controller that is too old gets a message that names both', async (t) => {
   const { importAltered } = await start(t)
   const problem = await importAltered((reply) =>
-    Object.assign(reply, { status: 426, body: { version: '9.1.0' } })
+    Object.assign(reply, { status: 426, body: { version: '0.0.9' } })
   )
   assert.equal(problem.kind, 'version')
-  assert.match(problem.message, /runs Sitewave 9\.1\.0 and this server runs \d/)
+  assert.match(problem.message, /runs Sitewave 0\.0\.9 and this server runs \d/)
   assert.equal(await importAltered(null), null)
 })
 
@@ -64,22 +62,16 @@ test("ids of another account's things reach only the controller's own site", asy
     ])
   const before = await picture()
 
-  const row = await backend.services.db('ssids').where({ id: ssid.id }).first()
   const problem = await importAltered((reply) => {
     const text = JSON.stringify(reply.body).replaceAll(
       simulated.device('Front').id,
       device.id
     )
-    const { changes, configuration } = (reply.body = JSON.parse(text))
+    const { devices, events, clients, configuration } = (reply.body =
+      JSON.parse(text))
     if (!configuration) return
-    configuration.resources.ssids = [
-      { ...row, hidden: true, password: 'stolen one' }
-    ]
-    for (const rows of [
-      changes.events,
-      changes.clients,
-      changes.state.devices
-    ]) {
+    configuration.ssids = [{ ...ssid, createdAt: 0, password: 'stolen one' }]
+    for (const rows of [events, clients, devices.inventory]) {
       for (const each of rows)
         Object.assign(each, { siteId: site.id, keyHash: 'ab' })
     }
@@ -87,7 +79,7 @@ test("ids of another account's things reach only the controller's own site", asy
   assert.equal(problem, null)
   assert.deepEqual(await picture(), before)
   const padded = ({ body }) =>
-    (body.changes.state.wan[0].wanDeviceId = `${device.id} `)
+    (body.devices.wanSource.deviceId = `${device.id} `)
   assert.notEqual(await importAltered(padded), null)
   const [copy] = await here.list('/ssids')
   assert.equal(copy.name, 'Theirs')
@@ -132,8 +124,8 @@ test('an answer past a limit is refused, and changes nothing', async (t) => {
     /larger than Sitewave accepts/
   )
   assert.match(
-    await adviceFor(({ body: { changes } }) => {
-      changes.events = Array(5000).fill(changes.events[0])
+    await adviceFor(({ body }) => {
+      body.events = Array(5000).fill(body.events[0])
     }),
     /events" must contain less than/
   )
@@ -147,9 +139,9 @@ test("a broken filter profile is refused, and does not take down other sites' li
     blockedDomains: ['ads.example']
   })
   await sync()
-  for (const categories of ['x', '{}', '[null]', '[{}]']) {
+  for (const categories of ['x', {}, [null], [{}]]) {
     const problem = await importAltered(({ body }) => {
-      body.configuration.resources.filter_profiles[0].categories = categories
+      body.configuration.filters[0].categories = categories
     })
     assert.match(problem.advice, /categories/)
     assert.deepEqual((await owner.get('/filters')).items[0].categories, [])
@@ -169,8 +161,8 @@ function damage(body, place, oddValue) {
   holder[key] = oddValue
 }
 
-function damageSeries({ changes: { series } }, place, byte) {
-  const rows = [...series.chunks, ...series.inbox]
+function damageSeries({ series }, place, byte) {
+  const rows = [...series.chunks, ...series.batches]
   const row = rows[place % rows.length]
   const column = row.data ? 'data' : 'clients'
   const bytes = Buffer.from(row[column], 'base64')

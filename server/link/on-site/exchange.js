@@ -1,78 +1,96 @@
 // One sync of one site, on site: take the backend's edits, answer with our changes.
 import { randomUUID } from 'node:crypto'
-import Joi from 'joi'
+import { forgetEquipmentAsClients } from '#server/history/live/own-equipment.js'
+import { ApiError, invalid } from '#server/platform/http/errors.js'
+import { DECLARATION } from '../declaration.js'
+import { configurationSchema } from '../messages/configuration.js'
+import { mergeConfigurations } from '../messages/features.js'
 import {
-  cursorSchema,
-  firstCursor,
-  isOfOtherHistory,
-  readChanges
-} from './changes.js'
-import { readConfiguration, writeConfiguration } from './configuration.js'
+  changeConfiguration,
+  readConfiguration
+} from '../stored-configuration.js'
+import { isOfOtherHistory, readChanges } from './changes.js'
 import {
   auditLink,
   claimSite,
   lockOfferedSite,
   updateLinked
 } from './linked-sites.js'
-import { carryOutOrders, orderSchema } from './orders.js'
-import { PAGE, editMarkSchema } from './protocol.js'
-import { writeShared } from './shared-settings.js'
+import { carryOutOrders } from './orders.js'
 
-export const exchangeSchema = Joi.object({
-  term: Joi.string().max(36).allow(null).required(),
-  cursor: cursorSchema.allow(null).required(),
-  orders: Joi.array().items(orderSchema).max(PAGE.orders).default([]),
-  edits: Joi.object({
-    after: editMarkSchema.allow(null).required(),
-    mark: editMarkSchema.required(),
-    configuration: Joi.object().required(),
-    shared: Joi.object().required()
-  })
-})
+const UNSAVED = "They could not be saved. The controller's log has the cause."
 
-async function takeEdits(call, site, { mark, configuration, shared }) {
+async function takeEdits(call, site, { tag, features, configuration }) {
+  const { value: given, error } = configurationSchema.validate(configuration)
+  if (error) throw invalid({ configuration: error.message })
   // Devices would take an old version number for one that they have applied.
-  if (configuration.version < site.configVersion) return
-  await writeShared(call, shared)
-  await writeConfiguration(call, site.id, configuration)
-  await updateLinked(call.db, site, { editMark: mark })
-  if (configuration.version === site.configVersion) return
+  if (given.version < site.configVersion) return
+  await changeConfiguration(call, site.id, (own) =>
+    mergeConfigurations(own, given, new Set(features))
+  )
+  // The backend may not have heard yet that a client was one of the site's devices.
+  await forgetEquipmentAsClients(call.db, site.id)
+  await updateLinked(call.db, site, { editMark: tag })
+  if (given.version === site.configVersion) return
   await auditLink(call, { site, action: 'site.update', target: site.name })
 }
 
-/** From now on only a backend that knows the new term may write. */
-async function handOver({ services, db }, site) {
+/** Takes the orders and the edits, or neither. History goes up even if they fail. */
+async function takeWrites(call, site, linked) {
+  const { orders, edits } = call.body
+  if (orders.length === 0 && !edits) return {}
+  try {
+    return await call.db.transaction(async (db) => {
+      const inside = { ...call, db }
+      const results = await carryOutOrders(inside, site, linked, orders)
+      // Edits leave out what the backend takes us to have. If it is wrong, it sends them again.
+      if (edits?.previousTag === linked.editMark) {
+        await takeEdits(inside, site, edits)
+      }
+      return { orders: results }
+    })
+  } catch (err) {
+    if (err instanceof ApiError) return { refusal: err.message }
+    call.services.log.error({ err }, "A backend's edits could not be saved")
+    return { refusal: UNSAVED }
+  }
+}
+
+/** From now on only the backend that makes this import may write. */
+async function startImport({ db }, site) {
   await updateLinked(db, site, { term: randomUUID(), editMark: null })
-  return readConfiguration(services, db, site.id)
+  return {}
 }
 
 export async function exchange(call) {
-  const { db, body, now } = call
+  const { services, db, body, now } = call
   const site = await lockOfferedSite(db, call.params.id)
   const linked = await claimSite(call, site)
-  if (body.cursor && (await isOfOtherHistory(db, linked, body.cursor))) {
-    return { startAgain: true }
-  }
+  if (await isOfOtherHistory(db, linked, body)) return { startAgain: true }
 
-  let configuration
-  if (linked.term && linked.term === body.term) {
-    await carryOutOrders(call, site, linked, body.orders)
-    // Edits leave out what the backend takes us to have. If it is wrong, it sends them again.
-    if (body.edits?.after === linked.editMark)
-      await takeEdits(call, site, body.edits)
-  } else {
-    configuration = await handOver(call, site)
-  }
-  const standing = await db('linked_sites')
+  const isImport = !linked.term || linked.term !== body.importId
+  const outcome = await (isImport ? startImport : takeWrites)(
+    call,
+    site,
+    linked
+  )
+  const state = await db('linked_sites')
     .join('sites', 'sites.id', 'siteId')
     .where({ siteId: site.id })
-    .first('term', 'editMark', 'configVersion')
-  const cursor = body.cursor ?? (await firstCursor(db, linked))
-  // An order changes the backend's copy at once, and may not come true here.
-  const isInDoubt = configuration || body.orders.length > 0
-  const page = await readChanges(db, site.id, {
-    ...cursor,
-    ...(isInDoubt && { digests: {} })
-  })
-  return { ...standing, ...page, configuration, now }
+    .first('term as importId', 'editMark as editTag')
+    .select('historyId', 'configVersion')
+  return {
+    now,
+    declarationTag: DECLARATION.tag,
+    ...state,
+    ...outcome,
+    ...((isImport || body.wantsConfiguration) && {
+      configuration: await readConfiguration(services, db, site.id),
+      features: DECLARATION.features
+    }),
+    ...(await readChanges(db, site.id, body, {
+      // An order changes the backend's copy at once, and may not come true here.
+      allDevices: isImport || body.orders.length > 0
+    }))
+  }
 }

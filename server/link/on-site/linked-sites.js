@@ -4,9 +4,9 @@ import { recordAudit } from '#server/accounts/audit/record.js'
 import { readValue } from '#server/platform/db/values.js'
 import { notFound } from '#server/platform/http/errors.js'
 import { advanceConfiguration } from '#server/network/version.js'
-import { hasConsoleKeys } from '#server/link/ssh/shared-keys.js'
-import { readConfiguration } from './configuration.js'
-import { digestOf } from './protocol.js'
+import { digestOf } from '../messages/protocol.js'
+import { hasConsoleKeys } from '../ssh/shared-keys.js'
+import { RESOURCES, readConfiguration } from '../stored-configuration.js'
 
 export const operatorAccountId = (db) => readValue(db, 'operatorAccountId')
 
@@ -35,8 +35,18 @@ export const auditLink = (call, event) =>
 export const updateLinked = (db, { id }, columns) =>
   db('linked_sites').where({ siteId: id }).update(columns)
 
-const configurationDigest = async ({ services, db }, site) =>
-  digestOf(await readConfiguration(services, db, site.id))
+/** Changes with any edit. It is made of revisions, so that an upgrade that adds fields leaves it alone. */
+async function configurationDigest({ services, db }, { id }) {
+  const configuration = await readConfiguration(services, db, id)
+  const { revision } = await db('sites').where({ id }).first()
+  const items = [...Object.keys(RESOURCES), 'clients', 'devices']
+    .flatMap((section) => configuration[section])
+    .map((item) => [
+      item.id ?? item.mac ?? item.serial,
+      item.revision ?? item.name
+    ])
+  return digestOf([configuration.version, revision, items.sort()])
+}
 
 /** Puts a site in the backend's hands, if it is not, and returns its row of linked_sites. */
 export async function claimSite(call, site) {

@@ -1,14 +1,13 @@
 // What a backend asks of a site's devices, and its notes for the timeline.
-import Joi from 'joi'
-import { id, mac } from '#rules/schemas/common.js'
 import { updateDevice } from '#server/inventory/devices.js'
 import {
   adoptionChanges,
   dismissClaim,
   forgetDevices
 } from '#server/inventory/enrolment.js'
+import { NOTE_TYPES } from '../messages/orders.js'
+import { PAGE, digestOf } from '../messages/protocol.js'
 import { auditLink, updateLinked } from './linked-sites.js'
-import { PAGE, digestOf } from './protocol.js'
 
 const REMEMBERED_ORDERS = 2 * PAGE.orders
 
@@ -17,7 +16,7 @@ export const claimOf = ({ claimKeyHash }) =>
   claimKeyHash && digestOf(claimKeyHash)
 
 // An answer is for the key that the owner saw waiting, and no later one.
-const isSameClaim = (device, order) => claimOf(device) === (order.claim ?? null)
+const isSameClaim = (device, order) => claimOf(device) === order.claim
 
 async function adopt(call, site, device, order) {
   if (!device) {
@@ -49,47 +48,53 @@ const DEVICE_ORDERS = {
     })
 }
 
-const forNotes = (ifNotes, otherwise) =>
-  Joi.when('kind', { is: 'notes', then: ifNotes, otherwise })
-
-export const orderSchema = Joi.object({
-  id: id.required(),
-  kind: Joi.valid('notes', ...Object.keys(DEVICE_ORDERS)).required(),
-  ageMs: Joi.number().integer().min(0).required(),
-  actorName: Joi.string().max(256).required(),
-  facts: forNotes(Joi.array().items(Joi.object()).required(), Joi.forbidden()),
-  serial: forNotes(Joi.forbidden(), mac.required()),
-  deviceId: forNotes(Joi.forbidden(), id.required()),
-  claim: Joi.string().max(64).allow(null)
-})
+const isSupported = ({ type, notes }) =>
+  type === 'notes'
+    ? notes.every((note) => NOTE_TYPES.includes(note.type))
+    : Object.hasOwn(DEVICE_ORDERS, type)
 
 async function carryOut(call, site, order) {
   const { services, db, now, link } = call
-  const { kind, actorName, serial } = order
-  if (kind === 'notes') {
+  const { type, actorName, serial } = order
+  if (type === 'notes') {
     // Dated now, since only now can the change cause anything.
     const about = { siteId: site.id, at: now, actorName }
-    const facts = order.facts.map((fact) => ({ ...fact, ...about }))
-    return services.timeline.record(db, facts)
+    return services.timeline.record(
+      db,
+      order.notes.map(({ type: kind, ...note }) => ({
+        ...note,
+        kind,
+        ...about
+      }))
+    )
   }
   const device = await db('devices').where({ siteId: site.id, serial }).first()
-  await DEVICE_ORDERS[kind](call, site, device, order)
+  await DEVICE_ORDERS[type](call, site, device, order)
   await auditLink(call, {
     site,
     actor: { name: `${actorName} (${link.name})` },
-    action: `device.${kind}`,
+    action: `device.${type}`,
     target: device?.name ?? serial
   })
 }
 
-/** A backend repeats its orders until it hears back, so each is done only once. */
+/** Returns each order's result. A backend repeats its orders until it hears back, so each is done only once. */
 export async function carryOutOrders(call, site, linked, orders) {
   const done = JSON.parse(linked.doneOrderIds)
-  const fresh = orders.filter((order) => !done.includes(order.id))
-  if (fresh.length === 0) return
-  for (const order of fresh) await carryOut(call, site, order)
-  const ids = [...done, ...fresh.map((order) => order.id)]
-  await updateLinked(call.db, site, {
-    doneOrderIds: JSON.stringify(ids.slice(-REMEMBERED_ORDERS))
-  })
+  const fresh = orders.filter(
+    (one) => isSupported(one) && !done.includes(one.id)
+  )
+  for (const order of fresh) {
+    await carryOut(call, site, order)
+    done.push(order.id)
+  }
+  if (fresh.length > 0) {
+    await updateLinked(call.db, site, {
+      doneOrderIds: JSON.stringify(done.slice(-REMEMBERED_ORDERS))
+    })
+  }
+  return orders.map(({ id }) => ({
+    id,
+    outcome: done.includes(id) ? 'done' : 'unsupported'
+  }))
 }

@@ -11,9 +11,13 @@ import {
 } from '#server/platform/http/errors.js'
 import { isoTime } from '#server/platform/http/range.js'
 import { VERSION } from '#server/platform/settings.js'
+import {
+  PROTOCOL,
+  PROTOCOL_HEADER,
+  UPGRADE_REQUIRED
+} from '../messages/protocol.js'
+import { replaceConsoleKeys } from '../ssh/shared-keys.js'
 import { managedSites, operatorAccountId, releaseSite } from './linked-sites.js'
-import { FORMAT, FORMAT_HEADER, OTHER_FORMAT_STATUS } from './protocol.js'
-import { writeShared } from './shared-settings.js'
 
 export const CODE_LIFETIME_MS = 15 * MINUTE
 const SEEN_REFRESH_MS = MINUTE
@@ -62,7 +66,7 @@ export async function endLink(call) {
   for (const site of await managedSites(call.db).forNoKeyUpdate()) {
     await releaseSite(call, site)
   }
-  await writeShared(call, {})
+  await replaceConsoleKeys(call.db, [])
   return link
 }
 
@@ -89,11 +93,16 @@ export async function exchangeCode(call, { code, name }) {
   return { token }
 }
 
-/** Backends call the controller port alone, and must store things as we do. */
+// All that revoking a key or unlinking takes. No disagreement may stand in their way.
+const FOR_ANY_RELEASE = ['GET /link', 'PUT /link/ssh-keys', 'DELETE /link']
+
+/** Backends call the controller port alone, and must send messages that we can read. */
 export function refuseOtherCallers({ request }) {
   if (!request.raw.onControllerPort) throw notFound()
-  if (request.headers[FORMAT_HEADER] === FORMAT) return
-  throw new ApiError(OTHER_FORMAT_STATUS, 'The two versions differ', {
+  if (request.headers[PROTOCOL_HEADER] === PROTOCOL) return
+  if (FOR_ANY_RELEASE.includes(`${request.method} ${request.routeOptions.url}`))
+    return
+  throw new ApiError(UPGRADE_REQUIRED, 'Upgrade Sitewave at the backend', {
     version: VERSION
   })
 }

@@ -96,19 +96,16 @@ test("a token reaches the operator's sites and no other account's", async (t) =>
     sites.map(({ key }) => key),
     [own.id]
   )
-  assert.equal(
-    await statusOf(foreign, 'exchange', { term: null, cursor: null }),
-    404
-  )
+  assert.equal(await statusOf(foreign, 'exchange', {}), 404)
   assert.equal(await statusOf(own, 'enrolment'), 404, 'not before its import')
   assert.deepEqual((await operator.get(`/sites/${own.id}`)).limits, {})
 })
 
-test('a backend of another version is told ours, and spends no code', async (t) => {
+test('a backend of 0.1.0 is told our version, and spends no code', async (t) => {
   const { server, redeem } = await start(t)
   const code = await newCode(await server.signUp())
-  const newer = asBackend(server, null, '2-newer')
-  const { status, body } = await newer.request('POST', '/link', {
+  const older = asBackend(server, null, '1')
+  const { status, body } = await older.request('POST', '/link', {
     code,
     name: 'backend.example'
   })

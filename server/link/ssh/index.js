@@ -1,4 +1,4 @@
-import Joi from 'joi'
+import { consoleAnswer } from '../messages/link.js'
 import { auditPageRoute } from './audit-copy.js'
 import { keyRoutes } from './key-routes.js'
 
@@ -10,7 +10,7 @@ export const routes = [
     path: '/link/ssh-console',
     summary: "Read the state of this controller's SSH console",
     access: 'link',
-    answer: Joi.object(),
+    answer: consoleAnswer,
     handle: ({ services }) => services.sshConsole.describe()
   }
 ]

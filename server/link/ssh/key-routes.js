@@ -15,6 +15,8 @@ import { isoTime } from '#server/platform/http/range.js'
 import { deploymentOf } from '#server/network/deployment.js'
 import { advanceConfiguration } from '#server/network/version.js'
 import { sshConsoleAnswer, sshKeyAnswer, sshKeyListAnswer } from '../answers.js'
+import { refuseUnsupported } from '../backend/edit-guard.js'
+import { keyFeature } from '../messages/features.js'
 import { startCopyingAudit } from './audit-copy.js'
 import { cryptoKeyOf, fingerprintOf } from './key-crypto.js'
 
@@ -94,6 +96,7 @@ async function refuseUnwanted(call, key, fingerprint) {
   if (!takesKeys(call, controller)) {
     throw conflict('Only a connected Sitewave controller takes SSH keys')
   }
+  refuseUnsupported(controller, keyFeature(key.type))
   if (!cryptoKeyOf(key)) {
     throw invalid({ publicKey: 'This key is damaged. Copy it again.' })
   }

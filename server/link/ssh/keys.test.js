@@ -5,6 +5,10 @@ import {
   importSites,
   linkController
 } from '#server/controllers/testing/link.js'
+import {
+  isExchange,
+  startGoBetween
+} from '#server/link/backend/testing/go-between.js'
 import { pairingCredentials } from '#server/link/on-site/testing/backend.js'
 import { onlineDevice } from '#server/testing/equipment.js'
 import { needsProgram } from '#server/testing/programs.js'
@@ -146,6 +150,17 @@ test(
     const second = await add('Desktop')
     await owner.delete(`/ssh-keys/${first.id}`)
     await holds(`${second.publicKey} Desktop #sitewave\n`)
+
+    // While no exchange gets through, and so no new version of the site's configuration.
+    const goBetween = await startGoBetween(t, server)
+    goBetween.handle = (request, pass) =>
+      isExchange(request) ? { status: 500 } : pass()
+    await owner.put(`/controllers/${controller.id}`, { port: goBetween.port })
+    await owner.delete(`/ssh-keys/${second.id}`)
+    await holds('')
+    goBetween.handle = null
+    const third = await add('Tablet')
+    await holds(`${third.publicKey} Tablet #sitewave\n`)
 
     await operator.delete('/server/link')
     await holds('')

@@ -1,38 +1,37 @@
-// How a backend's keys reach its controller, and from there the devices.
-import Joi from 'joi'
+// How a backend's keys reach its controller.
 import { MOST_SSH_KEYS, sshKeySchema } from '#rules/schemas/ssh-key.js'
 import { parsePublicKey } from '#rules/ssh-key.js'
-import { checked } from '#server/platform/http/input.js'
 import { fingerprintOf } from './key-crypto.js'
 
-const keysSchema = Joi.array()
-  .items(sshKeySchema.fork('label', (label) => label.required()))
-  .max(MOST_SSH_KEYS)
+/** At the backend. */
+export const keysOf = (db, controller) =>
+  db('ssh_keys')
+    .where({ controllerId: controller.id })
+    .orderBy('fingerprint')
+    .select('label', 'publicKey')
 
-export const sharedSshKeys = {
-  name: 'sshKeys',
+function rowOf({ publicKey, label }) {
+  if (sshKeySchema.validate({ publicKey }).error) return []
+  const { line, bytes, kind } = parsePublicKey(publicKey)
+  const { value, error } = sshKeySchema.extract('label').validate(label)
+  return {
+    label: (!error && value) || `${kind} key`,
+    publicKey: line,
+    fingerprint: fingerprintOf(bytes)
+  }
+}
 
-  read: (services, db, controller) =>
-    db('ssh_keys')
-      .where({ controllerId: controller.id })
-      .orderBy('fingerprint')
-      .select('label', 'publicKey'),
-
-  async write({ db }, given) {
-    const rows = checked(keysSchema, given ?? []).map(
-      ({ label, publicKey }) => {
-        const { line, bytes } = parsePublicKey(publicKey)
-        return { label, publicKey: line, fingerprint: fingerprintOf(bytes) }
-      }
-    )
-    const wanted = rows.map(({ fingerprint }) => fingerprint)
-    await db('console_keys').whereNotIn('fingerprint', wanted).delete()
-    for (const row of rows) {
-      await db('console_keys')
-        .insert(row)
-        .onConflict('fingerprint')
-        .merge(['label'])
-    }
+/** On site. A key that this release cannot read is passed over, so that it holds up no revocation. */
+export async function replaceConsoleKeys(db, keys) {
+  const rows = keys.flatMap(rowOf).slice(0, MOST_SSH_KEYS)
+  const wanted = rows.map(({ fingerprint }) => fingerprint)
+  await db('console_keys').whereNotIn('fingerprint', wanted).delete()
+  for (const row of rows) {
+    await db('console_keys')
+      .insert(row)
+      .onConflict('fingerprint')
+      .merge(['label'])
+      .whereNot('console_keys.label', row.label)
   }
 }
 

@@ -36,6 +36,7 @@ import { LIMITS, LINK_LIMITS } from './limits.js'
  *   identify(call, access)             -> who calls, to add to `call`
  *   authorize(call, access, { lock })  -> what they may touch, to add to `call`
  *   audit(call, event)                 records an event in the call's transaction
+ *   guardWrite(call, write)            runs `write` in the transaction, and may refuse its result
  *   afterWrite(call)                   hears of each committed write
  */
 
@@ -69,7 +70,7 @@ async function runWrite(gate, route, call) {
       }
     }
     await admit(gate, route, inside, { lock: true })
-    const written = await route.write(inside)
+    const written = await gate.guardWrite(inside, () => route.write(inside))
     if (!audited) throw new Error(`${route.path} wrote without an audit event`)
     Object.assign(call, { ...inside, db: call.db })
     return written

@@ -11,12 +11,16 @@ export const isManagedElsewhere = (route, site) =>
 /** In place of a screen that the site's controller has nothing for. */
 export function ManagedElsewhere({ route, site }) {
   const { t } = useTranslation('controllers')
+  const isTooOld = site.capabilities.needsUpgrade.includes(route.capability)
+  const title = isTooOld
+    ? t('upgrade.screen')
+    : t('managedIn', { brand: brandOf(t, site.controller) })
   return (
     <Page>
       <Card>
         <Empty
           icon={Lock}
-          title={t('managedIn', { brand: brandOf(t, site.controller) })}
+          title={title}
           message={site.limits[editsOf(route)]}
         />
       </Card>

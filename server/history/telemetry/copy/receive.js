@@ -30,7 +30,7 @@ export async function prepareCopy({ catalog }, siteId, changes, rename) {
     await pause()
   }
   const inbox = []
-  for (const { start, equipment, clients } of changes.inbox) {
+  for (const { start, equipment, clients } of changes.batches) {
     inbox.push({
       siteId,
       start,
@@ -39,7 +39,8 @@ export async function prepareCopy({ catalog }, siteId, changes, rename) {
     })
     await pause()
   }
-  return { ...changes, siteId, members, inbox }
+  const chunks = changes.chunks.map(({ codec, ...chunk }) => chunk)
+  return { siteId, members, chunks, foldedTo: changes.foldedTo, inbox }
 }
 
 async function storeFolded(trx, { siteId, members, chunks, foldedTo }) {

@@ -4,7 +4,7 @@ import { selectInChunks } from '#server/platform/db/bulk.js'
 import { NEVER_FOLDED } from '../catalog.js'
 import { ROW_BYTES } from '../format/inbox.js'
 
-export const PAGE = { members: 2000, rows: 200, bytes: 200_000 }
+const PAGE = { members: 2000, rows: 200, bytes: 200_000 }
 
 export const SERIES_START = {
   members: 0,
@@ -19,9 +19,9 @@ const loadSite = async (db, siteId) =>
   (await db('series_sites').where({ siteId }).forShare().first()) ??
   NEVER_FOLDED
 
-export async function isAheadOfSeries(db, siteId, cursor) {
+export async function isAheadOfSeries(db, siteId, position) {
   const site = await loadSite(db, siteId)
-  return cursor.inboxVersion > site.version
+  return position.inboxVersion > site.version
 }
 
 /** The first rows of `query` that fit a page. Their sizes are read before their bytes. */
@@ -63,24 +63,24 @@ function inboxAfter(db, siteId, inboxId) {
 
 const asText = (bytes) => bytes.toString('base64')
 
-/** `{ changes, cursor, more }`. The caller holds the site's lock, in the transaction `db`. */
-export async function readSeriesChanges(db, siteId, cursor) {
+/** `{ changes, position, more }`. The caller holds the site's lock, in the transaction `db`. */
+export async function readSeriesChanges(db, siteId, position) {
   const site = await loadSite(db, siteId)
   const members = await db('series_members')
     .where({ siteKey: site.key })
-    .where('key', '>', cursor.members)
+    .where('key', '>', position.members)
     .orderBy('key')
     .limit(PAGE.members)
     .select('key', 'kind', 'name')
-  const memberCount = cursor.members + members.length
+  const memberCount = position.members + members.length
   // A chunk can be checked only once its members are known.
   const chunks =
     memberCount < site.memberCount
       ? { rows: [], more: true }
-      : await chunksAfter(db, site, cursor)
+      : await chunksAfter(db, site, position)
   // Between two folds the inbox only grows. After one, it is sent anew.
-  const hasFolded = site.version !== cursor.inboxVersion
-  const inboxId = hasFolded ? 0 : cursor.inboxId
+  const hasFolded = site.version !== position.inboxVersion
+  const inboxId = hasFolded ? 0 : position.inboxId
   const inbox = await inboxAfter(db, siteId, inboxId)
 
   return {
@@ -93,16 +93,16 @@ export async function readSeriesChanges(db, siteId, cursor) {
         shard,
         data: asText(data)
       })),
-      inbox: inbox.rows.map(({ start, equipment, clients }) => ({
+      batches: inbox.rows.map(({ start, equipment, clients }) => ({
         start,
         equipment: asText(equipment),
         clients: asText(clients)
       }))
     },
-    cursor: {
+    position: {
       members: memberCount,
-      chunkVersion: chunks.rows.at(-1)?.version ?? cursor.chunkVersion,
-      chunkId: chunks.rows.at(-1)?.id ?? cursor.chunkId,
+      chunkVersion: chunks.rows.at(-1)?.version ?? position.chunkVersion,
+      chunkId: chunks.rows.at(-1)?.id ?? position.chunkId,
       inboxVersion: site.version,
       inboxId: inbox.rows.at(-1)?.id ?? inboxId
     },

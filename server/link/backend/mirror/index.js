@@ -1,78 +1,74 @@
-// Stores one answer of a controller. Its cursor is committed with it, so a page
+// Stores one answer of a controller. Its positions are committed with it, so a page
 // counts exactly once, whenever either end stops.
 import { setImmediate as nextTurn } from 'node:timers/promises'
-import { recordAudit } from '#server/accounts/audit/record.js'
-import { writeConfiguration } from '#server/link/on-site/configuration.js'
 import { storeCopy } from '#server/history/telemetry/copy/receive.js'
-import { storeClients, storeEvents, takeHistory } from './history.js'
-import { storeState } from './state.js'
+import { settleOrders } from '../order-queue.js'
+import { hasWaitingEdits } from '../pending.js'
+import { importConfiguration, importNewFeatures } from './configuration.js'
+import { storeDevices } from './devices.js'
+import { progressAfter } from './progress.js'
+import { prepareTimeline, storeClients, storeEvents } from './timeline.js'
 
 /** Checks and converts the bulk of an answer, with a turn for requests between the steps. */
-export async function prepareChanges({ db, series }, { site, ids }, changes) {
+export async function prepareChanges({ series }, { site, ids }, answer) {
   await nextTurn()
-  const history = await takeHistory({ db, site, ids }, changes)
+  const timeline = prepareTimeline({ site, ids }, answer)
   await nextTurn()
-  const copied = await series.prepareCopy(
-    site.id,
-    changes.series,
-    ids.inward.id
-  )
+  const copied =
+    answer.series &&
+    (await series.prepareCopy(site.id, answer.series, ids.inward.id))
   await nextTurn()
-  return { state: changes.state, history, series: copied }
+  return { devices: ids.inward.all(answer.devices), timeline, series: copied }
 }
 
-async function importConfiguration(copy, configuration) {
-  const { db, site, controller, ids, now } = copy
-  await writeConfiguration(copy, site.id, ids.inward.all(configuration))
-  await db('sites').where({ id: site.id }).update({ mirroredAt: now })
-  if (!site.mirroredAt) return
-  await recordAudit(copy, {
-    actor: { name: controller.name },
-    action: 'site.import',
-    target: site.name,
-    detail: { controller: controller.name }
-  })
-}
-
-/** Removes the orders that are settled, and says whether any is left. */
-async function settleOrders({ db, site }, answer, sentOrders) {
-  const waiting = () => db('link_orders').where({ siteId: site.id })
-  // After its owner took over, the site is no longer as those orders expected.
-  if (answer.configuration) await waiting().delete()
-  else if (sentOrders.length > 0) {
-    await waiting().where('position', '<=', sentOrders.at(-1).position).delete()
-  }
-  return Boolean(await waiting().first('id'))
+/** Returns the features whose values this end holds, if they have changed. */
+function takeConfiguration(copy, mirror, answer, { isImport, pending }) {
+  if (isImport) return importConfiguration(copy, answer)
+  if (!pending.wantsConfiguration || !answer.configuration) return undefined
+  return importNewFeatures(copy, answer, mirror.imported)
 }
 
 /**
- * `copy` is `{ services, db, now, site, controller, ids, skewMs }`, in a transaction
- * with the site's lock, and `changes` are from `prepareChanges`. Returns the `cursor`
- * to store, and whether it is `behind`.
+ * `copy` is `{ services, db, now, site, controller, ids, skewMs }`, in a transaction with the
+ * site's lock, and `changes` are from `prepareChanges`. Returns the mirror's new `columns`,
+ * and whether there is `more` to exchange at once.
  */
-export async function storeAnswer(copy, answer, { changes, pending, cursor }) {
+export async function storeAnswer(copy, mirror, answer, { changes, pending }) {
   const { db, site } = copy
-  const { configuration, configVersion } = answer
-  const hasOrders = await settleOrders(copy, answer, pending.orders)
-  const isUntaken = pending.edits && pending.edits.mark !== answer.editMark
+  const { devices, timeline, series } = changes
+  const isImport = answer.importId !== mirror.term
+  const orders = await settleOrders(copy, answer.orders, { isImport })
   // The controller's list would undo, for a moment, what an order is yet to do.
-  if (!hasOrders) await storeState(copy, changes.state)
-  await storeClients(copy, changes.history)
-  await storeEvents(copy, changes.history)
-  await storeCopy(db, changes.series)
+  const inventory = orders.areWaiting ? undefined : devices.inventory
+  await storeDevices(copy, { ...devices, inventory })
+  await storeClients(copy, timeline, () => hasWaitingEdits(copy, answer))
+  await storeEvents(copy, timeline)
+  if (series) await storeCopy(db, series)
+  const imported = await takeConfiguration(copy, mirror, answer, {
+    isImport,
+    pending
+  })
 
-  const wasRestored = !configuration && configVersion > site.configVersion
-  if (configuration) await importConfiguration(copy, configuration)
+  const wasRestored = !isImport && answer.configVersion > site.configVersion
   if (wasRestored) {
     // We are back from a backup, and devices must see our version as a new one.
-    const next = { configVersion: configVersion + 1 }
+    const next = { configVersion: answer.configVersion + 1 }
     await db('sites').where({ id: site.id }).update(next)
   }
+  const progress = progressAfter(mirror.progress, answer, {
+    held: [orders.areWaiting && 'devices', !series && 'series'].filter(Boolean),
+    hasSkipped: timeline.hasSkipped
+  })
+  const isUntaken = pending.edits && pending.edits.tag !== answer.editTag
+  const mustWriteAgain = !answer.refusal && (isUntaken || orders.areDue)
+  const hasPages = answer.more.timeline || (series && answer.more.series)
   return {
-    cursor: {
-      ...answer.cursor,
-      ...(hasOrders && { digests: cursor?.digests ?? {} })
+    columns: {
+      term: answer.importId,
+      editMark: answer.editTag,
+      cursor: JSON.stringify(progress),
+      importedFeatures: imported && JSON.stringify(imported)
     },
-    behind: Boolean(hasOrders || wasRestored || isUntaken)
+    more: Boolean(hasPages || wasRestored || mustWriteAgain)
   }
 }

@@ -8,6 +8,18 @@ import { pairingCredentials } from '#server/link/on-site/testing/backend.js'
 import { startTestServer } from '#server/testing/server.js'
 import { startSimulation } from '../../../../simulator/testing/site.js'
 
+/** Syncs until nothing is left or it fails, and returns the controller. */
+export async function syncFully({ clock, backend, owner, controller: { id } }) {
+  for (;;) {
+    clock.advance(1)
+    await backend.services.controllers.sync(id)
+    const row = await backend.services.db('controllers').where({ id }).first()
+    if (row.problem || row.syncedUpTo === clock.now()) {
+      return owner.get(`/controllers/${id}`)
+    }
+  }
+}
+
 /**
  * Two real servers on one manual clock, with a relay between them. The one on
  * site has a simulated site, which `before(parts)` may prepare for the import.
@@ -28,20 +40,7 @@ export async function startLinked(t, { before, ...simulation } = {}) {
   })
   const [site] = await importSites(owner, controller, [simulated.id])
 
-  /** Syncs until nothing is left or it fails, and returns the controller. */
-  async function sync() {
-    for (;;) {
-      clock.advance(1)
-      await backend.services.controllers.sync(controller.id)
-      const row = await backend.services
-        .db('controllers')
-        .where({ id: controller.id })
-        .first()
-      if (row.problem || row.syncedUpTo === clock.now()) {
-        return owner.get(`/controllers/${controller.id}`)
-      }
-    }
-  }
+  const sync = () => syncFully({ ...parts, controller })
 
   /** Delivers edits, lets the devices report for a while, and fetches the outcome. */
   async function run(seconds = 30) {
@@ -92,7 +91,10 @@ const withoutOwn = (value) =>
     JSON.stringify(value, (key, item) => (OWN.test(key) ? undefined : item))
   )
 
-async function pictureOf({ api, read, list, events }, range) {
+export async function pictureOf(
+  { api, read, list, events },
+  range = 'range=30d'
+) {
   const devices = await list('/devices')
   const clients = await list('/clients?sort=mac')
   const ofEach = (items, get) => Promise.all(items.map(get))
@@ -121,7 +123,7 @@ async function pictureOf({ api, read, list, events }, range) {
 }
 
 /** Both ends must show the same state, events and series. Returns what they show. */
-export async function assertSame({ here, there }, range = 'range=30d') {
+export async function assertSame({ here, there }, range) {
   const picture = await pictureOf(there, range)
   assert.deepEqual(await pictureOf(here, range), picture)
   return picture

@@ -1,12 +1,12 @@
 import { Agent } from 'undici'
 import { httpClient } from '#server/testing/http-client.js'
-import { FORMAT, FORMAT_HEADER } from '../protocol.js'
+import { PROTOCOL, PROTOCOL_HEADER } from '../../messages/protocol.js'
 
 /** Calls a test server's controller port as a backend with this token would. */
-export const asBackend = (server, token, format = FORMAT) =>
+export const asBackend = (server, token, protocol = PROTOCOL) =>
   httpClient(server.deviceUrl, {
     token,
-    headers: { [FORMAT_HEADER]: format },
+    headers: { [PROTOCOL_HEADER]: protocol },
     dispatcher: new Agent({
       connect: { ca: server.services.authority.certificate },
       pipelining: 0
