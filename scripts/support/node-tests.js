@@ -3,7 +3,8 @@ import path from 'node:path'
 import { filesUnder } from './files.js'
 import { IN_MEMORY } from './temporary.js'
 
-const FOLDERS = ['agent', 'server', 'simulator', 'demo', 'rules', 'bench']
+const FOLDERS = ['agent', 'demo', 'simulator', 'server', 'bench', 'rules']
+const OWN_IMPORT = /^(?:import .*|export .*|\}) from '([#.].*\.js)'$/gm
 const HANG_MS = 20 * 60_000
 
 // The agent's files are slow, and would hold up the end of a run.
@@ -19,7 +20,7 @@ export function usesDatabase(file, seen = new Set()) {
   if (file === 'server/testing/database.js') return true
   if (seen.has(file)) return false
   seen.add(file)
-  const imports = readFileSync(file, 'utf8').matchAll(/from '([#.].*\.js)'/g)
+  const imports = readFileSync(file, 'utf8').matchAll(OWN_IMPORT)
   return [...imports]
     .map(([, name]) =>
       name.startsWith('#') ? name.slice(1) : path.join(file, '..', name)
