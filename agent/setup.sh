@@ -137,6 +137,8 @@ uninstall_agent() {
 
   "$SERVICE" disable
   rm -rf "$FLASH" "$RAM" "$FILES" "$PROGRAM" "$NTP_HOOK" "$KEEP_LIST" "$SERVICE"
+  # dnsmasq's script leaves these behind for each instance that it has stopped.
+  rm -rf "$ROOT/tmp/sitewave_"* "$ROOT/tmp/hosts/dhcp.sitewave_"* "$ROOT/tmp/etc/dnsmasq.conf.sitewave_"*
   sync
   echo "Sitewave is removed, and the original settings are back."
   [ -z "${SERVER:-}" ] || call service delete '{"name":"sitewave"}'

@@ -31,17 +31,21 @@ const NO_REFUSAL = [0, 76, 77, 126, 127];
 // A client that was sent no more than this only got as far as authenticating.
 const JOIN_BYTES = 500;
 
+let status = 1;
 let turns = 0;
 let rebuffed = {};
 
-function endIfUnwanted() {
-  const isWanted =
-    trim(fs.readfile(TOKEN_FILE) ?? '') === TOKEN && fs.access(AGENT_FOLDER);
-  if (!isWanted) exit(1);
+// exit() in a callback does not end the loop on 23.05, which then crashes.
+function stop(exitStatus) {
+  status = exitStatus;
+  uloop.end();
 }
 
+const isWanted = () =>
+  trim(fs.readfile(TOKEN_FILE) ?? '') === TOKEN && fs.access(AGENT_FOLDER);
+
 function say(ifname, mac, text) {
-  endIfUnwanted();
+  if (!isWanted()) return stop(1);
   // logd takes the priority from the start of a line, and throws away the date after it.
   const event = `<30>Jan  1 00:00:00 sitewave: Wi-Fi: ${ifname}: STA ${mac} ${text}`;
   services.call('log', 'write', { event });
@@ -113,8 +117,8 @@ function followGoodbyes(ubus, ifname) {
 }
 
 function takeTurn() {
-  endIfUnwanted();
-  if (++turns > TURNS_PER_RUN) exit(0);
+  if (!isWanted()) return stop(1);
+  if (++turns > TURNS_PER_RUN) return stop(0);
   rebuffed = {};
   uloop.timer(TURN_MS, takeTurn);
 }
@@ -122,7 +126,7 @@ function takeTurn() {
 uloop.init();
 const events = require('ubus').connect();
 events.listener('ubus.object.add', (name, object) => {
-  if (index(STEERING_DAEMONS, object.path) >= 0) exit(0);
+  if (index(STEERING_DAEMONS, object.path) >= 0) stop(0);
   followGoodbyes(events, services.interfaceOf(object.path));
 });
 map(services.accessPoints(), (ifname) => followGoodbyes(events, ifname));
@@ -130,6 +134,6 @@ nl80211.listener(noteKernelEvent, [
   nl80211.const.NL80211_CMD_FRAME_TX_STATUS,
   nl80211.const.NL80211_CMD_DEL_STATION
 ]);
-takeTurn();
+uloop.timer(TURN_MS, takeTurn);
 uloop.run();
-exit(1);
+exit(status);

@@ -31,7 +31,10 @@ function start(file, ARGV, device, process) {
   }
   const run = (filename) =>
     vm.compileFunction(
-      fs.readFileSync(filename, 'latin1'),
+      // The loop cannot block here, so it is handed what follows it.
+      fs
+        .readFileSync(filename, 'latin1')
+        .replace(/^uloop\.run\(\);(.*)/ms, 'uloop.run(() => {$1})'),
       Object.keys(globals),
       {
         filename
@@ -39,9 +42,6 @@ function start(file, ARGV, device, process) {
     )(...Object.values(globals))
   run(file)
 }
-
-// `uloop.run()` cannot block here, so it leaves the program, and its callbacks carry on.
-const LOOPING = Symbol('looping')
 
 /** `device` has `ubusObjects()`, `clock()`, `time` and the emitter `radio`. */
 export function createUcode(device) {
@@ -65,10 +65,13 @@ export function createUcode(device) {
           running.delete(process)
           resolve({ code, stderr, stdout: fromBytes(process.output) })
         },
-        loop() {
+        loop(rest) {
           restarting = false
           running.add(process)
-          throw LOOPING
+          process.endLoop = () => {
+            running.delete(process)
+            process.guard(rest)
+          }
         },
         /** Runs a part of the program, unless that has ended. */
         guard(work) {
@@ -76,8 +79,9 @@ export function createUcode(device) {
           try {
             work()
           } catch (error) {
-            if (error === LOOPING) return
-            if (!(error instanceof Exit)) return process.end(254, error.stack)
+            // On 23.05, exit() within the loop crashes too.
+            const isClean = error instanceof Exit && !running.has(process)
+            if (!isClean) return process.end(254, error.stack)
             restarting = error.code === 0
             process.end(error.code)
           }
@@ -85,7 +89,7 @@ export function createUcode(device) {
       }
       process.guard(() => {
         start(file, ARGV, device, process)
-        process.end(0)
+        if (!running.has(process)) process.end(0)
       })
     })
   }

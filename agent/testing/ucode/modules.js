@@ -65,7 +65,8 @@ export function createModules({ ubusObjects, radio, time }, process) {
       init() {},
       timer: (ms, work) =>
         time.sleep(ms / 1000).then(() => process.guard(work)),
-      run: process.loop
+      run: process.loop,
+      end: () => process.endLoop()
     },
     nl80211: {
       const: COMMANDS,
