@@ -3,9 +3,11 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs'
 import os from 'node:os'
 import path from 'node:path'
 import { after, before, test } from 'node:test'
+import Fastify from 'fastify'
 import { Agent } from 'undici'
 import { httpClient } from '#server/testing/http-client.js'
 import { startTestServer } from '#server/testing/server.js'
+import { registerRoutes } from './routes.js'
 
 let server, owner, webDir
 before(async () => {
@@ -105,4 +107,14 @@ test('a body that starts with a byte order mark is read', async () => {
     (await postSite('\ufeff{"name":"Shop",\r\n"country":"de"}')).status,
     201
   )
+})
+
+test('a route for people cannot get around the role check with `handle`', () => {
+  const route = {
+    method: 'POST',
+    path: '/sites/:id/reset',
+    access: { can: 'site.manage', on: 'sites' },
+    handle: () => ({})
+  }
+  assert.throws(() => registerRoutes(Fastify(), {}, [route]), /read or write/)
 })

@@ -40,6 +40,9 @@ import { LIMITS, LINK_LIMITS } from './limits.js'
  *   afterWrite(call)                   hears of each committed write
  */
 
+// `handle` skips the role check and the audit event, so no person may reach one.
+const MACHINES = ['device', 'link']
+
 function checkInput(route, { request, site }) {
   return {
     query: route.query ? checked(route.query, { ...request.query }) : {},
@@ -98,6 +101,9 @@ async function run(gate, route, call) {
 function register(app, { db, clock, gate }, route) {
   const { access, bodyLimit, services } = route
   if (!access) throw new Error(`${route.path} names no access rule`)
+  if (route.handle && !MACHINES.includes(access)) {
+    throw new Error(`${route.path} is for people, so it needs read or write`)
+  }
   const newCall = (request, reply) => ({
     services,
     db,
