@@ -18,7 +18,7 @@ const ROUTE_SETS = [
   [telemetry, ['series']],
   [timeline, []],
   [network, ['vault', 'live', 'timeline', 'supportFor']],
-  [controllers, ['settings', 'log', 'db', 'clock', 'vault', 'authority', 'urls', 'equipment', 'series', 'timeline', 'live', 'controllers']],
+  [controllers, ['urls', 'controllers']],
   [openwrt, ['settings', 'log', 'clock', 'authority', 'urls', 'equipment', 'live', 'fleet']],
   [management, ['clock', 'vault', 'authority', 'urls', 'series', 'timeline', 'live', 'supportFor', 'controllers']],
   [link, ['log', 'vault', 'authority', 'urls', 'timeline']],

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto'
 import { formatAddress } from '#rules/controller-address.js'
 import { changesBetween, pick } from '#server/platform/http/edits.js'
 import { conflict } from '#server/platform/http/errors.js'
-import { examine } from './examine.js'
 import { presentController, presentOffer } from './present.js'
 import { question, refusalFor } from './replies.js'
 import { noteStatus, problemOf } from './status.js'
@@ -40,7 +39,7 @@ function errorOf({ failure, report }, wanted, controller) {
 
 /** The slow part, before the transaction. `wanted` has accountId, name, host and port. */
 export async function testFirst({ services }, known, wanted, answers) {
-  const outcome = await examine(services, wanted, known, answers)
+  const outcome = await services.controllers.examine(wanted, known, answers)
   if (outcome.failure && changesNothing(outcome, known, wanted, answers)) {
     throw errorOf(outcome, wanted)
   }

@@ -17,8 +17,8 @@ import { isDifferent, versionOf } from './sessions.js'
 
 const TEST_LIMIT_MS = 9000
 
-function notAController({ services }) {
-  const labels = services.controllers.drivers.map(({ label }) => label)
+function notAController({ drivers }) {
+  const labels = drivers.map(({ label }) => label)
   return unreachable(
     `A web server answered, but it is neither ${labels.join(' nor ')}. For Sitewave, use its controller port: 7443 unless TLS_PORT is set.`
   )
@@ -29,13 +29,13 @@ const asks = (needs, message) =>
 
 /** Asks each driver. Nothing secret is sent, so the certificate need not be trusted yet. */
 async function recognise(test) {
-  const { services, target, certificate } = test
+  const { services, drivers, target, certificate } = test
   test.connection = openConnection(services, {
     ...target,
     pins: 'certificate',
     fingerprint: certificate.fingerprints.certificate
   })
-  for (const driver of services.controllers.drivers) {
+  for (const driver of drivers) {
     const traits = await driver.recognise(test.connection)
     if (traits) return Object.assign(test, { driver, traits })
   }
@@ -177,8 +177,12 @@ const columnsOf = (test) => ({
  * what the owner sent. `report` is for the reply. On success there are `columns`
  * to store, `sites` and an open session; otherwise a `failure`.
  */
-export async function examine(services, target, known, answers) {
-  const test = { services, target, known, answers, passed: [], step: 'lookup' }
+export async function examine({ services, drivers }, target, known, answers) {
+  const test = {
+    ...{ services, drivers, target, known, answers },
+    passed: [],
+    step: 'lookup'
+  }
   let failure
   try {
     await within(AbortSignal.timeout(TEST_LIMIT_MS), runSteps(test))

@@ -1,5 +1,6 @@
 import { conflict } from '#server/platform/http/errors.js'
 import { within } from './deadline.js'
+import { examine } from './examine.js'
 import { asFailure } from './failures.js'
 import { limitsOf } from './limits.js'
 import { refusalFor } from './replies.js'
@@ -65,6 +66,8 @@ export function createControllers(services, { builtIn, local }) {
     drivers,
     driverOf,
     capabilitiesOf,
+    examine: (target, known, answers) =>
+      examine({ services, drivers }, target, known, answers),
     adoptSession: sessions.adopt,
     withSession,
     ofSites
