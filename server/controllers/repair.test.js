@@ -233,3 +233,16 @@ test('removing tells the controller if it can, and keeps the sites either way', 
     [null, null]
   )
 })
+
+test('a controller that has no install lines is not asked for one, even while it is away', async (t) => {
+  const { owner, addPlain } = await startBackend(t)
+  const { plain, site, sync } = await addPlain()
+  await plain.stop()
+  await sync()
+  const path = `/sites/${site.id}/enrolment`
+  const { status, body } = await owner.request('POST', path, {})
+  assert.deepEqual(
+    [status, body.message],
+    [409, "This site's devices are set up with its own controller"]
+  )
+})
