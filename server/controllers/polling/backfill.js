@@ -1,5 +1,5 @@
 import { DAY, HOUR, MINUTE } from '#rules/time.js'
-import { groupBy, indexBy } from '#server/platform/collections.js'
+import { groupBy } from '#server/platform/collections.js'
 import { addTraffic } from '#server/history/live/device/counters.js'
 import { ceilTo, floorTo } from '#server/history/telemetry/tiers.js'
 import { unlessRefused, unlessUnreachable } from '../failures.js'
@@ -48,9 +48,8 @@ function byBucket(records, { from, to }) {
   return groupBy(within, (record) => record.at)
 }
 
-const oneForEachMac = (records = []) => [
-  ...indexBy(records, (record) => record.mac).values()
-]
+const firstForEachMac = (records = []) =>
+  [...groupBy(records, (record) => record.mac).values()].map(([first]) => first)
 
 const measured = ({ rxBytes = null, txBytes = null, clients = null } = {}) => ({
   rxBytes,
@@ -94,8 +93,8 @@ async function readSlice(job, slice, devices) {
   return [...starts].flatMap((from) =>
     bucketBatches(siteId, devices, {
       site: sites.get(from)?.[0],
-      accessPoints: oneForEachMac(accessPoints.get(from)),
-      clients: oneForEachMac(users.get(from))
+      accessPoints: firstForEachMac(accessPoints.get(from)),
+      clients: firstForEachMac(users.get(from))
     }).map((batch) => ({
       siteId,
       from,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { DAY, HOUR, MINUTE } from '#rules/time.js'
+import { floorTo } from '#server/history/telemetry/tiers.js'
 import { error } from './testing/endpoints.js'
 import { MACS } from './testing/estate.js'
 import { startImported } from './testing/imported.js'
@@ -177,4 +178,26 @@ test('a report that is too large is read in smaller pieces', async (t) => {
   await poll(4)
   const { coveredS } = await totalsOf(`${path}/clients/${phone}`, '24h')
   assert.ok(coveredS >= 3 * 3600 - 600, `${coveredS} s`)
+})
+
+test('of two rows for one client and bucket, the first counts', async (t) => {
+  const { owner, clock, path } = await startImported(t, {
+    before(unifi, { now }) {
+      const time = floorTo(now() - 90 * MINUTE, 5 * MINUTE)
+      const rows = [600, 0].map((bytes) => ({
+        user: phone,
+        time,
+        tx_bytes: bytes
+      }))
+      unifi.intercept = ({ endpoint }) =>
+        endpoint === 'stat/report/5minutes.user' && [200, { data: rows }]
+    }
+  })
+  const [from, to] = [2 * HOUR, HOUR].map((ago) =>
+    new Date(clock.now() - ago).toISOString()
+  )
+  const { totals } = await owner.get(
+    `${path}/clients/${phone}/telemetry?from=${from}&to=${to}`
+  )
+  assert.equal(totals.rxBytes, 600)
 })
