@@ -7,7 +7,7 @@ import { indexBy } from '#server/platform/collections.js'
 const GONE_AFTER_MS = 5 * MINUTE
 const GRACE_MS = 2 * MINUTE
 
-const NO_COUNTERS = { rxCounter: null, txCounter: null, uptimeS: null }
+export const NO_COUNTERS = { rxCounter: null, txCounter: null, uptimeS: null }
 
 /** The clients of one device at its report `at`. The log wins where it is newer than the list. */
 export function clientsAt(at, { listed, stationsByMac, events }) {

@@ -6,7 +6,7 @@ import { keysWithSwitches, switchAllOn } from './schedules.js'
 import { syncSite } from './sync-site.js'
 
 // A console also routes and records video, and has stalled under eager pollers.
-const FEW_AT_ONCE = { concurrency: 4 }
+export const FEW_AT_ONCE = { concurrency: 4 }
 const SAVE_DELAY_MS = 1000
 const BACKFILL_LIMIT_MS = 8000
 

@@ -2,6 +2,7 @@
 import pMap from 'p-map'
 import { HOUR } from '#rules/time.js'
 import { unlessRefused, unreachable } from '#server/controllers/failures.js'
+import { FEW_AT_ONCE } from '#server/controllers/polling/session.js'
 import { createApi } from './api.js'
 import { readLog } from './log.js'
 import { parseClients, parseStations } from './parse/clients.js'
@@ -13,8 +14,6 @@ import { parseNetworks, parseWlans } from './parse/wlans.js'
 import { doubtNewlyWired } from './wired.js'
 import { settingsOf, startingSettings } from './wlan-settings.js'
 
-// A console also routes and records video, and has stalled under eager pollers.
-const FEW_AT_ONCE = { concurrency: 4 }
 const SITE_DETAILS_LIMIT_MS = 4000
 
 const NO_SITES = 'It shows this account no site. Give the account one in UniFi.'

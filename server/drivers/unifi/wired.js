@@ -1,9 +1,8 @@
 // UniFi may list a phone that has left as wired.
 import { MINUTE } from '#rules/time.js'
+import { NO_COUNTERS } from '#server/controllers/polling/presence.js'
 
 const GRACE_MS = 2 * MINUTE
-
-const NO_COUNTERS = { rxCounter: null, txCounter: null, uptimeS: null }
 
 const isAlive = (station, first) =>
   station.seenAt > first.seenAt &&

@@ -124,7 +124,7 @@ const presentSite = (
 export async function healthOf(call, sites) {
   const ids = sites.map(({ id }) => id)
   const states = await call.services.live.sites(call.db, ids)
-  const standings = await call.services.controllers.ofSites(call.db, sites)
+  const support = await call.services.controllers.ofSites(call.db, sites)
   const devicesBySite = new Map(ids.map((id) => [id, []]))
   for (const device of await devicesForHealth(call, ids)) {
     devicesBySite.get(device.siteId).push(device)
@@ -132,7 +132,7 @@ export async function healthOf(call, sites) {
   return sites.map((site) => {
     const state = states.get(site.id) ?? {}
     const devices = devicesBySite.get(site.id)
-    const summary = presentSite(site, state, devices, standings.get(site.id))
+    const summary = presentSite(site, state, devices, support.get(site.id))
     return { summary, state }
   })
 }

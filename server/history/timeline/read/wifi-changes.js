@@ -18,7 +18,7 @@ export function concernsNetwork({ ssid, data: { ssidId } }, event) {
 }
 
 /** The reload that a drop followed, of an access point that logs them. */
-export const reloadBefore = (event, reloads) =>
+const reloadBefore = (event, reloads) =>
   reloads.findLast(
     ({ at }) => at <= event.at && event.at - at <= RELOAD_TAKES_MS
   )
