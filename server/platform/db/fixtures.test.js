@@ -6,6 +6,7 @@ import path from 'node:path'
 import { test } from 'node:test'
 import { restoreBackup } from '#server/operations/backup/index.js'
 import { emptyPlace } from '#server/testing/place.js'
+import { withExistingDatabase } from './existing.js'
 import {
   FIXTURES,
   FIXTURE_KEY,
@@ -39,6 +40,13 @@ function withCapabilities(key, value) {
   return { ...site, capabilities: Object.fromEntries(able) }
 }
 
+/** No answer shows this. Without it, a sync would read the history and add each network again. */
+async function assertSyncGoesOn(db) {
+  const sites = await db('polled_sites').whereNotNull('polledAt')
+  const networks = await db('polled_wlans').join('ssids', 'ssids.id', 'ssidId')
+  assert.deepEqual([sites.length, networks.length], [1, 2])
+}
+
 for (const version of readdirSync(FIXTURES)) {
   async function assertWhole(settings) {
     const { answers, ...asked } = JSON.parse(
@@ -53,6 +61,7 @@ for (const version of readdirSync(FIXTURES)) {
         { [url]: answers[url] }
       )
     }
+    await withExistingDatabase(settings, assertSyncGoesOn)
   }
 
   test(`the SQLite file of ${version} opens whole`, async (t) => {
