@@ -61,7 +61,10 @@ export const kindOfCredentials = (credentials) =>
 
 /** What the owner adds when a test asks for it. */
 export const answerFields = {
-  fingerprint: Joi.string().max(200).empty('').custom(normalizeFingerprint),
+  fingerprint: Joi.string()
+    .max(200)
+    .empty(Joi.valid('', null))
+    .custom(normalizeFingerprint),
   credentials: Joi.alternatives(...Object.values(CREDENTIAL_SCHEMAS)).error(
     (errors) => {
       errors[0].message =

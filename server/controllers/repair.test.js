@@ -125,6 +125,27 @@ test('an offline controller can be renamed, and given the address it will return
   assert.deepEqual([status, sites], ['online', [{ id: site.id, name: 'Shop' }]])
 })
 
+test('a controller can be sent back whole, with or without a fingerprint', async (t) => {
+  const { owner, addPlain } = await startBackend(t)
+  const { controller, path } = await addPlain()
+  for (const fingerprint of [null, controller.fingerprint]) {
+    const saved = await owner.put(path, {
+      ...(await owner.get(path)),
+      fingerprint,
+      name: 'Renamed'
+    })
+    assert.deepEqual(
+      [saved.name, saved.fingerprint],
+      ['Renamed', controller.fingerprint]
+    )
+  }
+  const stale = await owner.request('PUT', path, controller)
+  assert.deepEqual(
+    [stale.status, stale.body.current.fingerprint],
+    [409, controller.fingerprint]
+  )
+})
+
 test('a different controller at the new address needs confirming', async (t) => {
   const { owner, addPlain } = await startBackend(t)
   const { controller, path, read } = await addPlain()

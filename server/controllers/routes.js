@@ -75,9 +75,9 @@ async function addController(call) {
 
 async function testEdit(call) {
   const { db, item } = call
-  // The stored fingerprint is no answer: only a new one counts as an approval.
-  const current = { ...(await presentController(call)), fingerprint: undefined }
-  const { value } = planEdit(call, editSchema, current)
+  const { value } = planEdit(call, editSchema, await presentController(call))
+  // The stored fingerprint is no answer: only one that was sent counts as an approval.
+  if (!call.body.fingerprint) delete value.fingerprint
   const wanted = {
     ...pick({ ...item, ...value }, SETTINGS),
     allowChanges: Boolean(value.allowChanges)

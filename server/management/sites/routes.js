@@ -93,7 +93,8 @@ async function editSite(call) {
   const { value, changes, revision } = planEdit(
     call,
     siteSchema,
-    await readSite(call)
+    // The list shows a sparkline too, and its items may be sent back whole.
+    { ...(await readSite(call)), sparkline: undefined }
   )
   await db('sites')
     .where({ id: site.id })

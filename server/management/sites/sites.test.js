@@ -35,6 +35,13 @@ test('a site added by hand belongs to the built-in controller', async () => {
   assert.deepEqual([kind, status], ['cloud', 'online'])
 })
 
+test('a site from the list can be sent back whole', async () => {
+  await owner.addSite()
+  const [site] = (await owner.get('/sites')).items
+  const saved = await owner.put(`/sites/${site.id}`, { ...site, name: 'Shop' })
+  assert.equal(saved.name, 'Shop')
+})
+
 test('the board puts the worst site first, with what is wrong and since when', async () => {
   const [, waiting, partial, silent] = await Promise.all(
     ['A', 'B', 'C', 'D'].map((name) => owner.addSite({ name }))
