@@ -6,6 +6,8 @@ import { stripVTControlCharacters } from 'node:util'
 import pMap from 'p-map'
 
 const LOGS = '.cache/test-logs'
+// Two jobs would leave two cores idle whenever a test waits.
+const JOBS = Math.max(3, os.availableParallelism())
 
 const sum = (numbers) => numbers.reduce((total, one) => total + one, 0)
 
@@ -63,7 +65,7 @@ async function runJob(job) {
 export async function runJobs(jobs) {
   rmSync(LOGS, { recursive: true, force: true })
   mkdirSync(LOGS, { recursive: true })
-  const concurrency = Number(process.env.TEST_JOBS ?? os.availableParallelism())
+  const concurrency = Number(process.env.TEST_JOBS ?? JOBS)
   const results = await pMap(jobs, runJob, { concurrency })
 
   const [passed, failed, skipped] = ['passed', 'failed', 'skipped'].map(
