@@ -1,5 +1,5 @@
 // Arguments choose what runs: `quick` (the default), `full`, steps by name, or
-// paths of Node tests. See docs/testing.md.
+// paths of Node tests. See docs/maintainers/testing.md.
 import { needsProgram } from '#server/testing/programs.js'
 import { installedBrowser } from '../e2e/support/browser.js'
 import { filesUnder } from './support/files.js'
