@@ -173,6 +173,25 @@ describe('a change to one network', needsProgram('busybox'), () => {
     })
   }
 
+  it('by a schedule tells its clients on 25.12, where its beacon goes on', async (t) => {
+    const setting = await shopWith(t, [...'AB'], { release: '25.12' })
+    const { device, owner, site, clock, paths } = setting
+    const { id: scheduleProfileId } = await owner.post(
+      `${site}/schedules`,
+      NIGHT
+    )
+    await owner.put(paths.A, { scheduleProfileId })
+    device.join(PHONE, { ssid: 'A' })
+    await device.advance(12)
+    clock.set(Date.parse('2027-01-05T22:00+01:00'))
+    await device.advance(12)
+
+    assert.match(
+      device.log.messages().join(),
+      new RegExp(`${PHONE} was sent away`)
+    )
+  })
+
   it("by a schedule leaves no beacon on 25.12 if it is the radio's last", async (t) => {
     const setting = await shopWith(t, ['Shop'], { release: '25.12' })
     const { device, owner, site, clock, paths } = setting

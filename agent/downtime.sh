@@ -69,6 +69,9 @@ switch_off() {
   local option
   if grep -qs 'Setup interface' "$ROOT/usr/share/ucode/wifi/ap.uc" &&
     grep -qxF "$(uci -q get "wireless.$1.device")" "$RAM/busy-radios"; then
+    # Its beacon goes on, so its clients would not notice that they have been dropped.
+    call "hostapd.$(uci -q get "wireless.$1.ifname")" del_client \
+      '{"addr":"ff:ff:ff:ff:ff:ff","reason":3,"deauth":true,"ban_time":30000}'
     for option in $PARKED; do uci -q add_list "wireless.$1.hostapd_bss_options=$option"; done
   else
     uci -q set "wireless.$1.disabled=1"

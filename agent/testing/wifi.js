@@ -168,7 +168,9 @@ export function createWifi({ faults, log, time, radio: events, release }) {
       clients: [...network.bans.keys()].filter((mac) => isBanned(network, mac))
     }),
     del_client({ addr, reason, ban_time: banMs }) {
-      stations.kick(network, addr, reason)
+      const isEveryone = release === '25.12' && addr === 'ff:ff:ff:ff:ff:ff'
+      const macs = isEveryone ? [...network.stations.keys()] : [addr]
+      for (const mac of macs) stations.kick(network, mac, reason)
       network.bans.set(addr, time.now() + banMs)
     }
   })

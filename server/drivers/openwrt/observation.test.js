@@ -16,6 +16,7 @@ import {
   WAN_DOWN,
   WIFI_PASSWORD
 } from './testing/output.js'
+import { sectionName } from './names.js'
 import { observeOnce, observer } from './testing/requests.js'
 
 describe('radios and stations', () => {
@@ -32,6 +33,22 @@ describe('radios and stations', () => {
         ssids: [{ name: 'Shop', ssidId: SHOP_ID }]
       }
     ])
+  })
+
+  test('a network keeps its own id while netifd mixes up the interfaces', () => {
+    const network = (section, ssid, ifname) => ({
+      section,
+      ifname,
+      config: { ssid }
+    })
+    const interfaces = [
+      network('mine', 'Mine', 'phy1-ap0'),
+      network(sectionName(SHOP_ID, 'radio1'), 'Shop')
+    ]
+    const [{ ssids }] = observeOnce(
+      accessPoint({ wireless: { radio1: { up: true, interfaces } } })
+    ).radios
+    assert.deepEqual(ssids, [{ name: 'Shop', ssidId: SHOP_ID }])
   })
 
   test('a radio that listens for radar is not up yet', () => {

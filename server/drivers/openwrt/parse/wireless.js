@@ -61,18 +61,23 @@ const accessPointsOf = (radio) =>
   )
 
 function networksOf(radio, statuses) {
-  return accessPointsOf(radio)
+  const entries = accessPointsOf(radio).slice(0, MAX_NETWORKS_PER_RADIO)
+  return entries
     .filter((entry) => cleanText(entry.ifname))
-    .slice(0, MAX_NETWORKS_PER_RADIO)
     .map((entry) => {
       const status = parseStatus(statuses.get(entry.ifname))
       const isParked = status.ssid === PARKED
+      // During a reload, netifd may give a section the interface of another.
+      const { section } =
+        [entry, ...entries].find(
+          ({ config }) => cleanText(config?.ssid) === status.ssid
+        ) ?? entry
       return {
         ...status,
         isCarried: status.onAir && !isParked,
         ifname: cleanText(entry.ifname),
         ssid: (!isParked && status.ssid) || cleanText(entry.config?.ssid),
-        ssidId: readSectionName(cleanText(entry.section, 128)).id
+        ssidId: readSectionName(cleanText(section, 128)).id
       }
     })
 }
