@@ -47,14 +47,19 @@ async function textOf({ headers, bytes }) {
   }
 }
 
+/** The value as `schema` reads it, or else a failure. */
+export function checked(schema, json) {
+  const { value, error } = schema.validate(json)
+  if (error) throw unusable(error.message)
+  return value
+}
+
 function parsed(text, schema) {
   const json = jsonOrUndefined(text)
   if (json === undefined) {
     throw unusable('it is not JSON, or holds more than Sitewave accepts.')
   }
-  const { value, error } = schema.required().validate(json)
-  if (error) throw unusable(error.message)
-  return value
+  return checked(schema, json)
 }
 
 /** Resolves with `{ body, size }`, or with null for a 404 that `mayLack` allows. */

@@ -48,7 +48,7 @@ function omitHeld(configuration, controller, heldDigests) {
 async function readEdits(copy, mirror, hasOrders) {
   const { services, db, site, controller, ids } = copy
   const state = await editStateOf(copy)
-  const [heldState, ...heldDigests] = splitTag(mirror.editMark)
+  const [heldState, ...heldDigests] = splitTag(mirror.editTag)
   if (state === heldState && !hasOrders) return undefined
   const configuration = withoutUnchosen(
     await readConfiguration(services, db, site.id),
@@ -57,7 +57,7 @@ async function readEdits(copy, mirror, hasOrders) {
   const digests = omitHeld(configuration, controller, heldDigests)
   return {
     tag: [state, ...digests].join(' '),
-    previousTag: mirror.editMark,
+    previousTag: mirror.editTag,
     features: [...mirror.imported],
     configuration: ids.outward.all(configuration)
   }
@@ -65,7 +65,7 @@ async function readEdits(copy, mirror, hasOrders) {
 
 /** `{ orders, edits, wantsConfiguration }` of an exchange's request, as of one moment. */
 export async function readPending({ services, controller }, given, mirror) {
-  if (!mirror.term) return {}
+  if (!mirror.importId) return {}
   return services.db.transaction(async (db) => {
     const site = await lockSite(db, given)
     if (!site) return {}

@@ -1,7 +1,7 @@
 // One exchange for one site: our edits go down, and a page of its changes comes up.
 import { DAY } from '#rules/time.js'
 import { unreachable, versionMismatch } from '#server/controllers/failures.js'
-import { exchangeAnswer } from '../messages/exchange.js'
+import { exchangeOutline } from '../messages/exchange.js'
 import { CODECS } from '../messages/series.js'
 import { unusable } from './client.js'
 import { idTranslators, newIdKey } from './ids.js'
@@ -19,7 +19,6 @@ export const sitePath = ({ remoteKey }) =>
 
 const mirrorOf = (db, site) => db('site_mirrors').where({ siteId: site.id })
 
-/** Its row, where `term` is the import's id, `editMark` the edit tag and `cursor` the progress. */
 async function loadMirror({ db, clock }, site) {
   const row = await mirrorOf(db, site).first()
   if (!row) {
@@ -38,6 +37,9 @@ async function loadMirror({ db, clock }, site) {
     day,
     bytesToday,
     ids: idTranslators(row.idKey),
+    // The columns have the names that they were released with.
+    importId: row.term,
+    editTag: row.editMark,
     progress: readProgress(row.cursor),
     imported: new Set(JSON.parse(row.importedFeatures))
   }
@@ -47,13 +49,13 @@ const askForChanges = ({ ask, signal }, site, mirror, pending) =>
   ask(`${sitePath(site)}/exchange`, {
     method: 'POST',
     json: {
-      importId: mirror.term,
+      importId: mirror.importId,
       historyId: mirror.progress?.historyId,
       positions: mirror.progress?.positions,
       codecs: Object.values(CODECS),
       ...pending
     },
-    answer: exchangeAnswer,
+    answer: exchangeOutline,
     // A site that its owner removed there keeps its history here.
     mayLack: true,
     timeoutMs: EXCHANGE_LIMIT_MS,
@@ -72,11 +74,11 @@ const commit = ({ services, controller }, given, mirror, work) =>
 async function storePage(context, site, mirror, { answer, size, pending }) {
   const { services } = context
   const { ids, day, bytesToday } = mirror
-  if (answer.importId !== mirror.term && !answer.configuration) {
+  if (answer.importId !== mirror.importId && !answer.configuration) {
     throw unusable('an import lacks the configuration.')
   }
   const skewMs = services.clock.now() - answer.now
-  if (!mirror.cursor) await setHistoryAside(services.db, mirror)
+  if (!mirror.progress) await setHistoryAside(services.db, mirror)
   const changes = await prepareChanges(services, { site, ids }, answer)
   return commit(context, site, mirror, async (call) => {
     const copy = { ...call, ids, skewMs }
@@ -123,7 +125,7 @@ export async function syncSite(context, site) {
 
   const { body: answer, size } = reply
   if (answer.startAgain) {
-    if (!mirror.cursor) throw unusable('it will not start its history.')
+    if (!mirror.progress) throw unusable('it will not start its history.')
     const more = await commit(context, site, mirror, async (call) => {
       await mirrorOf(call.db, site).update(await startAgain(call, mirror))
       return true

@@ -84,8 +84,19 @@ const page = message({
 })
 
 /** `startAgain` says that the positions are in a history that the controller no longer has. */
-export const exchangeAnswer = Joi.alternatives().conditional('.startAgain', {
-  is: true,
-  then: message({ startAgain: flag }),
-  otherwise: page
-})
+const orStartAgain = (otherwise) =>
+  Joi.alternatives().conditional('.startAgain', {
+    is: true,
+    then: message({ startAgain: flag }),
+    otherwise
+  })
+
+export const exchangeAnswer = orStartAgain(page)
+
+/** The same, for a reader that checks each client and event afterwards. */
+export const exchangeOutline = orStartAgain(
+  page.keys({
+    clients: listOf(Joi.any(), MOST_CLIENTS),
+    events: listOf(Joi.any(), MOST_EVENTS)
+  })
+)

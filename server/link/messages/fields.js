@@ -51,6 +51,9 @@ export function typedEntry(types, head, keys) {
     .meta({ writtenAs: () => known })
 }
 
-/** A whole request or answer. Fields that this release does not know are dropped. */
-export const message = (keys) =>
-  Joi.object(keys).prefs({ stripUnknown: { objects: true } })
+/** Drops the fields that this release does not know. */
+export const tolerant = (schema) =>
+  schema.prefs({ stripUnknown: { objects: true } })
+
+/** A whole request or answer. */
+export const message = (keys) => tolerant(Joi.object(keys))

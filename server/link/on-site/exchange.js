@@ -44,7 +44,7 @@ async function takeWrites(call, site, linked) {
       const inside = { ...call, db }
       const results = await carryOutOrders(inside, site, linked, orders)
       // Edits leave out what the backend takes us to have. If it is wrong, it sends them again.
-      if (edits?.previousTag === linked.editMark) {
+      if (edits?.previousTag === linked.editTag) {
         await takeEdits(inside, site, edits)
       }
       return { orders: results }
@@ -68,7 +68,7 @@ export async function exchange(call) {
   const linked = await claimSite(call, site)
   if (await isOfOtherHistory(db, linked, body)) return { startAgain: true }
 
-  const isImport = !linked.term || linked.term !== body.importId
+  const isImport = !linked.importId || linked.importId !== body.importId
   const outcome = await (isImport ? startImport : takeWrites)(
     call,
     site,

@@ -32,6 +32,12 @@ export const managedSites = (db) =>
 export const auditLink = (call, event) =>
   recordAudit(call, { actor: { name: call.link.name }, ...event })
 
+// The columns have the names that they were released with.
+export const linkedSite = (db, { id }) =>
+  db('linked_sites')
+    .where({ siteId: id })
+    .first('*', 'term as importId', 'editMark as editTag')
+
 export const updateLinked = (db, { id }, columns) =>
   db('linked_sites').where({ siteId: id }).update(columns)
 
@@ -51,7 +57,7 @@ async function configurationDigest({ services, db }, { id }) {
 /** Puts a site in the backend's hands, if it is not, and returns its row of linked_sites. */
 export async function claimSite(call, site) {
   const { db, link } = call
-  const linked = () => db('linked_sites').where({ siteId: site.id }).first()
+  const linked = () => linkedSite(db, site)
   if (site.managedFrom) return linked()
 
   const before = await linked()

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Notice, Text } from 'components/ui'
 
 /** What this server offers, and the controller is too old for. */
-export function UpgradeNotice({ controller: { needsUpgradeFor } }) {
+export function UpgradeNotice({ controller: { needsUpgradeFor = [] } }) {
   const { t } = useTranslation('controllers')
   if (needsUpgradeFor.length === 0) return null
   return (

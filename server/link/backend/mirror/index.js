@@ -12,7 +12,7 @@ import { prepareTimeline, storeClients, storeEvents } from './timeline.js'
 /** Checks and converts the bulk of an answer, with a turn for requests between the steps. */
 export async function prepareChanges({ series }, { site, ids }, answer) {
   await nextTurn()
-  const timeline = prepareTimeline({ site, ids }, answer)
+  const timeline = await prepareTimeline({ site, ids }, answer)
   await nextTurn()
   const copied =
     answer.series &&
@@ -36,7 +36,7 @@ function takeConfiguration(copy, mirror, answer, { isImport, pending }) {
 export async function storeAnswer(copy, mirror, answer, { changes, pending }) {
   const { db, site } = copy
   const { devices, timeline, series } = changes
-  const isImport = answer.importId !== mirror.term
+  const isImport = answer.importId !== mirror.importId
   const orders = await settleOrders(copy, answer.orders, { isImport })
   // The controller's list would undo, for a moment, what an order is yet to do.
   const inventory = orders.areWaiting ? undefined : devices.inventory

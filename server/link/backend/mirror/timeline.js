@@ -5,10 +5,16 @@ import {
   overwriting,
   upsertRows
 } from '#server/platform/db/bulk.js'
+import { createPacer } from '#server/platform/pacer.js'
 import { columnsOfType } from '../../event-types.js'
-import { EVENT_TYPES } from '../../messages/history.js'
+import { tolerant } from '../../messages/fields.js'
+import {
+  EVENT_TYPES,
+  clientSchema,
+  eventSchema
+} from '../../messages/history.js'
 import { editedClients } from '../../stored-configuration.js'
-import { unusable } from '../client.js'
+import { checked, unusable } from '../client.js'
 
 const MOST_CLIENTS = 150_000
 const CLIENT_KEY = ['siteId', 'mac']
@@ -29,20 +35,31 @@ const eventRow = (event, siteId) =>
     data: event.details ?? {}
   })
 
-/** A page's clients and events as our rows. It needs no transaction. */
-export function prepareTimeline({ site: { id: siteId }, ids }, answer) {
-  const clients = ids.inward.all(answer.clients)
+const CLIENT = tolerant(clientSchema)
+const EVENT = tolerant(eventSchema)
+
+/** Checks a page's clients and events, pausing for requests, and makes our rows of them. */
+export async function prepareTimeline({ site: { id: siteId }, ids }, answer) {
+  const pause = createPacer()
+  async function read(schema, entries) {
+    const values = []
+    for (const entry of entries) {
+      values.push(ids.inward.all(checked(schema, entry)))
+      await pause()
+    }
+    return values
+  }
+  const clients = await read(CLIENT, answer.clients)
+  const events = await read(EVENT, answer.events)
   const isKnown = ({ type }) => EVENT_TYPES.includes(type)
-  const unknown = answer.events.filter((event) => !isKnown(event))
+  const unknown = events.filter((event) => !isKnown(event))
   return {
     clients: clients.map(({ presence, ...client }) => ({ ...client, siteId })),
     presence: clients.flatMap(({ mac, presence }) =>
       presence ? { ...presence, mac, siteId } : []
     ),
     removedClients: answer.removedClients,
-    events: ids.inward
-      .all(answer.events.filter(isKnown))
-      .map((event) => eventRow(event, siteId)),
+    events: events.filter(isKnown).map((event) => eventRow(event, siteId)),
     // One that we hold may have been changed into a type that we do not know.
     removedEvents: [...answer.removedEvents, ...unknown.map(({ id }) => id)],
     hasSkipped: unknown.length > 0
