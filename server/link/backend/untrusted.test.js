@@ -132,6 +132,23 @@ test('an answer past a limit is refused, and changes nothing', async (t) => {
   await assertSame(linked)
 })
 
+test("devices' states cannot pile up beyond what one answer carries", async (t) => {
+  const linked = await start(t)
+  const { db } = linked.backend.services
+  const stored = () => db('device_parts').where({ name: 'equipment' })
+  for (const list of ['equipment', 'statuses']) {
+    await linked.importAltered(null)
+    assert.equal((await stored()).length, 4)
+    const problem = await linked.importAltered(({ body: { devices } }) => {
+      devices[list] &&= Array(3).fill(devices[list][0])
+    })
+    assert.equal(problem, null)
+    assert.equal((await stored()).length, 1)
+  }
+  await linked.importAltered(null)
+  await assertSame(linked)
+})
+
 test("a broken filter profile is refused, and does not take down other sites' list", async (t) => {
   const { owner, here, sync, importAltered } = await start(t)
   await owner.post(`${here.path}/filters`, {

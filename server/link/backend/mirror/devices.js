@@ -62,16 +62,34 @@ function stateWith(stored, equipment, status) {
   }
 }
 
-async function storeStates(copy, { equipment = [], statuses }) {
+/** What a list leaves out goes, so that a site never holds more than one answer can carry. */
+async function dropUnlisted(db, stored, lists) {
+  const unlisted = [...stored.keys()].filter(
+    (id) => stored.get(id).status && lists.some((list) => !list.has(id))
+  )
+  for (const ids of chunksOf(unlisted)) {
+    for (const table of ['device_parts', 'device_status']) {
+      await db(table).whereIn('deviceId', ids).delete()
+    }
+  }
+  for (const id of unlisted) stored.delete(id)
+}
+
+const byDevice = (list) => list && indexBy(list, ({ deviceId }) => deviceId)
+
+async function storeStates(copy, lists) {
   // Our clock says when a device is overdue, even if the controller's is wrong.
   const skewMs = Math.abs(copy.skewMs) > CLOCK_TOLERANCE_MS ? copy.skewMs : 0
   const stored = await loadDevices(copy.db, await deviceIdsOf(copy))
-  const equipmentById = indexBy(equipment, ({ deviceId }) => deviceId)
-  const own = statuses.filter(({ deviceId }) => stored.has(deviceId))
+  const [equipment, statuses] = [lists.equipment, lists.statuses].map(byDevice)
+  await dropUnlisted(copy.db, stored, [statuses, equipment ?? statuses])
+  const own = [...statuses.values()].filter(({ deviceId }) =>
+    stored.has(deviceId)
+  )
   const devices = own.map((status) => {
     const { deviceId: id, clientCount, overdueAt } = status
     const loaded = stored.get(id)
-    const state = stateWith(loaded, equipmentById.get(id), status)
+    const state = stateWith(loaded, equipment?.get(id), status)
     const packed = packState(state, loaded.sections)
     packed.status.overdueAt = overdueAt && overdueAt + Math.round(skewMs)
     return { id, siteId: copy.site.id, clientCount, state, loaded, packed }
