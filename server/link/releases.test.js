@@ -39,6 +39,12 @@ const lacking = (pattern, capabilities) => async (request, pass) => {
   return reply
 }
 
+async function forgetFeatures({ services: { db } }, pattern) {
+  const { importedFeatures } = await db('site_mirrors').first()
+  const known = JSON.parse(importedFeatures).filter((f) => !pattern.test(f))
+  await db('site_mirrors').update({ importedFeatures: JSON.stringify(known) })
+}
+
 function addUnknownFields(value) {
   if (!value || typeof value !== 'object') return
   Object.values(value).forEach(addUnknownFields)
@@ -268,11 +274,7 @@ test('an older backend wipes nothing that it does not know, and takes it once up
   const unknown = /^vpnTunnels|hidden$|security=wpa3/
   await linked.reconnectWith(lacking(unknown))
   const { db, vault } = backend.services
-  const mirror = await db('site_mirrors').first()
-  const known = JSON.parse(mirror.importedFeatures).filter(
-    (f) => !unknown.test(f)
-  )
-  await db('site_mirrors').update({ importedFeatures: JSON.stringify(known) })
+  await forgetFeatures(backend, unknown)
   await db('vpn_tunnels').delete()
   await db('ssids').where({ name: 'Lab' }).delete()
   const deployed = JSON.parse(vault.open((await db('ssids').first()).deployed))
@@ -311,6 +313,40 @@ test('an older backend wipes nothing that it does not know, and takes it once up
     [whole, whole]
   )
   assert.equal((await operator.get(there.path)).name, 'Depot')
+})
+
+test('an older backend cannot delete a group that a rule unknown to it uses', async (t) => {
+  const linked = await start(t)
+  const { here, there, owner, backend, sync } = linked
+  const addGroup = (name) =>
+    owner.post(`${here.path}/firewall-groups`, {
+      name,
+      members: ['10.0.0.0/28']
+    })
+  const groups = [await addGroup('Cameras'), await addGroup('Spare')]
+  await owner.post(`${here.path}/firewall-rules`, {
+    action: 'block',
+    protocol: 'icmp',
+    srcGroupId: groups[0].id
+  })
+  await sync()
+
+  await linked.reconnectWith(lacking(/protocol=icmp/))
+  await forgetFeatures(backend, /protocol=icmp/)
+  await backend.services.db('firewall_rules').delete()
+  for (const { id } of groups) await owner.delete(`/firewall-groups/${id}`)
+  assert.equal((await sync()).problem, null)
+  async function assertRuleHasGroup(end) {
+    const [rule] = await end.list('/firewall-rules')
+    assert.deepEqual(
+      (await end.list('/firewall-groups')).map(({ id, name }) => [id, name]),
+      [[rule.srcGroupId, 'Cameras']]
+    )
+  }
+  await assertRuleHasGroup(there)
+
+  await linked.reconnectWith(null)
+  await assertRuleHasGroup(here)
 })
 
 test('edits that the controller cannot take stop no history, and are not reported as done', async (t) => {

@@ -118,7 +118,14 @@ function overlay(shape, own, given) {
   )
 }
 
-function mergeSection([name, { key, item }], own = [], given, theirs) {
+const referencesOf = (items = []) =>
+  items.flatMap((item) =>
+    Object.keys(item).flatMap(
+      (name) => (name.endsWith('Id') && item[name]) || []
+    )
+  )
+
+function mergeSection([name, { key, item }], own = [], given, theirs, inUse) {
   const canHold = (features, one) =>
     features.has(name) &&
     ![...usesBeyond(features, item, one, name)].some((use) => use.isValue)
@@ -129,7 +136,8 @@ function mergeSection([name, { key, item }], own = [], given, theirs) {
     return canHold(FEATURES, one) ? overlay(item, before, one) : (before ?? [])
   })
   const unseen = [...left.values()].filter(
-    (one) => canHold(FEATURES, one) && !canHold(theirs, one)
+    (one) =>
+      canHold(FEATURES, one) && (!canHold(theirs, one) || inUse.has(one.id))
   )
   return [...merged, ...unseen]
 }
@@ -137,17 +145,27 @@ function mergeSection([name, { key, item }], own = [], given, theirs) {
 /**
  * The configuration `given` by an end that has the features `theirs`, completed from `own`.
  * What that end cannot know of stays as it is: sections, fields, and items with a value that
- * it lacks. So does an item that is given with a value that this release lacks.
+ * it lacks, and whatever those refer to. So does an item that is given with a value that this
+ * release lacks.
  */
 export function mergeConfigurations(own, given, theirs) {
   const merged = {}
-  for (const field of CONFIGURATION.fields) {
+  const inUse = new Set()
+  // Backwards, so that an item's users come before it.
+  for (const field of CONFIGURATION.fields.toReversed()) {
     const [name, shape] = field
-    if (shape.key && given[name]) {
-      merged[name] = mergeSection(field, own[name], given[name], theirs)
-    } else if (shape.key && own[name]) {
-      merged[name] = mergeSection(field, own[name], [], new Set())
-    } else merged[name] = overlay(shape, own[name], given[name])
+    if (!shape.key || !(given[name] ?? own[name])) {
+      merged[name] = overlay(shape, own[name], given[name])
+      continue
+    }
+    const [items, features] = given[name]
+      ? [given[name], theirs]
+      : [[], new Set()]
+    merged[name] = mergeSection(field, own[name], items, features, inUse)
+    const known = new Set(referencesOf(items))
+    for (const id of referencesOf(merged[name])) {
+      if (!known.has(id)) inUse.add(id)
+    }
   }
   return merged
 }
