@@ -136,6 +136,23 @@ test('an event of an unknown type is skipped, and fetched after an upgrade', asy
   )
 })
 
+test('an event that is removed on site goes here too, while the backend reads the timeline again', async (t) => {
+  const { here, onSite, backend, simulated, clock, sync } = await start(t)
+  const { db, timeline } = onSite.services
+  const about = { siteId: simulated.id, deviceId: simulated.device('Back').id }
+  await timeline.record(db, [{ ...about, at: clock.now(), kind: 'restart' }])
+  await sync()
+  assert.equal((await here.events('type=restart')).length, 1)
+
+  await db('events').where({ type: 'restart' }).delete()
+  const mirror = () => backend.services.db('site_mirrors')
+  const progress = JSON.parse((await mirror().first()).cursor)
+  progress.skipped = { from: null, knowing: 'fewer types' }
+  await mirror().update({ cursor: JSON.stringify(progress) })
+  await sync()
+  assert.deepEqual(await here.events('type=restart'), [])
+})
+
 test('an order of an unknown type is reported as not done, and holds up no other', async (t) => {
   const { here, there, owner, backend, simulated, goBetween, sync } =
     await start(t)

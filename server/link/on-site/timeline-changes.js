@@ -37,15 +37,15 @@ const isMac = (subject) => subject.includes(':')
 /** New events, and those sent earlier that a late report has since changed or removed. */
 async function eventChanges(db, siteId, { eventId }, changedIds) {
   const added = await rowsAfter(db, 'events', siteId, eventId, PAGE.events)
-  const sentIds = changedIds.filter((id) => id <= eventId)
-  const rewritten = await selectInChunks(sentIds, (ids) =>
+  const changed = await selectInChunks(changedIds, (ids) =>
     db('events').whereIn('id', ids)
   )
-  const stillThere = new Set(rewritten.map(({ id }) => id))
+  const stillThere = new Set(changed.map(({ id }) => id))
   return {
     ...added,
-    rows: [...rewritten, ...added.rows],
-    removedIds: sentIds.filter((id) => !stillThere.has(id))
+    rows: [...changed.filter(({ id }) => id <= eventId), ...added.rows],
+    // Beyond the position too, since a backend may have gone back to read again.
+    removedIds: changedIds.filter((id) => !stillThere.has(id))
   }
 }
 
