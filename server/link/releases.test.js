@@ -153,6 +153,19 @@ test('an event that is removed on site goes here too, while the backend reads th
   assert.deepEqual(await here.events('type=restart'), [])
 })
 
+test("a WAN's state that this release does not know is shown as unobserved", async (t) => {
+  const { here, onSite, simulated, clock, sync } = await start(t)
+  await simulated.step(20)
+  const { db, timeline } = onSite.services
+  const at = clock.now() - 5000
+  await timeline.record(db, [
+    { siteId: simulated.id, at, kind: 'wan', state: 'metered' }
+  ])
+  assert.equal((await sync()).problem, null)
+  const { spans } = (await here.read('/dashboard')).availability
+  assert.equal(spans.at(-1).state, 'unobserved')
+})
+
 test('an order of an unknown type is reported as not done, and holds up no other', async (t) => {
   const { here, there, owner, backend, simulated, goBetween, sync } =
     await start(t)

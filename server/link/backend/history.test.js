@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict'
+import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
 import fc from 'fast-check'
 import { DAY, HOUR } from '#rules/time.js'
@@ -108,6 +109,26 @@ test('an event that a late report changes is changed here too, under the same id
   assert.deepEqual(
     [same.id, same.type, same.previousApName, earlier.apName],
     [first.id, 'roam', 'Front', 'Front']
+  )
+})
+
+test('a router that lacks the lists of many filter profiles is copied whole', async (t) => {
+  const { here, there, owner, onSite, sync } = await startLinked(t)
+  await owner.post(`${here.path}/filters`, { name: 'Tills' })
+  await sync()
+  const [{ id }] = await there.list('/filters')
+  const listGaps = [...Array.from({ length: 200 }, () => randomUUID()), id].map(
+    (profileId) => ({ profileId, gap: 'missing' })
+  )
+  await onSite.services
+    .db('devices')
+    .where({ type: 'router' })
+    .update({ features: JSON.stringify({ filters: { listGaps } }) })
+  assert.equal((await sync()).problem, null)
+  const [profile] = await here.list('/filters')
+  assert.deepEqual(
+    profile.listGaps.map(({ gap }) => gap),
+    ['missing']
   )
 })
 

@@ -13,11 +13,14 @@ import {
   stateOf,
   text,
   time,
+  wanState,
   word
 } from './fields.js'
 
 const MOST_DEVICES = 2000
 const MOST_PORTS = 1024
+// More than an agent's request has room to name.
+const MOST_LIST_GAPS = 256
 
 const deployResult = {
   appliedVersion: count.default(0),
@@ -60,7 +63,7 @@ export const deviceSchema = Joi.object({
       ...deployResult,
       listGaps: listOf(
         Joi.object({ profileId: reportedId, gap: word.required() }),
-        64
+        MOST_LIST_GAPS
       )
     }),
     32
@@ -115,7 +118,7 @@ export const equipmentSchema = Joi.object({
   ),
   wanHealth: orNull(
     Joi.object({
-      state: stateOf(['up', 'degraded', 'down'], 'unknown').required(),
+      state: wanState.required(),
       since: time.required()
     })
   ),

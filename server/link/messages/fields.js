@@ -38,6 +38,8 @@ export const listOf = (item, most) =>
 export const stateOf = (known, fallback) =>
   word.custom((given) => (known.includes(given) ? given : fallback))
 
+export const wanState = stateOf(['up', 'degraded', 'down'], 'unknown')
+
 /** A setting with fixed values. Each value is a feature, since a later release may add more. */
 export const choiceOf = (values, field = word) => field.meta({ values })
 

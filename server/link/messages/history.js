@@ -11,6 +11,7 @@ import {
   text,
   time,
   typedEntry,
+  wanState,
   word
 } from './fields.js'
 
@@ -60,8 +61,8 @@ const details = Joi.object({
   attempts: number,
   lastAt: time,
   // The WAN's changes
-  state: word,
-  previous: word,
+  state: wanState,
+  previous: wanState,
   linkUp: flag,
   latencyMs: number,
   lossPct: number,
