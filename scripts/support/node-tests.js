@@ -3,7 +3,15 @@ import path from 'node:path'
 import { filesUnder } from './files.js'
 import { IN_MEMORY } from './temporary.js'
 
-const FOLDERS = ['agent', 'demo', 'simulator', 'server', 'bench', 'rules']
+const FOLDERS = [
+  'agent',
+  'demo',
+  'simulator',
+  'server',
+  'bench',
+  'rules',
+  'docs'
+]
 const OWN_IMPORT = /^(?:import .*|export .*|\}) from '([#.].*\.js)'$/gm
 const HANG_MS = 20 * 60_000
 

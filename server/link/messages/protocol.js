@@ -1,4 +1,4 @@
-// What every message of a link shares. docs/link-protocol.md has the rules for changing one.
+// What every message of a link shares. docs/maintainers/link-protocol.md has the rules for changing one.
 import { createHash } from 'node:crypto'
 
 /** Tells a release that reads these messages from 0.1.0, which sent table rows. Never raise it. */
