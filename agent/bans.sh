@@ -5,6 +5,7 @@
 
 BAN_RENEWAL_S=600
 BANS_RENEWED=-$BAN_RENEWAL_S
+BANS_PAUSED_UNTIL=0
 
 # Sets BANS_FILE. A list that the flash had no room for is in RAM.
 find_bans() {
@@ -19,11 +20,30 @@ blocked_macs() {
   config_part bans
 }
 
+# send_bans WANTED BEFORE
+send_bans() {
+  local mode=
+  if [ "$NOW" -lt "$BANS_PAUSED_UNTIL" ]; then
+    mode=kick
+  elif [ $((NOW - BANS_RENEWED)) -ge "$BAN_RENEWAL_S" ]; then
+    mode=renew BANS_RENEWED=$NOW
+  fi
+  run_ucode bans "$1" "$2" "$mode"
+}
+
+# hostapd keeps a ban's timer when it frees the interface, and may crash when that
+# fires. So no ban stands during a reload, and a banned client is only sent away.
+pause_bans() {
+  read_uptime
+  BANS_PAUSED_UNTIL=$((NOW + SETTLE_S))
+  [ ! -s "$RAM/banned" ] || send_bans "$RAM/banned" /dev/null
+}
+
 # Works out $RAM/banned afresh, and puts it in force.
 refresh_bans() {
   { blocked_macs && resting_macs; } | grep . >"$RAM/banned.new"
   if [ -s "$RAM/banned" ] || [ -s "$RAM/banned.new" ]; then
-    run_ucode bans "$RAM/banned.new" "$RAM/banned"
+    send_bans "$RAM/banned.new" "$RAM/banned"
   fi
   mv "$RAM/banned.new" "$RAM/banned"
   read_neighbours
@@ -31,11 +51,7 @@ refresh_bans() {
 }
 
 enforce_bans() {
-  local renew=
-  if [ -s "$RAM/banned" ]; then
-    [ $((NOW - BANS_RENEWED)) -lt "$BAN_RENEWAL_S" ] || renew=renew BANS_RENEWED=$NOW
-    run_ucode bans "$RAM/banned" /dev/null "$renew"
-  fi
+  [ ! -s "$RAM/banned" ] || send_bans "$RAM/banned" /dev/null
   block_at_router
 }
 

@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict'
 import { describe, it } from 'node:test'
 import { needsProgram } from '#server/testing/programs.js'
-import { adoptedDevice, LAPTOP, PHONE } from './testing/site.js'
+import {
+  adoptedDevice,
+  advanceUntil,
+  LAPTOP,
+  PHONE,
+  ssidsOnAir
+} from './testing/site.js'
 
 async function phoneBlocked(t) {
   const setting = await adoptedDevice(t)
@@ -28,6 +34,21 @@ describe('blocking a client', needsProgram('busybox'), () => {
 
     assert.equal(device.join(PHONE), true)
     assert.equal(device.isConnected(LAPTOP), true)
+    assert.deepEqual(device.errors, [])
+  })
+
+  it('leaves no ban on a network that restarts, which can crash hostapd', async (t) => {
+    const { device, owner, site } = await phoneBlocked(t)
+    const [{ id }] = (await owner.get(`${site}/ssids`)).items
+    await owner.put(`/ssids/${id}`, { name: 'Renamed' })
+    await owner.post(`/ssids/${id}/deploy`, {})
+    await advanceUntil(device, () => ssidsOnAir(device).includes('Renamed'))
+
+    device.join(PHONE)
+    await device.advance(11)
+    assert.equal(device.isConnected(PHONE), false)
+    await device.advance(15)
+    assert.equal(device.join(PHONE), false)
     assert.deepEqual(device.errors, [])
   })
 

@@ -44,12 +44,18 @@ follow_parts() {
   follow_downtime
 }
 
+# announce_reload OCCASION: the timeline blames the drops that follow on this line.
+announce_reload() {
+  pause_bans
+  log "Wi-Fi: reloading for $1"
+}
+
 # reload_services OCCASION. Not every release reloads strongSwan and PoE by itself.
 reload_services() {
   local switched=
   ! follow_parts || switched=1
   case $REPLACED in
-    *wireless* | *network*) log "Wi-Fi: reloading for $1" && { [ -z "$switched" ] || wifi reload; } ;;
+    *wireless* | *network*) announce_reload "$1" && { [ -z "$switched" ] || wifi reload; } ;;
     *) [ -z "$switched" ] || reload_for_schedule ;;
   esac
   reload_config

@@ -71,7 +71,7 @@ switch_off() {
     grep -qxF "$(uci -q get "wireless.$1.device")" "$RAM/busy-radios"; then
     # Its beacon goes on, so its clients would not notice that they have been dropped.
     call "hostapd.$(uci -q get "wireless.$1.ifname")" del_client \
-      '{"addr":"ff:ff:ff:ff:ff:ff","reason":3,"deauth":true,"ban_time":30000}'
+      '{"addr":"ff:ff:ff:ff:ff:ff","reason":3,"deauth":true}'
     for option in $PARKED; do uci -q add_list "wireless.$1.hostapd_bss_options=$option"; done
   else
     uci -q set "wireless.$1.disabled=1"
@@ -107,7 +107,7 @@ follow_downtime() {
 }
 
 reload_for_schedule() {
-  log "Wi-Fi: reloading for a schedule"
+  announce_reload "a schedule"
   wifi reload
 }
 

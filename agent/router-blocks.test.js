@@ -128,7 +128,7 @@ const AGENT = fileURLToPath(new URL('.', import.meta.url))
 
 // One turn of the agent, with a MAC that is blocked and one that is in its downtime.
 const ENFORCE = `cd "$1"; for part in bans router-blocks downtime report; do . ./$part.sh; done
-  RAM=/run FLASH=/run
+  RAM=/run FLASH=/run NOW=0
   has_program() { :; }; run_ucode() { :; }; config_part() { :; }
   printf 'token\\n%s\\n' "$2" >/run/bans
   echo "\${3:+client $3}" >/run/off

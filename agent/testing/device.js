@@ -83,7 +83,14 @@ export async function createDevice({
   const deviceClock = () => time.now() + clockErrorMs
   const log = createLog(deviceClock)
   const radio = new EventEmitter().setMaxListeners(0)
-  const wifi = createWifi({ faults, log: log.write, time, radio, release })
+  const wifi = createWifi({
+    faults,
+    errors,
+    log: log.write,
+    time,
+    radio,
+    release
+  })
   const wired = createWired({ files, router, serial, time })
   const ucode = createUcode({ ubusObjects, clock: deviceClock, time, radio })
   const procd = createProcd({ start, time, errors })

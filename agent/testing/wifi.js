@@ -16,7 +16,14 @@ function tuning({ band, channel }) {
 }
 
 /** netifd's and hostapd's part: which networks are on the air, and who is on them. */
-export function createWifi({ faults, log, time, radio: events, release }) {
+export function createWifi({
+  faults,
+  errors,
+  log,
+  time,
+  radio: events,
+  release
+}) {
   let config = {}
   let running = []
   const everBroadcast = new Set()
@@ -52,6 +59,9 @@ export function createWifi({ faults, log, time, radio: events, release }) {
   }
 
   function stop(network) {
+    if ([...network.bans.keys()].some((mac) => isBanned(network, mac))) {
+      errors.push(`hostapd freed ${network.ifname} under a ban's timer`)
+    }
     for (const mac of network.stations.keys()) stations.remove(network, mac)
     stations.say(network, 'AP-DISABLED')
     events.emit('ubus.object.remove', { path: `hostapd.${network.ifname}` })

@@ -1,5 +1,6 @@
 // Makes hostapd ban the MACs in one file, and lift the bans of those that are only in another.
-// With "renew", bans that are in force start again.
+// With "renew", bans that are in force start again. With "kick", they are lifted, and those
+// clients are only disconnected.
 const fs = require('fs');
 const services = require('services');
 
@@ -17,7 +18,7 @@ function setOf(macs) {
 const wanted = macsIn(ARGV[0]);
 const isWanted = setOf(wanted);
 const lifted = filter(macsIn(ARGV[1]), (mac) => !isWanted[mac]);
-const isRenewal = ARGV[2] == 'renew';
+const MODE = ARGV[2];
 
 map(services.accessPoints(), (ifname) => {
   const ban = (addr, ban_time) =>
@@ -31,5 +32,10 @@ map(services.accessPoints(), (ifname) => {
     services.callHostapd(ifname, 'list_bans')?.clients ?? []
   );
   map(lifted, (mac) => isHeld[mac] && ban(mac, 0));
-  map(wanted, (mac) => (isRenewal || !isHeld[mac]) && ban(mac, BAN_MS));
+  if (MODE == 'kick') {
+    const present = services.callHostapd(ifname, 'get_clients')?.clients;
+    map(wanted, (mac) => (isHeld[mac] || present?.[mac]) && ban(mac, 0));
+  } else {
+    map(wanted, (mac) => (MODE == 'renew' || !isHeld[mac]) && ban(mac, BAN_MS));
+  }
 });
