@@ -17,12 +17,14 @@ function hang(plain) {
 
 test('it syncs when due and after a write, each controller with its own sites alone', async (t) => {
   const { clock, owner, addPlain } = await startBackend(t)
-  const [{ plain, site, read }] = [await addPlain(), await addPlain()]
+  const [{ plain, site, read, sync }] = [await addPlain(), await addPlain()]
   await owner.addSite()
   plain.requests = []
   await owner.put(`/sites/${site.id}`, { name: 'Corner shop' })
   await until(() => plain.syncs().length > 0)
   assert.equal(plain.syncs()[0].url, '/sync?shop')
+  // No sync may be under way as the clock moves.
+  await sync()
 
   const now = new Date(clock.advance(6000)).toISOString()
   await until(async () => (await read()).lastSyncAt === now)

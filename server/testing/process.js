@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { fileURLToPath } from 'node:url'
+import { freePort } from './ports.js'
 
 export const CLI = fileURLToPath(new URL('../cli.js', import.meta.url))
 
@@ -17,8 +18,10 @@ export const ON_LOOPBACK = {
  * Rejects with what it printed if it exits first.
  */
 export async function serveInProcess(env, command = [process.execPath, CLI]) {
+  // A test may start it again on the same ones.
+  const ports = { PORT: await freePort(), TLS_PORT: await freePort() }
   const child = spawn(command[0], command.slice(1), {
-    env: { PATH: process.env.PATH, ...ON_LOOPBACK, ...env }
+    env: { PATH: process.env.PATH, ...ON_LOOPBACK, ...ports, ...env }
   })
   const exited = once(child, 'close')
   let output = ''

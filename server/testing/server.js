@@ -8,6 +8,7 @@ import { startServer } from '#server/start.js'
 import './check-traffic.js'
 import { createMigratedDatabase } from './database.js'
 import { httpClient } from './http-client.js'
+import { freePort } from './ports.js'
 
 export const PASSWORD = 'correct horse battery'
 
@@ -80,9 +81,9 @@ export async function startTestServer({
     {
       dataDir,
       databaseUrl: database.url,
-      port: 0,
+      port: await freePort(),
       tlsHost: '127.0.0.1',
-      tlsPort: 0,
+      tlsPort: await freePort(),
       sshPort: 0,
       logLevel: 'error',
       ...flags

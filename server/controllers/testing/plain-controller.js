@@ -8,6 +8,7 @@ import {
 } from '#server/platform/tls/authority.js'
 import { declareCapabilities } from '#server/contracts/capabilities.js'
 import { credentialsRefused, throttled, unreachable } from '../failures.js'
+import { freePort } from '#server/testing/ports.js'
 
 export const API_KEY = 'the right key'
 
@@ -96,7 +97,7 @@ export async function startPlainController(t) {
     server.setSecureContext(await newCertificate())
     await plain.start()
   }
-  await plain.start(0)
+  await plain.start(await freePort())
   t.after(() => server.listening && plain.stop())
   return plain
 }

@@ -1,6 +1,7 @@
 import { once } from 'node:events'
 import net from 'node:net'
 import { Transform, pipeline } from 'node:stream'
+import { freePort } from '#server/testing/ports.js'
 
 /**
  * A loopback port that forwards to another, like a link that a test can `cut`
@@ -19,7 +20,7 @@ export async function openRelay(targetPort) {
     pipeline(socket, gate, target, socket, () => sockets.delete(socket))
   })
   const listen = (port) => once(server.listen(port, '127.0.0.1'), 'listening')
-  await listen(0)
+  await listen(await freePort())
   const { port } = server.address()
 
   async function cut() {

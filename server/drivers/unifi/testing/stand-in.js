@@ -11,6 +11,7 @@ import {
 import { answerForSite, error, ok } from './endpoints.js'
 import { catchUp } from './equipment.js'
 import { anEstate } from './estate.js'
+import { freePort } from '#server/testing/ports.js'
 
 export const ACCOUNT = { username: 'sitewave', password: 'local account 2027' }
 export const API_KEY = 'stand-in-key-0123456789'
@@ -108,7 +109,7 @@ export async function startUnifi(options = {}) {
     (incoming, response) =>
       serve(incoming, response).catch(() => response.destroy())
   )
-  await once(server.listen(0, '127.0.0.1'), 'listening')
+  await once(server.listen(await freePort(), '127.0.0.1'), 'listening')
   return Object.assign(unifi, {
     port: server.address().port,
     credentials: isConsole ? { apiKey: API_KEY } : ACCOUNT,
