@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { isPostgres } from '#server/platform/db/open.js'
+import { testOnPostgres } from '#server/testing/engines.js'
 import { until } from '#server/testing/until.js'
 import { jsonOrUndefined, openConnection } from './connection.js'
 import { createLeases } from './leases.js'
@@ -128,24 +128,26 @@ test('retries double from 2 s up to 30 s', () => {
   assert.deepEqual(delays, [2000, 4000, 8000, 16_000, 30_000, 30_000])
 })
 
-test("one process syncs each controller, and a dead one's move within 30 s", async (t) => {
-  const { clock, server, addPlain } = await startBackend(t)
-  if (!isPostgres(server.services.db)) return t.skip('needs PostgreSQL')
-  const { plain, controller, read } = await addPlain()
-  const other = createLeases(server.services)
-  assert.deepEqual(await other.held(), [])
+testOnPostgres(
+  "one process syncs each controller, and a dead one's move within 30 s",
+  async (t) => {
+    const { clock, server, addPlain } = await startBackend(t)
+    const { plain, controller, read } = await addPlain()
+    const other = createLeases(server.services)
+    assert.deepEqual(await other.held(), [])
 
-  // The other process takes it over, then dies without letting go.
-  await server.services.db('controllers').update({ leaseUntil: 0 })
-  assert.equal(await other.take(controller.id), true)
-  plain.requests = []
-  await server.services.controllers.sync(controller.id)
-  assert.deepEqual([plain.requests, (await other.held())[0].wakes], [[], 1])
+    // The other process takes it over, then dies without letting go.
+    await server.services.db('controllers').update({ leaseUntil: 0 })
+    assert.equal(await other.take(controller.id), true)
+    plain.requests = []
+    await server.services.controllers.sync(controller.id)
+    assert.deepEqual([plain.requests, (await other.held())[0].wakes], [[], 1])
 
-  const now = new Date(clock.advance(25_000)).toISOString()
-  await until(async () => (await read()).lastSyncAt === now)
-  assert.deepEqual(await other.held(), [])
-})
+    const now = new Date(clock.advance(25_000)).toISOString()
+    await until(async () => (await read()).lastSyncAt === now)
+    assert.deepEqual(await other.held(), [])
+  }
+)
 
 test('syncing goes on after the clock is set back, and the lease of a dead process still ends', async (t) => {
   const { clock, server, addPlain } = await startBackend(t)
