@@ -66,6 +66,8 @@ describe('updating the agent', needsProgram('busybox'), () => {
       clock.set(Date.parse('2027-01-05T22:00+01:00'))
       await device.advance(22)
       assert.equal(device.files.read(PROGRAM), released(name))
+      // What the old agent did wrong is not the new one's fault.
+      device.errors.length = 0
 
       device.faults.rewriteAnswer = null
       await device.advance(40)
